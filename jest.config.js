@@ -1,0 +1,31 @@
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@contract/(.*)$': '<rootDir>/contract/$1',
+  '^@modules/(.*)$': '<rootDir>/modules/$1',
+};
+
+/** Rules, services, the server and the tools, as plain Node code. */
+const node = {
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/{src,contract,server,modules,tools,tests}/**/*.test.ts'],
+  transform: { '\\.(m?js|tsx?)$': '<rootDir>/tests/support/esbuildTransform.js' },
+  transformIgnorePatterns: ['/node_modules/(?!(jose)/)'],
+  setupFiles: ['<rootDir>/tests/support/seedProperties.js'],
+  // Jest's sandbox makes every global look-up slow, which audio and pixel loops feel.
+  sandboxInjectedGlobals: ['Math'],
+  moduleNameMapper,
+};
+
+/** Screens and phone adapters, under jest-expo's native presets. */
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/{src,tests}/**/*.test.tsx'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!((jest-)?react-native|@react-native|@react-navigation|expo|@expo|@shopify|standard-navigation))',
+  ],
+  moduleNameMapper,
+});
+
+module.exports = { testTimeout: 120_000, projects: [node, phone('android'), phone('ios')] };

@@ -1,0 +1,96 @@
+import { z } from 'zod';
+import { captionStyleSchema } from './styles/schema';
+
+/** A stretch of the video's timeline, in whole milliseconds. The end is exclusive. */
+export interface Span {
+  startMs: number;
+  endMs: number;
+}
+
+/** A word as Google, the aligner and words files give it. */
+export interface TimedWord extends Span {
+  text: string;
+  /** The aligner could not match it to the audio, so it may be misheard. */
+  unsure?: boolean;
+  /** Decibels above or below the speaker's usual level. */
+  loudnessDb?: number;
+}
+
+export const SAMPLE_RATE = 16_000;
+
+/** Gives exactly a span's length of mono 16 kHz samples, silent where the recording has no sound. */
+export type ReadAudio = (span: Span) => Promise<Int16Array>;
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export const languageModeSchema = z.enum(['si', 'en', 'mixed']);
+export type LanguageMode = z.infer<typeof languageModeSchema>;
+
+const ms = z.int().nonnegative();
+const share = z.number().min(0).max(1);
+
+const wordSchema = z.object({
+  id: z.string(),
+  text: z.string().min(1),
+  startMs: ms,
+  endMs: ms,
+  script: z.enum(['sinhala', 'latin']),
+  unsure: z.boolean().optional(),
+  loudnessDb: z.number().optional(),
+  /** The user or an imported file ends the line after this word. */
+  breakAfter: z.boolean().optional(),
+});
+export type Word = z.infer<typeof wordSchema>;
+
+const lookSchema = z.object({
+  style: captionStyleSchema,
+  /** The centre of the caption, as shares of the frame. */
+  position: z.object({ x: share, y: share }),
+  box: z.discriminatedUnion('mode', [
+    z.object({ mode: z.literal('fit') }),
+    z.object({ mode: z.literal('fixed'), width: share, height: share }),
+  ]),
+});
+export type Look = z.infer<typeof lookSchema>;
+
+const segmentSchema = z.object({
+  id: z.string(),
+  startMs: ms,
+  endMs: ms,
+  /** The truth about the segment's text. */
+  words: z.array(wordSchema).min(1),
+  /** The parts of the project's look that this caption overrides. */
+  look: lookSchema.partial().optional(),
+});
+export type Segment = z.infer<typeof segmentSchema>;
+
+export const captionsSchema = z.object({
+  /** In time order, never overlapping. An edit keeps the identity of the segments it leaves alone. */
+  segments: z.array(segmentSchema),
+  look: lookSchema,
+  /** Null for full lines; else at most this many words show at once. */
+  wordsPerCaption: z.int().min(1).max(4).nullable(),
+});
+export type Captions = z.infer<typeof captionsSchema>;
+
+export const lookOf = (captions: Pick<Captions, 'look'>, segment: Segment): Look =>
+  segment.look ? { ...captions.look, ...segment.look } : captions.look;
+
+export const textOf = (segment: Pick<Segment, 'words'>): string =>
+  segment.words.map((word) => word.text).join(' ');
+
+/** The index of the first span that ends after `timeMs`, or the list's length. Spans are in order. */
+export function firstEndingAfter(spans: readonly Span[], timeMs: number): number {
+  'worklet';
+  let low = 0;
+  let high = spans.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (spans[middle]!.endMs <= timeMs) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}

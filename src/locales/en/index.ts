@@ -1,0 +1,37 @@
+import account from './account.json';
+import alignment from './alignment.json';
+import common from './common.json';
+import editor from './editor.json';
+import exportMessages from './exports.json';
+import fonts from './fonts.json';
+import google from './google.json';
+import home from './home.json';
+import invoices from './invoices.json';
+import media from './media.json';
+import queue from './queue.json';
+import scripts from './scripts.json';
+import styles from './styles.json';
+import subtitles from './subtitles.json';
+import tools from './tools.json';
+import transcript from './transcript.json';
+import transcription from './transcription.json';
+
+export const en = {
+  account,
+  alignment,
+  common,
+  editor,
+  exports: exportMessages,
+  fonts,
+  google,
+  home,
+  invoices,
+  media,
+  queue,
+  scripts,
+  styles,
+  subtitles,
+  tools,
+  transcript,
+  transcription,
+};

@@ -1,0 +1,51 @@
+import type { Captions, Size, Span } from '@/captions/model';
+import type { CaptionRenderer } from '@/rendering/types';
+import type { LocalFile } from '@/types/files';
+import type { VideoInfo } from '@/types/video';
+
+/** What long media work takes to report and to stop. */
+export interface Watch {
+  signal?: AbortSignal;
+  /** From 0 to 1. */
+  onProgress?: (share: number) => void;
+}
+
+export interface BurnJob extends Watch {
+  source: LocalFile;
+  captions: Captions;
+  renderer: CaptionRenderer;
+  /** A smaller export: its shorter side, and its video bit rate. Absent for the source's size and quality. */
+  shrink?: { shortSide: number; bitsPerSecond: number };
+}
+
+export interface EncodedVideo extends Size {
+  /** A checked scratch file, which the caller moves into storage. */
+  file: LocalFile;
+  /** No H.264 encoder worked, so the video is MPEG-4 Part 2. */
+  lastResortEncoder: boolean;
+}
+
+export interface FramesJob extends Watch, Size {
+  frameCount: number;
+  frameRate: number;
+  /** Opaque RGBA pixels. The buffer may be reused by the next call. */
+  frame: (index: number) => Uint8Array;
+}
+
+/**
+ * Reads and writes media on this device: FFmpeg on a phone, WebCodecs in a browser.
+ * Time 0 is where playback of the file starts. Failures are AppErrors, and leave no scratch file.
+ */
+export interface MediaEngine {
+  /** Refuses a file that this device cannot decode. */
+  probe(file: LocalFile): Promise<VideoInfo>;
+  /** An upright JPEG, at most 480 pixels on its longer side. */
+  thumbnail(file: LocalFile): Promise<Uint8Array>;
+  /** Exactly the span's length of mono 16 kHz samples, silent where the file has no sound. */
+  decodeAudio(file: LocalFile, span: Span, signal?: AbortSignal): Promise<Int16Array>;
+  /** Compresses mono 16 kHz samples for upload. */
+  encodeSpeech(samples: Int16Array, signal?: AbortSignal): Promise<{ bytes: Uint8Array; mimeType: string }>;
+  burnIn(job: BurnJob): Promise<EncodedVideo>;
+  /** A silent MP4 from drawn frames. */
+  encodeFrames(job: FramesJob): Promise<EncodedVideo>;
+}

@@ -1,0 +1,10 @@
+/** A file that players and encoders can open: a `file://` address on a phone, a Blob and its URL in a browser. */
+export interface LocalFile {
+  uri: string;
+  sizeBytes: number;
+  blob?: Blob;
+}
+
+export interface PickedFile extends LocalFile {
+  name: string;
+}

@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { languageModeSchema } from '@/captions/model';
+import { videoInfoSchema } from './video';
+
+export const projectSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  /** The copy of the video, as a path in the account's files. */
+  videoPath: z.string(),
+  video: videoInfoSchema,
+  languageMode: languageModeSchema,
+  status: z.enum(['queued', 'uploading', 'transcribing', 'ready', 'failed']),
+  /** The key of the message that explains a failure. */
+  error: z.string().optional(),
+  /** Text that the speaker meant to say, which guides Google's spelling. */
+  spellingHint: z.string().optional(),
+  /** Counts saves of the captions, so that another tab knows to read them again. */
+  revision: z.int(),
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+});
+export type Project = z.infer<typeof projectSchema>;

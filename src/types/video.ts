@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+export const videoInfoSchema = z.object({
+  durationMs: z.int().positive(),
+  /** The displayed size, after rotation and pixel aspect. */
+  width: z.int().positive(),
+  height: z.int().positive(),
+  frameRate: z.number().positive(),
+  hasAudio: z.boolean(),
+});
+export type VideoInfo = z.infer<typeof videoInfoSchema>;
+
+export type Aspect = 'portrait' | 'square' | 'landscape';
+
+export function aspectOf({ width, height }: Pick<VideoInfo, 'width' | 'height'>): Aspect {
+  const ratio = width / height;
+  if (ratio < 0.9) return 'portrait';
+  return ratio <= 1.1 ? 'square' : 'landscape';
+}
