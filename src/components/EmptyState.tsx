@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, space, type Tone } from '@/constants/theme';
+import { describeError } from '@/i18n/i18n';
+import { AppText } from './AppText';
+import { type IconName, IconTile } from './Icon';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  text?: string;
+  tone?: Tone;
+  /** What to do next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, text, tone, children }: EmptyStateProps) {
+  return (
+    <View style={styles.state}>
+      <IconTile name={icon} tone={tone} size={72} />
+      <AppText variant="subheading" center>
+        {title}
+      </AppText>
+      {text ? (
+        <AppText variant="small" color="textSoft" center style={styles.text}>
+          {text}
+        </AppText>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+/** Stands in for content that is loading, or says why it could not load. */
+export function Pending({ error }: { error?: unknown }) {
+  const { t } = useTranslation();
+  if (error) return <EmptyState icon="alert-circle" tone="danger" title={describeError(error)} />;
+  return (
+    <View style={styles.state}>
+      <ActivityIndicator size="large" color={colors.accent} aria-label={t('common.loading')} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    paddingVertical: space.xl,
+  },
+  text: { maxWidth: 360 },
+});

@@ -1,0 +1,106 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  type StyleProp,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { colors, radii, sizes, space } from '@/constants/theme';
+import { textStyle } from '@/constants/typography';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+export interface FieldProps extends TextInputProps {
+  label: string;
+  /** The label is then only spoken. */
+  hideLabel?: boolean;
+  error?: string;
+  hint?: string;
+  icon?: IconName;
+  trailing?: ReactNode;
+  /** 44 points high instead of 56. */
+  compact?: boolean;
+  containerStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export function Field(props: FieldProps) {
+  const { label, hideLabel, error, hint, icon, trailing, compact, containerStyle, style, ...input } = props;
+  const { i18n } = useTranslation();
+  const [focused, setFocused] = useState(false);
+  const borderColor = error ? colors.danger : focused ? colors.accentBright : colors.fieldBorder;
+  return (
+    <View style={[styles.field, containerStyle]}>
+      {!hideLabel && (
+        <AppText variant="label" color="textSoft" aria-hidden>
+          {label}
+        </AppText>
+      )}
+      <View style={[styles.box, { borderColor }]}>
+        {icon && <Icon name={icon} size={20} color="accent" />}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.textMuted}
+          selectionColor={colors.accent}
+          keyboardAppearance="dark"
+          maxFontSizeMultiplier={2}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          style={[
+            // Chosen by the interface, not the text: a font change would end a keyboard's composition.
+            textStyle('body', i18n.language === 'si'),
+            styles.input,
+            compact && styles.compact,
+            input.multiline && styles.multiline,
+            style,
+          ]}
+        />
+        {trailing}
+      </View>
+      {error ? (
+        <AppText variant="small" color="dangerText" role="alert">
+          {error}
+        </AppText>
+      ) : hint ? (
+        <AppText variant="caption" color="textMuted">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radii.button,
+    borderWidth: 1.5,
+    backgroundColor: colors.field,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.control - 3,
+    paddingVertical: space.sm,
+    color: colors.text,
+    // The box's border shows focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  compact: { minHeight: sizes.touch },
+  multiline: { paddingVertical: space.md, textAlignVertical: 'top' },
+});

@@ -1,0 +1,23 @@
+import { useEffect, useId } from 'react';
+import { openLayers } from '@/contexts/overlays';
+import { Floating } from './overlays/Floating';
+import { Surface, type SurfaceProps } from './overlays/Surface';
+
+function Layer(props: SurfaceProps & { shape: 'sheet' | 'dialog' }) {
+  const id = useId();
+  useEffect(() => {
+    openLayers.set([...openLayers.get(), id]);
+    return () => openLayers.set(openLayers.get().filter((other) => other !== id));
+  }, [id]);
+  return <Surface {...props} above={<Floating layerId={id} />} />;
+}
+
+type LayerProps = SurfaceProps & { visible?: boolean };
+
+/** Rises from the bottom. Its content is mounted only while it is visible. */
+export const Sheet = ({ visible = true, ...props }: LayerProps) =>
+  visible ? <Layer shape="sheet" {...props} /> : null;
+
+/** Sits in the middle. For a yes-or-no question, `useConfirm` is shorter. */
+export const Dialog = ({ visible = true, ...props }: LayerProps) =>
+  visible ? <Layer shape="dialog" {...props} /> : null;

@@ -1,0 +1,33 @@
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { motion } from '@/constants/theme';
+import { haptic } from '@/services/haptics';
+
+export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress' | 'disabled'> {
+  /** What a screen reader says. */
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+  feel?: 'light' | 'medium';
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of everything that can be tapped: labelled, dimmed while pressed, and felt. */
+export function Tappable({ label, onPress, disabled, feel = 'light', style, ...props }: TappableProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => {
+        haptic(feel);
+        onPress();
+      }}
+      style={({ pressed }) => [
+        style,
+        pressed && { opacity: motion.pressedOpacity },
+        disabled && { opacity: 0.5 },
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { execFileSync } from 'node:child_process';
+import { join } from 'node:path';
+import { colors } from '@/constants/theme';
+
+/** Draws the icon, splash and favicon: a play sign over a caption with one word lit. Needs FFmpeg with SVG. */
+const MARK = `
+  <path d="M440 268v236l204-118z" fill="${colors.accent}" stroke="${colors.accent}" stroke-width="72" stroke-linejoin="round"/>
+  <rect x="232" y="612" width="188" height="76" rx="38" fill="${colors.text}"/>
+  <rect x="452" y="612" width="340" height="76" rx="38" fill="${colors.gold}"/>
+  <rect x="322" y="722" width="380" height="76" rx="38" fill="${colors.text}"/>`;
+
+const TILE = `<rect x="12" y="12" width="1000" height="1000" rx="250" fill="${colors.panel}" stroke="${colors.accent}" stroke-width="24"/>`;
+
+const PICTURES = {
+  icon: { size: 1024, body: `<rect width="1024" height="1024" fill="${colors.ground}"/>${MARK}` },
+  // Android crops an adaptive icon to its middle two thirds.
+  'adaptive-icon': { size: 1024, body: `<g transform="translate(128 128) scale(.75)">${MARK}</g>` },
+  mark: { size: 384, body: TILE + MARK },
+};
+
+for (const [name, { size, body }] of Object.entries(PICTURES)) {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 1024 1024">${body}</svg>`;
+  const file = join(__dirname, '../../src/assets/images', `${name}.png`);
+  execFileSync('ffmpeg', ['-v', 'error', '-y', '-f', 'svg_pipe', '-i', '-', file], { input: svg });
+}
