@@ -1,0 +1,16 @@
+/**
+ * Every edit is pure and keeps the timing rules. Segments and words that it leaves alone keep their
+ * identity, and an edit that changes nothing gives back the same captions.
+ */
+export { createFinder, type Match, replaceAll, type Search } from './replace';
+export {
+  addSegment,
+  deleteSegment,
+  freeSpanFrom,
+  mergeWithNext,
+  regroup,
+  replaceSpan,
+  splitSegment,
+} from './segments';
+export { confirmSegment, setSegmentText } from './text';
+export { moveWord, moveWordEdge, retimeWords, roomFor, setSegmentTimes, shiftAll } from './times';
