@@ -1,0 +1,50 @@
+import cors from '@fastify/cors';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import swaggerUi from '@fastify/swagger-ui';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { BODY_LIMIT_BYTES } from '../contract/api';
+import type { Config } from './config';
+import type { Database } from './database/open';
+import { answerFailure, Refusal } from './errors';
+import { routes } from './routes';
+
+export async function createApp(config: Config, db: Database): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger: true,
+    // Fastify's own request lines hold the address and its query, where a careless client may put a token.
+    disableRequestLogging: true,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: 15_000,
+    trustProxy: config.trustedProxies.length ? config.trustedProxies : false,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerFailure);
+
+  await app.register(cors, { origin: config.webOrigins, methods: ['GET', 'POST', 'DELETE'], maxAge: 7200 });
+  await app.register(rateLimit, { max: config.requestsPerMinute, timeWindow: 60_000 });
+  app.addHook('onRequest', (_request, reply, next) => {
+    reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+    next();
+  });
+  app.setNotFoundHandler({ preHandler: app.rateLimit() }, () => {
+    throw new Refusal('not_found', 'There is no such route. See /docs.');
+  });
+
+  await app.register(swagger, {
+    openapi: {
+      info: {
+        title: 'Video Captioning Studio API',
+        description: 'Accounts, plans and usage counts.',
+        version: '1',
+      },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  await app.register(swaggerUi, { routePrefix: '/docs', staticCSP: true });
+  await app.register(routes, { config, db });
+  return app;
+}

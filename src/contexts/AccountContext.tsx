@@ -1,0 +1,51 @@
+import NetInfo from '@react-native-community/netinfo';
+import { createContext, type ReactNode, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import type { Accounts, AccountState } from '@/services/account/accounts';
+import { deviceAccounts } from '@/services/account/currentWorkspace';
+import { planOf } from '@/services/plan/plan';
+import type { Workspace } from '@/services/workspace/workspace';
+
+export type AccountValue = AccountState & Pick<Accounts, 'signIn' | 'signOut' | 'deleteAccount'>;
+
+export const AccountContext = createContext<AccountValue | null>(null);
+
+const TICK_MS = 60_000;
+
+/** Asks the server again when the user or the network comes back, which is how Pro bought elsewhere arrives. */
+function keepPlanFresh(workspace: Workspace) {
+  const plan = planOf(workspace);
+  const timer = setInterval(plan.tick, TICK_MS);
+  const foreground = AppState.addEventListener('change', (state) => {
+    if (state === 'active') void plan.refresh();
+  });
+  let wasOffline = false;
+  const stopWatchingNetwork = NetInfo.addEventListener(({ isConnected }) => {
+    if (wasOffline && isConnected) void plan.refresh();
+    wasOffline = isConnected === false;
+  });
+  return () => {
+    clearInterval(timer);
+    foreground.remove();
+    stopWatchingNetwork();
+  };
+}
+
+export function AccountProvider({ children }: { children: ReactNode }) {
+  const { get, subscribe, signIn, signOut, deleteAccount } = deviceAccounts();
+  const state = useSyncExternalStore(subscribe, get);
+  const { workspace } = state;
+  useEffect(() => (workspace ? keepPlanFresh(workspace) : undefined), [workspace]);
+
+  const value = useMemo(
+    () => ({ ...state, signIn, signOut, deleteAccount }),
+    [state, signIn, signOut, deleteAccount],
+  );
+  return <AccountContext.Provider value={value}>{children}</AccountContext.Provider>;
+}
+
+export function useAccount(): AccountValue {
+  const value = useContext(AccountContext);
+  if (!value) throw new Error('useAccount needs an AccountProvider above it.');
+  return value;
+}
