@@ -1,0 +1,9 @@
+import { AppError } from '@/utils/errors';
+import type { MediaEngine } from './types';
+
+import { encodeFrames } from './web/encodeFrames';
+import { probe, thumbnail } from './web/probe';
+import { decodeAudio, encodeSpeech } from './web/speech';
+
+/** The browser's engine, on Mediabunny and WebCodecs. It sets no timers, so a hidden tab does not slow it. */
+export const media: MediaEngine = { probe, thumbnail, decodeAudio, encodeSpeech, burnIn: () => Promise.reject(new AppError('media.errors.encodeFailed')), encodeFrames };

@@ -1,0 +1,9 @@
+import type { LocalFile } from '@/types/files';
+
+export const blobOf = async (file: LocalFile): Promise<Blob> => file.blob ?? (await fetch(file.uri)).blob();
+
+export const fileOfBlob = (blob: Blob): LocalFile => ({
+  uri: URL.createObjectURL(blob),
+  sizeBytes: blob.size,
+  blob,
+});

@@ -1,0 +1,128 @@
+import { EncodedPacket } from 'mediabunny';
+import type { Size } from '@/captions/model';
+import { AppError } from '@/utils/errors';
+import { KEY_FRAME_SECONDS } from '../outputPlan';
+import { type Picture, REC_709 } from './yuv';
+
+export interface VideoSettings extends Size {
+  frameRate: number;
+  bitsPerSecond: number;
+}
+
+export interface Encoded {
+  packet: EncodedPacket;
+  decoderConfig: VideoDecoderConfig;
+}
+
+const QUEUED_FRAMES = 3;
+/** High, Main and Constrained Baseline. */
+const PROFILES = ['6400', '4d00', '42e0'];
+/** H.264's levels, with the most 16×16 blocks that each allows in a frame and in a second. */
+const LEVELS = [
+  { id: 31, perFrame: 3600, perSecond: 108_000 },
+  { id: 40, perFrame: 8192, perSecond: 245_760 },
+  { id: 42, perFrame: 8704, perSecond: 522_240 },
+  { id: 51, perFrame: 36_864, perSecond: 983_040 },
+  { id: 52, perFrame: 36_864, perSecond: Infinity },
+];
+const LEVEL_8K = 62;
+
+/** The best configuration that this browser's hardware or software encoder takes, if any. */
+export async function findEncoder(
+  { width, height, frameRate, bitsPerSecond }: VideoSettings,
+  hardwareAcceleration: 'prefer-hardware' | 'prefer-software',
+): Promise<VideoEncoderConfig | undefined> {
+  const blocks = Math.ceil(width / 16) * Math.ceil(height / 16);
+  const level = LEVELS.find((each) => blocks <= each.perFrame && blocks * frameRate <= each.perSecond);
+  for (const profile of PROFILES) {
+    const config: VideoEncoderConfig = {
+      codec: `avc1.${profile}${(level?.id ?? LEVEL_8K).toString(16)}`,
+      width,
+      height,
+      framerate: frameRate,
+      bitrate: Math.round(bitsPerSecond),
+      hardwareAcceleration,
+      // In this mode an encoder may not drop frames.
+      latencyMode: 'quality',
+    };
+    if ((await VideoEncoder.isConfigSupported(config)).supported) return config;
+  }
+  return undefined;
+}
+
+export const encoderFailure = (cause?: unknown) => new AppError('media.errors.encodeFailed', {}, { cause });
+
+/**
+ * One encoder. It sees an even clock, so that jumps between stretches and variable frame rates do not upset
+ * its rate control, and its packets get their true times back.
+ */
+export function openEncoder(config: VideoEncoderConfig, signal: AbortSignal) {
+  const frameMicroseconds = 1e6 / config.framerate!;
+  const timings = new Map<number, { timestamp: number; duration: number }>();
+  const finished: Encoded[] = [];
+  let decoderConfig: VideoDecoderConfig | undefined;
+  let count = 0;
+  let lastKeySeconds = -Infinity;
+  let wake: (() => void) | undefined;
+
+  const encoder = new VideoEncoder({
+    output(chunk, metadata) {
+      decoderConfig = metadata?.decoderConfig ?? decoderConfig;
+      const index = Math.round(chunk.timestamp / frameMicroseconds);
+      const timing = timings.get(index);
+      if (!timing || !decoderConfig) return;
+      timings.delete(index);
+      finished.push({ packet: EncodedPacket.fromEncodedChunk(chunk).clone(timing), decoderConfig });
+    },
+    // A failed encoder closes itself, so the next call throws.
+    error: () => wake?.(),
+  });
+  encoder.addEventListener('dequeue', () => wake?.());
+  encoder.configure(config);
+
+  function close() {
+    signal.removeEventListener('abort', close);
+    if (encoder.state !== 'closed') encoder.close();
+    wake?.();
+  }
+  signal.addEventListener('abort', close);
+
+  return {
+    close,
+
+    /** Waits while the encoder is busy, and gives the packets finished so far. Times are in seconds. */
+    async encode(picture: Picture, timestamp: number, duration: number): Promise<Encoded[]> {
+      const keyFrame = timestamp - lastKeySeconds >= KEY_FRAME_SECONDS - 1e-6;
+      if (keyFrame) lastKeySeconds = timestamp;
+      timings.set(count, { timestamp, duration });
+      const frame = new VideoFrame(picture.data, {
+        format: 'I420',
+        codedWidth: picture.width,
+        codedHeight: picture.height,
+        timestamp: Math.round(count++ * frameMicroseconds),
+        duration: Math.round(frameMicroseconds),
+        colorSpace: REC_709,
+      });
+      try {
+        encoder.encode(frame, { keyFrame });
+      } catch (cause) {
+        throw encoderFailure(cause);
+      } finally {
+        frame.close();
+      }
+      while (encoder.state === 'configured' && encoder.encodeQueueSize >= QUEUED_FRAMES) {
+        await new Promise<void>((resolve) => (wake = resolve));
+      }
+      return finished.splice(0);
+    },
+
+    /** Ends a stretch: gives its last packets, and makes the next frame a key frame. */
+    async flush(): Promise<Encoded[]> {
+      await encoder.flush().catch((cause) => Promise.reject(encoderFailure(cause)));
+      if (timings.size) throw encoderFailure();
+      lastKeySeconds = -Infinity;
+      return finished.splice(0);
+    },
+  };
+}
+export type Encoder = ReturnType<typeof openEncoder>;

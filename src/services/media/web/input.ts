@@ -1,0 +1,59 @@
+import { BlobSource, Input, type InputTrack, MATROSKA, MP4, MPEG_TS, QTFF, WAVE, WEBM } from 'mediabunny';
+import type { LocalFile } from '@/types/files';
+import { AppError, throwIfCancelled } from '@/utils/errors';
+import { blobOf } from './blobs';
+
+/** Playlists are left out: they name other files to fetch. */
+const FORMATS = [MP4, QTFF, WEBM, MATROSKA, MPEG_TS, WAVE];
+const CODEC_NAMES: Record<string, string> = { avc: 'H.264', hevc: 'HEVC (H.265)', prores: 'ProRes' };
+
+/** Opens a file for the length of `work`. Cancelling closes it, which stops every reader and decoder on it. */
+export async function withInput<T>(
+  file: LocalFile,
+  signal: AbortSignal | undefined,
+  work: (input: Input) => Promise<T>,
+): Promise<T> {
+  if (typeof VideoDecoder === 'undefined') throw new AppError('exports.errors.browserTooOld');
+  const input = new Input({ source: new BlobSource(await blobOf(file)), formats: FORMATS });
+  const close = () => input.dispose();
+  signal?.addEventListener('abort', close);
+  try {
+    throwIfCancelled(signal);
+    return await work(input);
+  } catch (cause) {
+    throwIfCancelled(signal);
+    throw cause instanceof AppError ? cause : new AppError('media.errors.unsupported', {}, { cause });
+  } finally {
+    signal?.removeEventListener('abort', close);
+    close();
+  }
+}
+
+async function refuseUndecodable(track: InputTrack) {
+  if (await track.canDecode()) return;
+  const id = (await track.getCodec()) ?? String(await track.getInternalCodecId());
+  throw new AppError(track.isVideoTrack() ? 'exports.errors.videoCodec' : 'exports.errors.audioCodec', {
+    codec: CODEC_NAMES[id] ?? id.toUpperCase(),
+  });
+}
+
+/** The file's own clock, in seconds, at time 0: its earliest track's start. An edit list hides what is below 0. */
+export const startOf = async (input: Input): Promise<number> => Math.max(0, await input.getFirstTimestamp());
+
+export async function videoTrackOf(input: Input) {
+  const track = await input.getPrimaryVideoTrack();
+  if (!track) throw new AppError('media.errors.unsupported');
+  await refuseUndecodable(track);
+  return track;
+}
+
+/** Null when the file has no sound. An iPhone's spatial track, which no browser decodes, has a stereo twin. */
+export async function audioTrackOf(input: Input) {
+  const primary = await input.getPrimaryAudioTrack();
+  if (!primary) return null;
+  for (const track of [primary, ...(await input.getAudioTracks())]) {
+    if (await track.canDecode()) return (await track.getFirstTimestampOrNull()) === null ? null : track;
+  }
+  await refuseUndecodable(primary);
+  return primary;
+}
