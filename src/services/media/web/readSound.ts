@@ -1,7 +1,11 @@
-import { AudioSampleSink, type InputAudioTrack } from 'mediabunny';
+import type { InputAudioTrack } from 'mediabunny';
 import { AppError } from '@/utils/errors';
+import { sum } from '@/utils/numbers';
 import { createResampler, type Resampler } from './resample';
+import { timedSound } from './timedSound';
 
+/** More than the resampler reaches on either side. */
+const MARGIN_SECONDS = 0.02;
 const SIDE = Math.SQRT1_2;
 /** Each channel's share of the left and right speakers, in WebCodecs' order for that number of channels. */
 const LEFT = [1, 0];
@@ -26,7 +30,7 @@ function mixOf(inputChannels: number, outputChannels: number): number[][] {
   const layout = LAYOUTS[inputChannels] ?? Array.from({ length: inputChannels }, () => CENTRE);
   return Array.from({ length: outputChannels }, (_, side) => {
     const shares = layout.map((pair) => (outputChannels === 1 ? pair[0]! + pair[1]! : pair[side]!));
-    const total = shares.reduce((a, b) => a + b);
+    const total = sum(shares);
     return shares.map((share) => share / total);
   });
 }
@@ -36,13 +40,11 @@ function mixOf(inputChannels: number, outputChannels: number): number[][] {
  * timeline, and are silent wherever the track has none.
  */
 export function soundReader(track: InputAudioTrack, sampleRate: number, channels: 1 | 2) {
-  const sink = new AudioSampleSink(track);
-  const MARGIN_SECONDS = 0.02;
   let resampler: Resampler | undefined;
 
   async function read(from: number, to: number): Promise<Float32Array[]> {
     let mixed: Float32Array[] | undefined;
-    const samples = sink.samples(from / sampleRate - MARGIN_SECONDS, to / sampleRate + MARGIN_SECONDS);
+    const samples = timedSound(track, from / sampleRate - MARGIN_SECONDS, to / sampleRate + MARGIN_SECONDS);
     for await (const sample of samples) {
       // HE-AAC decodes at twice the rate that its header states.
       resampler ??= createResampler(sample.sampleRate, sampleRate);
@@ -51,9 +53,10 @@ export function soundReader(track: InputAudioTrack, sampleRate: number, channels
       const at = Math.round(sample.timestamp * sample.sampleRate) - first;
       const begin = Math.max(0, -at);
       const end = Math.min(sample.numberOfFrames, last - first - at);
+      if (begin >= end) continue;
       const plane = new Float32Array(sample.numberOfFrames);
       const mix = mixOf(sample.numberOfChannels, channels);
-      for (const target of mixed) target.fill(0, at + begin, Math.max(0, at + end));
+      for (const target of mixed) target.fill(0, at + begin, at + end);
       for (let channel = 0; channel < sample.numberOfChannels; channel++) {
         sample.copyTo(plane, { planeIndex: channel, format: 'f32-planar' });
         mixed.forEach((target, side) => {
@@ -61,7 +64,6 @@ export function soundReader(track: InputAudioTrack, sampleRate: number, channels
           for (let i = begin; i < end; i++) target[at + i]! += plane[i]! * weight;
         });
       }
-      sample.close();
     }
     return (
       mixed?.map((plane) => resampler!.run(plane, from, to)) ??

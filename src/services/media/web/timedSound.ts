@@ -1,0 +1,44 @@
+import { type AudioSample, AudioSampleSink, EncodedPacketSink, type InputAudioTrack } from 'mediabunny';
+
+/** Containers round their times, so only a difference larger than this, and than a packet, is a real one. */
+const JITTER_SECONDS = 0.03;
+const TIMES_ONLY = { metadataOnly: true };
+
+/**
+ * Decodes a stretch of a track, in seconds, and a little before it. Each sample is closed once it is passed.
+ *
+ * Chromium's decoder counts time by the samples that it has put out, so everything after a gap in a recording
+ * would come early. Here each sample is paired with its packet, and follows the packet's time across a gap.
+ */
+export async function* timedSound(
+  track: InputAudioTrack,
+  from: number,
+  to: number,
+): AsyncGenerator<AudioSample> {
+  const packets = new EncodedPacketSink(track);
+  const leadIn = (await track.getPreRollDuration()) ?? 0;
+  const first =
+    (await packets.getKeyPacket(from - leadIn, TIMES_ONLY)) ?? (await packets.getFirstPacket(TIMES_ONLY));
+  // The sink's own lead-in could cross a gap unseen, and the pairing would then start at the wrong packet.
+  const unled = Object.assign(Object.create(track) as InputAudioTrack, { getPreRollDuration: async () => 0 });
+
+  let packet = first;
+  let shift: number | undefined;
+  for await (const sample of new AudioSampleSink(unled).samples(first?.timestamp)) {
+    try {
+      // Vorbis puts out nothing for its first packet.
+      if (shift === undefined && (await track.getCodec()) === 'vorbis' && packet) {
+        packet = await packets.getNextPacket(packet, TIMES_ONLY);
+      }
+      shift ??= 0;
+      const drift = packet ? packet.timestamp - (sample.timestamp + shift) : 0;
+      if (Math.abs(drift) > Math.max(JITTER_SECONDS, 0.9 * sample.duration)) shift += drift;
+      sample.setTimestamp(sample.timestamp + shift);
+      if (sample.timestamp >= to) return;
+      yield sample;
+      packet &&= await packets.getNextPacket(packet, TIMES_ONLY);
+    } finally {
+      sample.close();
+    }
+  }
+}
