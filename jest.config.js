@@ -10,7 +10,7 @@ const node = {
   testEnvironment: 'node',
   testMatch: ['<rootDir>/{src,contract,server,modules,tools,tests}/**/*.test.ts'],
   transform: { '\\.(m?js|tsx?)$': '<rootDir>/tests/support/esbuildTransform.js' },
-  transformIgnorePatterns: ['/node_modules/(?!(jose)/)'],
+  transformIgnorePatterns: ['/node_modules/(?!(jose|@exodus)/)'],
   setupFiles: ['<rootDir>/tests/support/seedProperties.js'],
   // Jest's sandbox makes every global look-up slow, which audio and pixel loops feel.
   sandboxInjectedGlobals: ['Math'],
@@ -23,7 +23,7 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,tests}/**/*.test.tsx'],
   transformIgnorePatterns: [
-    '/node_modules/(?!((jest-)?react-native|@react-native|@react-navigation|expo|@expo|@shopify|standard-navigation))',
+    '/node_modules/(?!((jest-)?react-native|@react-native|@react-navigation|expo|@expo|@shopify|@exodus|standard-navigation))',
   ],
   moduleNameMapper,
 });

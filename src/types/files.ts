@@ -7,4 +7,6 @@ export interface LocalFile {
 
 export interface PickedFile extends LocalFile {
   name: string;
+  /** The picker made this copy for us, so it may be moved instead of copied again. */
+  temporary?: boolean;
 }

@@ -7,6 +7,8 @@ export const videoInfoSchema = z.object({
   height: z.int().positive(),
   frameRate: z.number().positive(),
   hasAudio: z.boolean(),
+  /** Where our time 0 lies on the file's own clock, which players keep. */
+  startMs: z.int().optional(),
 });
 export type VideoInfo = z.infer<typeof videoInfoSchema>;
 

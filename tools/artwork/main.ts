@@ -1,8 +1,9 @@
-import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
+import { chromium } from '@playwright/test';
+import { findChromium } from '../setup/programs.mjs';
 import { colors } from '@/constants/theme';
 
-/** Draws the icon, splash and favicon: a play sign over a caption with one word lit. Needs FFmpeg with SVG. */
+/** Draws the icon, splash and favicon: a play sign over a caption with one word lit. */
 const MARK = `
   <path d="M440 268v236l204-118z" fill="${colors.accent}" stroke="${colors.accent}" stroke-width="72" stroke-linejoin="round"/>
   <rect x="232" y="612" width="188" height="76" rx="38" fill="${colors.text}"/>
@@ -18,8 +19,19 @@ const PICTURES = {
   mark: { size: 384, body: TILE + MARK },
 };
 
-for (const [name, { size, body }] of Object.entries(PICTURES)) {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 1024 1024">${body}</svg>`;
-  const file = join(__dirname, '../../src/assets/images', `${name}.png`);
-  execFileSync('ffmpeg', ['-v', 'error', '-y', '-f', 'svg_pipe', '-i', '-', file], { input: svg });
+async function main() {
+  const browser = await chromium.launch({ executablePath: findChromium() });
+  for (const [name, { size, body }] of Object.entries(PICTURES)) {
+    const page = await browser.newPage({ viewport: { width: size, height: size } });
+    await page.setContent(
+      `<body style="margin:0"><svg style="display:block" viewBox="0 0 1024 1024">${body}</svg>`,
+    );
+    await page.screenshot({
+      path: join(__dirname, '../../src/assets/images', `${name}.png`),
+      omitBackground: true,
+    });
+  }
+  await browser.close();
 }
+
+void main();

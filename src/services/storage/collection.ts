@@ -17,6 +17,8 @@ export interface Collection<T> extends Store<CollectionState<T>> {
   /** Changes the stored record under a lock. Gives undefined, and writes nothing, when it is gone. */
   update(id: string, change: (item: T) => T): Promise<T | undefined>;
   remove(id: string): Promise<void>;
+  /** Whether storage holds the record now, readable or not. */
+  isStored(id: string): Promise<boolean>;
   /** Reads every record again, for work that another tab may just have changed. */
   reload(): Promise<void>;
 }
@@ -70,6 +72,7 @@ export function createCollection<T extends { id: string }>(
     subscribe: state.subscribe,
     ready: reload(),
     reload,
+    isStored: async (id) => (await records.get(prefix + id)) !== null,
     put: (item) => locked(() => write(item)),
     update: (id, change) =>
       locked(async () => {

@@ -1,0 +1,84 @@
+import { expect, test as base } from '@playwright/test';
+
+/** Playwright's `test`, failing on any error that the page leaves uncaught. */
+export const test = base.extend({
+  async page({ page }, use) {
+    const uncaught = [];
+    page.on('pageerror', (error) => uncaught.push(error.stack ?? error.message));
+    await use(page);
+    expect(uncaught).toEqual([]);
+  },
+});
+export { expect };
+
+export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+export const choice = (page, name) => page.getByRole('radio', { name, exact: typeof name === 'string' });
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+/** Taps a control that opens the system's picker, and answers it. */
+export async function pickFiles(page, control, files) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), control.click()]);
+  await chooser.setFiles(files);
+}
+
+/** Taps a control that saves a file, and gives the file's path and name. */
+export async function download(page, control) {
+  const [file] = await Promise.all([page.waitForEvent('download', { timeout: 150_000 }), control.click()]);
+  const path = base.info().outputPath(`${Date.now()}-${file.suggestedFilename()}`);
+  await file.saveAs(path);
+  return { path, name: file.suggestedFilename() };
+}
+
+/** From Home: picks videos and asks for their transcription, agreeing to the consent sheet on a first upload. */
+export async function transcribeVideos(page, videos, { language = 'Mixed', consent = true } = {}) {
+  await pickFiles(page, button(page, 'New project'), videos);
+  await choice(page, language).click();
+  await button(page, 'Transcribe').click();
+  if (consent) await button(page, 'Agree and continue').click();
+}
+
+/** From Home: makes a project without Google. It ends on the empty Transcript review, and gives the project's id. */
+export async function addVideo(page, video) {
+  await pickFiles(page, button(page, 'New project'), video);
+  await button(page, 'Add captions myself').click();
+  return openProjectId(page, 'transcript');
+}
+
+/** From Home: opens the sample project in the editor, and gives its id. */
+export async function openSample(page) {
+  await button(page, 'Try the sample').click();
+  return openProjectId(page, 'editor');
+}
+
+async function openProjectId(page, screen) {
+  const address = new RegExp(`/projects/([^/]+)/${screen}`);
+  await page.waitForURL(address);
+  return address.exec(page.url())[1];
+}
+
+/** Reads a file of the only account that the browser holds, or writes it when `text` is given. */
+export const storedFile = (page, path, text?) =>
+  page.evaluate(
+    async ([path, text]) => {
+      const done = (request) =>
+        new Promise((resolve, reject) =>
+          Object.assign(request, { onsuccess: () => resolve(request.result), onerror: reject }),
+        );
+      const { name } = (await indexedDB.databases()).find(({ name }) =>
+        /^studio-files-(?!device)/.test(name),
+      );
+      const files = (await done(indexedDB.open(name))).transaction('files', 'readwrite').objectStore('files');
+      if (text === undefined) return (await done(files.get(path)))?.text();
+      await done(files.put(new Blob([text]), path));
+    },
+    [path, text],
+  );
+
+export async function storedCaptions(page, projectId) {
+  const text = await storedFile(page, `projects/${projectId}/captions.json`);
+  return text && JSON.parse(text).data;
+}
+
+/** Puts captions into a project's storage. Load a screen afresh, with `page.goto`, to see them. */
+export const storeCaptions = (page, projectId, data) =>
+  storedFile(page, `projects/${projectId}/captions.json`, JSON.stringify({ version: 1, data }));

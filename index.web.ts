@@ -1,0 +1,17 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb';
+import { registerRootComponent } from 'expo';
+import { z } from 'zod';
+import { loadDeployment } from '@/config/deployment.web';
+import { completeSignInPopup } from '@/services/account/signInPopup';
+
+// The page's content policy forbids `eval`, which zod would otherwise try.
+z.config({ jitless: true });
+
+async function start() {
+  await Promise.all([LoadSkiaWeb({ locateFile: (file) => `/${file}` }), loadDeployment()]);
+  // Skia's modules read CanvasKit as they load, so the app loads after it. A `require` keeps it in this bundle.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  registerRootComponent((require('@/App') as typeof import('@/App')).App);
+}
+
+if (!completeSignInPopup()) void start();

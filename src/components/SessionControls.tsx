@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from '@/hooks/useStore';
+import { describeError } from '@/i18n/i18n';
+import type { CaptionSession } from '@/services/projects/captionSession';
+import { IconButton } from './IconButton';
+import { Notice } from './Notice';
+
+export function UndoButtons({ session }: { session: CaptionSession }) {
+  const { t } = useTranslation();
+  const canUndo = useStore(session, (state) => state.canUndo);
+  const canRedo = useStore(session, (state) => state.canRedo);
+  return (
+    <>
+      <IconButton icon="arrow-undo" label={t('common.undo')} disabled={!canUndo} onPress={session.undo} />
+      <IconButton icon="arrow-redo" label={t('common.redo')} disabled={!canRedo} onPress={session.redo} />
+    </>
+  );
+}
+
+/** Shows only while autosave is failing. */
+export function SaveNotice({ session }: { session: CaptionSession }) {
+  const { t } = useTranslation();
+  const error = useStore(session, (state) => state.saveError);
+  if (!error) return null;
+  const retry = { label: t('common.retry'), onPress: () => void session.flush() };
+  return <Notice tone="danger" text={describeError(error)} action={retry} />;
+}

@@ -1,0 +1,127 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from 'react-native-reanimated';
+import { Pending } from '@/components';
+import { colors } from '@/constants/theme';
+import { useAccount } from '@/contexts/AccountContext';
+import { WorkspaceContext } from '@/contexts/WorkspaceContext';
+import { useLoaded } from '@/hooks/useLoaded';
+import { useStore } from '@/hooks/useStore';
+import { CrashBoundary } from '@/providers/CrashBoundary';
+import { ExportHost } from '@/providers/ExportHost';
+import { QueueHost } from '@/providers/QueueHost';
+import { EditorScreen } from '@/screens/Editor/EditorScreen';
+import { ExportScreen } from '@/screens/Export/ExportScreen';
+import { ExportBatchScreen } from '@/screens/Export/ExportBatchScreen';
+import { FontsScreen } from '@/screens/Fonts/FontsScreen';
+import { ImagesScreen } from '@/screens/Images/ImagesScreen';
+import { InvoiceEditorScreen } from '@/screens/Invoices/InvoiceEditorScreen';
+import { InvoicesScreen } from '@/screens/Invoices/InvoicesScreen';
+import { KeySetupScreen } from '@/screens/KeySetup/KeySetupScreen';
+import { ParallaxScreen } from '@/screens/Parallax/ParallaxScreen';
+import { PaywallScreen } from '@/screens/Paywall/PaywallScreen';
+import { ScriptBriefScreen } from '@/screens/Scripts/ScriptBriefScreen';
+import { ScriptEditorScreen } from '@/screens/Scripts/ScriptEditorScreen';
+import { ScriptVoiceScreen } from '@/screens/Scripts/ScriptVoiceScreen';
+import { ScriptsScreen } from '@/screens/Scripts/ScriptsScreen';
+import { SignInScreen } from '@/screens/SignIn/SignInScreen';
+import { TeleprompterScreen } from '@/screens/Teleprompter/TeleprompterScreen';
+import { TranscriptScreen } from '@/screens/Transcript/TranscriptScreen';
+import { VoiceoverScreen } from '@/screens/Voiceover/VoiceoverScreen';
+import { aiKeyOf } from '@/services/settings/aiKey';
+import { settingsOf } from '@/services/settings/settings';
+import type { Workspace } from '@/services/workspace/workspace';
+import { linking } from './linking';
+import type { Routes } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createStackNavigator<Routes>();
+
+const THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.ground, primary: colors.accent },
+};
+
+/** The headerless stack, with each screen's faults kept to itself. */
+function Screens({ children, hosts }: { children: React.ReactNode; hosts?: React.ReactNode }) {
+  const { t } = useTranslation();
+  const animation = useReducedMotion() ? 'none' : undefined;
+  return (
+    <NavigationContainer
+      theme={THEME}
+      linking={linking}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, ...(animation && { animation }) }}
+        screenLayout={({ children: screen, navigation }) => (
+          <CrashBoundary onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
+            {screen}
+          </CrashBoundary>
+        )}
+      >
+        {children}
+      </Stack.Navigator>
+      {hosts}
+    </NavigationContainer>
+  );
+}
+
+function SignedIn({ workspace }: { workspace: Workspace }) {
+  const settings = settingsOf(workspace);
+  const keySetupSeen = useStore(settings, (value) => value.keySetupSeen);
+  const opened = useLoaded(
+    useCallback(() => Promise.all([settings.ready, aiKeyOf(workspace).ready]), [settings, workspace]),
+  );
+  if (!opened.value) return <Pending error={opened.error} />;
+  return (
+    <WorkspaceContext value={workspace}>
+      <Screens
+        hosts={
+          <>
+            <QueueHost />
+            <ExportHost />
+          </>
+        }
+      >
+        {keySetupSeen ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="Transcript" component={TranscriptScreen} />
+            <Stack.Screen name="Editor" component={EditorScreen} />
+            <Stack.Screen name="Export" component={ExportScreen} />
+            <Stack.Screen name="ExportBatch" component={ExportBatchScreen} />
+            <Stack.Screen name="Fonts" component={FontsScreen} />
+            <Stack.Screen name="Paywall" component={PaywallScreen} />
+            <Stack.Screen name="Scripts" component={ScriptsScreen} />
+            <Stack.Screen name="ScriptBrief" component={ScriptBriefScreen} />
+            <Stack.Screen name="ScriptEditor" component={ScriptEditorScreen} />
+            <Stack.Screen name="ScriptVoice" component={ScriptVoiceScreen} />
+            <Stack.Screen name="Teleprompter" component={TeleprompterScreen} />
+            <Stack.Screen name="Voiceover" component={VoiceoverScreen} />
+            <Stack.Screen name="Images" component={ImagesScreen} />
+            <Stack.Screen name="Parallax" component={ParallaxScreen} />
+            <Stack.Screen name="Invoices" component={InvoicesScreen} />
+            <Stack.Screen name="InvoiceEditor" component={InvoiceEditorScreen} />
+            <Stack.Screen name="KeySetup" component={KeySetupScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Welcome" component={KeySetupScreen} />
+        )}
+      </Screens>
+    </WorkspaceContext>
+  );
+}
+
+export function RootNavigator() {
+  const { status, workspace } = useAccount();
+  if (status === 'loading') return <Pending />;
+  if (workspace) return <SignedIn key={workspace.accountId} workspace={workspace} />;
+  return (
+    <Screens>
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+    </Screens>
+  );
+}

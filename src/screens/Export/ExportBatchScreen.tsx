@@ -1,0 +1,3 @@
+import { Pending } from '@/components';
+
+export const ExportBatchScreen = () => <Pending />;

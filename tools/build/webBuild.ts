@@ -1,0 +1,46 @@
+import { spawnSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { copyFileSync, existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+export const EXPO_CLI = require.resolve('expo/bin/cli');
+export const EXPO_ENV = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+const INPUTS = [
+  'src',
+  'contract',
+  'modules',
+  'public/index.html',
+  'index.web.ts',
+  'app.config.ts',
+  'package-lock.json',
+];
+
+export const filesUnder = (path: string): string[] =>
+  statSync(path).isDirectory() ? readdirSync(path).flatMap((name) => filesUnder(join(path, name))) : [path];
+
+function inputsHash(): string {
+  const hash = createHash('sha256');
+  for (const file of INPUTS.filter(existsSync).flatMap(filesUnder)) {
+    if (!/\.(test|corpus)\./.test(file)) hash.update(file).update(readFileSync(file));
+  }
+  return hash.digest('hex');
+}
+
+/** Skia's engine is served from our own origin. */
+export const copyCanvasKit = (): void =>
+  copyFileSync(require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm'), 'public/canvaskit.wasm');
+
+/** Exports the web app into `folder`, unless it is already there for this source. */
+export function buildWeb(folder: string): void {
+  const [stamp, hash] = [`${folder}.hash`, inputsHash()];
+  if (existsSync(folder) && existsSync(stamp) && readFileSync(stamp, 'utf8') === hash) return;
+  copyCanvasKit();
+  const args = [EXPO_CLI, 'export', '--platform', 'web', '--output-dir', folder];
+  const { status, stdout } = spawnSync(process.execPath, args, {
+    env: EXPO_ENV,
+    stdio: ['ignore', 'pipe', 2],
+  });
+  if (status !== 0) throw new Error(`The web build failed.\n${stdout.toString()}`);
+  writeFileSync(stamp, hash);
+}
