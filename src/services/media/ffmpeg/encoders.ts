@@ -1,0 +1,58 @@
+import type { OutputPlan } from '../outputPlan';
+
+export interface Encoder {
+  /** FFmpeg's name for the encoder. */
+  name: string;
+  codec: 'h264' | 'mpeg4';
+  pixelFormat: 'nv12' | 'yuv420p';
+  /** Ticks a second. A fine clock keeps the frame times of a variable rate as they are. */
+  clock: number;
+  settings(plan: OutputPlan): string[];
+}
+
+const H264 = { codec: 'h264', pixelFormat: 'yuv420p', clock: 90_000 } as const;
+
+/** Without a bit rate, FFmpeg asks for 200 kbit/s. */
+const bitRate = (plan: OutputPlan) => ['-b:v', String(plan.bitsPerSecond)];
+const ceiling = (bitsPerSecond: number) => [
+  '-maxrate',
+  String(bitsPerSecond),
+  '-bufsize',
+  String(bitsPerSecond),
+];
+
+/** Most chips take only NV12, and a few only planar frames. */
+const hardware = (name: string, settings: string[]): Encoder[] =>
+  (['nv12', 'yuv420p'] as const).map((pixelFormat) => ({
+    ...H264,
+    name,
+    pixelFormat,
+    settings: (plan) => [...bitRate(plan), ...settings],
+  }));
+
+const x264: Encoder = {
+  ...H264,
+  name: 'libx264',
+  settings: (plan) => [
+    ...['-preset', 'ultrafast', '-crf', '22', '-x264-params', 'cabac=1:deblock=0,0:8x8dct=1'],
+    ...(plan.capped ? ceiling(plan.bitsPerSecond) : []),
+  ],
+};
+
+const openH264: Encoder = { ...H264, name: 'libopenh264', settings: bitRate };
+
+/** In every build. Its clock cannot pass 65,535, and it needs more bits than H.264 for the same picture. */
+const lastResort: Encoder = {
+  name: 'mpeg4',
+  codec: 'mpeg4',
+  pixelFormat: 'yuv420p',
+  clock: 60_000,
+  settings: (plan) => ['-b:v', String(Math.round(plan.bitsPerSecond * (plan.capped ? 1 : 1.5)))],
+};
+
+/** The encoders to try, in order. One that a build lacks fails at once. */
+export const ENCODERS = {
+  android: [...hardware('h264_mediacodec', ['-bitrate_mode', 'vbr']), lastResort],
+  ios: [...hardware('h264_videotoolbox', ['-profile:v', 'high', '-allow_sw', '1']), lastResort],
+  desktop: [x264, openH264, lastResort],
+} satisfies Record<string, Encoder[]>;

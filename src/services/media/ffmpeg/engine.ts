@@ -1,0 +1,34 @@
+import type { LocalFile } from '@/types/files';
+import type { MediaEngine } from '../types';
+import { decodeAudio, encodeSpeech } from './audio';
+import { encodeFrames } from './frames';
+import type { FFmpegRunner } from './runner';
+import { sourceOf } from './source';
+import { readStreams, type Streams } from './streams';
+import { thumbnail } from './thumbnail';
+
+/** The phone's media engine. The pipeline runner and the tests give it desktop FFmpeg instead. */
+export function createFFmpegEngine(runner: FFmpegRunner): MediaEngine {
+  // Transcription reads one file's sound a window at a time.
+  let latest: { file: LocalFile; streams: Streams } | undefined;
+
+  async function streamsOf(file: LocalFile, signal?: AbortSignal) {
+    if (latest?.file.uri === file.uri && latest.file.sizeBytes === file.sizeBytes) return latest.streams;
+    const streams = await readStreams(runner, file, signal);
+    latest = { file, streams };
+    return streams;
+  }
+
+  const open = async (file: LocalFile, signal?: AbortSignal) =>
+    sourceOf(runner, file, await streamsOf(file, signal), signal);
+
+  return {
+    probe: async (file) => (await open(file)).info,
+    thumbnail: async (file) => thumbnail(runner, await open(file)),
+    decodeAudio: async (file, span, signal) =>
+      decodeAudio(runner, file, await streamsOf(file, signal), span, signal),
+    encodeSpeech: (samples, signal) => encodeSpeech(runner, samples, signal),
+    encodeFrames: (job) => encodeFrames(runner, job),
+    burnIn: () => Promise.reject(new Error('Burn-in needs the sprite planner.')),
+  };
+}

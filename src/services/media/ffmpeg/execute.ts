@@ -1,0 +1,86 @@
+import type { ParseKeys } from 'i18next';
+import { AppError, Cancelled, throwIfCancelled } from '@/utils/errors';
+import { fileArg } from './args';
+import type { FFmpegRunner, Program, Run, ScratchFile } from './runner';
+
+/** How long a stopped run may take to end. A hardware encoder that hangs never does. */
+const STOP_GRACE_MS = 600;
+
+export interface Task {
+  args: string[];
+  /** The message for a run that ends badly. */
+  failure: ParseKeys;
+  /** What to send down the input pipe. Each chunk is taken before the next is asked for. */
+  input?: Iterable<Uint8Array>;
+  signal?: AbortSignal;
+  onProgress?: (writtenMs: number) => void;
+}
+
+async function feed(run: Run, input: Iterable<Uint8Array>, isStopped: () => boolean) {
+  for (const chunk of input) {
+    if (!(await run.write(chunk)) || isStopped()) break;
+  }
+  run.endInput();
+}
+
+async function stop(run: Run) {
+  run.stop();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const grace = new Promise((resolve) => (timer = setTimeout(resolve, STOP_GRACE_MS)));
+  await Promise.race([run.finished.catch(() => undefined), grace]);
+  clearTimeout(timer);
+}
+
+async function execute(runner: FFmpegRunner, program: Program, task: Task): Promise<void> {
+  const { signal } = task;
+  throwIfCancelled(signal);
+  let stopped = false;
+  const run = runner.start(program, ['-v', 'error', ...task.args], (ms) => stopped || task.onProgress?.(ms));
+  let onAbort = () => {};
+  const aborted = new Promise<never>((_, reject) => (onAbort = () => reject(new Cancelled())));
+  signal?.addEventListener('abort', onAbort);
+  try {
+    const work = Promise.all([run.finished, feed(run, task.input ?? [], () => stopped)]);
+    const [{ exitCode, log }] = await Promise.race([work, aborted]);
+    const cause = new Error(log);
+    if (log.includes('No space left on device')) throw new AppError('media.errors.noSpace', {}, { cause });
+    if (exitCode !== 0) throw new AppError(task.failure, {}, { cause });
+  } catch (error) {
+    stopped = true;
+    await stop(run);
+    throw error;
+  } finally {
+    stopped = true;
+    signal?.removeEventListener('abort', onAbort);
+  }
+}
+
+export const runFFmpeg = (runner: FFmpegRunner, task: Task, output: ScratchFile): Promise<void> =>
+  execute(runner, 'ffmpeg', { ...task, args: ['-nostdin', '-nostats', ...task.args, fileArg(output)] });
+
+export async function withScratch<T>(
+  runner: FFmpegRunner,
+  extension: string,
+  use: (file: ScratchFile) => Promise<T>,
+): Promise<T> {
+  const file = runner.scratch(extension);
+  try {
+    return await use(file);
+  } finally {
+    file.remove();
+  }
+}
+
+/** Runs FFmpeg for an output small enough to hold in memory. */
+export const ffmpegBytes = (runner: FFmpegRunner, extension: string, task: Task): Promise<Uint8Array> =>
+  withScratch(runner, extension, async (output) => {
+    await runFFmpeg(runner, task, output);
+    return output.bytes();
+  });
+
+/** The report goes through a file: on a phone, standard output arrives as one log message a character. */
+export const ffprobeText = (runner: FFmpegRunner, task: Task): Promise<string> =>
+  withScratch(runner, 'txt', async (report) => {
+    await execute(runner, 'ffprobe', { ...task, args: [...task.args, '-o', fileArg(report)] });
+    return report.text();
+  });
