@@ -1,0 +1,31 @@
+import { type Pace, syllablesMs } from '@/captions/speaking/pace';
+import { spokenParts, syllablesOf } from './draft';
+import type { Draft } from './model';
+
+/** One sentence on the teleprompter, and when it is due at the user's pace. */
+export interface Cue {
+  text: string;
+  startMs: number;
+  endMs: number;
+  startsPart: boolean;
+}
+
+/** A full stop after a title or a currency does not end a sentence. */
+const SENTENCE_END = /(?<=[.!?…]["”’]?)(?<!\b(?:Rs|Mrs?|Ms|Dr|No)\.|(?:^|\s)රු\.)\s+|\n+/;
+/** Keeps time moving through a line with nothing to count, such as a row of dots. */
+const LEAST_CUE_MS = 300;
+
+export function cuesOf(draft: Draft, pace: Pace): Cue[] {
+  let endMs = 0;
+  return spokenParts(draft).flatMap((part) =>
+    part.spoken
+      .split(SENTENCE_END)
+      .map((text) => text.trim())
+      .filter(Boolean)
+      .map((text, index) => {
+        const startMs = endMs;
+        endMs += Math.max(LEAST_CUE_MS, syllablesMs(syllablesOf(text, draft.language), pace));
+        return { text, startMs, endMs, startsPart: index === 0 };
+      }),
+  );
+}

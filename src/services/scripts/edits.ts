@@ -1,0 +1,49 @@
+import type { Draft, Part } from './model';
+
+export function changePart(draft: Draft, id: string, fields: Partial<Omit<Part, 'id'>>): Draft {
+  const change = (part: Part) => (part.id === id ? { ...part, ...fields } : part);
+  return {
+    ...draft,
+    hooks: draft.hooks.map(change),
+    beats: draft.beats.map(change),
+    ending: change(draft.ending),
+  };
+}
+
+/** Adds an empty beat after another, or last. */
+export function addBeat(draft: Draft, id: string, afterId?: string): Draft {
+  const beats = [...draft.beats];
+  const after = beats.findIndex((beat) => beat.id === afterId);
+  beats.splice(after < 0 ? beats.length : after + 1, 0, { id, spoken: '', shot: '' });
+  return { ...draft, beats };
+}
+
+export function deleteBeat(draft: Draft, id: string): Draft {
+  const beats = draft.beats.filter((beat) => beat.id !== id);
+  return beats.length === draft.beats.length ? draft : { ...draft, beats };
+}
+
+export function moveBeat(draft: Draft, id: string, by: number): Draft {
+  const from = draft.beats.findIndex((beat) => beat.id === id);
+  if (from < 0 || !draft.beats[from + by]) return draft;
+  const beats = [...draft.beats];
+  beats.splice(from + by, 0, ...beats.splice(from, 1));
+  return { ...draft, beats };
+}
+
+/** A script for the user to write or paste themselves, which needs no key. */
+export function emptyDraft(
+  target: Pick<Draft, 'language' | 'seconds' | 'title'>,
+  newId: () => string,
+): Draft {
+  const part = () => ({ id: newId(), spoken: '', shot: '' });
+  return {
+    ...target,
+    hooks: [part()],
+    chosenHook: 0,
+    beats: [part()],
+    ending: part(),
+    description: '',
+    hashtags: '',
+  };
+}

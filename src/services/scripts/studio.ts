@@ -1,0 +1,108 @@
+import { isCancelled, throwIfCancelled } from '@/utils/errors';
+import { createStore } from '@/utils/store';
+import { googleOf } from '../google/google';
+import { planOf } from '../plan/plan';
+import { settingsOf } from '../settings/settings';
+import { perWorkspace } from '../workspace/workspace';
+import { findPart, sameDraft } from './draft';
+import { changePart } from './edits';
+import { libraryOf, type NewVersion } from './library';
+import type { Brief, Draft } from './model';
+import { voiceOf } from './preferences';
+import type { ScriptSession } from './session';
+import { paceOf } from './transcripts';
+import { askGoogle } from './writing/ask';
+import type { Change } from './writing/requests';
+import { type Desk, rewritePart, rewriteScript, type WriteOptions, writeScript } from './writing/writer';
+
+export interface Rewriting {
+  /** Null for the whole script. */
+  partId: string | null;
+  cancel: () => void;
+}
+
+/** `late`: the user changed that text meanwhile, so the reply is kept as a version and nothing is replaced. */
+export type RewriteOutcome = { late: false } | { late: true; use: () => Promise<void> };
+
+/** Joins the writer to the user's key, voice, pace and library. */
+export const studioOf = perWorkspace((workspace) => {
+  const library = libraryOf(workspace);
+  /** The rewrite under way in each script. It carries on when the user leaves the editor. */
+  const rewriting = createStore<Readonly<Record<string, Rewriting | undefined>>>({});
+  const mark = (id: string, work?: Rewriting) => rewriting.set({ ...rewriting.get(), [id]: work });
+  workspace.closed.addEventListener('abort', () =>
+    Object.values(rewriting.get()).forEach((work) => work?.cancel()),
+  );
+
+  async function deskFor(brief: Brief): Promise<Desk> {
+    const [voice, settings, google] = [voiceOf(workspace), settingsOf(workspace), googleOf(workspace)];
+    const [pace] = await Promise.all([
+      paceOf(workspace).refresh(),
+      voice.ready,
+      settings.ready,
+      google.ready,
+    ]);
+    const glossary = [voice.get().glossary, ...settings.get().glossary].join('\n');
+    const ask = askGoogle(google.client());
+    return { brief, pace, voice: { ...voice.get(), glossary }, ask, newId: workspace.newId };
+  }
+
+  const recordUse = ({ seconds }: Draft) => void planOf(workspace).recordUsage('script', seconds);
+
+  /** What a reply would change, and whether the text that it replaces is still as it was sent. */
+  async function propose(session: ScriptSession, partId: string | null, change: Change, signal: AbortSignal) {
+    const sent = session.get().draft;
+    const desk = await deskFor(session.brief);
+    const part = partId === null ? undefined : findPart(sent, partId);
+    if (!part) {
+      const { draft } = await rewriteScript(desk, sent, change, { signal });
+      return { sent, apply: () => draft, isCurrent: (now: Draft) => sameDraft(now, sent) };
+    }
+    const fields = await rewritePart(desk, sent, part, change, { signal });
+    return {
+      sent,
+      apply: (now: Draft) => changePart(findPart(now, part.id) ? now : sent, part.id, fields),
+      isCurrent(now: Draft) {
+        const current = findPart(now, part.id);
+        return current?.spoken === part.spoken && current.shot === part.shot;
+      },
+    };
+  }
+
+  return {
+    rewriting: { get: rewriting.get, subscribe: rewriting.subscribe },
+
+    /** Writes and stores a script. Cancelling during its repair keeps the first draft. */
+    async write(brief: Brief, options: WriteOptions = {}): Promise<{ id: string; repairError?: unknown }> {
+      const { draft, other, repairError } = await writeScript(await deskFor(brief), options);
+      const versions: NewVersion[] = [{ reason: 'first', draft }];
+      if (other) versions.push({ reason: 'otherDraft', draft: other });
+      const id = await library.create(brief, draft, versions);
+      recordUse(draft);
+      return { id, repairError: isCancelled(repairError) ? undefined : repairError };
+    },
+
+    /** Rewrites one part, or all for a null `partId`. It replaces any rewrite under way in that script. */
+    async rewrite(session: ScriptSession, partId: string | null, change: Change): Promise<RewriteOutcome> {
+      const abort = new AbortController();
+      const work = { partId, cancel: () => abort.abort() };
+      rewriting.get()[session.id]?.cancel();
+      mark(session.id, work);
+      try {
+        const { sent, apply, isCurrent } = await propose(session, partId, change, abort.signal);
+        throwIfCancelled(abort.signal);
+        recordUse(sent);
+        if (isCurrent(session.get().draft)) await session.keep('beforeRewrite');
+        // Storing the version took time, in which the user may have typed.
+        if (isCurrent(session.get().draft)) {
+          session.edit(apply);
+          return { late: false };
+        }
+        await library.addVersion(session.id, { reason: 'lateReply', draft: apply(session.get().draft) });
+        return { late: true, use: () => session.restore(apply(session.get().draft)) };
+      } finally {
+        if (rewriting.get()[session.id] === work) mark(session.id);
+      }
+    },
+  };
+});

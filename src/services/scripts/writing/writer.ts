@@ -1,0 +1,179 @@
+import type { GenerateRequest } from '@/api/google/wire';
+import { AppError, throwIfCancelled } from '@/utils/errors';
+import { clamp } from '@/utils/numbers';
+import { briefProblems, lengthProblem } from '../brief';
+import { fitOf, partMs, spokenText } from '../draft';
+import { type Draft, type Part, SCRIPT_LIMITS, SCRIPT_SECONDS } from '../model';
+import { blankInvented } from './invented';
+import { languageFault } from './language';
+import { readDraft, readPart } from './reply';
+import {
+  type Change,
+  type Commission,
+  givenText,
+  newScriptRequest,
+  rewritePartRequest,
+  rewriteScriptRequest,
+  type Target,
+} from './requests';
+
+export interface Desk extends Commission {
+  ask(request: GenerateRequest, signal?: AbortSignal): Promise<{ text: string; truncated: boolean }>;
+  newId: () => string;
+}
+
+export type Stage = 'writing' | 'fitting' | 'correcting';
+
+export interface WriteOptions {
+  signal?: AbortSignal;
+  onStage?: (stage: Stage) => void;
+}
+
+export interface Written {
+  draft: Draft;
+  /** The draft that lost to it, where a repair was tried. */
+  other?: Draft;
+  /** Why the repair did not happen. The first draft stands. */
+  repairError?: unknown;
+}
+
+const LENGTH_FACTORS: Partial<Record<Change['kind'], number>> = { shorter: 0.7, longer: 1.4 };
+/** The length to ask for when the part to rewrite is empty. */
+const NEW_PART_SECONDS = 8;
+
+/** Asks a second time when the reply is unusable. Google's own failures are left to the caller. */
+async function askFor<T>(
+  desk: Desk,
+  request: GenerateRequest,
+  read: (text: string) => T,
+  { signal, tries }: { signal?: AbortSignal; tries: number },
+): Promise<T> {
+  const reply = await desk.ask(request, signal);
+  throwIfCancelled(signal);
+  try {
+    return read(reply.truncated ? wholeParts(reply.text) : reply.text);
+  } catch (cause) {
+    if (tries > 1) return askFor(desk, request, read, { signal, tries: tries - 1 });
+    throw reply.truncated ? new AppError('scripts.errors.truncated', {}, { cause }) : cause;
+  }
+}
+
+/** Drops what follows the last closed part, which would otherwise pass as a sentence that stops halfway. */
+const wholeParts = (text: string) => text.slice(0, text.lastIndexOf('}') + 1);
+
+const reader = (desk: Desk, target: Target, given: string) => (text: string) =>
+  readDraft(text, target, { censor: blankInvented(given, target.language), newId: desk.newId });
+
+const faultOf = (draft: Draft) => languageFault(spokenText(draft), draft.language);
+
+/** Lower is better: the right language first, then the right register, then the nearer length. */
+function badness(draft: Draft, desk: Desk): number {
+  const { offMs, targetMs } = fitOf(draft, desk.pace);
+  const fault = faultOf(draft);
+  return (fault === 'language' ? 2000 : fault ? 1000 : 0) + Math.abs(offMs) / targetMs;
+}
+
+/** Spends at most one more request on a draft's language and length. No failure here loses the draft. */
+async function repair(
+  desk: Desk,
+  draft: Draft,
+  options: WriteOptions & { length: boolean },
+): Promise<Written> {
+  const fault = faultOf(draft);
+  if (!fault && (!options.length || fitOf(draft, desk.pace).fits)) return { draft };
+  options.onStage?.(fault ? 'correcting' : 'fitting');
+  try {
+    const request = rewriteScriptRequest(desk, draft, { kind: 'fit' }, draft, fault);
+    const read = reader(desk, draft, givenText(desk, draft));
+    const second = await askFor(desk, request, read, { signal: options.signal, tries: 1 });
+    return badness(second, desk) < badness(draft, desk)
+      ? { draft: second, other: draft }
+      : { draft, other: second };
+  } catch (repairError) {
+    return { draft, repairError };
+  }
+}
+
+function refuse(problem: AppError | undefined): void {
+  if (problem) throw problem;
+}
+
+export async function writeScript(desk: Desk, options: WriteOptions = {}): Promise<Written> {
+  refuse(Object.values(briefProblems(desk.brief))[0]);
+  options.onStage?.('writing');
+  const read = reader(desk, desk.brief, givenText(desk));
+  const draft = await askFor(desk, newScriptRequest(desk), read, { signal: options.signal, tries: 2 });
+  return repair(desk, draft, { ...options, length: true });
+}
+
+function checkRewrite(draft: Draft, change: Change): void {
+  refuse(lengthProblem(spokenText(draft), SCRIPT_LIMITS.spoken));
+  if (change.kind === 'own') refuse(lengthProblem(change.instruction, SCRIPT_LIMITS.instruction));
+}
+
+const languageAfter = (change: Change, draft: Draft) =>
+  change.kind === 'language' ? change.language : draft.language;
+
+/** Shorter and Longer move the target with them, so that the result is not flagged for missing the old one. */
+export async function rewriteScript(
+  desk: Desk,
+  draft: Draft,
+  change: Change,
+  options: WriteOptions = {},
+): Promise<Written> {
+  checkRewrite(draft, change);
+  if (!spokenText(draft)) throw new AppError('scripts.errors.emptyScript');
+  const factor = LENGTH_FACTORS[change.kind];
+  const scaled = factor && Math.round((fitOf(draft, desk.pace).totalMs * factor) / 1000);
+  const asked = { language: languageAfter(change, draft), seconds: scaled ?? draft.seconds };
+  const target = { ...asked, seconds: clamp(asked.seconds, SCRIPT_SECONDS.least, SCRIPT_SECONDS.most) };
+
+  const request = rewriteScriptRequest(desk, draft, change, asked);
+  const read = reader(desk, target, givenText(desk, draft, change));
+  const result = await askFor(desk, request, read, { signal: options.signal, tries: 2 });
+  const kept = {
+    ...result,
+    title: result.title || draft.title,
+    description: result.description || draft.description,
+    hashtags: result.hashtags || draft.hashtags,
+  };
+  // The user's own instruction may ask for any language or length.
+  if (change.kind === 'own') return { draft: kept };
+  return repair(desk, kept, { ...options, length: change.kind === 'fit' || change.kind === 'language' });
+}
+
+export async function rewritePart(
+  desk: Desk,
+  draft: Draft,
+  part: Part,
+  change: Change,
+  { signal }: WriteOptions = {},
+): Promise<Omit<Part, 'id'>> {
+  checkRewrite(draft, change);
+  const seconds = partMs(part, draft.language, desk.pace) / 1000 || NEW_PART_SECONDS;
+  const target = {
+    language: languageAfter(change, draft),
+    seconds: seconds * (LENGTH_FACTORS[change.kind] ?? 1),
+  };
+  const censor = blankInvented(givenText(desk, draft, change), target.language);
+  const attempt = (again: boolean) =>
+    askFor(
+      desk,
+      rewritePartRequest(desk, draft, part, change, target, again),
+      (text) => readPart(text, censor),
+      {
+        signal,
+        tries: again ? 1 : 2,
+      },
+    );
+  // A part that the user keeps in another language than the script's may stay in it.
+  const checked =
+    change.kind === 'language' || (change.kind !== 'own' && !languageFault(part.spoken, draft.language));
+  const isWrong = ({ spoken }: Omit<Part, 'id'>) =>
+    checked && languageFault(spoken, target.language) === 'language';
+
+  const first = await attempt(false);
+  const result = isWrong(first) ? await attempt(true) : first;
+  if (isWrong(result)) throw new AppError('scripts.errors.wrongLanguage');
+  return { spoken: result.spoken, shot: result.shot || part.shot };
+}
