@@ -2,7 +2,7 @@ import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { BODY_LIMIT_BYTES } from '../contract/api';
 import type { Config } from './config';
@@ -14,7 +14,7 @@ export async function createApp(config: Config, db: Database): Promise<FastifyIn
   const app = Fastify({
     logger: true,
     // Fastify's own request lines hold the address and its query, where a careless client may put a token.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 15_000,
     trustProxy: config.trustedProxies.length ? config.trustedProxies : false,

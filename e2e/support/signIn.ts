@@ -46,7 +46,7 @@ export async function buyPro(page, plan = 'Yearly') {
     await page.getByRole('button', { name: /^Subscription/ }).click();
   }
   await paywall.getByText(plan, { exact: true }).click();
-  await paywall.getByRole('button', { name: /^Get Pro/ }).click();
+  await page.getByRole('button', { name: /^Get Pro/ }).click();
   await expect(paywall).toBeHidden();
   if (fromTabs) await openTab(page, 'Home');
 }

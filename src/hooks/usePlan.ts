@@ -1,0 +1,5 @@
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { planOf, type PlanState } from '@/services/plan/plan';
+import { useStore } from './useStore';
+
+export const usePlan = (): PlanState => useStore(planOf(useWorkspace()));

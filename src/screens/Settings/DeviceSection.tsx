@@ -1,0 +1,37 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/components';
+import { InterfaceLanguageSwitch } from '@/components/InterfaceLanguageSwitch';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { formatBytes } from '@/utils/format';
+import { logFailure } from '@/utils/log';
+import { Section } from './Section';
+
+export function DeviceSection() {
+  const { t } = useTranslation();
+  const { files } = useWorkspace();
+  const [bytes, setBytes] = useState<[used: number, free: number]>();
+  useFocusEffect(
+    useCallback(() => {
+      Promise.all([files.usedBytes(), files.freeBytes()]).then(setBytes, (error) =>
+        logFailure('measure storage', error),
+      );
+    }, [files]),
+  );
+
+  return (
+    <Section title={t('account.settings.device')}>
+      <ListRow icon="language" label={t('account.settings.interfaceLanguage')} />
+      <InterfaceLanguageSwitch />
+      <ListRow
+        icon="server"
+        label={t('account.settings.storage')}
+        description={
+          bytes &&
+          t('account.settings.storageText', { used: formatBytes(bytes[0]), free: formatBytes(bytes[1]) })
+        }
+      />
+    </Section>
+  );
+}
