@@ -12,11 +12,22 @@ export const captionStyleSchema = z.object({
   /** Points on a frame whose shorter side is 1080. */
   sizePt: z.number().positive(),
   color: colour,
+  /** `widthEm` is how far the outline stands out from a letter, as a share of the text size. */
   outline: z.object({ color: colour, widthEm: z.number().nonnegative() }).nullable(),
   background: colour.nullable(),
   /** The colour that marks the word being spoken. */
   highlight: colour.nullable(),
   smart: z.string().nullable(),
   animation: z.string().nullable(),
+  /** Draws English in capitals. The text itself is unchanged. */
+  uppercase: z.boolean().optional(),
+  /** A drop shadow or, with a bright colour and no offset, a glow. */
+  shadow: z
+    .object({ color: colour, blurEm: z.number().nonnegative(), xEm: z.number(), yEm: z.number() })
+    .optional(),
+  /** One panel behind the whole caption, or (the default) a plate that hugs each line. */
+  backgroundShape: z.enum(['lines', 'block']).optional(),
+  /** What takes the highlight colour. The default is the word's letters. */
+  highlightShape: z.enum(['letters', 'pill', 'underline']).optional(),
 });
 export type CaptionStyle = z.infer<typeof captionStyleSchema>;

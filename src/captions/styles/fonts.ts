@@ -1,0 +1,40 @@
+export type FontScript = 'sinhala' | 'latin';
+
+export interface FontInfo {
+  id: string;
+  family: string;
+  script: FontScript;
+}
+
+/** `scale` evens out how large the families look at one size, so that any Sinhala font sits well beside any English one. */
+export const BUNDLED_FONTS = [
+  { id: 'noto-sans-sinhala', family: 'Noto Sans Sinhala', script: 'sinhala', scale: 0.96 },
+  { id: 'yaldevi', family: 'Yaldevi', script: 'sinhala', scale: 1.04 },
+  { id: 'gemunu-libre', family: 'Gemunu Libre', script: 'sinhala', scale: 1.2 },
+  { id: 'abhaya-libre', family: 'Abhaya Libre', script: 'sinhala', scale: 1.18 },
+  { id: 'noto-serif-sinhala', family: 'Noto Serif Sinhala', script: 'sinhala', scale: 0.96 },
+  { id: 'stick-no-bills', family: 'Stick No Bills', script: 'sinhala', scale: 1.14 },
+  { id: 'poppins', family: 'Poppins', script: 'latin', scale: 1 },
+  { id: 'montserrat', family: 'Montserrat', script: 'latin', scale: 0.98 },
+  { id: 'inter', family: 'Inter', script: 'latin', scale: 1 },
+  { id: 'anton', family: 'Anton', script: 'latin', scale: 0.92 },
+  { id: 'fredoka', family: 'Fredoka', script: 'latin', scale: 1.06 },
+  { id: 'bangers', family: 'Bangers', script: 'latin', scale: 1.08 },
+  { id: 'dm-serif-display', family: 'DM Serif Display', script: 'latin', scale: 1.08 },
+  { id: 'courier-prime', family: 'Courier Prime', script: 'latin', scale: 1.06 },
+] as const satisfies readonly (FontInfo & { scale: number })[];
+
+export const EMOJI_FONT_ID = 'twemoji';
+
+export type BundledFontId = (typeof BUNDLED_FONTS)[number]['id'] | typeof EMOJI_FONT_ID;
+
+/** These draw the characters that a chosen font lacks, and stand in for a font that was removed. */
+export const FALLBACK_FONT_IDS = {
+  sinhala: 'noto-sans-sinhala',
+  latin: 'inter',
+} as const satisfies Record<FontScript, BundledFontId>;
+
+export const bundledFont = (id: string) => BUNDLED_FONTS.find((font) => font.id === id);
+
+export const isBundledFontId = (id: string): id is BundledFontId =>
+  id === EMOJI_FONT_ID || bundledFont(id) !== undefined;

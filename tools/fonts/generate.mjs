@@ -1,0 +1,67 @@
+/**
+ * Puts every caption font into `src/assets/fonts/generated` as `ID.ttf`, with their licences in `licences.json`.
+ * Several families are published only as WOFF2, which Skia on Android cannot read. Quick when nothing changed.
+ */
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+const require = createRequire(import.meta.url);
+const here = dirname(fileURLToPath(import.meta.url));
+const folder = join(here, '../../src/assets/fonts/generated');
+
+const expo = (name, weight, file) => ({
+  package: `@expo-google-fonts/${name}`,
+  font: `${weight}/${file}_${weight}.ttf`,
+  licence: 'LICENSE_FONT',
+});
+const fontsource = (name, weight) => ({
+  package: `@fontsource/${name}`,
+  font: `files/${name}-sinhala-${weight}-normal.woff2`,
+  licence: 'LICENSE',
+});
+
+const SOURCES = {
+  'noto-sans-sinhala': expo('noto-sans-sinhala', '800ExtraBold', 'NotoSansSinhala'),
+  yaldevi: fontsource('yaldevi', 700),
+  'gemunu-libre': fontsource('gemunu-libre', 800),
+  'abhaya-libre': expo('abhaya-libre', '800ExtraBold', 'AbhayaLibre'),
+  'noto-serif-sinhala': fontsource('noto-serif-sinhala', 800),
+  'stick-no-bills': fontsource('stick-no-bills', 800),
+  poppins: expo('poppins', '700Bold', 'Poppins'),
+  montserrat: expo('montserrat', '800ExtraBold', 'Montserrat'),
+  inter: expo('inter', '700Bold', 'Inter'),
+  anton: expo('anton', '400Regular', 'Anton'),
+  fredoka: expo('fredoka', '600SemiBold', 'Fredoka'),
+  bangers: expo('bangers', '400Regular', 'Bangers'),
+  'dm-serif-display': expo('dm-serif-display', '400Regular', 'DMSerifDisplay'),
+  'courier-prime': expo('courier-prime', '700Bold', 'CourierPrime'),
+  twemoji: { package: 'twemoji-colr-font', font: 'twemoji.woff2', licence: 'LICENSE' },
+};
+
+const inPackage = (source, file) => join(here, '../../node_modules', source.package, file);
+
+/** Test workers and the bundler may run this at once, so no reader must see half a file. */
+function write(name, content) {
+  const partial = join(folder, `${name}.${process.pid}.partial`);
+  writeFileSync(partial, content);
+  renameSync(partial, join(folder, name));
+}
+
+const versions = Object.values(SOURCES).map((source) => require(inPackage(source, 'package.json')).version);
+const stamp = createHash('sha256').update(JSON.stringify([SOURCES, versions])).digest('hex');
+const stampFile = join(folder, 'stamp');
+
+if (!existsSync(stampFile) || readFileSync(stampFile, 'utf8') !== stamp) {
+  mkdirSync(folder, { recursive: true });
+  const licences = {};
+  for (const [id, source] of Object.entries(SOURCES)) {
+    const font = readFileSync(inPackage(source, source.font));
+    write(`${id}.ttf`, source.font.endsWith('.woff2') ? await require('wawoff2/decompress')(font) : font);
+    licences[id] = readFileSync(inPackage(source, source.licence), 'utf8');
+  }
+  write('licences.json', JSON.stringify(licences));
+  write('stamp', stamp);
+}
