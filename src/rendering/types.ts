@@ -1,4 +1,83 @@
-/** The one caption renderer, with its fonts loaded. */
-export interface CaptionRenderer {
+import type { SkCanvas, SkPicture, Skia } from '@shopify/react-native-skia';
+import type { Timeline } from '@/captions/animations/timeline';
+import type { Look, Segment, Size } from '@/captions/model';
+
+export type SkiaApi = typeof Skia;
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Rect extends Point, Size {}
+
+/** A picture in memory that is repainted a part at a time. */
+export interface Raster {
+  /** Straight-alpha RGBA. */
+  pixels: Uint8Array;
+  /** Clears an area of whole pixels and paints it anew. */
+  repaint(area: Rect, paint: (canvas: SkCanvas) => void): void;
+  dispose(): void;
+}
+
+/** Skia as one platform offers it. */
+export interface Graphics {
+  Skia: SkiaApi;
+  createRaster(size: Size): Raster;
+}
+
+/** A word as drawn. Every word's back goes down before any front, so no outline or shadow covers a letter. */
+export interface Face {
+  back: SkPicture;
+  front: SkPicture;
+}
+
+/** A word, or a part of one that is too long for a line. Lengths are frame pixels from the caption's centre. */
+export interface PlacedWord extends Point, Size {
+  text: string;
+  /** Its place in the segment. */
+  index: number;
+  line: number;
+  /** Its text size. */
+  em: number;
+  /** The slant and tilt that a smart style gives it. */
+  lean: number;
+  turn: number;
+  room: number;
+  /** Holds all of its ink, around its own centre and before any motion. */
+  ink: Rect;
+}
+
+/** Where everything in a caption goes. */
+export interface Arrangement {
+  frame: Size;
+  /** Where the look asks for the centre, and how far it can go before the caption would leave the frame. */
+  anchor: Point;
+  range: Rect;
+  /** The caption's size, as the user sees and drags it. */
+  box: Size;
+  /** Holds every pixel drawn at any time, around the centre. */
+  reach: Rect;
+  em: number;
+  words: PlacedWord[];
+  background: { shape: 'lines' | 'block'; padding: Point } | null;
+}
+
+/** All that drawing a caption needs. It is plain data and immutable pictures, so any thread can use it. */
+export interface CaptionLayout extends Arrangement {
+  timeline: Timeline;
+  animation: string | null;
+  /** For each placed word. `lit` has a face for each typing step, else one, or none without a highlight. */
+  faces: { resting: Face; lit: Face[] }[];
+  backgroundColor: string | null;
+  travellingPillColor: string | null;
+}
+
+/** The one caption renderer, with its fonts loaded. It works on the JavaScript thread. */
+export interface CaptionRenderer extends Graphics {
+  /** Measures without drawing. */
+  arrange(segment: Segment, look: Look, frame: Size): Arrangement;
+  /** The caller owns the result, and frees it with `disposeLayout`. It outlives the renderer. */
+  layout(segment: Segment, look: Look, frame: Size): CaptionLayout;
   dispose(): void;
 }

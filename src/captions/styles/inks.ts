@@ -1,0 +1,66 @@
+import { animationOf } from '../animations';
+import { inkOn, isDark, opacityOf, readsOn, shadeFor } from './colours';
+import type { CaptionStyle } from './schema';
+import type { Emphasis } from './smart';
+
+const LENT_HIGHLIGHT = { letters: '#FFE11A', pill: '#7C3AED' };
+
+/** Everything that goes into drawing one word, from the back to the front. */
+export interface Ink {
+  pill?: string;
+  underline?: string;
+  shadow?: CaptionStyle['shadow'];
+  outline: CaptionStyle['outline'];
+  color: string;
+}
+
+/** A style with its gaps filled, so that any mix of the user's choices stays legible. */
+export interface Palette {
+  plain: Ink;
+  /** What the letters are read against. */
+  ground: string;
+  highlight: string | null;
+  highlightShape: NonNullable<CaptionStyle['highlightShape']> | 'travellingPill';
+}
+
+export function paletteOf(style: CaptionStyle): Palette {
+  const animation = animationOf(style.animation);
+  const outline = style.outline?.widthEm ? style.outline : null;
+  const panel = style.background !== null && opacityOf(style.background) >= 0.4 ? style.background : null;
+  const ground = outline?.color ?? panel ?? inkOn(style.color);
+
+  // Bare letters would vanish on footage of their own tone, so they get a halo of the opposite one.
+  const halo = { color: isDark(style.color) ? '#FFFFFF' : '#000000', blurEm: 0.07, xEm: 0, yEm: 0.02 };
+  const ownShadowServes = style.shadow && (outline || readsOn(style.color, style.shadow.color));
+  const shadow = ownShadowServes ? style.shadow : outline || panel ? undefined : halo;
+
+  const pill = animation?.travellingPill || style.highlightShape === 'pill';
+  const lent = pill ? LENT_HIGHLIGHT.pill : shadeFor(LENT_HIGHLIGHT.letters, ground);
+  return {
+    plain: { color: style.color, outline, shadow },
+    ground,
+    highlight: style.highlight ?? (animation?.needsHighlight ? lent : null),
+    highlightShape: animation?.travellingPill ? 'travellingPill' : (style.highlightShape ?? 'letters'),
+  };
+}
+
+const sticker = (pill: string): Ink => ({ pill, color: inkOn(pill), outline: null });
+
+/** A word that is not being spoken. */
+export function restingInk({ plain, ground }: Palette, { badge, color }: Emphasis): Ink {
+  if (badge) return sticker(badge);
+  return color ? { ...plain, color: shadeFor(color, ground) } : plain;
+}
+
+/** The word being spoken. Null if it looks no different. */
+export function spokenInk(palette: Palette, emphasis: Emphasis): Ink | null {
+  const { highlight, highlightShape } = palette;
+  if (highlight === null) return null;
+  if (emphasis.badge) return sticker(highlight);
+  const resting = restingInk(palette, emphasis);
+  if (highlightShape === 'letters') return { ...resting, color: highlight };
+  if (highlightShape === 'underline') return { ...resting, underline: highlight };
+  const keepsLook = resting.outline !== null || readsOn(resting.color, highlight);
+  const letters = keepsLook ? { ...resting, shadow: undefined } : { color: inkOn(highlight), outline: null };
+  return highlightShape === 'pill' ? { ...letters, pill: highlight } : letters;
+}

@@ -1,0 +1,12 @@
+import { Skia } from '@shopify/react-native-skia';
+import type { CanvasKit } from 'canvaskit-wasm';
+import { createCanvasKitRaster } from './canvasKitRaster';
+import type { Graphics } from './types';
+
+/** `LoadSkiaWeb` leaves it there before the app starts. */
+const loadedKit = () => (globalThis as unknown as { CanvasKit: CanvasKit }).CanvasKit;
+
+export const graphics: Graphics = {
+  Skia,
+  createRaster: (size) => createCanvasKitRaster(loadedKit(), Skia, size),
+};

@@ -1,0 +1,73 @@
+import type { SkTypeface } from '@shopify/react-native-skia';
+import { animationOf } from '@/captions/animations';
+import { timelineOf, typingSteps } from '@/captions/animations/timeline';
+import type { Look, Segment, Size } from '@/captions/model';
+import { paletteOf, restingInk, spokenInk } from '@/captions/styles/inks';
+import { emphasesOf } from '@/captions/styles/smart';
+import { splitUnits } from '@/captions/units';
+import { arrange, lineMetricsOf } from './arrange';
+import { recordFace } from './faces';
+import { createShaper } from './shaper';
+import type { CaptionLayout, CaptionRenderer, Graphics, SkiaApi } from './types';
+
+/** Null when the bytes are no font that Skia can use. */
+export function openTypeface(Skia: SkiaApi, bytes: Uint8Array): SkTypeface | null {
+  const data = Skia.Data.fromBytes(bytes);
+  const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(data);
+  data.dispose();
+  return typeface;
+}
+
+/** The word as it stands after each step of typing. A unit is never split. */
+function typedTexts(text: string): string[] {
+  const units = splitUnits(text);
+  const steps = typingSteps(text);
+  return Array.from({ length: steps }, (_, step) =>
+    units.slice(0, Math.ceil(((step + 1) * units.length) / steps)).join(''),
+  );
+}
+
+/** `typefaces` holds the fonts by id, and stays the caller's. A style whose font is not there falls back. */
+export function createCaptionRenderer(
+  graphics: Graphics,
+  typefaces: ReadonlyMap<string, SkTypeface>,
+): CaptionRenderer {
+  const shaper = createShaper(graphics.Skia, typefaces);
+
+  function layout(segment: Segment, look: Look, frame: Size): CaptionLayout {
+    const { style } = look;
+    const arrangement = arrange(shaper, segment, look, frame);
+    const palette = paletteOf(style);
+    const emphases = emphasesOf(style.smart, segment.words);
+    const pen = {
+      Skia: graphics.Skia,
+      shaper,
+      fonts: style,
+      baseline: lineMetricsOf(segment, look).baseline,
+    };
+    const faces = arrangement.words.map((word) => {
+      const emphasis = emphases[word.index] ?? {};
+      const resting = restingInk(palette, emphasis);
+      const spoken = spokenInk(palette, emphasis);
+      const lit = animationOf(style.animation)?.typed
+        ? typedTexts(word.text).map((typed) => recordFace(pen, word, spoken ?? resting, typed))
+        : spoken && [recordFace(pen, word, spoken)];
+      return { resting: recordFace(pen, word, resting), lit: lit ?? [] };
+    });
+    return {
+      ...arrangement,
+      faces,
+      timeline: timelineOf(segment, style),
+      animation: style.animation,
+      backgroundColor: style.background,
+      travellingPillColor: palette.highlightShape === 'travellingPill' ? palette.highlight : null,
+    };
+  }
+
+  return {
+    ...graphics,
+    arrange: (segment, look, frame) => arrange(shaper, segment, look, frame),
+    layout,
+    dispose: () => shaper.dispose(),
+  };
+}

@@ -1,0 +1,25 @@
+export interface Run {
+  kind: 'sinhala' | 'latin' | 'emoji';
+  text: string;
+}
+
+// ©, ® and ™ are emoji only when a variation selector asks for it.
+const PICTOGRAPH = /(?![©®™](?!\uFE0F))\p{Extended_Pictographic}|\p{Regional_Indicator}|[\d#*]\uFE0F?\u20E3/u;
+const EMOJI = `(?:(?:${PICTOGRAPH.source})[\\uFE0F\\u200D\\u{1F3FB}-\\u{1F3FF}\\u{E0020}-\\u{E007F}]*)+`;
+const SINHALA = '[\\u0D80-\\u0DFF][\\u0D80-\\u0DFF\\u200C\\u200D]*';
+const SPECIAL_RUN = new RegExp(`(${EMOJI})|${SINHALA}`, 'gu');
+
+export const hasEmoji = (text: string): boolean => PICTOGRAPH.test(text);
+
+/** Cuts text where its font changes. A joiner stays with the letters or emoji that it joins. */
+export function splitRuns(text: string): Run[] {
+  const runs: Run[] = [];
+  let done = 0;
+  for (const match of text.matchAll(SPECIAL_RUN)) {
+    if (match.index > done) runs.push({ kind: 'latin', text: text.slice(done, match.index) });
+    runs.push({ kind: match[1] ? 'emoji' : 'sinhala', text: match[0] });
+    done = match.index + match[0].length;
+  }
+  if (done < text.length) runs.push({ kind: 'latin', text: text.slice(done) });
+  return runs;
+}

@@ -1,0 +1,111 @@
+import type { SkCanvas, SkPaint, SkParagraph, SkTypeface } from '@shopify/react-native-skia';
+import { bundledFont, EMOJI_FONT_ID, FALLBACK_FONT_IDS } from '@/captions/styles/fonts';
+import type { CaptionStyle } from '@/captions/styles/schema';
+import { clamp } from '@/utils/numbers';
+import { splitRuns, type Run } from './runs';
+import type { SkiaApi } from './types';
+
+/** Text is shaped at this one size and scaled as it is drawn, so that it wraps alike at every resolution. */
+export const EM = 100;
+
+const UNBOUNDED_WIDTH = 1_000_000;
+const MOST_CACHED_MEASURES = 4000;
+const EMOJI_SCALE = 0.95;
+
+export type FontChoice = Pick<CaptionStyle, 'sinhalaFontId' | 'englishFontId'>;
+
+/** As shares of the text size. `above` and `below` bound the ink, from the baseline. */
+export interface Measure {
+  width: number;
+  above: number;
+  below: number;
+}
+
+export interface Shaper {
+  measure(text: string, fonts: FontChoice): Measure;
+  /** Paints from the left end of the baseline. Emoji keep their own colours, or are left out. */
+  paint(canvas: SkCanvas, text: string, fonts: FontChoice, how: { paint: SkPaint; emoji: boolean }): void;
+  dispose(): void;
+}
+
+/** Shapes with Skia Paragraph alone: `drawText` and letter spacing both break Sinhala. */
+export function createShaper(Skia: SkiaApi, typefaces: ReadonlyMap<string, SkTypeface>): Shaper {
+  const provider = Skia.TypefaceFontProvider.Make();
+  const extents = new Map<string, Omit<Measure, 'width'>>();
+  for (const [id, typeface] of typefaces) {
+    provider.registerFont(typeface, id);
+    const font = Skia.Font(typeface, EM);
+    const { bounds, ascent, descent } = font.getMetrics();
+    font.dispose();
+    extents.set(id, {
+      above: clamp(-(bounds?.y ?? ascent) / EM, 0.8, 1.5),
+      below: clamp((bounds ? bounds.y + bounds.height : descent) / EM, 0.2, 0.9),
+    });
+  }
+
+  // One builder keeps one shaping cache, so a word's outline, shadow and colours are shaped once.
+  const builder = Skia.ParagraphBuilder.Make({ disableHinting: true }, provider);
+  const solid = Skia.Paint();
+  const invisible = Skia.Paint();
+  invisible.setAlphaf(0);
+  const measures = new Map<string, Measure>();
+
+  function fontsFor({ kind }: Run, { sinhalaFontId, englishFontId }: FontChoice) {
+    const { sinhala, latin } = FALLBACK_FONT_IDS;
+    const wanted = {
+      sinhala: [sinhalaFontId, sinhala],
+      latin: [englishFontId, latin, sinhala],
+      emoji: [EMOJI_FONT_ID, latin],
+    }[kind];
+    const families = wanted.filter((id) => typefaces.has(id));
+    const first = families[0] ?? latin;
+    return { families, first, scale: kind === 'emoji' ? EMOJI_SCALE : (bundledFont(first)?.scale ?? 1) };
+  }
+
+  function shape(text: string, fonts: FontChoice, paint: SkPaint, emoji: boolean): SkParagraph {
+    builder.reset();
+    for (const run of splitRuns(text)) {
+      const { families, scale } = fontsFor(run, fonts);
+      const foreground = run.kind !== 'emoji' ? paint : emoji ? solid : invisible;
+      // Without a background paint, the web build makes one for each run and never frees it.
+      builder.pushStyle({ fontFamilies: families, fontSize: EM * scale }, foreground, invisible);
+      builder.addText(run.text);
+      builder.pop();
+    }
+    const paragraph = builder.build();
+    paragraph.layout(UNBOUNDED_WIDTH);
+    return paragraph;
+  }
+
+  function measure(text: string, fonts: FontChoice): Measure {
+    const paragraph = shape(text, fonts, solid, true);
+    const size = { width: paragraph.getMaxIntrinsicWidth() / EM, above: 0, below: 0 };
+    paragraph.dispose();
+    for (const run of splitRuns(text)) {
+      const { first, scale } = fontsFor(run, fonts);
+      size.above = Math.max(size.above, (extents.get(first)?.above ?? 1) * scale);
+      size.below = Math.max(size.below, (extents.get(first)?.below ?? 0.4) * scale);
+    }
+    return size;
+  }
+
+  return {
+    measure(text, fonts) {
+      const key = `${fonts.sinhalaFontId} ${fonts.englishFontId} ${text}`;
+      if (measures.size >= MOST_CACHED_MEASURES) measures.clear();
+      const size = measures.get(key) ?? measure(text, fonts);
+      measures.set(key, size);
+      return size;
+    },
+    paint(canvas, text, fonts, { paint, emoji }) {
+      const paragraph = shape(text, fonts, paint, emoji);
+      paragraph.paint(canvas, 0, -(paragraph.getLineMetrics()[0]?.baseline ?? 0));
+      paragraph.dispose();
+    },
+    dispose() {
+      // Only the web's builder can be freed by hand.
+      (builder as { dispose?: () => void }).dispose?.();
+      for (const each of [solid, invisible, provider]) each.dispose();
+    },
+  };
+}
