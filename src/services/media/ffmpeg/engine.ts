@@ -1,6 +1,9 @@
+import { planSprites } from '@/rendering/sprites';
 import type { LocalFile } from '@/types/files';
+import { planOutput } from '../outputPlan';
 import type { MediaEngine } from '../types';
 import { decodeAudio, encodeSpeech } from './audio';
+import { burnSprites } from './burnIn';
 import { encodeFrames } from './frames';
 import type { FFmpegRunner } from './runner';
 import { sourceOf } from './source';
@@ -29,6 +32,15 @@ export function createFFmpegEngine(runner: FFmpegRunner): MediaEngine {
       decodeAudio(runner, file, await streamsOf(file, signal), span, signal),
     encodeSpeech: (samples, signal) => encodeSpeech(runner, samples, signal),
     encodeFrames: (job) => encodeFrames(runner, job),
-    burnIn: () => Promise.reject(new Error('Burn-in needs the sprite planner.')),
+    async burnIn({ source: file, captions, renderer, shrink, signal, onProgress }) {
+      const source = await open(file, signal);
+      const plan = planOutput(source.info, shrink);
+      const sprites = planSprites(renderer, captions, plan.picture);
+      try {
+        return await burnSprites(runner, source, plan, sprites, { signal, onProgress });
+      } finally {
+        sprites.dispose();
+      }
+    },
   };
 }
