@@ -61,11 +61,11 @@ export const runFFmpeg = (runner: FFmpegRunner, task: Task, output: ScratchFile)
 export async function withScratch<T>(
   runner: FFmpegRunner,
   extension: string,
-  use: (file: ScratchFile) => Promise<T>,
+  work: (file: ScratchFile) => Promise<T>,
 ): Promise<T> {
   const file = runner.scratch(extension);
   try {
-    return await use(file);
+    return await work(file);
   } finally {
     file.remove();
   }

@@ -43,15 +43,15 @@ function standardPicture(video: Stream, frame: Frame): Picture {
   return { filters: [...filters, narrow].join(','), colour: BT709 };
 }
 
-/** Lends `use` the picture's filters, with the file that tone mapping needs in place. */
+/** Lends `work` the picture's filters, with the file that tone mapping needs in place. */
 export function withPicture<T>(
   runner: FFmpegRunner,
   video: Stream,
   frame: Frame,
-  use: (picture: Picture) => Promise<T>,
+  work: (picture: Picture) => Promise<T>,
 ): Promise<T> {
   const transfer = hdrTransferOf(video);
-  if (!transfer) return use(standardPicture(video, frame));
+  if (!transfer) return work(standardPicture(video, frame));
   return withScratch(runner, 'cube', (table) => {
     table.write(toneMapTable(transfer));
     const filters = [
@@ -61,6 +61,6 @@ export function withPicture<T>(
       toneMapFilters(transfer, pathOf(table), frame),
       labelFilter(BT709),
     ];
-    return use({ filters: filters.join(','), colour: BT709 });
+    return work({ filters: filters.join(','), colour: BT709 });
   });
 }

@@ -1,0 +1,77 @@
+import { readFileSync } from 'node:fs';
+import { extname } from 'node:path';
+import { z } from 'zod';
+import { ANIMATION_IDS } from '@/captions/animations';
+import { createCaptions } from '@/captions/create';
+import type { Captions, Look, TimedWord } from '@/captions/model';
+import { DEFAULT_LOOK, STYLE_PRESETS } from '@/captions/styles/presets';
+import { INPUT_LIMITS } from '@/config/limits';
+import { localFile } from '../ffmpeg/desktopMedia';
+
+const time = z.number().nonnegative();
+
+const wordsSchema = z.array(
+  z
+    .object({ text: z.string(), startMs: time, endMs: time, loudnessDb: z.number().optional() })
+    .refine((word) => word.endMs >= word.startMs, { path: ['endMs'], error: 'it is before startMs' }),
+);
+
+function readWords(path: string, bytes: Uint8Array): TimedWord[] {
+  let json: unknown;
+  try {
+    json = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  } catch (cause) {
+    throw new Error(`${path} is not a words file: it is not JSON in UTF-8.`, { cause });
+  }
+  const words = wordsSchema.safeParse(json);
+  if (words.success) return words.data.sort((a, b) => a.startMs - b.startMs);
+  const { path: [index, field = 'entry'] = [], message } = words.error.issues[0]!;
+  const fault =
+    index === undefined
+      ? 'it must be a list of {"text", "startMs", "endMs"}'
+      : `word ${Number(index) + 1}, ${String(field)}: ${message}`;
+  throw new Error(`${path} is not a words file: ${fault}.`);
+}
+
+/** Reads a words file or a subtitle file. What is said after the video ends is left out, with a note. */
+export async function readCaptionsFile(path: string, durationMs = Infinity): Promise<Captions> {
+  if (localFile(path).sizeBytes > INPUT_LIMITS.subtitleBytes) {
+    throw new Error(`${path} is larger than the limit of ${INPUT_LIMITS.subtitleBytes / 2 ** 20} MB.`);
+  }
+  const bytes = readFileSync(path);
+  if (extname(path).toLowerCase() !== '.json') {
+    const { readSubtitles } = await import('@/captions/subtitles');
+    const { segments, look = DEFAULT_LOOK, skipped, pastEnd } = readSubtitles(bytes, { durationMs });
+    if (skipped > 0) console.error(`Cues skipped as empty or invalid: ${skipped}`);
+    if (pastEnd > 0) console.error(`Cues after the end of the video: ${pastEnd}`);
+    return { segments, look, wordsPerCaption: null };
+  }
+  const words = readWords(path, bytes);
+  const inVideo = words.filter((word) => word.startMs < durationMs);
+  const captions = createCaptions(inVideo, { durationMs });
+  if (captions.segments.length === 0) {
+    throw new Error(`${path} has no words${words.length > inVideo.length ? ' before the video ends' : ''}.`);
+  }
+  if (words.length > inVideo.length)
+    console.error(`Words after the end of the video: ${words.length - inVideo.length}`);
+  return captions;
+}
+
+function checkId(kind: string, id: string | undefined, ids: readonly string[]) {
+  if (id !== undefined && !ids.includes(id))
+    throw new Error(`Unknown ${kind} "${id}". Choose one of: ${ids.join(', ')}.`);
+}
+
+/** Checks the ids, and gives the change that they make to a look. */
+export function restyler(ids: { style?: string; animation?: string }): (look: Look) => Look {
+  checkId(
+    'style',
+    ids.style,
+    STYLE_PRESETS.map(({ id }) => id),
+  );
+  checkId('animation', ids.animation, ANIMATION_IDS);
+  return (look) => {
+    const style = STYLE_PRESETS.find(({ id }) => id === ids.style) ?? look.style;
+    return { ...look, style: { ...style, animation: ids.animation ?? style.animation } };
+  };
+}
