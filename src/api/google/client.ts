@@ -1,5 +1,5 @@
 import { LIGHTER_MODELS, MODEL_ALIASES, MODELS, type ModelUse } from '@/config/models';
-import { GoogleError, type GoogleErrorKind } from './errors';
+import { failedAs, GoogleError, type GoogleErrorKind } from './errors';
 import { type Content, readReply } from './readReply';
 import { createTransport } from './transport';
 import { type GenerateRequest, modelPageSchema } from './wire';
@@ -30,6 +30,8 @@ export interface CallOptions {
   onUpload?: (share: number) => void;
   /** An empty or garbled reply is asked for once more, unless this is false. */
   retryBadReply?: boolean;
+  /** The caller has another way, so models that failed lately are not tried even as a last resort. */
+  hasAlternative?: boolean;
   /** Calls this model alone, in place of the preference list. */
   model?: string;
 }
@@ -42,10 +44,13 @@ const MAX_MODEL_PAGES = 10;
 const SET_BACK_MS = 5 * 60_000;
 
 /** Failures of one model alone. When every model fails, the first of these is reported: it passes soonest. */
-const MODEL_FAILURES: GoogleErrorKind[] = ['overloaded', 'outage', 'dailyQuota', 'needsBilling', 'noModel'];
-
-const is = (error: unknown, kinds: GoogleErrorKind[]): error is GoogleError =>
-  error instanceof GoogleError && kinds.includes(error.kind);
+export const MODEL_FAILURES: GoogleErrorKind[] = [
+  'overloaded',
+  'outage',
+  'dailyQuota',
+  'needsBilling',
+  'noModel',
+];
 
 function forgetfulQuotas(): QuotaMemory {
   const spent = new Map<string, number>();
@@ -84,7 +89,7 @@ export function createGoogleClient(options: ClientOptions) {
       return preferred.length ? preferred : (MODEL_ALIASES[use] ?? []);
     } catch (error) {
       // The list only saves requests, so the models are still worth trying without it.
-      if (is(error, [...MODEL_FAILURES, 'rateLimited', 'badReply', 'badRequest'])) return MODELS[use];
+      if (failedAs(error, [...MODEL_FAILURES, 'rateLimited', 'badReply', 'badRequest'])) return MODELS[use];
       throw error;
     }
   }
@@ -102,7 +107,7 @@ export function createGoogleClient(options: ClientOptions) {
     try {
       return { ...readReply(body), model, lighter: LIGHTER_MODELS.includes(model) };
     } catch (error) {
-      if (!retryBadReply || !is(error, ['emptyReply', 'badReply'])) throw error;
+      if (!retryBadReply || !failedAs(error, ['emptyReply', 'badReply'])) throw error;
       return call(model, data, { ...options, retryBadReply: false });
     }
   }
@@ -118,13 +123,14 @@ export function createGoogleClient(options: ClientOptions) {
 
     const failures = spent.map((model) => new GoogleError('dailyQuota', spentUntilMs(model)));
     // With nothing left, one try shows whether the user has turned billing on since.
-    for (const model of usable.length ? usable : spent.slice(0, 1)) {
+    const hopes = usable.length ? usable : spent.slice(0, 1);
+    for (const model of options.hasAlternative ? usable.filter((each) => !isSetBack(each)) : hopes) {
       try {
         const generated = await call(model, request, options);
         if (spent.includes(model)) await quotas.markSpent(model, 0);
         return generated;
       } catch (error) {
-        if (!is(error, MODEL_FAILURES)) throw error;
+        if (!failedAs(error, MODEL_FAILURES)) throw error;
         failures.push(error);
         if (error.retryAtMs) await quotas.markSpent(model, error.retryAtMs);
         else setBackUntilMs.set(model, now() + SET_BACK_MS);
@@ -143,7 +149,7 @@ export function createGoogleClient(options: ClientOptions) {
     try {
       await generate('keyTest', request, { signal, timeoutMs: SHORT_CALL_MS, retryBadReply: false });
     } catch (error) {
-      if (!is(error, ['emptyReply', 'refused'])) throw error;
+      if (!failedAs(error, ['emptyReply', 'refused'])) throw error;
     }
   }
 

@@ -64,3 +64,6 @@ export class GoogleError extends AppError {
     return PASSING_KINDS.includes(this.kind);
   }
 }
+
+export const failedAs = (error: unknown, kinds: readonly GoogleErrorKind[]): error is GoogleError =>
+  error instanceof GoogleError && kinds.includes(error.kind);

@@ -1,0 +1,31 @@
+import BackgroundService from 'react-native-background-actions';
+import { AppState } from 'react-native';
+import { shareService, type WorkLabel } from './shareService';
+
+const START_WAIT_MS = 3000;
+
+const wording = ({ title, text }: WorkLabel) => ({ taskTitle: title, taskDesc: text });
+
+/** Resolves once the service is in the foreground: Android ends an app that stops one before then. */
+const startService = (label: WorkLabel) =>
+  new Promise<void>((started, failed) => {
+    // The task only keeps JavaScript's timers alive, so it lasts until the service is stopped.
+    const task = () => new Promise<void>(() => started());
+    BackgroundService.start(task, {
+      ...wording(label),
+      taskName: 'work',
+      taskIcon: { name: 'notification_icon', type: 'drawable' },
+      foregroundServiceType: ['dataSync'],
+    }).then(() => setTimeout(started, START_WAIT_MS), failed);
+  });
+
+/** Runs work under a foreground service, so that it goes on when the app leaves the screen. */
+export const keepRunning = shareService({
+  async start(label) {
+    // Android lets only a visible app start one.
+    if (AppState.currentState !== 'active') throw new Error('The app is in the background.');
+    await startService(label);
+  },
+  relabel: (label) => BackgroundService.updateNotification(wording(label)),
+  stop: () => BackgroundService.stop(),
+});

@@ -1,0 +1,44 @@
+import { logFailure } from '@/utils/log';
+import { createMutex } from '@/utils/mutex';
+
+/** What the system shows while the app works in the background. */
+export interface WorkLabel {
+  title: string;
+  text: string;
+}
+
+export interface Service {
+  start(label: WorkLabel): Promise<void>;
+  relabel?(label: WorkLabel): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export type KeepRunning = <T>(label: WorkLabel, work: () => Promise<T>) => Promise<T>;
+
+/** One service for any number of jobs: it runs while any does. Where the system refuses it, the work goes on. */
+export function shareService(service: Service): KeepRunning {
+  const holders: WorkLabel[] = [];
+  const inTurn = createMutex();
+  let running = false;
+
+  const settle = () =>
+    inTurn('service', async () => {
+      const label = holders[holders.length - 1];
+      if (label && running) return service.relabel?.(label);
+      if (label) await service.start(label);
+      else if (running) await service.stop();
+      running = label !== undefined;
+    }).catch((error) => logFailure('keep running', error));
+
+  return async (label, work) => {
+    const holder = { ...label };
+    holders.push(holder);
+    try {
+      await settle();
+      return await work();
+    } finally {
+      holders.splice(holders.indexOf(holder), 1);
+      await settle();
+    }
+  };
+}

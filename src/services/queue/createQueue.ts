@@ -1,0 +1,143 @@
+import type { VideoInfo } from '@/types/video';
+import { AppError } from '@/utils/errors';
+import { logFailure } from '@/utils/log';
+import { createStore, type Store } from '@/utils/store';
+import { projectsOf } from '../projects/projects';
+import { aiKeyOf } from '../settings/aiKey';
+import { settingsOf } from '../settings/settings';
+import { projectNotebook } from '../transcription/notebook';
+import { changeJob, JOBS_LOCK, showOnProject } from './changeJob';
+import type { QueueContext } from './context';
+import { inQueueOrder, isActive, type Job, jobRecordsOf, pauseOf } from './jobs';
+import { checkPlan, PlanRefusal } from './limits';
+import { createScheduler } from './scheduler';
+
+/** The transcription queue of one account. A project has at most one job. */
+export function createQueue(context: QueueContext) {
+  const { workspace, plan, clock } = context;
+  const records = jobRecordsOf(workspace);
+  const projects = projectsOf(workspace).records;
+  const aiKey = aiKeyOf(workspace);
+  const jobs = createStore<readonly Job[]>(inQueueOrder(records.get().items.values()));
+  records.subscribe(() => jobs.set(inQueueOrder(records.get().items.values())));
+  const scheduler = createScheduler(context, jobs);
+  const ready = Promise.all([
+    records.ready,
+    projects.ready,
+    plan.ready,
+    settingsOf(workspace).ready,
+    aiKey.ready,
+  ]);
+  let started: Promise<void> | undefined;
+
+  const locked = <T>(work: () => Promise<T>) =>
+    workspace.withLock(JOBS_LOCK, async () => {
+      await ready;
+      await records.reload();
+      return work();
+    });
+
+  const check = (videos: readonly VideoInfo[]) =>
+    checkPlan(plan.get(), jobs.get().filter(isActive).length, videos);
+
+  /** Adds a project's job at the end. Saved chunks of a job that failed or was cancelled are used again. */
+  const enqueue = (projectId: string): Promise<void> =>
+    locked(async () => {
+      const project = projects.get().items.get(projectId);
+      if (!project) throw new AppError('common.errors.projectMissing');
+      const earlier = jobs.get().find((job) => job.projectId === projectId);
+      if (earlier && isActive(earlier)) return;
+      check([project.video]);
+      const isResumed = earlier && earlier.state !== 'done';
+      if (earlier && !isResumed) {
+        await projectNotebook(workspace, projectId).clear();
+        await records.remove(earlier.id);
+      }
+      const job: Job = {
+        id: isResumed ? earlier.id : workspace.newId(),
+        projectId,
+        state: 'waiting',
+        position: Math.max(0, ...jobs.get().map(({ position }) => position)) + 1,
+        attempts: 0,
+        progress: 0,
+        revision: project.revision,
+      };
+      await records.put(job);
+      await showOnProject(workspace, job);
+    });
+
+  /** Queues a failed or cancelled job again, or ends a job's wait for its next try. */
+  async function retry(id: string): Promise<void> {
+    const job = records.get().items.get(id);
+    if (job?.state === 'failed' || job?.state === 'cancelled') return enqueue(job.projectId);
+    await changeJob(workspace, id, (each) =>
+      each.state === 'waiting' ? { ...each, pause: undefined } : undefined,
+    );
+  }
+
+  /** A new key has its own quota, and may be the valid one. */
+  async function resumeWithNewKey() {
+    if (!aiKey.get()) return;
+    for (const job of [...jobs.get()].sort((a, b) => a.position - b.position)) {
+      const wasRejected = job.state === 'failed' && job.failure.keyInvalid;
+      // Captions made since then are the user's work: only Retry may replace them.
+      const isUntouched = projects.get().items.get(job.projectId)?.revision === job.revision;
+      if (!pauseOf(job) && !(wasRejected && isUntouched)) continue;
+      await retry(job.id).catch((error) => error instanceof PlanRefusal || logFailure('resume a job', error));
+    }
+  }
+
+  const start = (): Promise<void> =>
+    (started ??= ready.then(() => {
+      aiKey.subscribe(() => void resumeWithNewKey());
+      scheduler.start();
+    }));
+
+  return {
+    /** In the order that the Queue screen shows. */
+    jobs: jobs as Store<readonly Job[]>,
+    /** Why no job can run, or null. */
+    hold: scheduler.hold,
+    ready,
+    start,
+    enqueue,
+    retry,
+
+    /** Throws unless these videos can be queued: a PlanRefusal where Pro would allow them. */
+    check,
+
+    /** Runs whatever is due, and resolves when every job has ended or must wait. */
+    drain: () => start().then(() => scheduler.drain()),
+
+    async cancel(id: string): Promise<void> {
+      await changeJob(workspace, id, (job) =>
+        isActive(job) ? { ...job, state: 'cancelled', endedMs: clock.now() } : undefined,
+      );
+    },
+
+    /** Puts the waiting jobs in this order. Any that are not named go last. */
+    reorder: (ids: readonly string[]): Promise<void> =>
+      locked(async () => {
+        const waiting = jobs.get().filter(({ state }) => state === 'waiting');
+        const rank = ({ id }: Job) => (ids.includes(id) ? ids.indexOf(id) : ids.length);
+        const ordered = [...waiting].sort((a, b) => rank(a) - rank(b));
+        for (const [i, job] of ordered.entries()) {
+          if (job !== waiting[i]) await records.put({ ...job, position: waiting[i]!.position });
+        }
+      }),
+
+    /** Takes finished and cancelled jobs off the list. Failed ones stay, to be retried or dismissed. */
+    clearFinished: (): Promise<void> =>
+      locked(async () => {
+        for (const job of jobs.get())
+          if (!isActive(job) && job.state !== 'failed') await records.remove(job.id);
+      }),
+
+    dismiss: (id: string): Promise<void> =>
+      locked(async () => {
+        const job = records.get().items.get(id);
+        if (job && !isActive(job)) await records.remove(id);
+      }),
+  };
+}
+export type Queue = ReturnType<typeof createQueue>;

@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import { createCollection } from '../storage/collection';
+import { spanSchema } from '../transcription/notebook';
+import { perWorkspace } from '../workspace/workspace';
+
+const failureSchema = z.object({
+  /** The key of the message that explains it. */
+  code: z.string(),
+  params: z.record(z.string(), z.union([z.string(), z.number()])),
+  /** The job starts again by itself when the key is changed. */
+  keyInvalid: z.boolean(),
+});
+export type Failure = z.infer<typeof failureSchema>;
+
+const base = z.object({
+  id: z.string(),
+  projectId: z.string(),
+  position: z.number(),
+  /** Failed tries since Google last answered. */
+  attempts: z.int(),
+  progress: z.number().min(0).max(1),
+  /** The revision of the project's captions that the job may replace. */
+  revision: z.int(),
+});
+
+const jobSchema = z.discriminatedUnion('state', [
+  base.extend({
+    state: z.literal('waiting'),
+    pause: z
+      .object({
+        reason: z.enum(['backoff', 'rateLimited', 'dailyQuota']),
+        fromMs: z.number(),
+        untilMs: z.number(),
+        /** The key of the message for what went wrong. */
+        code: z.string(),
+      })
+      .optional(),
+  }),
+  base.extend({
+    state: z.literal('running'),
+    stage: z.enum(['preparing', 'uploading', 'transcribing', 'aligning', 'saving']),
+    /** Tells this run from an earlier one, whose late results must change nothing. */
+    runId: z.string(),
+  }),
+  base.extend({
+    state: z.literal('done'),
+    endedMs: z.number(),
+    lighter: z.boolean(),
+    missing: z.array(spanSchema),
+  }),
+  base.extend({ state: z.literal('failed'), endedMs: z.number(), failure: failureSchema }),
+  base.extend({ state: z.literal('cancelled'), endedMs: z.number() }),
+]);
+
+export type Job = z.infer<typeof jobSchema>;
+export type JobIn<State extends Job['state']> = Extract<Job, { state: State }>;
+export type ActiveJob = JobIn<'waiting' | 'running'>;
+export type EndedJob = Exclude<Job, ActiveJob>;
+export type Pause = NonNullable<JobIn<'waiting'>['pause']>;
+
+export const jobRecordsOf = perWorkspace((workspace) =>
+  createCollection(workspace, 'jobs', { schema: jobSchema }),
+);
+
+export const isActive = (job: Job): job is ActiveJob => job.state === 'waiting' || job.state === 'running';
+
+/** The running job, the waiting ones in their order, and then those that ended, newest first. */
+export function inQueueOrder(jobs: Iterable<Job>): Job[] {
+  const rank = (job: Job) => (job.state === 'running' ? 0 : job.state === 'waiting' ? 1 : 2);
+  const place = (job: Job) => (isActive(job) ? job.position : -job.endedMs);
+  return [...jobs].sort((a, b) => rank(a) - rank(b) || place(a) - place(b));
+}
+
+export const pauseOf = (job: Job): Pause | undefined => (job.state === 'waiting' ? job.pause : undefined);
+
+/**
+ * The job to run now, or else when to look again. A rate limit or a backoff holds every job, since the next would
+ * meet the same trouble. A spent day holds only its own job: another may use other models.
+ */
+export function nextTurn(jobs: readonly Job[], nowMs: number): { job?: ActiveJob; atMs?: number } {
+  const active = jobs.filter(isActive);
+  const pauses = active.flatMap((job) => pauseOf(job) ?? []).filter(({ untilMs }) => untilMs > nowMs);
+  const shared = pauses.filter(({ reason }) => reason !== 'dailyQuota');
+  const job = shared.length ? undefined : active.find((each) => (pauseOf(each)?.untilMs ?? 0) <= nowMs);
+  if (job || !pauses.length) return { job };
+  return { atMs: Math.min(...(shared.length ? shared : pauses).map(({ untilMs }) => untilMs)) };
+}

@@ -1,0 +1,41 @@
+import type { PlanLimits } from '@contract/plans';
+import { INPUT_LIMITS } from '@/config/limits';
+import type { VideoInfo } from '@/types/video';
+import { AppError } from '@/utils/errors';
+
+export interface Allowance {
+  isPro: boolean;
+  limits: PlanLimits;
+  transcriptionsToday: number;
+}
+
+/** Containers round their length up, so a clip cut to the limit can read a little over it. */
+const LENGTH_SLACK_MS = 500;
+
+/** A limit that Pro would lift. Its code is the Paywall's reason. */
+export class PlanRefusal extends AppError {}
+
+/** Throws for a video that no plan can transcribe. */
+export function checkVideo({ hasAudio, durationMs }: VideoInfo): void {
+  if (!hasAudio) throw new AppError('transcription.errors.noAudio');
+  if (durationMs > INPUT_LIMITS.videoMs + LENGTH_SLACK_MS) {
+    throw new AppError('queue.errors.tooLong', { minutes: INPUT_LIMITS.videoMs / 60_000 });
+  }
+}
+
+/** Throws unless the plan has room for these videos beside the jobs that are already queued. */
+export function checkPlan(plan: Allowance, queued: number, videos: readonly VideoInfo[]): void {
+  const { isPro, limits, transcriptionsToday } = plan;
+  videos.forEach(checkVideo);
+  if (videos.some(({ durationMs }) => durationMs > limits.clipMs + LENGTH_SLACK_MS)) {
+    throw new PlanRefusal('queue.limits.length');
+  }
+  if (transcriptionsToday + queued + videos.length > limits.transcriptionsPerDay) {
+    throw new PlanRefusal('queue.limits.daily');
+  }
+  if (queued + videos.length > limits.queueSize) {
+    throw isPro
+      ? new AppError('queue.errors.full', { n: limits.queueSize })
+      : new PlanRefusal('queue.limits.queue');
+  }
+}

@@ -1,0 +1,90 @@
+import { createCaptions } from '@/captions/create';
+import { regroup } from '@/captions/edits';
+import type { Project } from '@/types/project';
+import { AppError, throwIfCancelled } from '@/utils/errors';
+import { logFailure } from '@/utils/log';
+import { projectsOf } from '../projects/projects';
+import { projectNotebook } from '../transcription/notebook';
+import { transcribeProject } from '../transcription/project';
+import type { Stage, Transcript } from '../transcription/transcribe';
+import { changeJob } from './changeJob';
+import type { QueueContext } from './context';
+import { type ActiveJob, isActive, type Job, type JobIn, jobRecordsOf } from './jobs';
+import { afterSetback } from './setback';
+
+/** Progress is stored, for other tabs and restarts, in steps of at least this much. */
+const PROGRESS_STEP = 0.03;
+
+/** Runs one job until it finishes, fails or has to wait. The caller holds the lock that keeps other tabs out. */
+export async function runJob(context: QueueContext, { id, projectId }: ActiveJob): Promise<void> {
+  const { workspace, clock, plan } = context;
+  const projects = projectsOf(workspace);
+  const records = jobRecordsOf(workspace);
+  const runId = workspace.newId();
+  const isThisRun = (job?: Job): job is JobIn<'running'> => job?.state === 'running' && job.runId === runId;
+  const change = (how: (job: JobIn<'running'>) => Job | Promise<Job>) =>
+    changeJob(workspace, id, (job) => (isThisRun(job) ? how(job) : undefined));
+  const note = (fields: Partial<JobIn<'running'>>) =>
+    void change((job) => ({ ...job, ...fields })).catch((error) => logFailure('note progress', error));
+
+  const started = await changeJob(workspace, id, (job) => {
+    if (!isActive(job)) return undefined;
+    const wasSaving = job.state === 'running' && job.stage === 'saving';
+    return { ...job, state: 'running', stage: wasSaving ? 'saving' : 'preparing', runId };
+  });
+  const project = projects.records.get().items.get(projectId);
+  if (!isThisRun(started) || !project) return;
+  const notebook = projectNotebook(workspace, projectId, project.languageMode);
+
+  let noted = { stage: started.stage, progress: started.progress };
+  function onProgress(stage: Stage, share: number) {
+    const progress = Math.max(noted.progress, share);
+    if (stage !== noted.stage || progress >= noted.progress + PROGRESS_STEP)
+      note((noted = { stage, progress }));
+  }
+
+  async function saveCaptions({ words }: Transcript, { video: { durationMs } }: Project) {
+    const earlier = await projects.readCaptions(projectId).catch(() => null);
+    const captions = createCaptions(words, { durationMs, look: earlier?.look });
+    await projects.saveCaptions(projectId, regroup(captions, earlier?.wordsPerCaption ?? null, durationMs));
+  }
+
+  const finish = (transcript: Transcript) =>
+    change(async (job) => {
+      await projects.records.reload();
+      if (projects.records.get().items.get(projectId)?.revision === job.revision) {
+        // If the app is killed from here on, the next run knows that the newer captions are its own.
+        await records.put({ ...job, stage: 'saving' });
+        await saveCaptions(transcript, project);
+      } else if (started.stage !== 'saving') {
+        throw new AppError('queue.errors.editedMeanwhile');
+      }
+      await plan.recordUsage('transcribe', project.video.durationMs / 1000, id);
+      const { lighter, missing } = transcript;
+      return { ...job, state: 'done', progress: 1, endedMs: clock.now(), lighter, missing };
+    });
+
+  const run = new AbortController();
+  const follow = () => isThisRun(records.get().items.get(id)) || run.abort();
+  const unsubscribe = records.subscribe(follow);
+  follow();
+  let ended: Job | undefined;
+  try {
+    const transcript = await transcribeProject(context, project, {
+      span: { startMs: 0, endMs: project.video.durationMs },
+      signal: run.signal,
+      notebook,
+      onProgress,
+      onReply: () => note({ attempts: 0 }),
+    });
+    throwIfCancelled(run.signal);
+    ended = await finish(transcript);
+  } catch (error) {
+    ended = await change((job) => afterSetback(job, error, clock.now(), context.online.get()));
+  } finally {
+    unsubscribe();
+  }
+
+  if (ended?.state === 'done') await notebook.clear();
+  if (ended?.state === 'done' || ended?.state === 'failed') await context.announce(ended, project);
+}

@@ -1,0 +1,38 @@
+import type { Project } from '@/types/project';
+import { AppError } from '@/utils/errors';
+import type { Google } from '../google/google';
+import type { MediaEngine } from '../media/types';
+import { projectsOf } from '../projects/projects';
+import { settingsOf } from '../settings/settings';
+import type { Workspace } from '../workspace/workspace';
+import { withConsent } from './consent';
+import { transcribe, type TranscribeJob, type Transcript } from './transcribe';
+
+export interface Transcriber {
+  workspace: Workspace;
+  google: Google;
+  media: Pick<MediaEngine, 'decodeAudio' | 'encodeSpeech'>;
+}
+
+/** Transcribes a span of a project's video with the account's key, consent and glossary. */
+export function transcribeProject(
+  { workspace, google, media }: Transcriber,
+  project: Project,
+  options: Pick<TranscribeJob, 'span' | 'signal' | 'notebook' | 'onProgress' | 'onReply'>,
+): Promise<Transcript> {
+  return withConsent(workspace, options.signal, async (signal) => {
+    if (!project.video.hasAudio) throw new AppError('transcription.errors.noAudio');
+    await google.ready;
+    const video = await projectsOf(workspace).openVideo(project);
+    const { languageMode, spellingHint } = project;
+    return transcribe({
+      ...options,
+      signal,
+      // The key may be changed or removed between two chunks.
+      client: { generate: (...call) => google.client().generate(...call) },
+      guide: { languageMode, spellingHint, glossary: settingsOf(workspace).get().glossary },
+      readAudio: (span) => media.decodeAudio(video, span, signal),
+      encodeSpeech: (samples) => media.encodeSpeech(samples, signal),
+    });
+  });
+}
