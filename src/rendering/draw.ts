@@ -45,7 +45,8 @@ function drawWord(
   if (state.alpha < 1) {
     const veil = Skia.Paint();
     veil.setAlphaf(state.alpha);
-    canvas.saveLayer(veil, ink);
+    // On a phone, `saveLayer` frees a plain rectangle before it reads it.
+    canvas.saveLayer(veil, Skia.XYWHRect(ink.x, ink.y, ink.width, ink.height));
     veil.dispose();
   }
 

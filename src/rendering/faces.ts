@@ -1,6 +1,7 @@
 import type { SkCanvas, SkPaint, SkPicture } from '@shopify/react-native-skia';
 import type { Ink } from '@/captions/styles/inks';
 import { centred, grown } from './geometry';
+import { release } from './release';
 import { EM, type FontChoice, type Shaper } from './shaper';
 import { NORMAL_BLUR, ROUND_JOIN, STROKE } from './skiaEnums';
 import { CARET, PILL, shadowSpread, UNDERLINE } from './spacing';
@@ -20,7 +21,7 @@ interface Brush {
   blurEm?: number;
 }
 
-function withPaint(Skia: SkiaApi, { color, spreadEm, blurEm }: Brush, use: (paint: SkPaint) => void) {
+function withPaint(Skia: SkiaApi, { color, spreadEm, blurEm }: Brush, draw: (paint: SkPaint) => void) {
   const paint = Skia.Paint();
   paint.setColor(Skia.Color(color));
   if (spreadEm) {
@@ -30,8 +31,8 @@ function withPaint(Skia: SkiaApi, { color, spreadEm, blurEm }: Brush, use: (pain
   }
   const blur = blurEm ? Skia.MaskFilter.MakeBlur(NORMAL_BLUR, blurEm * EM, true) : null;
   if (blur) paint.setMaskFilter(blur);
-  use(paint);
-  blur?.dispose();
+  draw(paint);
+  if (blur) release(blur);
   paint.dispose();
 }
 

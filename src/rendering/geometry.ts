@@ -49,3 +49,10 @@ export function centreOf({ anchor, range, frame }: Arrangement, offset?: Point):
     y: Math.round(clamp(anchor.y + (offset?.y ?? 0) * frame.height, range.y, range.y + range.height)),
   };
 }
+
+/** The caption's box, in shares of the frame. */
+export function boxInShares(arrangement: Arrangement): Rect {
+  const { box, frame } = arrangement;
+  const { x, y } = centreOf(arrangement);
+  return centred({ width: box.width / frame.width, height: box.height / frame.height }, x / frame.width, y / frame.height);
+}

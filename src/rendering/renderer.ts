@@ -12,7 +12,8 @@ import type { CaptionLayout, CaptionRenderer, Graphics, SkiaApi } from './types'
 
 /** Null when the bytes are no font that Skia can use. */
 export function openTypeface(Skia: SkiaApi, bytes: Uint8Array): SkTypeface | null {
-  const data = Skia.Data.fromBytes(bytes);
+  // A phone reads the whole underlying buffer, whatever part of it the array covers.
+  const data = Skia.Data.fromBytes(bytes.length === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes));
   const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(data);
   data.dispose();
   return typeface;

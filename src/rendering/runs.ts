@@ -5,7 +5,7 @@ export interface Run {
 
 // ©, ® and ™ are emoji only when a variation selector asks for it.
 const PICTOGRAPH = /(?![©®™](?!\uFE0F))\p{Extended_Pictographic}|\p{Regional_Indicator}|[\d#*]\uFE0F?\u20E3/u;
-const EMOJI = `(?:(?:${PICTOGRAPH.source})[\\uFE0F\\u200D\\u{1F3FB}-\\u{1F3FF}\\u{E0020}-\\u{E007F}]*)+`;
+const EMOJI = `(?:(?:${PICTOGRAPH.source})(?:\\u200D|\\uFE0F|\\p{Emoji_Modifier}|[\\u{E0020}-\\u{E007F}])*)+`;
 const SINHALA = '[\\u0D80-\\u0DFF][\\u0D80-\\u0DFF\\u200C\\u200D]*';
 const SPECIAL_RUN = new RegExp(`(${EMOJI})|${SINHALA}`, 'gu');
 

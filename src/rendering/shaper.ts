@@ -2,6 +2,7 @@ import type { SkCanvas, SkPaint, SkParagraph, SkTypeface } from '@shopify/react-
 import { bundledFont, EMOJI_FONT_ID, FALLBACK_FONT_IDS } from '@/captions/styles/fonts';
 import type { CaptionStyle } from '@/captions/styles/schema';
 import { clamp } from '@/utils/numbers';
+import { release } from './release';
 import { splitRuns, type Run } from './runs';
 import type { SkiaApi } from './types';
 
@@ -103,8 +104,7 @@ export function createShaper(Skia: SkiaApi, typefaces: ReadonlyMap<string, SkTyp
       paragraph.dispose();
     },
     dispose() {
-      // Only the web's builder can be freed by hand.
-      (builder as { dispose?: () => void }).dispose?.();
+      release(builder);
       for (const each of [solid, invisible, provider]) each.dispose();
     },
   };

@@ -23,7 +23,7 @@ export interface Raster {
 /** Skia as one platform offers it. */
 export interface Graphics {
   Skia: SkiaApi;
-  createRaster(size: Size): Raster;
+  createRaster: (size: Size) => Raster;
 }
 
 /** A word as drawn. Every word's back goes down before any front, so no outline or shadow covers a letter. */

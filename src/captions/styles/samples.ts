@@ -1,5 +1,7 @@
 import type { Segment } from '../model';
 import { scriptOf, splitWords } from '../units';
+import type { CaptionStyle } from './schema';
+import type { SmartId } from './smart';
 
 /** Sample words take turns at being usual, quick and quiet, or slow and loud, so that every smart style shows. */
 const DELIVERIES = [
@@ -32,3 +34,21 @@ export function sampleSegment(text: string): Segment {
     });
   return { id: 'sample', startMs: 0, endMs: endMs + HOLD_MS, words };
 }
+
+export const FONT_SAMPLES = {
+  sinhala: { short: 'ආයුබෝවන්\nශ්‍රී ලංකා', long: 'ආයුබෝවන් ශ්‍රී ලංකාව' },
+  latin: { short: 'Hello\nSri Lanka', long: 'Captions that pop 123' },
+};
+
+const SMART_SAMPLES: Record<string, string> = {
+  keywords: 'මේක the\nsecret එක',
+  numbers: 'අද 50%\nඅඩුවට',
+  loudness: 'මේක නම්\nwow',
+  script: 'මගේ new\nvideo එක',
+  pace: 'ඉක්මනට\nthen slow',
+  questions: 'ඇයි මේ\ntrend එක?',
+} satisfies Record<SmartId, string>;
+
+/** A smart style reacts only to certain words, so it is previewed on those. */
+export const sampleFor = ({ smart, animation }: CaptionStyle, text: string): Segment =>
+  sampleSegment((smart !== null && animation === null && SMART_SAMPLES[smart]) || text);

@@ -31,7 +31,7 @@ const bare = ({ text }: Word) =>
   text
     .toLowerCase()
     .replace(/’/g, "'")
-    .replace(/[^a-z0-9'\u0D80-\u0DFF\u200D-]/g, '');
+    .replace(/[^\u0D80-\u0DFFa-z0-9'\-\u200D]/g, '');
 
 /** A Sinhala unit says about as much as a syllable; for English, runs of vowels are close enough. */
 const syllablesOf = (word: Word) =>

@@ -1,0 +1,103 @@
+import { Skia } from '@shopify/react-native-skia';
+import { useCallback, useEffect, useLayoutEffect, useMemo, useRef } from 'react';
+import { View } from 'react-native';
+import { type SharedValue, useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { phaseAt } from '@/captions/animations/timeline';
+import type { Captions, Size, Span } from '@/captions/model';
+import { useCaptionRenderer } from '@/hooks/useCaptionRenderer';
+import { drawCaption } from '@/rendering/draw';
+import { fontsNeededBy } from '@/rendering/fontNeeds';
+import { boxInShares } from '@/rendering/geometry';
+import { layoutAt, previewWindow } from '@/rendering/previewWindow';
+import type { Point, Rect } from '@/rendering/types';
+import { PictureCanvas, record, usePicture } from './PictureCanvas';
+import { useLayouts } from './useLayouts';
+
+interface CaptionOverlayProps extends Size {
+  captions: Captions;
+  /** The video's displayed size. `width` and `height` are its size on screen. */
+  frame: Size;
+  timeMs: SharedValue<number>;
+  /** The box of the caption that shows, in shares of the frame and without `offset`. Called when it changes. */
+  onBounds?: (bounds: Rect | null) => void;
+  /** Added to the caption's position, in shares of the frame, while it is dragged. */
+  offset?: SharedValue<Point>;
+}
+
+const ALWAYS: Span = { startMs: -Infinity, endMs: Infinity };
+
+/** The captions over a playing video. Playback renders nothing in React, and draws only when the picture changes. */
+export function CaptionOverlay({ captions, frame, width, height, timeMs, onBounds, offset }: CaptionOverlayProps) {
+  const renderer = useCaptionRenderer(useMemo(() => fontsNeededBy(captions), [captions]));
+  const { staged, stage } = useLayouts();
+  const picture = usePicture();
+  /** While the time stays in here, the JavaScript thread has nothing to do. */
+  const steady = useSharedValue(ALWAYS);
+  const latest = useRef<{ captions: Captions; frame: Size; renderer: typeof renderer; onBounds: typeof onBounds }>(null);
+  const reported = useRef<string>(undefined);
+
+  const refresh = useCallback(() => {
+    if (!latest.current?.renderer) return;
+    const { renderer, captions, frame, onBounds } = latest.current;
+    const now = Math.floor(timeMs.get());
+    const window = previewWindow(captions, frame, now);
+    const showing = layoutAt(stage(renderer, window.requests), now);
+    steady.set(window.steady);
+    const bounds = showing ? boxInShares(showing) : null;
+    const report = onBounds && JSON.stringify(bounds);
+    if (report !== reported.current) onBounds?.(bounds);
+    reported.current = report;
+  }, [timeMs, stage, steady]);
+
+  useLayoutEffect(() => {
+    latest.current = { captions, frame, renderer, onBounds };
+    return () => {
+      latest.current = null;
+    };
+  });
+  const wantsBounds = onBounds !== undefined;
+  useEffect(refresh, [refresh, renderer, captions, frame.width, frame.height, wantsBounds]);
+
+  useAnimatedReaction(
+    () => {
+      const { startMs, endMs } = steady.get();
+      return timeMs.get() < startMs || timeMs.get() >= endMs ? `${startMs}-${endMs}` : null;
+    },
+    (left, before) => {
+      if (left !== null && left !== before) scheduleOnRN(refresh);
+    },
+    [timeMs, refresh],
+  );
+
+  const scaleX = width / frame.width;
+  const scaleY = height / frame.height;
+  useAnimatedReaction(
+    () => {
+      const now = Math.floor(timeMs.get());
+      const { version, layouts } = staged.get();
+      const layout = layoutAt(layouts, now);
+      const drag = offset?.get();
+      const phase = layout && `${layout.timeline.startMs}:${phaseAt(layout.timeline, now)}`;
+      return phase ? [version, phase, drag?.x, drag?.y, scaleX, scaleY].join(' ') : '';
+    },
+    (key, before) => {
+      if (key === before) return;
+      const now = Math.floor(timeMs.get());
+      const layout = layoutAt(staged.get().layouts, now);
+      picture.set(
+        record((canvas) => {
+          canvas.scale(scaleX, scaleY);
+          if (layout) drawCaption(Skia, canvas, layout, now, offset?.get());
+        }),
+      );
+    },
+    [timeMs, offset, scaleX, scaleY],
+  );
+
+  return (
+    <View testID="caption-overlay" aria-hidden>
+      <PictureCanvas picture={picture} width={width} height={height} />
+    </View>
+  );
+}

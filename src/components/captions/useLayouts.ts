@@ -1,0 +1,36 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
+import { disposeLayout } from '@/rendering/draw';
+import { createLayoutCache, type LayoutRequest } from '@/rendering/layoutCache';
+import type { CaptionLayout, CaptionRenderer } from '@/rendering/types';
+
+/** Layouts that are made on the JavaScript thread and drawn on the UI thread. */
+export function useLayouts() {
+  const [cache] = useState(createLayoutCache);
+  /** `version` tells a worklet that they changed. */
+  const staged = useSharedValue<{ version: number; layouts: CaptionLayout[] }>({ version: 0, layouts: [] });
+
+  // The swap and the disposal are one step on the drawing thread, so a freed picture is never drawn.
+  const swap = useCallback(
+    (layouts: CaptionLayout[], retired: CaptionLayout[]) =>
+      scheduleOnUI(() => {
+        'worklet';
+        staged.set({ version: staged.get().version + 1, layouts });
+        for (const layout of retired) disposeLayout(layout);
+      }),
+    [staged],
+  );
+
+  const stage = useCallback(
+    (renderer: CaptionRenderer, requests: LayoutRequest[]) => {
+      const { layouts, retired } = cache.keep(renderer, requests);
+      swap(layouts, retired);
+      return layouts;
+    },
+    [cache, swap],
+  );
+
+  useEffect(() => () => swap([], cache.clear()), [cache, swap]);
+  return { staged, stage };
+}
