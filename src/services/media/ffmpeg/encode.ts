@@ -1,6 +1,6 @@
 import { AppError, throwIfCancelled } from '@/utils/errors';
 import { clamp } from '@/utils/numbers';
-import { KEY_FRAME_SECONDS, type OutputPlan } from '../outputPlan';
+import type { OutputPlan } from '../outputPlan';
 import type { EncodedVideo, Watch } from '../types';
 import { type Colour, colourTagArgs } from './colour';
 import type { Encoder } from './encoders';
@@ -27,7 +27,7 @@ export interface Encoding extends Watch {
 
 export const encoderArgs = (encoder: Encoder, plan: OutputPlan): string[] => [
   ...['-c:v', encoder.name, ...encoder.settings(plan)],
-  ...['-g', String(Math.max(1, Math.round(plan.frameRate * KEY_FRAME_SECONDS)))],
+  ...['-g', String(Math.max(1, Math.round(plan.frameRate * encoder.keyFrameSeconds)))],
   // Otherwise FFmpeg drops and repeats frames to reach a constant rate.
   ...['-fps_mode', 'passthrough', '-enc_time_base:v', `1/${encoder.clock}`],
 ];

@@ -1,4 +1,4 @@
-import type { OutputPlan } from '../outputPlan';
+import { KEY_FRAME_SECONDS, type OutputPlan } from '../outputPlan';
 
 export interface Encoder {
   /** FFmpeg's name for the encoder. */
@@ -7,10 +7,16 @@ export interface Encoder {
   pixelFormat: 'nv12' | 'yuv420p';
   /** Ticks a second. A fine clock keeps the frame times of a variable rate as they are. */
   clock: number;
+  keyFrameSeconds: number;
   settings(plan: OutputPlan): string[];
 }
 
-const H264 = { codec: 'h264', pixelFormat: 'yuv420p', clock: 90_000 } as const;
+const H264 = {
+  codec: 'h264',
+  pixelFormat: 'yuv420p',
+  clock: 90_000,
+  keyFrameSeconds: KEY_FRAME_SECONDS,
+} as const;
 
 /** Without a bit rate, FFmpeg asks for 200 kbit/s. */
 const bitRate = (plan: OutputPlan) => ['-b:v', String(plan.bitsPerSecond)];
@@ -30,11 +36,18 @@ const hardware = (name: string, settings: string[]): Encoder[] =>
     settings: (plan) => [...bitRate(plan), ...settings],
   }));
 
+/** The fastest preset, plus the few tools that save the most bits for their time. */
+const X264_TOOLS = [
+  'cabac=1:deblock=0,0:8x8dct=1:partitions=i8x8:subme=1',
+  'mbtree=1:rc-lookahead=10:aq-mode=1:aq-strength=0.5',
+].join(':');
+
 const x264: Encoder = {
   ...H264,
   name: 'libx264',
+  keyFrameSeconds: 8,
   settings: (plan) => [
-    ...['-preset', 'ultrafast', '-crf', '22', '-x264-params', 'cabac=1:deblock=0,0:8x8dct=1'],
+    ...['-preset', 'ultrafast', '-crf', '22', '-x264-params', X264_TOOLS],
     ...(plan.capped ? ceiling(plan.bitsPerSecond) : []),
   ],
 };
@@ -47,6 +60,7 @@ const lastResort: Encoder = {
   codec: 'mpeg4',
   pixelFormat: 'yuv420p',
   clock: 60_000,
+  keyFrameSeconds: KEY_FRAME_SECONDS,
   settings: (plan) => ['-b:v', String(Math.round(plan.bitsPerSecond * (plan.capped ? 1 : 1.5)))],
 };
 

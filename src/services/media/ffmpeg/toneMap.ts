@@ -6,14 +6,18 @@ import { type HdrTransfer, toStandardRange } from './toneCurve';
 
 /*
  * The usual zscale and tonemap chain works on floating-point RGB, takes several times as long as the rest of
- * an export, and is missing from some builds. This one never leaves YUV. Full-size luma goes through the curve
- * for grey. A 3D table, at the chroma's quarter size, gives the new chroma and how far each colour's luma
- * departs from that curve; the two lumas are then added.
+ * an export, and is missing from some builds. This one never leaves YUV. At full size, each plane is mapped
+ * alone: luma by the curve for grey, and chroma by one gain. That keeps all detail and is nearly right. A 3D
+ * table then gives what is left to add, on a picture a sixteenth the size.
  */
 
 const STEPS = 32;
 const STEP = 1023 / STEPS;
 const GRID = Array.from({ length: STEPS + 1 }, (_, index) => index * STEP);
+
+/** How much a mid-tone's chroma grows. */
+const CHROMA_GAIN = { hlg: 1.4, pq: 2.4 };
+const REDUCTION = 4;
 
 /** Dolby Vision from phones carries an ordinary HLG or PQ picture, and says which. */
 export function hdrTransferOf(video: Stream): HdrTransfer | undefined {
@@ -31,15 +35,16 @@ const greyCurve = (transfer: HdrTransfer) => GRID.map((y) => mapCodes(transfer, 
 
 function buildTable(transfer: HdrTransfer): string {
   const grey = greyCurve(transfer);
-  // lut3d rounds down, hence the half.
-  const share = (code: number) => (clamp(code + 0.5, 0, 1023) / 1023).toFixed(4);
+  const gained = (code: number) => clamp(512 + (code - 512) * CHROMA_GAIN[transfer], 0, 1023);
+  // 512 stands for no change. lut3d rounds down, hence the half.
+  const share = (change: number) => (clamp(512.5 + change, 0, 1023) / 1023).toFixed(4);
   const lines = [`LUT_3D_SIZE ${GRID.length}`];
   // The planes Y, U and V pose as G, B and R, and a cube file's red runs fastest.
   for (const u of GRID) {
     GRID.forEach((y, index) => {
       for (const v of GRID) {
         const [luma, cb, cr] = mapCodes(transfer, y, u, v);
-        lines.push(`${share(cr)} ${share(512 + luma - grey[index]!)} ${share(cb)}`);
+        lines.push(`${share(cr - gained(v))} ${share(luma - grey[index]!)} ${share(cb - gained(u))}`);
       }
     });
   }
@@ -64,17 +69,18 @@ const relabelPlanes = (format: string) => `mergeplanes=map1p=1:map2p=2:format=${
 
 /** Takes yuv420p10le of an even size, and gives BT.709 yuv420p. */
 export function toneMapFilters(transfer: HdrTransfer, tablePath: string, { width, height }: Size): string {
-  const colour = [
-    `scale=${width / 2}:${height / 2}:flags=neighbor,format=yuv444p10le`,
+  const chroma = `'clip(512.5+(val-512)*${CHROMA_GAIN[transfer]},0,1023)'`;
+  const correction = [
+    `scale=${Math.ceil(width / REDUCTION)}:${Math.ceil(height / REDUCTION)}:flags=area,format=yuv444p10le`,
     relabelPlanes('gbrp10le'),
     `lut3d=file=${filterValue(tablePath)}`,
     relabelPlanes('yuv444p10le'),
-    `scale=${width}:${height}:flags=neighbor,format=yuv420p`,
+    `scale=${width}:${height}:flags=bilinear,format=yuv420p`,
   ];
   return [
-    'split[hdrColour][hdrGrey]',
-    `[hdrColour]${colour.join(',')}[sdrColour]`,
-    `[hdrGrey]lutyuv=y='${greyExpression(transfer)}':u=val:v=val,scale,format=yuv420p[sdrGrey]`,
-    '[sdrColour][sdrGrey]blend=c0_mode=grainmerge',
+    'split[hdrSmall][hdrFull]',
+    `[hdrSmall]${correction.join(',')}[correction]`,
+    `[hdrFull]lutyuv=y='${greyExpression(transfer)}':u=${chroma}:v=${chroma},scale,format=yuv420p[rough]`,
+    '[correction][rough]blend=all_mode=grainmerge',
   ].join(';');
 }
