@@ -1,0 +1,19 @@
+import type { VideoInfo } from '@/types/video';
+import { estimateBytes, planOutput } from '../media/outputPlan';
+import type { BurnJob } from '../media/types';
+
+export const PRESET_IDS = ['source', 'whatsapp', 'dataSaver'] as const;
+export type PresetId = (typeof PRESET_IDS)[number];
+
+export const SHRINK: Record<PresetId, BurnJob['shrink']> = {
+  source: undefined,
+  whatsapp: { shortSide: 720, bitsPerSecond: 2_000_000 },
+  dataSaver: { shortSide: 480, bitsPerSecond: 800_000 },
+};
+
+/** The presets worth offering for a video: each gives a smaller file than the one before it. */
+export const presetsFor = (video: VideoInfo) =>
+  PRESET_IDS.map((id) => {
+    const { width, height } = planOutput(video, SHRINK[id]);
+    return { id, width, height, bytes: estimateBytes(video, SHRINK[id]) };
+  }).filter(({ bytes }, index, all) => bytes < (all[index - 1]?.bytes ?? Infinity));
