@@ -1,3 +1,76 @@
-import { Pending } from '@/components';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { AppText, Button, EmptyState, Pending, Row, Screen, screenContent } from '@/components';
+import { space } from '@/constants/theme';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useAction } from '@/hooks/useAction';
+import { useStore } from '@/hooks/useStore';
+import { exportsOf } from '@/services/exports/exports';
+import { PRESET_IDS, type PresetId, presetFor } from '@/services/exports/presets';
+import { captionSessionsOf } from '@/services/projects/captionSession';
+import { projectsOf } from '@/services/projects/projects';
+import { sum } from '@/utils/numbers';
+import { BatchCard } from './BatchCard';
+import { SizePicker } from './SizePicker';
 
-export const ExportBatchScreen = () => <Pending />;
+export function ExportBatchScreen() {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const { loaded, items } = useStore(projectsOf(workspace).records);
+  const [selected, setSelected] = useState<readonly string[]>([]);
+  const [preset, setPreset] = useState<PresetId>('source');
+
+  const captioned = [...items.values()]
+    .filter(({ status, revision }) => status === 'ready' && revision > 0)
+    .sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+  const chosen = captioned.filter(({ id }) => selected.includes(id));
+  const allChosen = chosen.length === captioned.length;
+  const toggle = (id: string) =>
+    setSelected((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
+
+  const start = useAction(async () => {
+    await captionSessionsOf(workspace).flush();
+    for (const { id, video } of chosen) exportsOf(workspace).burns.start(id, presetFor(video, preset).id);
+    setSelected([]);
+  });
+
+  const totals = PRESET_IDS.map((id) => ({ id, bytes: sum(chosen.map(({ video }) => presetFor(video, id).bytes)) }));
+  const footer = chosen.length > 0 && (
+    <>
+      <SizePicker presets={totals} value={preset} onChange={setPreset} />
+      <Button icon="flame" label={t('exports.batch.start', { n: chosen.length })} onPress={start.run} />
+    </>
+  );
+  const header = (
+    <Row>
+      <AppText variant="small" color="textSoft" style={styles.hint}>
+        {t('exports.batch.hint')}
+      </AppText>
+      <Button
+        compact
+        variant="secondary"
+        label={t(allChosen ? 'exports.batch.selectNone' : 'exports.batch.selectAll')}
+        onPress={() => setSelected(allChosen ? [] : captioned.map(({ id }) => id))}
+      />
+    </Row>
+  );
+  const empty = <EmptyState icon="albums" title={t('exports.batch.empty')} text={t('exports.batch.emptyHint')} />;
+
+  return (
+    <Screen title={t('exports.batch.title')} layout="fill" footer={footer}>
+      <FlatList
+        data={captioned}
+        extraData={selected}
+        contentContainerStyle={[screenContent, styles.list]}
+        ListHeaderComponent={captioned.length ? header : null}
+        ListEmptyComponent={loaded ? empty : <Pending />}
+        renderItem={({ item }) => (
+          <BatchCard project={item} selected={selected.includes(item.id)} onToggle={() => toggle(item.id)} />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: space.md }, hint: { flex: 1 } });

@@ -17,3 +17,9 @@ export const presetsFor = (video: VideoInfo) =>
     const { width, height } = planOutput(video, SHRINK[id]);
     return { id, width, height, bytes: estimateBytes(video, SHRINK[id]) };
   }).filter(({ bytes }, index, all) => bytes < (all[index - 1]?.bytes ?? Infinity));
+
+/** That preset, or the nearest larger one where it would save nothing on this video. */
+export const presetFor = (video: VideoInfo, wanted: PresetId) =>
+  presetsFor(video)
+    .filter(({ id }) => PRESET_IDS.indexOf(id) <= PRESET_IDS.indexOf(wanted))
+    .at(-1)!;

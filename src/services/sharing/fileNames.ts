@@ -2,8 +2,8 @@ import { splitUnits } from '@/captions/units';
 
 /** File systems allow 255 bytes; the rest is room for an extension and a copy's number. */
 const MAX_STEM_BYTES = 200;
-/** Characters that some file system or URI parser reserves, controls, and marks that reorder text. */
-const UNSAFE = /[\p{Cc}\p{Cs}<>:"/\\|?*%#\u202a-\u202e\u2066-\u2069]+/gu;
+/** Characters that a file system or Android's URI parser refuses, controls, and marks that reorder text. */
+const UNSAFE = /[\p{Cc}\p{Cs}<>:"/\\|?*%#^`{}[\]\u202a-\u202e\u2066-\u2069]+/gu;
 const WINDOWS_DEVICE = /^(con|prn|aux|nul|com\d|lpt\d)$/i;
 
 function splitName(name: string): [stem: string, extension: string] {

@@ -27,21 +27,23 @@ function outgoing(name: string): File {
   return new File(folder, safeFileName(name));
 }
 
-/** The gallery, folders and other apps all take a file's name from its path. */
-async function namedCopy(file: LocalFile, name: string): Promise<File> {
+/** The gallery, folders and other apps all take a file's name from its path, so a misnamed one is copied. */
+async function underName(file: LocalFile, name: string): Promise<File> {
+  const original = new File(file.uri);
+  if (original.name === safeFileName(name)) return original;
   const copy = outgoing(name);
-  await new File(file.uri).copy(copy);
+  await original.copy(copy);
   return copy;
 }
 
-const withNamedCopy = (file: LocalFile, name: string, save: (copy: File) => Promise<unknown>) =>
+const saveUnderName = (file: LocalFile, name: string, save: (copy: File) => Promise<unknown>) =>
   explainingFailure(async () => {
-    const copy = await namedCopy(file, name);
+    const copy = await underName(file, name);
     try {
       await save(copy);
       return true;
     } finally {
-      copy.parentDirectory.delete();
+      if (copy.uri !== new File(file.uri).uri) copy.parentDirectory.delete();
     }
   });
 
@@ -50,7 +52,7 @@ export const saveToGallery: Deliver = async (file, name) => {
     const { granted } = await requestPermissionsAsync(/* writeOnly */ true, []);
     if (!granted) throw new AppError('exports.errors.galleryDenied');
   }
-  return withNamedCopy(file, name, (copy) => Asset.create(copy.uri));
+  return saveUnderName(file, name, (copy) => Asset.create(copy.uri));
 };
 
 /** Asks for a folder, and never replaces a file in it. */
@@ -61,11 +63,11 @@ export const saveToFiles: Deliver = async (file, name) => {
   });
   if (!folder) return false;
   const taken = folder.list().map((entry) => entry.name);
-  return withNamedCopy(file, unusedName(safeFileName(name), taken), (copy) => copy.copy(folder));
+  return saveUnderName(file, unusedName(safeFileName(name), taken), (copy) => copy.copy(folder));
 };
 
 export const shareFile: Deliver = async (file, name, mimeType) => {
-  const copy = await explainingFailure(() => namedCopy(file, name));
+  const copy = await explainingFailure(() => underName(file, name));
   await shareAsync(copy.uri, { mimeType });
   return true;
 };

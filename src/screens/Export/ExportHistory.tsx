@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, IconButton, Row } from '@/components';
+import { colors, space } from '@/constants/theme';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useAction } from '@/hooks/useAction';
+import { useConfirm } from '@/hooks/useConfirm';
+import { formatDate } from '@/i18n/dates';
+import { exportsOf } from '@/services/exports/exports';
+import type { ExportRecord } from '@/services/exports/history';
+import { canShare } from '@/services/sharing/sharing';
+import { formatBytes } from '@/utils/format';
+import type { Deliverable, Delivery } from './useDelivery';
+
+interface ExportHistoryProps {
+  records: ExportRecord[];
+  delivery: Delivery;
+  deliverable: (record: ExportRecord) => Deliverable;
+}
+
+export function ExportHistory({ records, delivery, deliverable }: ExportHistoryProps) {
+  const { t } = useTranslation();
+  const { history } = exportsOf(useWorkspace());
+  const confirm = useConfirm();
+  const remove = useAction(async (record: ExportRecord) => {
+    const question = { title: t('exports.history.confirmTitle'), text: t('exports.history.confirmText') };
+    if (await confirm({ ...question, confirmLabel: t('common.delete'), destructive: true })) {
+      await history.remove(record);
+    }
+  });
+  if (!records.length) return null;
+
+  return (
+    <View testID="export-history">
+      <AppText role="heading" aria-level={2} variant="label" color="textSoft" style={styles.heading}>
+        {t('exports.history.title')}
+      </AppText>
+      {records.map((record) => {
+        const { video, createdAt } = record;
+        const name = record.kind.toUpperCase() + (video ? ` · ${video.width} × ${video.height}` : '');
+        const time = new Date(createdAt).toTimeString().slice(0, 5);
+        return (
+          <Row key={record.id} gap={0} style={styles.row}>
+            <View style={styles.words}>
+              <AppText variant="smallStrong">{name}</AppText>
+              <AppText variant="caption" color="textMuted">
+                {`${formatBytes(record.sizeBytes)} · ${formatDate(createdAt)}, ${time}`}
+              </AppText>
+            </View>
+            <IconButton
+              icon="download-outline"
+              color="accentBright"
+              label={t('exports.history.save', { name })}
+              onPress={() => delivery.save(deliverable(record))}
+            />
+            {canShare && (
+              <IconButton
+                icon="share-social-outline"
+                color="accentBright"
+                label={t('exports.history.share', { name })}
+                onPress={() => delivery.share(deliverable(record))}
+              />
+            )}
+            <IconButton
+              icon="trash-outline"
+              color="textMuted"
+              label={t('exports.history.delete', { name })}
+              onPress={() => remove.run(record)}
+            />
+          </Row>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginBottom: space.sm },
+  row: { paddingVertical: space.xs, borderTopWidth: 1, borderTopColor: colors.divider },
+  words: { flex: 1 },
+});

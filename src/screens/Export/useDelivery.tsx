@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { Button, Sheet } from '@/components';
+import { useAction } from '@/hooks/useAction';
+import { useToast } from '@/hooks/useToast';
+import { describeError } from '@/i18n/i18n';
+import type { ExportKind } from '@/services/exports/history';
+import { hasGallery, saveToFiles, saveToGallery, shareFile } from '@/services/sharing/sharing';
+import type { Deliver } from '@/services/sharing/types';
+import { AppError } from '@/utils/errors';
+
+/** A file that can be saved or shared. `send` gives false when the user backs out. */
+export interface Deliverable {
+  kind: ExportKind;
+  name: string;
+  send: (deliver: Deliver) => Promise<boolean>;
+}
+
+const PLACES = { gallery: saveToGallery, files: saveToFiles, share: shareFile };
+
+/** Save and Share, with their toasts. Render `sheet`: on a phone it asks where a video goes. */
+export function useDelivery() {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const [asking, setAsking] = useState<Deliverable>();
+
+  const { run, busy } = useAction(async (item: Deliverable, place: keyof typeof PLACES) => {
+    try {
+      // The sheet stays until the end: iOS cannot show a picker over a sheet that is closing.
+      if (!(await item.send(PLACES[place]))) return;
+      setAsking(undefined);
+      if (place !== 'share') toast.success(t(`exports.saved.${place}`, { name: item.name }));
+    } catch (error) {
+      if (!(error instanceof AppError && error.code === 'exports.errors.galleryDenied')) throw error;
+      const onPress = () => void Linking.openSettings();
+      toast.error(describeError(error), { label: t('exports.openSettings'), onPress });
+    }
+  });
+
+  return {
+    busy,
+    save: (item: Deliverable) => (hasGallery && item.kind === 'mp4' ? setAsking(item) : run(item, 'files')),
+    share: (item: Deliverable) => run(item, 'share'),
+    sheet: asking && (
+      <Sheet title={t('exports.saveTo.title')} onClose={() => setAsking(undefined)}>
+        <Button
+          icon="images"
+          label={t('exports.saveTo.gallery')}
+          disabled={busy}
+          onPress={() => run(asking, 'gallery')}
+        />
+        <Button
+          icon="folder"
+          variant="secondary"
+          label={t('exports.saveTo.files')}
+          disabled={busy}
+          onPress={() => run(asking, 'files')}
+        />
+      </Sheet>
+    ),
+  };
+}
+export type Delivery = ReturnType<typeof useDelivery>;
