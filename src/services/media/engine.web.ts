@@ -1,9 +1,8 @@
-import { AppError } from '@/utils/errors';
 import type { MediaEngine } from './types';
-
+import { burnIn } from './web/burnIn';
 import { encodeFrames } from './web/encodeFrames';
 import { probe, thumbnail } from './web/probe';
 import { decodeAudio, encodeSpeech } from './web/speech';
 
 /** The browser's engine, on Mediabunny and WebCodecs. It sets no timers, so a hidden tab does not slow it. */
-export const media: MediaEngine = { probe, thumbnail, decodeAudio, encodeSpeech, burnIn: () => Promise.reject(new AppError('media.errors.encodeFailed')), encodeFrames };
+export const media: MediaEngine = { probe, thumbnail, decodeAudio, encodeSpeech, burnIn, encodeFrames };

@@ -1,0 +1,85 @@
+import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web';
+import CanvasKitInit from 'canvaskit-wasm/bin/full/canvaskit';
+import type { Captions, Size, Span } from '@/captions/model';
+import { createCanvasKitRaster } from '@/rendering/canvasKitRaster';
+import { fontsNeededBy } from '@/rendering/fontNeeds';
+import { createCaptionRenderer, openTypeface } from '@/rendering/renderer';
+import { media } from '@/services/media/engine.web';
+import type { BurnJob } from '@/services/media/types';
+import { fileOfBlob } from '@/services/media/web/blobs';
+import { discardScratch } from '@/services/media/web/scratch';
+import { isCancelled } from '@/utils/errors';
+
+const open = async (url: string) => fileOfBlob(await (await fetch(url)).blob());
+const save = async (body: Blob | Uint8Array | Int16Array) =>
+  (await fetch('/save', { method: 'POST', body: body as BodyInit })).text();
+
+let loading: ReturnType<typeof CanvasKitInit> | undefined;
+
+async function rendererFor(captions: Captions) {
+  const kit = await (loading ??= CanvasKitInit({ locateFile: () => '/canvaskit.wasm' }));
+  const Skia = JsiSkApi(kit);
+  const typefaces = await Promise.all(
+    fontsNeededBy(captions).map(async (id) => {
+      const bytes = new Uint8Array(await (await fetch(`/fonts/${id}`)).arrayBuffer());
+      return [id, openTypeface(Skia, bytes)!] as const;
+    }),
+  );
+  const createRaster = (size: Size) => createCanvasKitRaster(kit, Skia, size);
+  return createCaptionRenderer({ Skia, createRaster }, new Map(typefaces));
+}
+
+export interface BurnOptions extends Pick<BurnJob, 'shrink'> {
+  /** Cancels once this share is done. */
+  cancelAt?: number;
+}
+
+/** The engine's calls, with files as addresses on the way in and as paths on the way out. */
+const calls = {
+  probe: async (url: string) => media.probe(await open(url)),
+  thumbnail: async (url: string) => save(await media.thumbnail(await open(url))),
+  decodeAudio: async (url: string, span: Span) => save(await media.decodeAudio(await open(url), span)),
+
+  async encodeSpeech(url: string, span: Span) {
+    const { bytes, mimeType } = await media.encodeSpeech(await media.decodeAudio(await open(url), span));
+    return { path: await save(bytes), mimeType };
+  },
+
+  /** One frame for each flat colour. */
+  async encodeFrames(size: Size, colours: number[][]) {
+    const frame = (index: number) =>
+      new Uint8Array(size.width * size.height * 4).map((_, at) => colours[index]![at % 4] ?? 255);
+    const { file } = await media.encodeFrames({ ...size, frame, frameCount: colours.length, frameRate: 30 });
+    return save(file.blob!);
+  },
+
+  async burnIn(url: string, captions: Captions, { shrink, cancelAt = Infinity }: BurnOptions = {}) {
+    const [source, renderer] = await Promise.all([open(url), rendererFor(captions)]);
+    const stop = new AbortController();
+    const shares: number[] = [];
+    let sinceMs = performance.now();
+    const onProgress = (share: number) => {
+      shares.push(share);
+      if (share < cancelAt || stop.signal.aborted) return;
+      sinceMs = performance.now();
+      stop.abort();
+    };
+    const video = await media
+      .burnIn({ source, captions, renderer, shrink, onProgress, signal: stop.signal })
+      .catch((error: Error) => (isCancelled(error) ? null : Promise.reject(error)));
+    /** The time to finish, or to stop once cancelled. */
+    const elapsedMs = performance.now() - sinceMs;
+    const path = video && (await save(video.file.blob!));
+    if (video) await discardScratch(video.file);
+    renderer.dispose();
+    return { path, shares, elapsedMs };
+  },
+
+  async scratchFiles() {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('scratch', { create: true });
+    return Array.fromAsync(folder.keys());
+  },
+};
+export type MediaCalls = typeof calls;
+
+Object.assign(window, { mediaCalls: calls });
