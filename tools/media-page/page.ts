@@ -4,6 +4,7 @@ import type { Captions, Size, Span } from '@/captions/model';
 import { createCanvasKitRaster } from '@/rendering/canvasKitRaster';
 import { fontsNeededBy } from '@/rendering/fontNeeds';
 import { createCaptionRenderer, openTypeface } from '@/rendering/renderer';
+import type { SkiaApi } from '@/rendering/types';
 import { media } from '@/services/media/engine.web';
 import type { BurnJob } from '@/services/media/types';
 import { fileOfBlob } from '@/services/media/web/blobs';
@@ -18,7 +19,8 @@ let loading: ReturnType<typeof CanvasKitInit> | undefined;
 
 async function rendererFor(captions: Captions) {
   const kit = await (loading ??= CanvasKitInit({ locateFile: () => '/canvaskit.wasm' }));
-  const Skia = JsiSkApi(kit);
+  // The package declares its types twice, once for each build.
+  const Skia = JsiSkApi(kit) as unknown as SkiaApi;
   const typefaces = await Promise.all(
     fontsNeededBy(captions).map(async (id) => {
       const bytes = new Uint8Array(await (await fetch(`/fonts/${id}`)).arrayBuffer());
