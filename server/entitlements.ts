@@ -39,15 +39,20 @@ export async function extendPro(db: Database, userId: string, { plan, expiresAt 
   return held!;
 }
 
+function requireCurrent({ expiresAt }: Period) {
+  if (expiresAt <= new Date()) throw new Refusal('receipt_expired', 'This purchase has run out.');
+}
+
 /** A purchase belongs to the first account that shows it. Shown again there, it adds no time. */
 export const redeem = (db: Database, userId: string, purchase: Period & { id: string }): Promise<Period> =>
   db.transaction(async (tx) => {
+    requireCurrent(purchase);
     await tx
       .insert(purchases)
       .values({ ...purchase, userId })
       .onConflictDoNothing();
     const [first] = await tx.select().from(purchases).where(eq(purchases.id, purchase.id));
     if (first?.userId !== userId) throw new Refusal('receipt_used', 'Another account has used this receipt.');
-    if (first.expiresAt <= new Date()) throw new Refusal('receipt_expired', 'This purchase has run out.');
+    requireCurrent(first);
     return extendPro(tx, userId, first);
   });

@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, openTab } from './app';
 
 /** Presses a button that opens the local issuer, and answers its page. */
 export async function answerIssuer(page, button, email) {
@@ -33,8 +33,6 @@ export async function skipKey(page) {
   await page.getByRole('button', { name: 'Skip for now' }).click();
   await expect(page.getByLabel('Google AI key', { exact: true })).toBeHidden();
 }
-
-export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 /** From the Paywall, where it ends on the screen beneath; or from any tab, where it ends on Home. */
 export async function buyPro(page, plan = 'Yearly') {

@@ -4,6 +4,7 @@ import { ListRow } from '@/components';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
+import { useEnsureConsent } from '@/hooks/useEnsureConsent';
 import { useHasKey } from '@/hooks/useHasKey';
 import { useStore } from '@/hooks/useStore';
 import { formatDate } from '@/i18n/dates';
@@ -18,6 +19,7 @@ export function GoogleSection() {
   const hasKey = useHasKey();
   const confirm = useConfirm();
 
+  const agree = useAction(useEnsureConsent());
   const revoke = useAction(async () => {
     const question = { title: t('account.consent.revokeTitle'), text: t('account.consent.revokeText') };
     if (await confirm({ ...question, confirmLabel: t('account.consent.revoke'), destructive: true })) {
@@ -43,7 +45,7 @@ export function GoogleSection() {
             ? t('account.consent.given', { date: formatDate(consentAt) })
             : t('account.consent.notGiven')
         }
-        onPress={consentAt ? revoke.run : undefined}
+        onPress={consentAt ? revoke.run : agree.run}
       />
     </Section>
   );
