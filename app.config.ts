@@ -61,6 +61,7 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './src/assets/images/adaptive-icon.png', color: '#14B8A6' }],
     ['expo-localization', { supportedLocales: ['en', 'si'] }],
+    './plugins/withForegroundService',
     'expo-background-task',
     'expo-video',
     'expo-web-browser',

@@ -1,3 +1,5 @@
+require('node:child_process').execFileSync(process.execPath, [require.resolve('./tools/fonts/generate.mjs')]);
+
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@contract/(.*)$': '<rootDir>/contract/$1',

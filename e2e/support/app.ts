@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test as base } from '@playwright/test';
+import { openTab, saveKey, signIn, skipKey } from './signIn';
+import { standInFor } from './standIn';
 
 /** Playwright's `test`, failing on any error that the page leaves uncaught. */
 export const test = base.extend({
@@ -13,7 +16,17 @@ export { expect };
 
 export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 export const choice = (page, name) => page.getByRole('radio', { name, exact: typeof name === 'string' });
-export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+export { openTab };
+
+/** A new account on Home. With `key` it has a working one, and the stand-in's controls are given back. */
+export async function startAsNewUser(page, { key = false } = {}) {
+  await page.goto('/');
+  await signIn(page, `${randomUUID()}@example.com`);
+  if (!key) return skipKey(page);
+  const google = await standInFor(page);
+  await saveKey(page, google.key);
+  return google;
+}
 
 /** Taps a control that opens the system's picker, and answers it. */
 export async function pickFiles(page, control, files) {

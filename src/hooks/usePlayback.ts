@@ -16,6 +16,8 @@ export interface Playback {
   /** The playhead, moved on every display frame. */
   timeMs: SharedValue<number>;
   playing: Store<boolean>;
+  /** Where the playhead last came to rest. It stands still during playback. */
+  restingMs: Store<number>;
   play: () => void;
   pause: () => void;
   toggle: () => void;
@@ -33,6 +35,7 @@ function createTransport(player: VideoPlayer, durationMs: number, clockStartMs: 
   const anchor = makeMutable<{ mediaMs: number; atMs: number } | null>(null);
   const stopAtMs = makeMutable(durationMs);
   const playing = createStore(false);
+  const restingMs = createStore(0);
 
   const playerMs = (seconds = player.currentTime) => clamp(seconds * 1000 - clockStartMs, 0, durationMs);
   const reanchor = (mediaMs: number) => anchor.set(playing.get() ? { mediaMs, atMs: Date.now() } : null);
@@ -42,6 +45,7 @@ function createTransport(player: VideoPlayer, durationMs: number, clockStartMs: 
     player.currentTime = (clockStartMs + at) / 1000;
     stopAtMs.set(durationMs);
     timeMs.set(at);
+    restingMs.set(at);
     reanchor(at);
   }
 
@@ -51,14 +55,17 @@ function createTransport(player: VideoPlayer, durationMs: number, clockStartMs: 
     player.play();
   }
 
-  const pause = () => player.pause();
+  /** Takes effect at once: the player's own report comes later, and would undo a seek that follows. */
+  function pause() {
+    player.pause();
+    if (!playing.get()) return;
+    playing.set(false);
+    seek(timeMs.get());
+  }
 
   function stopAt(atMs: number) {
     // A seek since the clock asked for this has made it stale.
-    if (atMs !== stopAtMs.get() || timeMs.get() < atMs) return;
-    pause();
-    playing.set(false);
-    seek(atMs);
+    if (atMs === stopAtMs.get() && timeMs.get() >= atMs) pause();
   }
 
   function tick() {
@@ -80,7 +87,9 @@ function createTransport(player: VideoPlayer, durationMs: number, clockStartMs: 
         const wasPlaying = playing.get();
         playing.set(isPlaying);
         reanchor(playerMs());
-        if (wasPlaying && !isPlaying) timeMs.set(playerMs());
+        if (!wasPlaying || isPlaying) return;
+        timeMs.set(playerMs());
+        restingMs.set(playerMs());
       }),
     ];
     return () => {
@@ -94,6 +103,7 @@ function createTransport(player: VideoPlayer, durationMs: number, clockStartMs: 
     player,
     timeMs,
     playing,
+    restingMs,
     play,
     pause,
     seek,

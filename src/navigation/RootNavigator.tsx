@@ -11,6 +11,7 @@ import { useLoaded } from '@/hooks/useLoaded';
 import { useStore } from '@/hooks/useStore';
 import { CrashBoundary } from '@/providers/CrashBoundary';
 import { ExportHost } from '@/providers/ExportHost';
+import { ProjectsHost } from '@/providers/ProjectsHost';
 import { QueueHost } from '@/providers/QueueHost';
 import { EditorScreen } from '@/screens/Editor/EditorScreen';
 import { ExportScreen } from '@/screens/Export/ExportScreen';
@@ -81,6 +82,7 @@ function SignedIn({ workspace }: { workspace: Workspace }) {
       <Screens
         hosts={
           <>
+            <ProjectsHost />
             <QueueHost />
             <ExportHost />
           </>

@@ -1,7 +1,11 @@
-const pad = (value: number, digits = 2) => String(value).padStart(digits, '0');
+function pad(value: number) {
+  'worklet';
+  return String(value).padStart(2, '0');
+}
 
 /** `1:05`, or `1:02:05` from an hour up, rounded down to the second. */
 export function formatDuration(ms: number): string {
+  'worklet';
   const seconds = Math.max(0, Math.floor(ms / 1000));
   const minutes = Math.floor(seconds / 60);
   const head = minutes < 60 ? minutes : `${Math.floor(minutes / 60)}:${pad(minutes % 60)}`;

@@ -5,7 +5,12 @@ import { join } from 'node:path';
 
 export const EXPO_CLI = require.resolve('expo/bin/cli');
 /** Expo then calls no server, downloads no debugger and announces nothing on the network. */
-export const EXPO_ENV = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+export const EXPO_ENV = {
+  ...process.env,
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
 
 const INPUTS = [
   'src',

@@ -1,3 +1,171 @@
-import { Pending } from '@/components';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import {
+  Badge,
+  Button,
+  EmptyState,
+  Field,
+  IconButton,
+  NoKeyBanner,
+  Pending,
+  Screen,
+  screenContent,
+  Tappable,
+} from '@/components';
+import { SessionBanner } from '@/components/SessionBanner';
+import { sizes, space } from '@/constants/theme';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useAction } from '@/hooks/useAction';
+import { usePlan } from '@/hooks/usePlan';
+import { useStore } from '@/hooks/useStore';
+import { useWide } from '@/hooks/useWide';
+import { projectsOf } from '@/services/projects/projects';
+import { createSampleProject } from '@/services/projects/sample';
+import type { Project } from '@/types/project';
+import { DamagedNotice } from './DamagedNotice';
+import { NewProjectSheet } from './NewProjectSheet';
+import { ProjectCard } from './ProjectCard';
+import { ProjectMenu } from './ProjectMenu';
+import { useNewProject } from './useNewProject';
 
-export const HomeScreen = () => <Pending />;
+/** Fewer projects than this fit on a screen, and need no search box. */
+const SEARCH_FROM = 7;
+
+function PlanBadge() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isPro, limits, transcriptionsToday } = usePlan();
+  const left = Math.max(0, limits.transcriptionsPerDay - transcriptionsToday);
+  const label = isPro ? t('common.pro') : t('home.freeLeft', { n: left });
+  return (
+    <Tappable
+      label={t('home.plan', { plan: label })}
+      onPress={() => navigation.navigate('Paywall')}
+      style={styles.plan}
+    >
+      <Badge tone={isPro ? 'pro' : 'accent'} icon={isPro ? 'star' : undefined} label={label} />
+    </Tappable>
+  );
+}
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const navigation = useNavigation();
+  const columns = useWide() ? 2 : 1;
+  const { loaded, items } = useStore(projectsOf(workspace).records);
+  const { candidates, setCandidates, pick } = useNewProject();
+  const [menuFor, setMenuFor] = useState<Project>();
+  const [typed, setTyped] = useState('');
+  const searchable = items.size >= SEARCH_FROM;
+  const query = searchable ? typed.trim().toLowerCase() : '';
+
+  const shown = useMemo(
+    () =>
+      [...items.values()]
+        .filter(({ name }) => name.toLowerCase().includes(query))
+        .sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1)),
+    [items, query],
+  );
+
+  const open = useCallback(
+    ({ id, status }: Project) =>
+      status === 'ready' || status === 'failed'
+        ? navigation.navigate('Transcript', { projectId: id })
+        : navigation.navigate('Tabs', { screen: 'Queue' }),
+    [navigation],
+  );
+
+  const trySample = useAction(async () => {
+    const { id } = await createSampleProject(workspace, t('home.sampleName'));
+    navigation.navigate('Editor', { projectId: id });
+  });
+
+  const header = (
+    <View style={styles.header}>
+      <SessionBanner />
+      <NoKeyBanner />
+      <DamagedNotice />
+      <Button icon="add-circle" label={t('home.new.title')} busy={pick.busy} onPress={pick.run} />
+      {searchable && (
+        <Field
+          compact
+          hideLabel
+          icon="search"
+          label={t('home.search')}
+          placeholder={t('home.search')}
+          defaultValue={typed}
+          onChangeText={setTyped}
+        />
+      )}
+    </View>
+  );
+
+  const empty = !loaded ? (
+    <Pending />
+  ) : query ? (
+    <EmptyState icon="search" title={t('home.noMatch')} />
+  ) : (
+    <EmptyState icon="videocam" title={t('home.empty.title')} text={t('home.empty.text')}>
+      <Button
+        compact
+        variant="secondary"
+        icon="play"
+        label={t('home.empty.sample')}
+        busy={trySample.busy}
+        onPress={trySample.run}
+      />
+    </EmptyState>
+  );
+
+  const actions = (
+    <>
+      <PlanBadge />
+      {items.size > 1 && (
+        <IconButton
+          icon="albums-outline"
+          label={t('home.exportSeveral')}
+          onPress={() => navigation.navigate('ExportBatch')}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen wide layout="fill" title={t('home.title')} actions={actions}>
+      <FlatList
+        key={columns}
+        numColumns={columns}
+        data={shown}
+        renderItem={({ item }) => (
+          <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+            <ProjectCard project={item} onOpen={open} onMenu={setMenuFor} />
+          </View>
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={empty}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      />
+      {candidates.length > 0 && <NewProjectSheet candidates={candidates} onChange={setCandidates} />}
+      {menuFor && <ProjectMenu project={menuFor} onClose={() => setMenuFor(undefined)} />}
+    </Screen>
+  );
+}
+
+const HALF_GAP = space.md / 2;
+
+const styles = StyleSheet.create({
+  list: { ...screenContent, gap: 0, paddingHorizontal: space.gutter - HALF_GAP },
+  header: { gap: space.md, paddingHorizontal: HALF_GAP, paddingBottom: space.md },
+  cell: { padding: HALF_GAP },
+  plan: {
+    minHeight: sizes.touch,
+    minWidth: sizes.touch,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+  },
+});

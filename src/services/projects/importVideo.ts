@@ -13,7 +13,7 @@ import { projectFolder, projectsOf, thumbnailPath } from './projects';
 export { pickVideos } from './pickVideos';
 
 /** Held while a project's folder exists without its record. */
-const IMPORTING = 'importing';
+export const IMPORT_LOCK = 'importing';
 
 /** Reads a picked video's shape and length, and refuses one that the app cannot take. */
 export async function inspectVideo(file: PickedFile): Promise<VideoInfo> {
@@ -30,6 +30,13 @@ export async function inspectVideo(file: PickedFile): Promise<VideoInfo> {
     });
   }
   return video;
+}
+
+export function newProject(
+  fields: Omit<Project, 'status' | 'revision' | 'createdAt' | 'updatedAt'>,
+): Project {
+  const now = new Date().toISOString();
+  return { ...fields, status: 'ready', revision: 0, createdAt: now, updatedAt: now };
 }
 
 interface ImportOptions {
@@ -51,22 +58,17 @@ export async function importVideo(
     throw new AppError('home.errors.noSpace', { size: formatBytes(file.sizeBytes) });
 
   const id = workspace.newId();
-  const now = new Date().toISOString();
   // iOS chooses how to read a video by its extension.
   const extension = /\.\w{2,4}$/.exec(file.name)?.[0] ?? '';
-  const project: Project = {
+  const project = newProject({
     ...options,
     id,
     name: file.name.slice(0, file.name.length - extension.length) || file.name,
     videoPath: `${projectFolder(id)}/video${extension.toLowerCase() || '.mp4'}`,
     video,
-    status: 'ready',
-    revision: 0,
-    createdAt: now,
-    updatedAt: now,
-  };
+  });
 
-  await workspace.withLock(IMPORTING, async () => {
+  await workspace.withLock(IMPORT_LOCK, async () => {
     try {
       const thumbnail = await media.thumbnail(file).catch((error) => logFailure('thumbnail', error));
       if (thumbnail) await files.write(thumbnailPath(id), thumbnail);
@@ -79,14 +81,3 @@ export async function importVideo(
   });
   return project;
 }
-
-/** Frees what a kill left behind: folders of projects that were never finished, or only half deleted. */
-export const sweepProjects = (workspace: Workspace): Promise<void> =>
-  workspace.withLock(IMPORTING, async () => {
-    const { records } = projectsOf(workspace);
-    await records.ready;
-    for (const id of await workspace.files.list('projects')) {
-      if (!records.get().items.has(id) && !(await records.isStored(id)))
-        await workspace.files.remove(projectFolder(id));
-    }
-  });

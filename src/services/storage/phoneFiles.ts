@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { excludeFromBackup } from '@modules/ffmpeg';
 import { createMutex } from '@/utils/mutex';
 import type { FileStore } from './types';
 import { explainingFailure } from './writeFailure';
@@ -29,6 +30,10 @@ export function phoneFiles(scope: string): FileStore {
   const replace = (path: string, fill: (draft: File) => void | Promise<void>) =>
     withLock(path, () =>
       explainingFailure(async () => {
+        if (!root.exists) {
+          root.create({ intermediates: true });
+          excludeFromBackup(root.uri);
+        }
         settled(path).parentDirectory.create({ intermediates: true, idempotent: true });
         try {
           discard(fileAt(path + DRAFT));

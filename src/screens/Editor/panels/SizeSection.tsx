@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { regroup } from '@/captions/edits';
+import { ChipGroup, ToggleRow } from '@/components';
+import { useStore } from '@/hooks/useStore';
+import { useEditor } from '../editor';
+import { LookSlider } from './controls';
+import { useStyling } from './useStyling';
+
+export function SizeSection() {
+  const { t } = useTranslation();
+  const { session, durationMs } = useEditor();
+  const { style, patch } = useStyling();
+  const wordsPerCaption = useStore(session, ({ captions }) => captions.wordsPerCaption);
+  return (
+    <>
+      <LookSlider
+        label={t('editor.style.textSize')}
+        min={28}
+        max={160}
+        step={2}
+        value={style.sizePt}
+        onChange={(sizePt, group) => patch({ sizePt }, group)}
+      />
+      <ChipGroup
+        label={t('editor.style.wordsPerCaption')}
+        options={[null, 1, 2, 3, 4].map((value) => ({
+          value,
+          label: value ? String(value) : t('editor.style.fullLines'),
+        }))}
+        value={wordsPerCaption}
+        onChange={(count) => session.edit((captions) => regroup(captions, count, durationMs))}
+      />
+      <ToggleRow
+        label={t('editor.style.uppercase')}
+        value={style.uppercase ?? false}
+        onChange={(uppercase) => patch({ uppercase })}
+      />
+    </>
+  );
+}

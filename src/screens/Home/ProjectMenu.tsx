@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow, NameModal, Sheet } from '@/components';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useAction } from '@/hooks/useAction';
+import { useConfirm } from '@/hooks/useConfirm';
+import { projectsOf } from '@/services/projects/projects';
+import type { Project } from '@/types/project';
+
+export function ProjectMenu({ project, onClose }: { project: Project; onClose: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const projects = projectsOf(useWorkspace());
+  const [renaming, setRenaming] = useState(false);
+
+  const open = (screen: 'Transcript' | 'Editor' | 'Export') => () => {
+    onClose();
+    navigation.navigate(screen, { projectId: project.id });
+  };
+
+  const remove = useAction(async () => {
+    const title = t('home.delete.title', { name: project.name });
+    if (
+      !(await confirm({
+        title,
+        text: t('home.delete.text'),
+        confirmLabel: t('common.delete'),
+        destructive: true,
+      }))
+    )
+      return;
+    await projects.remove(project.id);
+    onClose();
+  });
+
+  return (
+    <Sheet title={project.name} onClose={onClose}>
+      <ListRow icon="document-text" label={t('home.menu.transcript')} onPress={open('Transcript')} />
+      <ListRow icon="color-wand" label={t('home.menu.editor')} onPress={open('Editor')} />
+      <ListRow icon="share-outline" label={t('home.menu.export')} onPress={open('Export')} />
+      <ListRow icon="pencil" label={t('common.rename')} onPress={() => setRenaming(true)} />
+      <ListRow icon="trash" tone="danger" label={t('common.delete')} onPress={remove.run} />
+      {renaming && (
+        <NameModal
+          title={t('common.rename')}
+          initial={project.name}
+          onSave={(name) => projects.update(project.id, { name }).then(onClose)}
+          onClose={() => setRenaming(false)}
+        />
+      )}
+    </Sheet>
+  );
+}
