@@ -2,7 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { withoutPro } from '@/captions/styles/pro';
-import { AppText, Button, EmptyState, IconButton, type IconName, Notice, Pending, Screen, Segmented } from '@/components';
+import {
+  AppText,
+  Button,
+  EmptyState,
+  IconButton,
+  type IconName,
+  Notice,
+  Pending,
+  Screen,
+  Segmented,
+} from '@/components';
+import { MissingFontNotice } from '@/components/captions/MissingFontNotice';
 import { type OpenProject, useCaptionSession } from '@/hooks/useCaptionSession';
 import { usePlan } from '@/hooks/usePlan';
 import { describeError } from '@/i18n/i18n';
@@ -71,34 +82,56 @@ function ExportChoices(open: OpenProject) {
             onShare={unlessLocked(() => delivery.share(output))}
           />
         ) : (
-          <Button icon={locked ? 'lock-closed' : 'flame'} label={t('exports.burn')} onPress={unlessLocked(state.burn)} />
+          <Button
+            icon={locked ? 'lock-closed' : 'flame'}
+            label={t('exports.burn')}
+            onPress={unlessLocked(state.burn)}
+          />
         )}
       </>
     );
 
   const batch = (
-    <IconButton icon="albums-outline" label={t('exports.batch.title')} onPress={() => navigation.navigate('ExportBatch', undefined, { pop: true })} />
+    <IconButton
+      icon="albums-outline"
+      label={t('exports.batch.title')}
+      onPress={() => navigation.navigate('ExportBatch', undefined, { pop: true })}
+    />
   );
 
   return (
     <Screen title={t('exports.title')} actions={batch} footer={footer}>
       <ExportPreview {...open} project={project} captions={captions} />
-      {isVideo && finished?.video?.lastResortEncoder && <Notice tone="warning" text={t('exports.lastResort')} />}
+      {isVideo && finished?.video?.lastResortEncoder && (
+        <Notice tone="warning" text={t('exports.lastResort')} />
+      )}
+      <MissingFontNotice captions={captions} />
       <Segmented
         label={t('exports.formats.label')}
-        options={EXPORT_KINDS.map((value) => ({ value, label: t(`exports.formats.${value}`), icon: ICONS[value] }))}
+        options={EXPORT_KINDS.map((value) => ({
+          value,
+          label: t(`exports.formats.${value}`),
+          icon: ICONS[value],
+        }))}
         value={kind}
         onChange={state.setKind}
       />
       {isVideo && (
-        <SizePicker presets={state.presets} value={state.preset} onChange={state.setPreset} disabled={state.burning} />
+        <SizePicker
+          presets={state.presets}
+          value={state.preset}
+          onChange={state.setPreset}
+          disabled={state.burning}
+        />
       )}
       <AppText variant="small" color="textMuted">
         {t(isVideo && state.burning ? 'exports.carriesOn' : `exports.formats.${kind}Hint`)}
       </AppText>
       <ExportHistory records={state.records} delivery={delivery} deliverable={state.deliverable} />
       {delivery.sheet}
-      {askingPro && <ProDialog onClose={() => setAskingPro(false)} onSwitch={() => open.session.edit(withoutPro)} />}
+      {askingPro && (
+        <ProDialog onClose={() => setAskingPro(false)} onSwitch={() => open.session.edit(withoutPro)} />
+      )}
     </Screen>
   );
 }

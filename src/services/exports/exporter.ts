@@ -42,7 +42,8 @@ export function createExporter(workspace: Workspace, tools: ExportTools) {
   const projects = projectsOf(workspace);
   const history = exportHistoryOf(workspace);
   const plan = planOf(workspace);
-  const countUse = (project: Project) => plan.recordUsage('export', Math.round(project.video.durationMs / 1000));
+  const countUse = (project: Project) =>
+    plan.recordUsage('export', Math.round(project.video.durationMs / 1000));
 
   async function checkAllowed(captions: Captions, kind: ExportKind) {
     if (!captions.segments.length) throw new AppError('exports.errors.noCaptions');
@@ -76,7 +77,8 @@ export function createExporter(workspace: Workspace, tools: ExportTools) {
     await checkRoom(project, preset);
     const source = await projects.openVideo(project);
     const renderer = await tools.rendererFor(captions);
-    const { file, ...video } = await tools.burnIn({ ...watch, source, captions, renderer, shrink: SHRINK[preset] });
+    const job = { ...watch, source, captions, renderer, shrink: SHRINK[preset] };
+    const { file, ...video } = await tools.burnIn(job).finally(() => renderer.dispose());
     try {
       throwIfCancelled(watch.signal);
       const record = await history.add(project, 'mp4', file, { ...video, preset });
@@ -105,7 +107,12 @@ export function createExporter(workspace: Workspace, tools: ExportTools) {
       deliver(await history.open(record), record.name, MIME_TYPES[record.kind]),
 
     /** Saves or shares the captions as a subtitle file. It needs no network, and no room in the history. */
-    async deliverSubtitles(project: Project, captions: Captions, kind: Exclude<ExportKind, 'mp4'>, deliver: Deliver) {
+    async deliverSubtitles(
+      project: Project,
+      captions: Captions,
+      kind: Exclude<ExportKind, 'mp4'>,
+      deliver: Deliver,
+    ) {
       await checkAllowed(captions, kind);
       const text = writeSubtitles(captions, kind, { frame: project.video, fontFamily: tools.fontFamily });
       const name = exportName(project, kind);
