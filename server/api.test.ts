@@ -154,7 +154,8 @@ describe.each(['PGlite', 'PostgreSQL'])('the API on %s', (engine) => {
     it('counts a resent event once, even at the limit', async () => {
       const user = await device();
       const id = randomUUID();
-      expect(statuses(await Promise.all([user.post({ id }), user.post({ id })]))).toEqual([200, 200]);
+      const copies = [id, id.toUpperCase(), id, id.toUpperCase()].map((copy) => user.post({ id: copy }));
+      expect(statuses(await Promise.all(copies))).toEqual([200, 200, 200, 200]);
       await user.post();
       await user.post();
       expect(await user.post({ id })).toMatchObject({ status: 200, body: { today: { transcriptions: 3 } } });

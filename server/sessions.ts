@@ -2,6 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { DAY_MS, dayIn } from '../contract/days';
 import type { PaidPlan } from '../contract/plans';
+import { batched } from './database/batched';
 import type { Database } from './database/open';
 import { entitlements, sessions, usageEvents, users } from './database/tables';
 import { Refusal } from './errors';
@@ -23,8 +24,9 @@ export const hashToken = (token: string): string => hash('sha256', token, 'base6
 
 export function createSessions(db: Database) {
   // One query answers a whole `GET /entitlement`. Every time zone's today is at most a day behind UTC's.
-  const findCaller = db
+  const findCallers = db
     .select({
+      tokenHash: sessions.tokenHash,
       userId: users.id,
       timeZone: users.timeZone,
       plan: entitlements.plan,
@@ -37,8 +39,15 @@ export function createSessions(db: Database) {
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(entitlements, eq(entitlements.userId, users.id))
-    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.expiresAt, sql`now()`)))
-    .prepare('find_caller');
+    .where(
+      and(sql`${sessions.tokenHash} = any(${sql.placeholder('hashes')})`, gt(sessions.expiresAt, sql`now()`)),
+    )
+    .prepare('find_callers');
+
+  const findCaller = batched(async (hashes: string[]) => {
+    const found = new Map((await findCallers.execute({ hashes })).map((row) => [row.tokenHash, row]));
+    return hashes.map((tokenHash) => found.get(tokenHash));
+  });
 
   return {
     /** Each sign-in gets a token of its own, so that one device can sign out and leave the others. */
@@ -56,11 +65,10 @@ export function createSessions(db: Database) {
 
     async callerOf(authorization = ''): Promise<Caller> {
       const token = /^Bearer ([\w-]+)$/i.exec(authorization)?.[1];
-      const tokenHash = token ? hashToken(token) : '';
-      const [row] = token ? await findCaller.execute({ tokenHash }) : [];
+      const row = token && (await findCaller(hashToken(token)));
       if (!row) throw new Refusal('invalid_session', 'Sign in again.');
 
-      const { userId, timeZone, plan, proUntil, recentDays } = row;
+      const { userId, tokenHash, timeZone, plan, proUntil, recentDays } = row;
       const now = Date.now();
       const date = dayIn(timeZone, now);
       const today = { date, transcriptions: recentDays.filter((day) => day === date).length };
