@@ -2,7 +2,7 @@ import type { Word } from './model';
 
 const SINHALA_UNIT = '[\\u0D85-\\u0DC6](?:(?:\\u0DCA\\u200D|\\u200D\\u0DCA)[\\u0D9A-\\u0DC6])*';
 const FLAG = '[\\u{1F1E6}-\\u{1F1FF}]{2}';
-const EMOJI_MODIFIERS = '[\\uFE0F\\u{1F3FB}-\\u{1F3FF}\\u{E0020}-\\u{E007F}]*';
+const EMOJI_MODIFIERS = '(?:\\uFE0F|[\\u{1F3FB}-\\u{1F3FF}]|[\\u{E0020}-\\u{E007F}])*';
 const EMOJI = `\\p{Extended_Pictographic}${EMOJI_MODIFIERS}`;
 const SIGNS = '[\\p{M}\\u200C\\u200D]*';
 const UNIT = new RegExp(`(?:${SINHALA_UNIT}|${FLAG}|${EMOJI}(?:\\u200D${EMOJI})*|[^])${SIGNS}`, 'gu');

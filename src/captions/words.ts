@@ -38,7 +38,7 @@ export function typedWords(text: string): TypedWord[] {
 }
 
 /** The text as the user edits it: the reverse of `typedWords`. */
-export const editableText = ({ words }: Pick<Segment, 'words'>): string =>
+export const editableText = ({ words }: { words: readonly TypedWord[] }): string =>
   words
     .map((word, index) =>
       index === words.length - 1 ? word.text : word.text + (word.breakAfter ? '\n' : ' '),

@@ -12,5 +12,5 @@ export {
   replaceSpan,
   splitSegment,
 } from './segments';
-export { confirmSegment, setSegmentText } from './text';
+export { confirmSegment, retypeSegment, roomAround, setSegmentText } from './text';
 export { moveWord, moveWordEdge, retimeWords, roomFor, setSegmentTimes, shiftAll } from './times';

@@ -1,7 +1,7 @@
 import type { Captions, Segment, Span, Word } from '../model';
 import { confine, lengthOf, MIN_WORD_MS, spanOf, spread, withTimes } from '../timing';
 import { scriptOf } from '../units';
-import { createWord, type TypedWord, typedWords, withBreak } from '../words';
+import { createWord, editableText, type TypedWord, typedWords, withBreak } from '../words';
 import { keptIndexes } from './diff';
 import { onSegment, reshape, splice } from './splice';
 
@@ -93,8 +93,17 @@ function startsInOrder(words: readonly Word[]): Word[] {
  * A line break in the text is kept. Text with no words deletes the segment.
  */
 export const setSegmentText = (captions: Captions, segmentId: string, text: string, durationMs?: number) =>
-  onSegment(captions, segmentId, (segment, index) => {
-    const changed = retype(segment, typedWords(text), roomAround(captions.segments, index, durationMs));
+  onSegment(captions, segmentId, (segment) => retypeSegment(captions, segment, text, durationMs));
+
+/**
+ * As `setSegmentText`, measured against the segment as it was before this bout of typing. A word that is
+ * rubbed out and typed again then gets its time back.
+ */
+export const retypeSegment = (captions: Captions, original: Segment, text: string, durationMs?: number) =>
+  onSegment(captions, original.id, (segment, index) => {
+    const typed = typedWords(text);
+    if (editableText({ words: typed }) === editableText(segment)) return captions;
+    const changed = retype(original, typed, roomAround(captions.segments, index, durationMs));
     return splice(captions, index, index + 1, changed ? [changed] : []);
   });
 

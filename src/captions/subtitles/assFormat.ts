@@ -1,7 +1,30 @@
 import type { Size } from '../model';
+import { type BUNDLED_FONTS, bundledFont } from '../styles/fonts';
 
-/** ASS sizes a font by its line height, where we size it by its em. */
-export const LINE_HEIGHT_EM = 1.3;
+/** Each font's Windows ascent plus descent. ASS sizes a font by that, where we size it by its em. */
+export const LINE_HEIGHTS_EM: Record<(typeof BUNDLED_FONTS)[number]['id'], number> = {
+  'noto-sans-sinhala': 1.304,
+  yaldevi: 1.56,
+  'gemunu-libre': 1.196,
+  'abhaya-libre': 1.18,
+  'noto-serif-sinhala': 1.304,
+  'stick-no-bills': 1.859,
+  poppins: 1.762,
+  montserrat: 1.562,
+  inter: 1.43,
+  anton: 1.733,
+  fredoka: 1.251,
+  bangers: 1.757,
+  'dm-serif-display': 1.371,
+  'courier-prime': 1.318,
+};
+const USUAL_LINE_HEIGHT_EM = 1.25;
+
+/** The ASS font size that draws a font as large as the app draws it at a size of 1. */
+export function assSizeOf(fontId = ''): number {
+  const font = bundledFont(fontId);
+  return font ? LINE_HEIGHTS_EM[font.id] * font.scale : USUAL_LINE_HEIGHT_EM;
+}
 
 /** Our sizes are points on a frame whose shorter side is 1080. */
 export const pixelsPerPoint = (frame: Size): number => Math.min(frame.width, frame.height) / 1080;

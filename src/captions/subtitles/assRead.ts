@@ -1,9 +1,10 @@
 import { clamp } from '@/utils/numbers';
 import type { Look, Size } from '../model';
+import { BUNDLED_FONTS } from '../styles/fonts';
 import type { CaptionStyle } from '../styles/schema';
 import { splitWords } from '../units';
 import { typedWords } from '../words';
-import { fromAssColour, LINE_HEIGHT_EM, pixelsPerPoint } from './assFormat';
+import { assSizeOf, fromAssColour, pixelsPerPoint } from './assFormat';
 import type { Cue, FoundCues } from './cues';
 import { withoutJoiners } from './markup';
 import { spanBetween } from './timingLine';
@@ -58,17 +59,19 @@ function cueOf(event: Fields, frame: Size): Cue | null {
   return cue;
 }
 
-/** Colours, outline, box and size. Fonts stay ours: the file only names them. */
+/** Colours, outline, box and size, and the font if it is one of ours. */
 function styleOf(fields: Fields, frame: Size, base: CaptionStyle, karaoke: boolean): CaptionStyle {
   const primary = fromAssColour(fields.get('primarycolour')) ?? base.color;
   const unspoken = karaoke ? fromAssColour(fields.get('secondarycolour')) : null;
   const highlighted = unspoken !== null && unspoken.slice(0, 7) !== primary.slice(0, 7);
   const border = fromAssColour(fields.get('outlinecolour'));
   const boxed = fields.get('borderstyle') === '3';
-  const emPx = Number(fields.get('fontsize')) / LINE_HEIGHT_EM;
+  const font = BUNDLED_FONTS.find(({ family }) => family === fields.get('fontname'));
+  const emPx = Number(fields.get('fontsize')) / assSizeOf(font?.id);
   const widthEm = Math.min(0.2, Number(fields.get('outline')) / emPx);
   return {
     ...base,
+    ...(font && { [font.script === 'sinhala' ? 'sinhalaFontId' : 'englishFontId']: font.id }),
     sizePt:
       emPx > 0 ? clamp(Math.round(emPx / pixelsPerPoint(frame)), SIZE_PT.least, SIZE_PT.most) : base.sizePt,
     color: highlighted ? unspoken : primary,

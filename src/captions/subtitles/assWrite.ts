@@ -3,7 +3,7 @@ import { wrapLines } from '../lines';
 import { type Captions, type Look, lookOf, type Segment, type Size, type Word } from '../model';
 import type { CaptionStyle } from '../styles/schema';
 import { scriptOf } from '../units';
-import { LINE_HEIGHT_EM, pixelsPerPoint, toAssColour } from './assFormat';
+import { assSizeOf, pixelsPerPoint, toAssColour } from './assFormat';
 import { guardBackslashes } from './markup';
 
 export interface AssOptions {
@@ -31,18 +31,31 @@ const escapeText = (text: string) => guardBackslashes(text).replaceAll('{', '\\{
 /** A font's name comes from a file, and must not end its field or tag. */
 const safeName = (name: string) => name.replace(/[\s,{}()\\]+/g, ' ').trim();
 
-function styleFields(style: CaptionStyle, font: string, frame: Size) {
+interface Font {
+  name: string;
+  size: number;
+}
+
+function fontOf(style: CaptionStyle, script: Word['script'], { frame, fontFamily }: AssOptions): Font {
+  const id = script === 'sinhala' ? style.sinhalaFontId : style.englishFontId;
+  return {
+    name: safeName(fontFamily(id)),
+    size: tenths(style.sizePt * pixelsPerPoint(frame) * assSizeOf(id)),
+  };
+}
+
+function styleFields(style: CaptionStyle, font: Font, frame: Size) {
   const emPx = style.sizePt * pixelsPerPoint(frame);
   // Karaoke turns a word from the secondary colour to the primary as it is spoken.
   const unspoken = style.animation && !style.highlight ? `${style.color.slice(0, 7)}66` : style.color;
   const borderEm = style.background ? BOX_PADDING_EM : (style.outline?.widthEm ?? 0);
   return {
-    Fontname: font,
-    Fontsize: tenths(emPx * LINE_HEIGHT_EM),
+    Fontname: font.name,
+    Fontsize: font.size,
     PrimaryColour: toAssColour(style.highlight ?? style.color),
     SecondaryColour: toAssColour(unspoken),
     OutlineColour: toAssColour(style.background ?? style.outline?.color ?? NO_COLOUR),
-    BackColour: toAssColour(style.background ?? NO_COLOUR),
+    BackColour: toAssColour(style.background ?? style.shadow?.color ?? NO_COLOUR),
     Bold: -1,
     Italic: 0,
     Underline: 0,
@@ -54,7 +67,7 @@ function styleFields(style: CaptionStyle, font: string, frame: Size) {
     Angle: 0,
     BorderStyle: style.background ? 3 : 1,
     Outline: tenths(emPx * borderEm),
-    Shadow: 0,
+    Shadow: style.background ? 0 : tenths(emPx * Math.max(0, style.shadow?.yEm ?? 0)),
     Alignment: 5,
     MarginL: 0,
     MarginR: 0,
@@ -66,20 +79,16 @@ function styleFields(style: CaptionStyle, font: string, frame: Size) {
 const SCRIPT_RUNS = /[\u0D80-\u0DFF][^a-z]*|[^\u0D80-\u0DFF]+/gi;
 
 /** Each word lasts until the next begins. Rounding the times, not the lengths, keeps errors from adding up. */
-function karaokeText(
-  segment: Segment,
-  fontOf: (script: Word['script']) => string,
-  styleFont: string,
-): string {
+function karaokeText(segment: Segment, style: CaptionStyle, styleFont: Font, options: AssOptions): string {
   const lineEnds = new Set(wrapLines(segment.words).map((line) => line.at(-1)));
   const leadCs = centis(segment.words[0]!.startMs) - centis(segment.startMs);
   let font = styleFont;
   const words = segment.words.map((word, index) => {
     const next = segment.words[index + 1];
-    const runs = word.text.match(SCRIPT_RUNS)!.map((run) => {
+    const runs = (style.uppercase ? word.text.toUpperCase() : word.text).match(SCRIPT_RUNS)!.map((run) => {
       const before = font;
-      if (/[a-z\u0D80-\u0DFF]/i.test(run)) font = fontOf(scriptOf(run));
-      return (font === before ? '' : `{\\fn${font}}`) + escapeText(run);
+      if (/[a-z\u0D80-\u0DFF]/i.test(run)) font = fontOf(style, scriptOf(run), options);
+      return (font.name === before.name ? '' : `{\\fn${font.name}\\fs${font.size}}`) + escapeText(run);
     });
     const after = !next ? '' : lineEnds.has(word) ? '\\N' : ' ';
     return `{\\k${centis(next?.startMs ?? word.endMs) - centis(word.startMs)}}${runs.join('')}${after}`;
@@ -90,11 +99,10 @@ function karaokeText(
 const marginOf = ({ box }: Look, frame: Size) =>
   Math.round((frame.width * (1 - (box.mode === 'fixed' ? box.width : FIT_WIDTH))) / 2);
 
-export function writeAss(captions: Captions, { frame, fontFamily }: AssOptions): string {
+export function writeAss(captions: Captions, options: AssOptions): string {
+  const { frame } = options;
   const sinhala = captions.segments.some(({ words }) => words.some((word) => word.script === 'sinhala'));
-  const fontsOf = (style: CaptionStyle) => (script: Word['script']) =>
-    safeName(fontFamily(script === 'sinhala' ? style.sinhalaFontId : style.englishFontId));
-  const mainFont = (style: CaptionStyle) => fontsOf(style)(sinhala ? 'sinhala' : 'latin');
+  const mainFont = (style: CaptionStyle) => fontOf(style, sinhala ? 'sinhala' : 'latin', options);
   const fieldsOf = (style: CaptionStyle) => styleFields(style, mainFont(style), frame);
 
   const names = new Map<string, string>();
@@ -112,7 +120,7 @@ export function writeAss(captions: Captions, { frame, fontFamily }: AssOptions):
     const name = segment.look?.style ? nameOf(look.style) : defaultName;
     const margin = marginOf(look, frame);
     const position = `${Math.round(look.position.x * frame.width)},${Math.round(look.position.y * frame.height)}`;
-    const text = karaokeText(segment, fontsOf(look.style), mainFont(look.style));
+    const text = karaokeText(segment, look.style, mainFont(look.style), options);
     return `Dialogue: 0,${times},${name},,${margin},${margin},0,,{\\pos(${position})}${text}`;
   });
 

@@ -35,7 +35,7 @@ export function readSrt(lines: readonly string[]): FoundCues {
   lines.forEach((line, index) => {
     const open = blocks.at(-1);
     const afterNumber = isNumber(lines[index - 1]) && isBlank(lines[index - 2]) && !isBlank(line);
-    if (!looksLikeTiming(line) && !(afterNumber && open?.text.length !== 1 && (open || line.includes(':')))) {
+    if (!looksLikeTiming(line) && !(afterNumber && (open || /^\s*\d+:\d/.test(line)))) {
       if (!isBlank(line)) open?.text.push(line);
       return;
     }

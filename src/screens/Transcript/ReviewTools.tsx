@@ -1,0 +1,96 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { AppText, Chip, IconButton, Row } from '@/components';
+import { PlayButton } from '@/components/PlayButton';
+import { VideoPreview } from '@/components/VideoPreview';
+import { space } from '@/constants/theme';
+import { useStore } from '@/hooks/useStore';
+import { useWide } from '@/hooks/useWide';
+import { clamp, sum } from '@/utils/numbers';
+import { spanToOffer } from './AddSheet';
+import type { Review } from './review';
+import { isUnsure } from './SegmentRow';
+
+const PREVIEW = { shareOfWindow: 0.17, least: 100, most: 160, widest: 128 };
+
+/** The video, small, beside the tools for the whole transcript. It gives its room to the keyboard. */
+export function ReviewTools({ review, selectedId }: { review: Review; selectedId: string | null }) {
+  const { t } = useTranslation();
+  const { project, session, playback, select, open } = review;
+  const wide = useWide();
+  const typing = useKeyboardState((keyboard) => keyboard.isVisible);
+  const captions = useStore(session, (state) => state.captions);
+  const { segments } = captions;
+  const unsureCount = useMemo(
+    () => sum(segments.map(({ words }) => words.filter((word) => word.unsure).length)),
+    [segments],
+  );
+
+  function nextUnsure() {
+    const after = segments.findIndex(({ id }) => id === selectedId);
+    const next = segments.slice(after + 1).find(isUnsure) ?? segments.find(isUnsure);
+    if (!next) return;
+    select(next.id);
+    playback.playSpan(next);
+  }
+
+  const height = clamp(useWindowDimensions().height * PREVIEW.shareOfWindow, PREVIEW.least, PREVIEW.most);
+  const shape = project.video.width / project.video.height;
+  const width = Math.min(PREVIEW.widest, height * shape);
+  return (
+    <View style={[styles.tools, wide ? styles.side : styles.top, typing && !wide && styles.hidden]}>
+      <VideoPreview
+        playback={playback}
+        frame={project.video}
+        captions={captions}
+        style={wide ? styles.fill : { width, height: width / shape }}
+      />
+      <View style={[styles.controls, !wide && styles.fill]}>
+        <Row>
+          <PlayButton playback={playback} />
+          {segments.length > 0 && (
+            <>
+              <IconButton
+                filled
+                icon="search"
+                color="accentBright"
+                label={t('transcript.find.title')}
+                onPress={() => open({ kind: 'find' })}
+              />
+              <IconButton
+                filled
+                icon="add"
+                color="accentBright"
+                label={t('transcript.add.title')}
+                onPress={() => open({ kind: 'add', span: spanToOffer(review, playback.timeMs.get(), true) })}
+              />
+            </>
+          )}
+        </Row>
+        {unsureCount > 0 ? (
+          <Chip
+            tone="warning"
+            icon="help-circle"
+            label={t('transcript.unsure.next', { n: unsureCount })}
+            onPress={nextUnsure}
+          />
+        ) : (
+          <AppText variant="caption" color="textMuted" numberOfLines={2}>
+            {segments.length > 0 ? t('transcript.summary', { n: segments.length }) : project.name}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { gap: space.md, paddingHorizontal: space.gutter, paddingBottom: space.md },
+  top: { flexDirection: 'row', alignItems: 'center' },
+  side: { width: '42%', paddingRight: 0 },
+  hidden: { display: 'none' },
+  fill: { flex: 1 },
+  controls: { gap: space.sm, alignItems: 'flex-start' },
+});

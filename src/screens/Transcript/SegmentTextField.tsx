@@ -1,0 +1,77 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { MAX_LINES, wrapLines } from '@/captions/lines';
+import type { Segment } from '@/captions/model';
+import { editableText } from '@/captions/words';
+import { useStore } from '@/hooks/useStore';
+import { describeError } from '@/i18n/i18n';
+import type { CaptionSession, SessionState } from '@/services/projects/captionSession';
+import { segmentIn } from '@/services/subtitles/realign';
+import { createTypist } from '@/services/subtitles/typing';
+import { CaptionInput } from './CaptionInput';
+import { useRecording } from './useRecording';
+
+interface SegmentTextFieldProps {
+  session: CaptionSession;
+  segment: Segment;
+}
+
+/** What was typed, letter for letter, and the caption's text once that had been applied. */
+interface Draft {
+  typed: string;
+  saved: string;
+  error?: unknown;
+}
+
+/** A browser's text area does not grow by itself. */
+const rowsFor = (lines: number) => (Platform.OS === 'web' ? Math.min(6, lines + 1) : undefined);
+
+function TextOfSegment({ session, segment }: SegmentTextFieldProps) {
+  const { t } = useTranslation();
+  const recording = useRecording(session);
+  const typist = useMemo(
+    () => createTypist(session, recording, segment.id),
+    [session, recording, segment.id],
+  );
+  useEffect(() => () => void typist.finish(), [typist]);
+
+  const savedText = ({ captions }: SessionState) => editableText(segmentIn(captions, segment.id) ?? segment);
+  const saved = useStore(session, savedText);
+  const [lastDraft, setDraft] = useState<Draft>();
+  // Writing tidied text back would end the keyboard's composition, so only an outside change, such as
+  // Undo, replaces what was typed.
+  const draft = lastDraft?.saved === saved ? lastDraft : undefined;
+
+  function change(typed: string) {
+    let error: unknown;
+    try {
+      typist.type(typed);
+    } catch (cause) {
+      error = cause;
+    }
+    setDraft({ typed, saved: savedText(session.get()), error });
+  }
+
+  const lines = wrapLines(segment.words).length;
+  const emptied = draft?.typed.trim() === '';
+  return (
+    <CaptionInput
+      session={session}
+      label={t('transcript.text')}
+      hideLabel
+      multiline
+      numberOfLines={rowsFor(lines)}
+      value={draft?.typed ?? saved}
+      onChangeText={change}
+      onBlur={() => void typist.finish()}
+      error={draft?.error ? describeError(draft.error) : undefined}
+      hint={emptied ? t('transcript.emptied') : lines > MAX_LINES ? t('transcript.tooLong') : undefined}
+    />
+  );
+}
+
+/** Edits a caption's text as it is typed. Leaving the field aligns its new words to the audio. */
+export const SegmentTextField = (props: SegmentTextFieldProps) => (
+  <TextOfSegment key={props.segment.id} {...props} />
+);

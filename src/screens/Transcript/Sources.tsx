@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { AppText, Button, EmptyState, ListRow, NoKeyBanner, Notice, screenContent } from '@/components';
+import { colors, radii, space } from '@/constants/theme';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useAction } from '@/hooks/useAction';
+import { useHasKey } from '@/hooks/useHasKey';
+import { useStartTranscription } from '@/hooks/useStartTranscription';
+import { useStore } from '@/hooks/useStore';
+import { projectsOf } from '@/services/projects/projects';
+import { spanToOffer } from './AddSheet';
+import type { Review } from './review';
+
+interface SourcesProps {
+  review: Review;
+  onImport: () => void;
+}
+
+function Source({ name, ...row }: { name: 'google' | 'type' | 'import' | 'paste'; onPress: () => void }) {
+  const { t } = useTranslation();
+  const icon = ({ google: 'sparkles', type: 'create', import: 'document-text', paste: 'clipboard' } as const)[
+    name
+  ];
+  return (
+    <ListRow
+      icon={icon}
+      tone={name === 'google' ? 'ai' : 'accent'}
+      label={t(`transcript.sources.${name}.label`)}
+      description={t(`transcript.sources.${name}.text`)}
+      {...row}
+    />
+  );
+}
+
+function FileSources({ review, onImport }: SourcesProps) {
+  return (
+    <>
+      <Source name="import" onPress={onImport} />
+      {review.recording.readAudio && <Source name="paste" onPress={() => review.open({ kind: 'paste' })} />}
+    </>
+  );
+}
+
+/** Drops from the header. It is no modal, since iOS can't open a picker or sheet while one is closing. */
+export function SourcesMenu({ review, onImport }: SourcesProps) {
+  const close = () => review.open(null);
+  return (
+    <View style={styles.scrim}>
+      <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
+      <View style={styles.menu}>
+        <FileSources
+          review={review}
+          onImport={() => {
+            close();
+            onImport();
+          }}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** The ways to give a project its first captions. */
+export function NoCaptions({ review, onImport }: SourcesProps) {
+  const { t } = useTranslation();
+  const { project, recording, open } = review;
+  const navigation = useNavigation();
+  const hasKey = useHasKey();
+  const startTranscription = useStartTranscription();
+  const transcribe = useAction(() => startTranscription([project]));
+  const status = useStore(projectsOf(useWorkspace()).records, ({ items }) => items.get(project.id)?.status);
+
+  if (status === 'queued' || status === 'uploading' || status === 'transcribing') {
+    return (
+      <EmptyState
+        icon="sparkles"
+        tone="ai"
+        title={t('transcript.waiting.title')}
+        text={t('transcript.waiting.text')}
+      >
+        <Button
+          compact
+          variant="secondary"
+          label={t('transcript.waiting.queue')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Queue' }, { pop: true })}
+        />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <ScrollView contentContainerStyle={[screenContent, styles.choices]}>
+      <AppText role="heading" variant="heading">
+        {t('transcript.noCaptions')}
+      </AppText>
+      {!recording.readAudio && <Notice icon="volume-mute" tone="warning" text={t('transcript.noAudio')} />}
+      {recording.readAudio && hasKey && <Source name="google" onPress={transcribe.run} />}
+      <Source name="type" onPress={() => open({ kind: 'add', span: spanToOffer(review, 0) })} />
+      <FileSources review={review} onImport={onImport} />
+      {recording.readAudio && <NoKeyBanner />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { gap: space.sm },
+  scrim: { position: 'absolute', inset: 0, alignItems: 'flex-end', paddingHorizontal: space.md },
+  menu: {
+    width: '100%',
+    maxWidth: 380,
+    padding: space.md,
+    borderRadius: radii.large,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.panel,
+    boxShadow: `0 12px 32px ${colors.scrim}`,
+  },
+});

@@ -1,0 +1,19 @@
+import type { Span } from '@/captions/model';
+import type { Playback } from '@/hooks/usePlayback';
+import type { CaptionSession } from '@/services/projects/captionSession';
+import type { Recording } from '@/services/subtitles/realign';
+import type { Project } from '@/types/project';
+
+/** What is open above the list. */
+export type Panel = { kind: 'menu' | 'find' | 'paste' } | { kind: 'add' | 'passage'; span: Span };
+
+/** What the parts of Transcript review share. It stays the same while the screen is open. */
+export interface Review {
+  project: Project;
+  session: CaptionSession;
+  recording: Recording;
+  playback: Playback;
+  /** Opens a caption for editing and scrolls to it. */
+  select: (segmentId: string | null) => void;
+  open: (panel: Panel | null) => void;
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { SUBTITLE_FORMATS } from '@/captions/subtitles';
+import { INPUT_LIMITS } from '@/config/limits';
+import { useAction } from '@/hooks/useAction';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useToast } from '@/hooks/useToast';
+import { pickDocument } from '@/services/sharing/pickers';
+import { importSubtitles } from '@/services/subtitles/fill';
+import { readSubtitleFile } from '@/services/subtitles/readFile';
+import type { Review } from './review';
+import { useWork } from './useWork';
+
+/** Picks a subtitle file and imports it. `aligning` is the work that goes on after its captions show. */
+export function useImport({ session, recording }: Review) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const confirm = useConfirm();
+  const aligning = useWork();
+
+  const { run: pickAndImport } = useAction(async () => {
+    const extensions = [...SUBTITLE_FORMATS, 'ssa', 'txt'];
+    const file = await pickDocument({ extensions, maxBytes: INPUT_LIMITS.subtitleBytes });
+    if (!file) return;
+    const { segments, look } = session.get().captions;
+    const subtitles = readSubtitleFile(file.bytes, { durationMs: recording.durationMs, look });
+    const question = {
+      title: t('transcript.import.question'),
+      text: t('transcript.replaces'),
+      confirmLabel: t('transcript.import.replace'),
+    };
+    if (segments.length > 0 && !(await confirm(question))) return;
+
+    aligning.run((options) => importSubtitles(session, recording, subtitles, options)).catch(toast.failure);
+    const { skipped, pastEnd } = subtitles;
+    const report = [t('transcript.import.done', { n: subtitles.segments.length })];
+    if (skipped > 0) report.push(t('transcript.import.skipped', { n: skipped }));
+    if (pastEnd > 0) report.push(t('transcript.import.pastEnd', { n: pastEnd }));
+    (report.length > 1 ? toast.info : toast.success)(report.join(' '));
+  });
+
+  return { pickAndImport, aligning };
+}

@@ -1,0 +1,18 @@
+import { useMemo } from 'react';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { readAudioOf } from '@/services/projects/audio';
+import type { CaptionSession } from '@/services/projects/captionSession';
+import { projectsOf } from '@/services/projects/projects';
+import type { Recording } from '@/services/subtitles/realign';
+
+/** The length and sound of the video behind a session. */
+export function useRecording({ projectId }: CaptionSession): Recording {
+  const workspace = useWorkspace();
+  return useMemo(() => {
+    const project = projectsOf(workspace).records.get().items.get(projectId);
+    return {
+      durationMs: project?.video.durationMs ?? 0,
+      readAudio: project?.video.hasAudio ? readAudioOf(workspace, project, workspace.closed) : null,
+    };
+  }, [workspace, projectId]);
+}

@@ -1,0 +1,74 @@
+import { timeText } from '@/captions/alignment/recording';
+import { replaceSpan } from '@/captions/edits';
+import { buildSegments } from '@/captions/lines';
+import { type Captions, type Span, textOf, type TimedWord } from '@/captions/model';
+import type { Subtitles } from '@/captions/subtitles';
+import { splitWords } from '@/captions/units';
+import { AppError, throwIfCancelled } from '@/utils/errors';
+import type { CaptionSession } from '../projects/captionSession';
+import { alignSegments, type Recording, type WorkOptions } from './realign';
+
+/**
+ * Puts a file's cues in place of the captions at once, as one undo step. The promise is for what follows:
+ * aligning the words inside each cue, whose own times never change.
+ */
+export function importSubtitles(
+  session: CaptionSession,
+  recording: Recording,
+  { segments, guessed, look }: Subtitles,
+  options?: WorkOptions,
+): Promise<void> {
+  session.edit((captions) => ({ segments, look: look ?? captions.look, wordsPerCaption: null }));
+  const untimed = segments.filter((segment) => guessed.has(segment.id));
+  return alignSegments(session, recording, untimed, options);
+}
+
+/** Faster than anyone speaks. */
+const MAX_WORDS_PER_SECOND = 10;
+const MAX_CHARACTERS_PER_SECOND = 100;
+
+/** Times a pasted transcript to the video, on the device. `straying` says that it fits the speech poorly. */
+export async function timeTranscript(
+  session: CaptionSession,
+  { readAudio, durationMs }: Recording,
+  text: string,
+  options: WorkOptions = {},
+): Promise<{ straying: boolean }> {
+  if (!readAudio) throw new AppError('subtitles.errors.noAudio');
+  const seconds = Math.ceil(durationMs / 1000);
+  const tooLong = new AppError('subtitles.errors.textTooLong');
+  if (text.length > seconds * MAX_CHARACTERS_PER_SECOND) throw tooLong;
+  const count = splitWords(text).length;
+  if (count === 0) throw new AppError('subtitles.errors.noWords');
+  if (count > seconds * MAX_WORDS_PER_SECOND) throw tooLong;
+
+  const { words, straying } = await timeText(readAudio, durationMs, text, options);
+  throwIfCancelled(options.signal);
+  session.edit((captions) => {
+    const { wordsPerCaption } = captions;
+    return { ...captions, segments: buildSegments(words, { durationMs, wordsPerCaption }) };
+  });
+  return { straying };
+}
+
+const textWithin = ({ segments }: Captions, span: Span) =>
+  segments
+    .filter((segment) => segment.startMs < span.endMs && segment.endMs > span.startMs)
+    .map(textOf)
+    .join('\n');
+
+/** Replaces a passage with what `transcribe` hears there, unless that is nothing or the passage was edited meanwhile. */
+export async function redoPassage(
+  session: CaptionSession,
+  span: Span,
+  transcribe: () => Promise<TimedWord[]>,
+  signal?: AbortSignal,
+): Promise<void> {
+  const asked = textWithin(session.get().captions, span);
+  const words = await transcribe();
+  throwIfCancelled(signal);
+  if (words.length === 0) throw new AppError('transcript.errors.nothingHeard');
+  if (textWithin(session.get().captions, span) !== asked)
+    throw new AppError('transcript.errors.editedMeanwhile');
+  session.edit((captions) => replaceSpan(captions, span, words));
+}
