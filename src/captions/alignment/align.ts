@@ -1,7 +1,14 @@
 import type { ReadAudio, Span, TimedWord } from '../model';
-import type { AlignOptions } from './pacer';
-import { alignRecording, timeWords } from './recording';
-import { SAMPLES_PER_MS } from './spectrum';
+import { lengthOf } from '../timing';
+import { evidenceFrom } from './evidence';
+import { alongSpeech } from './guides';
+import { guessTempo, listen } from './listen';
+import { locate } from './locate';
+import { createPacer, type AlignOptions } from './pacer';
+import { alignRecording } from './recording';
+import { refine } from './refine';
+import { timedWords } from './results';
+import { FRAME_MS, SAMPLES_PER_MS, sliceSpectrum } from './spectrum';
 
 export type { AlignOptions };
 
@@ -24,6 +31,11 @@ const moved = <T extends Span>(span: T, byMs: number): T => ({
   endMs: span.endMs + byMs,
 });
 
+/** A short span alone says little about the speaker's level or the room's noise, so what precedes it is heard too. */
+const LEAD_FRAMES = 150;
+/** The caller vouches for the words, so they are given up only where there is no sound at all. */
+const VOUCHED_SKIP_COST = 120;
+
 /** Times words that are known to be said inside a span, such as a subtitle's cue. */
 export async function alignInSpan(
   readAudio: ReadAudio,
@@ -31,7 +43,30 @@ export async function alignInSpan(
   texts: string[],
   options?: AlignOptions,
 ): Promise<TimedWord[]> {
-  const readInside: ReadAudio = (part) => readAudio(moved(part, span.startMs));
-  const { words } = await timeWords(readInside, span.endMs - span.startMs, texts, options);
-  return words.map((word) => moved(word, span.startMs));
+  if (!texts.length) return [];
+  const pacer = createPacer(options);
+  const lead = Math.min(LEAD_FRAMES, Math.floor(span.startMs / FRAME_MS));
+  const leadMs = lead * FRAME_MS;
+  const readWithLead: ReadAudio = (part) => readAudio(moved(part, span.startMs - leadMs));
+  const withLead = await listen(readWithLead, leadMs + lengthOf(span), texts, pacer.part(0, 0.4));
+  const hearing = {
+    ...withLead,
+    durationMs: lengthOf(span),
+    spectrum: sliceSpectrum(withLead.spectrum, lead, Infinity),
+    evidence: evidenceFrom(withLead.evidence, lead),
+    speech: withLead.speech
+      .filter(({ endMs }) => endMs > leadMs)
+      .map(({ startMs, endMs }) => moved({ startMs: Math.max(startMs, leadMs), endMs }, -leadMs)),
+  };
+  const { words, evidence, speech } = hearing;
+  const habits = { tempo: guessTempo(hearing), skipCost: VOUCHED_SKIP_COST };
+  const placed = await locate(
+    words,
+    evidence,
+    alongSpeech(words, speech, habits.tempo),
+    habits,
+    pacer.part(0.4, 0.6),
+  );
+  const fitted = await refine({ words, placed, skipCost: habits.skipCost }, evidence, pacer.part(0.6, 0.99));
+  return (await timedWords(hearing, fitted, pacer)).map((word) => moved(word, span.startMs));
 }

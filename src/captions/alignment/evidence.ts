@@ -201,6 +201,14 @@ async function gatherBlock(
   measureChanges(evidence, from, to);
 }
 
+export const evidenceFrom = (evidence: Evidence, frame: number): Evidence => ({
+  frames: evidence.frames - frame,
+  fits: evidence.fits.map((row) => row.subarray(frame)),
+  shapes: evidence.shapes.map((row) => row.subarray(frame)),
+  changes: evidence.changes.subarray(frame),
+  levels: evidence.levels.subarray(frame),
+});
+
 /** Judges each few seconds against the speaker's level and the noise around them, as both can change. */
 export async function gatherEvidence(spectrum: Spectrum, pacer: Pacer): Promise<Evidence> {
   const frames = frameCount(spectrum);

@@ -1,36 +1,20 @@
-import { clamp, sum } from '@/utils/numbers';
+import { clamp } from '@/utils/numbers';
+import type { ReadAudio, TimedWord } from '../model';
 import { splitWords } from '../units';
-import type { ReadAudio, Span, TimedWord } from '../model';
-import { gatherEvidence } from './evidence';
+import { alongSpeech, nearRoughStarts } from './guides';
+import { guessTempo, listen } from './listen';
 import { locate } from './locate';
-import { createPacer, type AlignOptions, type Pacer } from './pacer';
+import { createPacer, type AlignOptions } from './pacer';
 import { refine } from './refine';
 import { timedWords } from './results';
-import { FRAME_MS, readSpectrum } from './spectrum';
-import { speechIn } from './speech';
-import { createPronouncer, type Pronunciation } from './spelling/pronounce';
+import { FRAME_MS } from './spectrum';
+import { compare, type Comparison } from './strays';
 
 export type { AlignOptions };
 
-const DRIFT_REACH_MS = 12_000;
-const TEXT_REACH_MS = 60_000;
-const ROUGH_PULL = 0.3;
-const LOCATE_ABSENT_COST = 4;
-
-async function listen(readAudio: ReadAudio, durationMs: number, texts: string[], pacer: Pacer) {
-  const spectrum = await readSpectrum(readAudio, durationMs, pacer.part(0, 0.7));
-  const evidence = await gatherEvidence(spectrum, pacer.part(0.7, 1));
-  const pronounce = createPronouncer(texts);
-  const words: Pronunciation[] = [];
-  for (let at = 0; at < texts.length; at++) {
-    words.push(pronounce(at));
-    await pacer.breathe();
-  }
-  const speech = speechIn(spectrum);
-  const speechMs = sum(speech.map((span) => span.endMs - span.startMs));
-  const tempo = clamp((0.9 * speechMs) / (sum(words.map((word) => word.ms)) || 1), 0.7, 1.7);
-  return { evidence, words, speech, speechMs, tempo };
-}
+/** The cost of a second of text that is never said: a transcript was heard, while a script was only planned. */
+const HEARD_SKIP_COST = 60;
+const PLANNED_SKIP_COST = 16;
 
 /** Refines the rough times of a recording's words. The same words come back, in order and never overlapping. */
 export async function alignRecording(
@@ -41,52 +25,52 @@ export async function alignRecording(
 ): Promise<TimedWord[]> {
   if (!roughWords.length) return [];
   const pacer = createPacer(options);
-  const texts = roughWords.map((word) => word.text);
-  const { evidence, words, tempo } = await listen(readAudio, durationMs, texts, pacer.part(0, 0.4));
-  const rough = roughWords
-    .map((word) => clamp(word.startMs || 0, 0, durationMs) / FRAME_MS)
-    .sort((a, b) => a - b);
-  const search = {
-    expected: rough,
-    reach: DRIFT_REACH_MS / FRAME_MS,
-    pull: ROUGH_PULL,
-    tempo,
-    absentCost: LOCATE_ABSENT_COST,
-  };
-  const placed = await locate(words, evidence, search, pacer.part(0.4, 0.55));
-  const fitted = await refine({ words, placed, rough }, evidence, pacer.part(0.55, 1));
-  return timedWords(texts, words, fitted, evidence, durationMs);
+  const hearing = await listen(
+    readAudio,
+    durationMs,
+    roughWords.map((word) => word.text),
+    pacer.part(0, 0.4),
+  );
+  const { words, evidence } = hearing;
+  const inside = (ms: number) => clamp(ms || 0, 0, durationMs);
+  const given = roughWords.map(({ startMs, endMs }) => ({ startMs: inside(startMs), endMs: inside(endMs) }));
+  const rough = given.map((span) => span.startMs / FRAME_MS).sort((a, b) => a - b);
+  const habits = { tempo: guessTempo(hearing), skipCost: HEARD_SKIP_COST };
+  const placed = await locate(words, evidence, nearRoughStarts(rough), habits, pacer.part(0.4, 0.6));
+  const fitted = await refine(
+    { words, placed, rough, skipCost: habits.skipCost },
+    evidence,
+    pacer.part(0.6, 0.99),
+  );
+  return timedWords(hearing, fitted, pacer, given);
 }
 
-export interface TimedText {
+export interface TimedText extends Comparison {
+  /** Every word of the text. Those that were never said are unsure, and squeezed in where they belong. */
   words: TimedWord[];
-  matched: number;
-  strays: Span[];
-  straying: boolean;
 }
 
-export async function timeWords(
+/** Times a transcript or a script that has no times at all, and says where the recording strays from it. */
+export async function timeText(
   readAudio: ReadAudio,
   durationMs: number,
-  texts: string[],
+  text: string,
   options?: AlignOptions,
 ): Promise<TimedText> {
+  const texts = splitWords(text);
+  if (!texts.length) return { words: [], matched: 0, strays: [], straying: true };
   const pacer = createPacer(options);
-  const { evidence, words, tempo } = await listen(readAudio, durationMs, texts, pacer.part(0, 0.3));
-  const expected = words.map((_, at) => (evidence.frames * at) / words.length);
-  const search = {
-    expected,
-    reach: TEXT_REACH_MS / FRAME_MS,
-    pull: 0,
-    tempo,
-    absentCost: LOCATE_ABSENT_COST,
-  };
-  const placed = await locate(words, evidence, search, pacer.part(0.3, 0.7));
-  const fitted = await refine({ words, placed }, evidence, pacer.part(0.7, 1));
-  const timed = timedWords(texts, words, fitted, evidence, durationMs);
-  const matched = timed.filter((word) => !word.unsure).length / (timed.length || 1);
-  return { words: timed, matched, strays: [], straying: matched < 0.7 };
+  const hearing = await listen(readAudio, durationMs, texts, pacer.part(0, 0.25));
+  const { words, evidence, speech } = hearing;
+  const habits = { tempo: guessTempo(hearing), skipCost: PLANNED_SKIP_COST };
+  const placed = await locate(
+    words,
+    evidence,
+    alongSpeech(words, speech, habits.tempo),
+    habits,
+    pacer.part(0.25, 0.75),
+  );
+  const fitted = await refine({ words, placed, skipCost: habits.skipCost }, evidence, pacer.part(0.75, 0.99));
+  const timed = await timedWords(hearing, fitted, pacer);
+  return { words: timed, ...(await compare(hearing, fitted, timed, pacer)) };
 }
-
-export const timeText = (readAudio: ReadAudio, durationMs: number, text: string, options?: AlignOptions) =>
-  timeWords(readAudio, durationMs, splitWords(text), options);

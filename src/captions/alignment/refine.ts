@@ -1,5 +1,5 @@
 import { clamp } from '@/utils/numbers';
-import { decode, type Placement } from './decoder';
+import { decode, type Placement, type Target } from './decoder';
 import { UNIT, type Evidence } from './evidence';
 import { hintsFrom } from './hints';
 import { shifted } from './locate';
@@ -12,7 +12,7 @@ import type { Pronunciation } from './spelling/pronounce';
 import { median } from './statistics';
 
 export interface Fitted extends Placement {
-  /** How far, per frame, its sounds score under the best sounds for those frames. */
+  /** From 0, where its sounds are the best for their frames, to 1, where they are no better than chance. */
   misfit: number;
 }
 
@@ -22,51 +22,87 @@ export interface Passage {
   placed: Placement[];
   /** The starts that came with the words, if any did. */
   rough?: number[];
+  skipCost: number;
 }
 
 const SECTION_FRAMES = 2000;
+const SECTION_WORDS = 250;
+const QUIET_MARGIN = 1.5;
 const LEARNING_ROUNDS = 2;
 const FIRST_REACH = 60;
 const LATER_REACH = 40;
-const DESCRIBED_BABBLE_COST = 1.5;
-const LEARNED_BABBLE_COST = 1.5;
-const ABSENT_COST = 6;
-const TEMPO_SCALE = 1;
+const HINTED_REACH = 200;
+const UNHINTED_REACH = 120;
+const LOST_REACH = 750;
+const TEMPO_SCALE = 0.95;
+/** Less audio than this teaches nothing about the speaker. */
+const LEAST_LESSON_FRAMES = 300;
 
 /** How long this speaker's words last against their usual lengths. */
-function tempoOf({ words, placed }: Passage): number {
+function tempoOf(words: Pronunciation[], placed: Placement[]): number {
   const ratios = placed.flatMap(({ start, end, match }, at) =>
     match === 'heard' ? [((end - start) * FRAME_MS) / words[at]!.ms] : [],
   );
   return ratios.length ? clamp(median(ratios) * TEMPO_SCALE, 0.5, 2.2) : 1;
 }
 
-function labelFrames({ words, placed }: Passage, fits: Int16Array[]): Uint8Array {
+/** The sound of each frame. Gaps count as quiet only where they sound it, as they may hold unwritten speech. */
+function labelFrames(
+  words: Pronunciation[],
+  placed: Placement[],
+  fits: Int16Array[],
+  { pause }: Scores,
+): Uint8Array {
   const [silence, breath] = [fits[SILENCE]!, fits[BREATH]!];
-  const labels = new Uint8Array(silence.length).map((_, at) => {
-    const quiet = breath[at]! > silence[at]! ? BREATH : SILENCE;
-    return quiet;
-  });
+  const labels = new Uint8Array(silence.length);
+  for (let at = 0; at < labels.length; at++) {
+    const isQuiet = pause[at + 1]! - pause[at]! > -QUIET_MARGIN * UNIT;
+    labels[at] = !isQuiet ? UNLABELLED : breath[at]! > silence[at]! ? BREATH : SILENCE;
+  }
   placed.forEach(({ start, end, phoneEnds }, at) => {
     labels.fill(UNLABELLED, start, end);
     phoneEnds.forEach((phoneEnd, phone) =>
       labels.fill(words[at]!.phones[phone]!.sound, phoneEnds[phone - 1] ?? start, phoneEnd),
     );
   });
-  for (let at = 0; at < labels.length; at++) {
-    if (labels[at]! <= BREATH && fits.some((row) => row[at]! > fits[labels[at]!]![at]! + 2 * UNIT))
-      labels[at] = UNLABELLED;
-  }
   return labels;
 }
 
 function misfitOf(word: Pronunciation, { start, end, phoneEnds }: Placement, scores: Scores): number {
-  if (!phoneEnds.length || start === end) return Infinity;
+  if (!phoneEnds.length || start === end) return 1;
   const total = phoneEnds.reduce((sum, phoneEnd, phone) => {
     const totals = scores.sounds[word.phones[phone]!.sound]!;
     return sum + totals[phoneEnd]! - totals[phoneEnds[phone - 1] ?? start]!;
   }, 0);
-  return -total / UNIT / (end - start);
+  return total / Math.min(-1, scores.chance[end]! - scores.chance[start]!);
+}
+
+/** Where to look for each word next: near where it was found, and further afield the less that is known. */
+function targetsNear(
+  words: Pronunciation[],
+  placed: Placement[],
+  rough: number[] | undefined,
+  round: number,
+): Target[] {
+  const hints = rough && hintsFrom(rough, placed);
+  const reach = !rough ? UNHINTED_REACH : round ? LATER_REACH : FIRST_REACH;
+  const isFound = ({ match }: Placement) => match !== 'absent';
+  return placed.map(({ start, end, match }, at) => {
+    const word = words[at]!;
+    const hint = hints?.[at];
+    if (match === 'absent') {
+      const earliest = Math.max(start - LOST_REACH, placed.slice(0, at).filter(isFound).at(-1)?.end ?? 0);
+      const latest = Math.min(end + LOST_REACH, placed.slice(at).find(isFound)?.start ?? Infinity);
+      return { word, hint, earliest: earliest - reach, latest: latest + reach };
+    }
+    const hinted = clamp(hint?.start ?? start, start - HINTED_REACH, start + HINTED_REACH);
+    return {
+      word,
+      hint,
+      earliest: Math.min(start, hinted) - reach,
+      latest: Math.max(start, hinted) + end - start + reach,
+    };
+  });
 }
 
 async function refineSection(
@@ -82,31 +118,26 @@ async function refineSection(
   const changes = evidence.changes.subarray(from, to + 1);
   const rough = section.rough?.map((start) => start - from);
   let placed = section.placed.map((placement) => shifted(placement, -from));
+  const describedScores = await totalScores(described, changes, 1, pacer);
+  let scores = describedScores;
   for (let round = 0; ; round++) {
-    const fits = round
-      ? await learnFits(cut(evidence.shapes), described, labelFrames({ words, placed }, described), pacer)
-      : described;
-    const babbleCost = round ? LEARNED_BABBLE_COST : DESCRIBED_BABBLE_COST;
-    const scores = await totalScores(fits, changes, { stride: 1, babbleCost }, pacer);
-    const hints = rough && hintsFrom(rough, placed);
-    const reach = round ? LATER_REACH : FIRST_REACH;
-    const targets = placed.map(({ start, end }, at) => {
-      const hint = hints?.[at];
-      const hinted = clamp(hint?.start ?? start, start - 4 * reach, start + 4 * reach);
-      return {
-        word: words[at]!,
-        hint,
-        earliest: Math.min(start, hinted) - reach,
-        latest: Math.max(end, hinted + end - start) + reach,
-      };
-    });
+    if (round) {
+      const labels = labelFrames(words, placed, described, describedScores);
+      scores = await totalScores(
+        await learnFits(cut(evidence.shapes), described, labels, pacer),
+        changes,
+        1,
+        pacer,
+      );
+    }
+    const targets = targetsNear(words, placed, rough, round);
     placed = await decode(
       targets,
       scores,
-      { tempo: tempoOf({ words, placed }), absentCost: ABSENT_COST },
+      { tempo: tempoOf(words, placed), skipCost: section.skipCost },
       pacer,
     );
-    if (round === LEARNING_ROUNDS) {
+    if (round === LEARNING_ROUNDS || to - from < LEAST_LESSON_FRAMES) {
       return placed.map((placement, at) => ({
         ...shifted(placement, from),
         misfit: misfitOf(words[at]!, placement, scores),
@@ -116,11 +147,10 @@ async function refineSection(
 }
 
 const MARGIN_WORDS = 8;
-const MARGIN_FRAMES = 150;
 
 /** Places words exactly, in overlapping sections short enough to have one speaker in one room. */
 export async function refine(
-  { words, placed, rough }: Passage,
+  { words, placed, rough, skipCost }: Passage,
   evidence: Evidence,
   pacer: Pacer,
 ): Promise<Fitted[]> {
@@ -130,18 +160,15 @@ export async function refine(
     const left = placed.at(-1)!.start - placed[first]!.start;
     const limit = placed[first]!.start + left / Math.max(1, Math.round(left / SECTION_FRAMES));
     let next = first + 1;
-    while (next < words.length && placed[next]!.start <= limit) next++;
+    while (next < Math.min(words.length, first + SECTION_WORDS) && placed[next]!.start <= limit) next++;
     const [low, high] = [Math.max(0, first - MARGIN_WORDS), Math.min(words.length, next + MARGIN_WORDS)];
-    const from = Math.max(placed[low - 1]?.end ?? 0, placed[low]!.start - MARGIN_FRAMES);
-    const to = Math.min(
-      placed[high]?.start ?? Infinity,
-      placed[high - 1]!.end + MARGIN_FRAMES,
-      evidence.frames,
-    );
+    const from = Math.max(placed[low - 1]?.end ?? 0, placed[low]!.start - LOST_REACH);
+    const to = Math.min(placed[high]?.start ?? Infinity, placed[high - 1]!.end + LOST_REACH, evidence.frames);
     const section = {
       words: words.slice(low, high),
       placed: placed.slice(low, high),
       rough: rough?.slice(low, high),
+      skipCost,
     };
     const found = await refineSection(section, evidence, Math.min(from, to), to, pacer);
     for (const word of found.slice(first - low, next - low)) fitted.push(word);

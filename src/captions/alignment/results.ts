@@ -1,62 +1,94 @@
-import type { Span, TimedWord } from '../model';
-import type { Evidence } from './evidence';
+import { clamp, sum } from '@/utils/numbers';
+import { firstEndingAfter, type Span, type TimedWord } from '../model';
+import { confine, lengthOf, MIN_WORD_MS, spanOf } from '../timing';
+import type { Hearing } from './listen';
+import type { Pacer } from './pacer';
 import type { Fitted } from './refine';
+import { soundNamed } from './sounds';
 import { FRAME_MS } from './spectrum';
 import type { Pronunciation } from './spelling/pronounce';
 import { around, median, quantiles } from './statistics';
 
-const SHORTEST_WORD_MS = 20;
+const CLOSURE = soundNamed('closure');
+const CLOSURE_FRAMES = 2;
+/** A given time this near the one found is as likely to be right, so it stays. */
+const AGREEMENT_MS = 30;
+const SQUEEZED_WORD_MS = 10;
+const UNSURE_MISFIT = 0.6;
 const USUAL_LEVEL_WORDS = 30;
 
-/**
- * Moves spans as little as gives each a length, in order and inside the recording. Only when there are more
- * words than milliseconds do they run past its end.
- */
-function settle(spans: Span[], durationMs: number): Span[] {
-  const least = Math.max(1, Math.min(SHORTEST_WORD_MS, Math.floor(durationMs / spans.length)));
-  const settled: Span[] = [];
-  for (const span of spans) {
-    const previous = settled.at(-1);
-    const startMs = Math.max(span.startMs, previous ? previous.startMs + least : 0);
-    if (previous) previous.endMs = Math.min(previous.endMs, startMs);
-    settled.push({ startMs, endMs: Math.max(span.endMs, startMs + least) });
-  }
-  let limit = Math.max(durationMs, least * spans.length);
-  for (const span of [...settled].reverse()) {
-    span.endMs = Math.min(span.endMs, limit);
-    limit = span.startMs = Math.min(span.startMs, span.endMs - least);
-  }
-  return settled;
+/** The silence before a word's opening p, t or k looks just like a pause, so only its end counts as the word's. */
+function audibleSpan(word: Pronunciation, { start, end, phoneEnds }: Fitted, given?: Span): Span {
+  const release = word.phones[0]?.sound === CLOSURE ? (phoneEnds[0] ?? start) : start;
+  const found = { startMs: Math.max(start, release - CLOSURE_FRAMES) * FRAME_MS, endMs: end * FRAME_MS };
+  const edge = (name: keyof Span) =>
+    (given && Math.abs(given[name] - found[name]) <= AGREEMENT_MS ? given : found)[name];
+  return { startMs: edge('startMs'), endMs: edge('endMs') };
 }
 
-/** Each word's peak level against that of the words around it. */
-function loudnessOf(fitted: Fitted[], { levels }: Evidence): number[] {
-  const peaks = fitted.map(({ start, end }) =>
-    end > start ? quantiles(levels.subarray(start, end), [0.85])[0] : NaN,
-  );
-  return peaks.map((peak, at) => {
-    if (Number.isNaN(peak)) return 0;
-    const usual = median(around(peaks, at, USUAL_LEVEL_WORDS).filter((other) => !Number.isNaN(other)));
-    return Math.round(10 * (peak - usual)) / 10 || 0;
-  });
+/** Shares out the room between two found words among the words between them that were not found. */
+function fillRoom(words: Pronunciation[], room: Span, speech: Span[], given?: Span[]): Span[] {
+  const sound = speech
+    .slice(firstEndingAfter(speech, room.startMs), firstEndingAfter(speech, room.endMs) + 1)
+    .filter((span) => span.startMs < room.endMs);
+  const wanted = given ? spanOf(given) : sound.length ? spanOf(sound) : room;
+  const leastMs = Math.min(lengthOf(room), words.length * MIN_WORD_MS);
+  const startMs = clamp(wanted.startMs, room.startMs, room.endMs - leastMs);
+  const endMs = clamp(wanted.endMs, startMs + leastMs, room.endMs);
+  if (given && startMs === wanted.startMs && endMs === wanted.endMs) return given;
+  const weights = words.map((word) => word.ms + MIN_WORD_MS);
+  const scale = (endMs - startMs) / sum(weights);
+  let ms = startMs;
+  return weights.map((weight) => ({ startMs: ms, endMs: (ms += weight * scale) }));
 }
 
-const UNSURE_MISFIT = 1.8;
+function spansOf({ words, speech, durationMs }: Hearing, fitted: Fitted[], given?: Span[]): Span[] {
+  const spans = fitted.map((placed, at) => audibleSpan(words[at]!, placed, given?.[at]));
+  for (let from = 0, to = 0; from < spans.length; from = ++to) {
+    while (fitted[to]?.match === 'absent') to++;
+    if (to === from) continue;
+    const previous = spans[from - 1];
+    const endMs = Math.min(durationMs, spans[to]?.startMs ?? durationMs);
+    // Where there is no room, the word before gives up its end, so that no start has to move.
+    if (previous)
+      previous.endMs = Math.max(
+        previous.startMs + MIN_WORD_MS,
+        Math.min(previous.endMs, endMs - (to - from) * SQUEEZED_WORD_MS),
+      );
+    const room = { startMs: Math.min(endMs, previous?.endMs ?? 0), endMs };
+    fillRoom(words.slice(from, to), room, speech, given?.slice(from, to)).forEach(
+      ({ startMs, endMs }, at) => {
+        spans[from + at] = { startMs, endMs: Math.max(endMs, startMs + SQUEEZED_WORD_MS) };
+      },
+    );
+  }
+  return confine(spans, { startMs: 0, endMs: durationMs });
+}
 
-export function timedWords(
-  texts: string[],
-  words: Pronunciation[],
+/** The words with their final times: whole milliseconds, in order, and inside the recording. */
+export async function timedWords(
+  hearing: Hearing,
   fitted: Fitted[],
-  evidence: Evidence,
-  durationMs: number,
-): TimedWord[] {
-  const spans = settle(
-    fitted.map(({ start, end }) => ({ startMs: start * FRAME_MS, endMs: end * FRAME_MS })),
-    durationMs,
-  );
-  const loudness = loudnessOf(fitted, evidence);
-  return texts.map((text, at) => {
-    const unsure = words[at]!.phones.length > 0 && fitted[at]!.misfit > UNSURE_MISFIT;
-    return { text, ...spans[at]!, loudnessDb: loudness[at]!, ...(unsure && { unsure }) };
-  });
+  pacer: Pacer,
+  given?: Span[],
+): Promise<TimedWord[]> {
+  const { texts, words, evidence } = hearing;
+  const spans = spansOf(hearing, fitted, given);
+  const peaks: (number | null)[] = [];
+  for (const { start, end } of fitted) {
+    peaks.push(end > start ? quantiles(evidence.levels.subarray(start, end), [0.85])[0] : null);
+    await pacer.breathe();
+  }
+  const timed: TimedWord[] = [];
+  for (const [at, peak] of peaks.entries()) {
+    const { phones, spoken } = words[at]!;
+    const { match, misfit } = fitted[at]!;
+    const unsure = spoken && (match === 'absent' || (phones.length > 0 && misfit > UNSURE_MISFIT));
+    const usual = median(around(peaks, at, USUAL_LEVEL_WORDS).filter((other) => other !== null));
+    const loudnessDb = Math.round(10 * ((peak ?? usual) - usual)) / 10 || 0;
+    timed.push({ text: texts[at]!, ...spans[at]!, loudnessDb, ...(unsure && { unsure }) });
+    await pacer.breathe();
+  }
+  pacer.report(1);
+  return timed;
 }

@@ -88,10 +88,12 @@ const COMPOUNDS: Record<string, [SoundName, stretch: number][]> = {
 
 const INDEX = new Map(SOUNDS.map(({ name }, index) => [name, index]));
 
+export const soundNamed = (name: string): number => INDEX.get(name)!;
+
 /** The phones of a sound's name, or of a stop or diphthong made of two. */
 export function phonesNamed(name: string, stretch = 1): Phone[] {
   return (COMPOUNDS[name] ?? [[name, 1] as const]).map(([part, share]) => {
-    const sound = INDEX.get(part)!;
+    const sound = soundNamed(part);
     return { sound, ms: SOUNDS[sound]!.usualMs * share * stretch };
   });
 }

@@ -9,8 +9,8 @@ export const UNLABELLED = 255;
 const FOLD_FRAMES = 150;
 const PRIOR_FRAMES = 8;
 const NOISE_DB = 1.5;
-const LEARNED_WEIGHT = 0.4;
-const DESCRIBED_WEIGHT = 0.6;
+const LEARNED_WEIGHT = 0.36;
+const DESCRIBED_WEIGHT = 0.45;
 const HALF_TRUST_FRAMES = 200;
 const WEIGHT_BITS = 12;
 
@@ -40,7 +40,7 @@ function meansOf(tally: Tally): Float64Array[] {
     const pooled = add(sums.slice(), prior, PRIOR_FRAMES);
     return add(new Float64Array(SHAPE_COUNT + 1), pooled, 1 / (pooled[SHAPE_COUNT]! || 1));
   };
-  const none = () => new Float64Array(SHAPE_COUNT + 1);
+  const none = (): Float64Array => new Float64Array(SHAPE_COUNT + 1);
   const everything = none();
   const byManner = new Map(SOUNDS.map(({ manner }) => [manner, none()]));
   SOUNDS.forEach(({ manner }, sound) => {

@@ -1,5 +1,15 @@
-import type { Span } from '../model';
-import { FRAME_MS, levelsBetween, SAMPLES_PER_MS, spectrumOf, type Spectrum } from './spectrum';
+import type { ReadAudio, Span } from '../model';
+import { createPacer, type AlignOptions, type Pacer } from './pacer';
+import {
+  FRAME_MS,
+  frameCount,
+  levelsBetween,
+  readSpectrum,
+  SAMPLES_PER_MS,
+  sliceSpectrum,
+  spectrumOf,
+  type Spectrum,
+} from './spectrum';
 import { movingMean, quantiles } from './statistics';
 
 export const LEVEL_FRAME_MS = 10;
@@ -16,62 +26,117 @@ export function frameLevels(samples: Int16Array): Float32Array {
   });
 }
 
-const BLOCK_FRAMES = 100;
-const CONTEXT_FRAMES = 300;
+const BLOCK_FRAMES = 200;
+const CONTEXT_FRAMES = 200;
 /** Nothing under this level is taken for speech, however still the room. */
-const QUIETEST_DB = FULL_SCALE_DB - 70;
-/** Steady noise never swings this far over its floor. */
-const LEAST_RISE_DB = 5;
-const SURE_UNDER_PEAK_DB = 20;
-const EDGE_UNDER_PEAK_DB = 32;
-const SURE_SHARE = 0.55;
-const EDGE_SHARE = 0.3;
+const QUIETEST_DB = FULL_SCALE_DB - 66;
+/** Sound this far under the peak is the room's. */
+const RANGE_DB = 34;
+/** Rises over the floor that make a frame surely speech, and that carry speech on. Steady noise makes neither. */
+const SURE_DB = 5.5;
+const MAYBE_DB = 4;
+/** Syllables swing the level by more than this a few times a second; most music swings it less. */
+const LEAST_SWING_DB = 1.3;
+const SWING_REACH_FRAMES = 100;
 const SHORTEST_PAUSE_MS = 200;
-const SHORTEST_SPEECH_MS = 80;
-const MARGIN_MS = 20;
+const SHORTEST_SPEECH_FRAMES = 4;
+/** Noise hides the weak sounds at the edges of words, so the margin grows as the speech stands out less. */
+const MARGIN_MS = { clear: 20, noisy: 80 };
+const CLEAR_DB = 22;
 
-const MAYBE = 1;
-const SURE = 2;
-
-/** Grades frames against the floor and the peak of the seconds around them. */
-function gradeFrames(spectrum: Spectrum): Uint8Array {
-  const levels = movingMean(levelsBetween(spectrum, 200, 8000), 1);
-  const grades = new Uint8Array(levels.length);
-  for (let from = 0; from < levels.length; from += BLOCK_FRAMES) {
-    const to = Math.min(levels.length, from + BLOCK_FRAMES);
-    const context = levels.subarray(Math.max(0, from - CONTEXT_FRAMES), to + CONTEXT_FRAMES);
-    const [floor, peak] = quantiles(context, [0.08, 0.98]);
-    const range = peak - floor;
-    const sure = Math.max(
-      QUIETEST_DB,
-      floor + LEAST_RISE_DB,
-      floor + SURE_SHARE * range,
-      peak - SURE_UNDER_PEAK_DB,
-    );
-    const edge = Math.max(floor + LEAST_RISE_DB / 2, floor + EDGE_SHARE * range, peak - EDGE_UNDER_PEAK_DB);
-    for (let at = from; at < to; at++)
-      grades[at] = levels[at]! > sure ? SURE : levels[at]! > edge ? MAYBE : 0;
-  }
-  return grades;
+/** How far the level swings at the pace of syllables, over the second and a half around each frame. */
+export function syllableSwing(spectrum: Spectrum): Float32Array {
+  const levels = levelsBetween(spectrum, 200, 2800).map((level) => Math.max(level, QUIETEST_DB - 10));
+  const slow = movingMean(levels, 7);
+  return movingMean(
+    movingMean(levels, 1).map((level, at) => Math.abs(level - slow[at]!)),
+    37,
+  );
 }
 
-export function speechIn(spectrum: Spectrum): Span[] {
-  const grades = gradeFrames(spectrum);
+/** Each frame's rise over the noise. Every band has its own floor, so hum or hiss hides only its own bands. */
+function riseOverFloor(spectrum: Spectrum, peakDb: number): Float32Array {
+  const ratios = new Float32Array(frameCount(spectrum));
+  const lowest = 10 ** ((peakDb - RANGE_DB) / 10) / spectrum.length;
+  for (const powers of spectrum) {
+    const weight = 1 / (Math.max(quantiles(powers, [0.15])[0], lowest) * spectrum.length);
+    for (let at = 0, count = ratios.length; at < count; at++) ratios[at]! += weight * powers[at]!;
+  }
+  return movingMean(
+    ratios.map((ratio) => 10 * Math.log10(ratio)),
+    1,
+  );
+}
+
+/** Collects spans from blocks of frames, each judged against the seconds around it. */
+function createDetector(spectrum: Spectrum, durationMs: number) {
   const spans: Span[] = [];
-  for (let from = 0, to = 0; from < grades.length; from = ++to) {
-    while (grades[to]) to++;
-    if (!grades.subarray(from, to).includes(SURE)) continue;
-    const startMs = Math.max(0, from * FRAME_MS - MARGIN_MS);
-    const endMs = to * FRAME_MS + MARGIN_MS;
-    const last = spans.at(-1);
-    if (last && startMs - last.endMs < SHORTEST_PAUSE_MS) last.endMs = endMs;
-    else spans.push({ startMs, endMs });
-  }
-  return spans.filter((span) => span.endMs - span.startMs >= SHORTEST_SPEECH_MS + 2 * MARGIN_MS);
+  let run: { from: number; sure: boolean } | null = null;
+
+  const endRun = (to: number, marginMs: number) => {
+    if (run?.sure && to - run.from >= SHORTEST_SPEECH_FRAMES) {
+      const startMs = Math.max(0, run.from * FRAME_MS - marginMs);
+      const endMs = Math.min(durationMs, to * FRAME_MS + marginMs);
+      const last = spans.at(-1);
+      if (last && startMs - last.endMs < SHORTEST_PAUSE_MS) last.endMs = endMs;
+      else spans.push({ startMs, endMs });
+    }
+    run = null;
+  };
+
+  const addBlock = (from: number) => {
+    const to = Math.min(frameCount(spectrum), from + BLOCK_FRAMES);
+    const first = Math.max(0, from - CONTEXT_FRAMES);
+    const context = sliceSpectrum(spectrum, first, to + CONTEXT_FRAMES);
+    const levels = levelsBetween(context, 0, 8000);
+    const rise = riseOverFloor(context, quantiles(levels, [0.98])[0]);
+    const marginMs = quantiles(rise, [0.98])[0] > CLEAR_DB ? MARGIN_MS.clear : MARGIN_MS.noisy;
+    const syllables = movingMean(
+      syllableSwing(context).map((swing) => Number(swing > LEAST_SWING_DB)),
+      SWING_REACH_FRAMES,
+    );
+    for (let frame = from, at = from - first; frame < to; frame++, at++) {
+      if (rise[at]! > MAYBE_DB && syllables[at]! > 0) {
+        run ??= { from: frame, sure: false };
+        run.sure ||= rise[at]! > SURE_DB && levels[at]! > QUIETEST_DB;
+      } else endRun(frame, marginMs);
+    }
+    if (to === frameCount(spectrum)) endRun(to, marginMs);
+  };
+
+  return { spans, addBlock };
 }
 
-/** The stretches that hold speech, in order, with pauses of 200 ms or more between them. */
+export async function speechIn(spectrum: Spectrum, durationMs: number, pacer: Pacer): Promise<Span[]> {
+  const { spans, addBlock } = createDetector(spectrum, durationMs);
+  for (let from = 0; from < frameCount(spectrum); from += BLOCK_FRAMES) {
+    addBlock(from);
+    await pacer.breathe();
+  }
+  pacer.report(1);
+  return spans;
+}
+
+/**
+ * The stretches that hold speech, in order, with pauses of 200 ms or more between them. In doubt, sound
+ * counts as speech. It never yields, so it suits seconds of audio; `findSpeechIn` suits recordings.
+ */
 export function findSpeech(samples: Int16Array): Span[] {
-  const durationMs = Math.floor(samples.length / SAMPLES_PER_MS);
-  return speechIn(spectrumOf(samples)).map((span) => ({ ...span, endMs: Math.min(span.endMs, durationMs) }));
+  const spectrum = spectrumOf(samples);
+  const { spans, addBlock } = createDetector(spectrum, Math.floor(samples.length / SAMPLES_PER_MS));
+  for (let from = 0; from < frameCount(spectrum); from += BLOCK_FRAMES) addBlock(from);
+  return spans;
+}
+
+export async function findSpeechIn(
+  readAudio: ReadAudio,
+  durationMs: number,
+  options?: AlignOptions,
+): Promise<Span[]> {
+  const pacer = createPacer(options);
+  return speechIn(
+    await readSpectrum(readAudio, durationMs, pacer.part(0, 0.8)),
+    durationMs,
+    pacer.part(0.8, 1),
+  );
 }

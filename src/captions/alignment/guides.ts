@@ -1,0 +1,58 @@
+import { clamp } from '@/utils/numbers';
+import { firstEndingAfter, type Span } from '../model';
+import { lengthOf } from '../timing';
+import type { Guide } from './locate';
+import { FRAME_MS } from './spectrum';
+import type { Pronunciation } from './spelling/pronounce';
+import { median } from './statistics';
+
+const DRIFT_REACH = 12_000 / FRAME_MS;
+const DRIFT_WORDS = 40;
+const PULL = 0.3;
+/** Rough times stray further in a longer recording: by about this share of its length. */
+const DRIFT_SHARE = 0.04;
+
+/** Looks around each rough start, moved by the drift so far, so that drift may grow without limit. */
+export const nearRoughStarts =
+  (rough: number[]): Guide =>
+  (placed, count) => {
+    const spread = clamp(DRIFT_SHARE * rough.at(-1)!, DRIFT_REACH / 12, DRIFT_REACH / 2);
+    const recent = Math.max(0, placed.length - DRIFT_WORDS);
+    const drift = median(placed.slice(recent).map(({ start }, at) => start - rough[recent + at]!));
+    return rough.slice(placed.length, placed.length + count).map((start) => ({
+      earliest: start + drift - DRIFT_REACH,
+      latest: start + drift + DRIFT_REACH,
+      hint: { start: start + drift, spread, weight: PULL },
+    }));
+  };
+
+/** A function from an amount of speech after `fromMs` to the time by which that much has been said. */
+export function speechClock(speech: Span[], fromMs: number): (spokenMs: number) => number {
+  let index = firstEndingAfter(speech, fromMs);
+  let passedMs = -Math.max(0, fromMs - (speech[index]?.startMs ?? fromMs));
+  return (spokenMs) => {
+    while (index < speech.length && passedMs + lengthOf(speech[index]!) <= spokenMs)
+      passedMs += lengthOf(speech[index++]!);
+    return index < speech.length ? speech[index]!.startMs + spokenMs - passedMs : Infinity;
+  };
+}
+
+/** The most speech that may be added to the text, and the most text that may be passed over, in one batch. */
+const ADDED_MS = 90_000;
+const PASSED_MS = 90_000;
+
+/** With no times to go by, counts speech from the last word placed. Pauses of any length cost no reach. */
+export const alongSpeech =
+  (words: Pronunciation[], speech: Span[], tempo: number): Guide =>
+  (placed, count) => {
+    const fromMs = (placed.at(-1)?.end ?? 0) * FRAME_MS;
+    const [early, late] = [speechClock(speech, fromMs), speechClock(speech, fromMs)];
+    let spokenMs = 0;
+    return words.slice(placed.length, placed.length + count).map((word) => {
+      spokenMs += word.ms * tempo;
+      return {
+        earliest: (spokenMs > PASSED_MS ? early(spokenMs - PASSED_MS) : fromMs) / FRAME_MS,
+        latest: late(spokenMs + ADDED_MS) / FRAME_MS,
+      };
+    });
+  };

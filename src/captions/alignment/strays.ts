@@ -1,0 +1,108 @@
+import { sum } from '@/utils/numbers';
+import { firstEndingAfter, type Span, type TimedWord } from '../model';
+import { lengthOf } from '../timing';
+import type { Hearing } from './listen';
+import type { Pacer } from './pacer';
+import type { Fitted } from './refine';
+import { FRAME_MS, sliceSpectrum } from './spectrum';
+import { syllableSwing } from './speech';
+import { median } from './statistics';
+
+export interface Comparison {
+  /** From 0 to 1: the share of the text and the speech that match each other. */
+  matched: number;
+  /** Where the recording says something else, says more, or passes over part of the text. In order. */
+  strays: Span[];
+  /** They differ by enough that transcribing would give better captions. */
+  straying: boolean;
+}
+
+/** Right words misfit by about 0.2, and wrong ones by about 0.5. */
+const STRAY_MISFIT = 0.36;
+const WORST_MISFIT = 0.75;
+/** The evidence, in seconds of misfit, that it takes to leave the text or come back to it. */
+const SWITCH_COST = 0.22;
+const LEAST_ADDED_MS = 1500;
+/** Added speech must be plainly speech, so that music between sentences is not reported. */
+const PLAIN_SWING_DB = 2.2;
+const JOIN_MS = 1000;
+const STRAYING_BELOW = 0.85;
+const STRAYING_MS = 15_000;
+
+/** Which words lie in runs that fit badly. Single words prove little, so this is a two-state Viterbi search. */
+function strayWords({ words }: Hearing, fitted: Fitted[]): boolean[] {
+  // Each entry is by how much the best path that ends astray beats the best that ends on the text.
+  let lead = -SWITCH_COST;
+  const leads = fitted.map(({ misfit, match }, at) => {
+    const { phones, ms } = words[at]!;
+    const excess = phones.length || match === 'absent' ? Math.min(misfit, WORST_MISFIT) - STRAY_MISFIT : 0;
+    return (lead = Math.max(-SWITCH_COST, Math.min(SWITCH_COST, lead)) + (excess * ms) / 1000);
+  });
+  let astray = false;
+  const isAllAstray = leads.every((value) => value > -SWITCH_COST);
+  return leads
+    .reverse()
+    .map((value) => (astray = value > SWITCH_COST || (astray && value > -SWITCH_COST)) || isAllAstray)
+    .reverse();
+}
+
+/** Stretches of speech in the gaps between the words that were found. */
+async function addedSpeech(
+  { speech, spectrum, durationMs }: Hearing,
+  found: Span[],
+  pacer: Pacer,
+): Promise<Span[]> {
+  const added: Span[] = [];
+  for (let at = 0; at <= found.length; at++) {
+    const [fromMs, toMs] = [found[at - 1]?.endMs ?? 0, found[at]?.startMs ?? durationMs];
+    if (toMs - fromMs < LEAST_ADDED_MS) continue;
+    const inside: Span[] = [];
+    for (const span of speech.slice(firstEndingAfter(speech, fromMs), firstEndingAfter(speech, toMs) + 1)) {
+      const part = { startMs: Math.max(fromMs, span.startMs), endMs: Math.min(toMs, span.endMs) };
+      if (lengthOf(part) <= 0) continue;
+      const frames = sliceSpectrum(
+        spectrum,
+        Math.floor(part.startMs / FRAME_MS),
+        Math.ceil(part.endMs / FRAME_MS),
+      );
+      if (median(syllableSwing(frames)) > PLAIN_SWING_DB) inside.push(part);
+      await pacer.breathe();
+    }
+    if (sum(inside.map(lengthOf)) >= LEAST_ADDED_MS) added.push(...inside);
+  }
+  return added;
+}
+
+function joined(spans: Span[]): Span[] {
+  const groups: Span[] = [];
+  for (const { startMs, endMs } of spans.sort((a, b) => a.startMs - b.startMs)) {
+    const last = groups.at(-1);
+    if (last && startMs - last.endMs <= JOIN_MS) last.endMs = Math.max(last.endMs, endMs);
+    else groups.push({ startMs, endMs });
+  }
+  return groups;
+}
+
+export async function compare(
+  hearing: Hearing,
+  fitted: Fitted[],
+  timed: TimedWord[],
+  pacer: Pacer,
+): Promise<Comparison> {
+  const astray = strayWords(hearing, fitted);
+  const added = await addedSpeech(
+    hearing,
+    timed.filter((_, at) => !astray[at]),
+    pacer,
+  );
+  const textMs = (isAstray: boolean) =>
+    sum(hearing.words.map(({ ms }, at) => (astray[at] === isAstray ? ms : 0)));
+  // Replaced text is both unsaid text and added speech, and counts once.
+  const differentMs = Math.max(textMs(true), sum(added.map(lengthOf)));
+  const matched = textMs(false) / (textMs(false) + differentMs || 1);
+  return {
+    matched,
+    strays: joined([...added, ...timed.filter((_, at) => astray[at])]),
+    straying: matched < STRAYING_BELOW || differentMs > STRAYING_MS,
+  };
+}
