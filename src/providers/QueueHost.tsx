@@ -1,1 +1,71 @@
-export const QueueHost = () => null;
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { useCallback, useContext, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useLoaded } from '@/hooks/useLoaded';
+import { useStore } from '@/hooks/useStore';
+import { useToast } from '@/hooks/useToast';
+import { keepRunning } from '@/services/background/keepRunning';
+import { setRecovery } from '@/services/background/recovery';
+import { askToNotify, onNotificationTap } from '@/services/notifications/notifications';
+import type { Target } from '@/services/notifications/types';
+import { projectsOf } from '@/services/projects/projects';
+import { systemClock } from '@/services/queue/context';
+import { isActive } from '@/services/queue/jobs';
+import { queueOf } from '@/services/queue/queue';
+import { describeResult, onResult } from '@/services/queue/results';
+import { stayAwake } from '@/services/queue/stayAwake';
+
+/** Runs the queue while an account is signed in, toasts its results and opens the ones that are tapped. */
+export function QueueHost() {
+  const workspace = useWorkspace();
+  const queue = queueOf(workspace);
+  const started = useLoaded(useCallback(() => queue.start().then(() => true), [queue]));
+  return started.value ? <RunningQueue /> : null;
+}
+
+function RunningQueue() {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const navigation = useContext(NavigationContainerRefContext);
+  const workspace = useWorkspace();
+  const queue = queueOf(workspace);
+  const projects = projectsOf(workspace).records;
+  const hasWork = useStore(queue.jobs, (jobs) => jobs.some(isActive));
+  const asked = useRef(false);
+
+  const open = useCallback(
+    ({ projectId, ready }: Target) => {
+      if (!projects.get().items.has(projectId)) toast.error(t('common.errors.projectMissing'));
+      else if (ready) navigation?.navigate('Transcript', { projectId });
+      else navigation?.navigate('Tabs', { screen: 'Queue' }, { pop: true });
+    },
+    [navigation, projects, t, toast],
+  );
+
+  useEffect(() => stayAwake(queue, keepRunning, systemClock), [queue]);
+  useEffect(() => onNotificationTap(open), [open]);
+
+  useEffect(() => {
+    setRecovery(hasWork);
+    if (!hasWork || asked.current) return;
+    asked.current = true;
+    void askToNotify();
+  }, [hasWork]);
+
+  useEffect(
+    () =>
+      onResult(queue.jobs, (job) => {
+        const { title, body } = describeResult(job, projects.get().items.get(job.projectId)?.name ?? '');
+        const ready = job.state === 'done';
+        const action = {
+          label: t(ready ? 'queue.open' : 'queue.view'),
+          onPress: () => open({ projectId: job.projectId, ready }),
+        };
+        (ready ? toast.success : toast.error)(body ? `${title}. ${body}` : title, action);
+      }),
+    [open, projects, queue, t, toast],
+  );
+
+  return null;
+}

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { scratchFolder } from './videos';
 
 const SENTENCES = {
   si: [
@@ -40,10 +40,7 @@ const PER_MS = 16;
 const LEAD_MS = 400;
 const WORD_GAP_MS = 30;
 
-const folder = mkdtempSync(join(tmpdir(), 'speech-'));
-process.once('exit', () => rmSync(folder, { recursive: true, force: true }));
 const spoken = new Map();
-let files = 0;
 
 /** One word at 16 kHz, trimmed to its sound. */
 function speak(text) {
@@ -68,7 +65,7 @@ export function writeWav(samples) {
   header.writeUInt32LE(36 + samples.byteLength, 4);
   [16, 0x10001, 16_000, 32_000, 0x100002].forEach((value, i) => header.writeUInt32LE(value, 16 + i * 4));
   header.writeUInt32LE(samples.byteLength, 40);
-  const path = join(folder, `${files++}.wav`);
+  const path = join(scratchFolder(), 'speech.wav');
   writeFileSync(
     path,
     Buffer.concat([header, Buffer.from(samples.buffer, samples.byteOffset, samples.byteLength)]),

@@ -21,11 +21,9 @@ const startService = (label: WorkLabel) =>
 
 /** Runs work under a foreground service, so that it goes on when the app leaves the screen. */
 export const keepRunning = shareService({
-  async start(label) {
-    // Android lets only a visible app start one.
-    if (AppState.currentState !== 'active') throw new Error('The app is in the background.');
-    await startService(label);
-  },
+  // Android lets only a visible app start one.
+  start: async (label) => AppState.currentState === 'active' && startService(label),
+  onStartable: (listener) => AppState.addEventListener('change', (state) => state === 'active' && listener()),
   relabel: (label) => BackgroundService.updateNotification(wording(label)),
   stop: () => BackgroundService.stop(),
 });

@@ -8,7 +8,10 @@ export interface WorkLabel {
 }
 
 export interface Service {
-  start(label: WorkLabel): Promise<void>;
+  /** Gives false where the system would not allow it yet. */
+  start(label: WorkLabel): Promise<void | false>;
+  /** Reports when a start that was not allowed is worth another try. */
+  onStartable?(listener: () => void): void;
   relabel?(label: WorkLabel): Promise<void>;
   stop(): Promise<void>;
 }
@@ -25,10 +28,10 @@ export function shareService(service: Service): KeepRunning {
     inTurn('service', async () => {
       const label = holders[holders.length - 1];
       if (label && running) return service.relabel?.(label);
-      if (label) await service.start(label);
-      else if (running) await service.stop();
-      running = label !== undefined;
+      if (running) await service.stop();
+      running = label !== undefined && (await service.start(label)) !== false;
     }).catch((error) => logFailure('keep running', error));
+  service.onStartable?.(() => void settle());
 
   return async (label, work) => {
     const holder = { ...label };

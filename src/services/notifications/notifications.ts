@@ -13,13 +13,14 @@ const makeChannel = async () =>
     importance: Notifications.AndroidImportance.DEFAULT,
   });
 
-/** Asks for permission, unless the user has answered before. The queue works either way. */
+/** Asks for permission, where the system still allows the question. The queue works either way. */
 export async function askToNotify(): Promise<void> {
   try {
     // Android 13 shows its question only once the app has a channel.
     await makeChannel();
-    const { status } = await Notifications.getPermissionsAsync();
-    if (status === Notifications.PermissionStatus.UNDETERMINED) await Notifications.requestPermissionsAsync();
+    // Android reports "denied" even before the first question, so the status tells nothing.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
   } catch (error) {
     logFailure('ask to notify', error);
   }

@@ -1,6 +1,7 @@
 import { i18n, messageFor } from '@/i18n/i18n';
 import { formatDuration } from '@/utils/format';
-import type { JobIn } from './jobs';
+import type { Store } from '@/utils/store';
+import { isActive, type Job, type JobIn } from './jobs';
 
 const SPANS_LISTED = 3;
 
@@ -24,4 +25,24 @@ export function describeResult(job: JobIn<'done' | 'failed'>, name: string): { t
         title: i18n.t('queue.result.failed', { name }),
         body: messageFor(job.failure.code, job.failure.params),
       };
+}
+
+/** Reports each job that finishes or fails from now on, in whichever tab it ran. */
+export function onResult(
+  jobs: Store<readonly Job[]>,
+  report: (job: JobIn<'done' | 'failed'>) => void,
+): () => void {
+  const activeIds = () =>
+    new Set(
+      jobs
+        .get()
+        .filter(isActive)
+        .map(({ id }) => id),
+    );
+  let wereActive = activeIds();
+  return jobs.subscribe(() => {
+    const ended = jobs.get().filter(({ id }) => wereActive.has(id));
+    wereActive = activeIds();
+    for (const job of ended) if (job.state === 'done' || job.state === 'failed') report(job);
+  });
 }

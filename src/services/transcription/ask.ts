@@ -1,7 +1,7 @@
 import { type GoogleClient, MODEL_FAILURES } from '@/api/google/client';
 import { failedAs } from '@/api/google/errors';
 import type { MediaEngine } from '../media/types';
-import type { Splice } from './audio';
+import type { Audio } from './audio';
 import { readTranscript, type Reply } from './reply';
 import { dedicatedRequest, type Guide, promptedRequest, suitsDedicatedModel } from './request';
 
@@ -21,7 +21,7 @@ export interface Asker {
  */
 export async function askGoogle(
   { client, encodeSpeech, guide, signal }: Asker,
-  { samples, durationMs }: Splice,
+  { samples, bounds }: Audio,
   { isRepair, onUpload }: { isRepair: boolean; onUpload: (share: number) => void },
 ): Promise<Reply> {
   const audio = await encodeSpeech(samples, signal);
@@ -39,7 +39,7 @@ export async function askGoogle(
         if (!failedAs(error, [...MODEL_FAILURES, 'badRequest'])) throw error;
       }
     }
-    return client.generate('audio', promptedRequest(audio, durationMs, guide), options);
+    return client.generate('audio', promptedRequest(audio, bounds.endMs, guide), options);
   }
 
   try {

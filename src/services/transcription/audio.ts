@@ -1,11 +1,14 @@
-import { findSpeech, frameLevels } from '@/captions/alignment/speech';
-import { SAMPLE_RATE, type Span, type TimedWord } from '@/captions/model';
+import { findSpeech, frameLevels, LEVEL_FRAME_MS } from '@/captions/alignment/speech';
+import { createPacer } from '@/captions/alignment/pacer';
+import { SAMPLE_RATE, type Span } from '@/captions/model';
 import { lengthOf } from '@/captions/timing';
 import { clamp } from '@/utils/numbers';
-import { gapsIn, joined, middleOf, padded, totalLength, within } from './spans';
+import { gapsIn, joined, middleOf, padded, shifted, totalLength, within } from './spans';
 
 const SAMPLES_PER_MS = SAMPLE_RATE / 1000;
-const LEVEL_MS = 10;
+/** The audio is looked at in pieces, so that the interface stays live. */
+const SURVEY_STEP_MS = 10_000;
+const SURVEY_OVERLAP_MS = 1000;
 /** Sound that is not speech counts as silence this far below the speech, or below this level without any. */
 const SILENCE_UNDER_SPEECH_DB = 20;
 const SILENCE_DB = -48;
@@ -16,48 +19,49 @@ const MARGIN_MS = 400;
 const SKIPPED_SILENCE_MS = 2000;
 const SHORTEST_PAUSE_MS = 150;
 
-/** A stretch of the recording. Times are relative to its first sample. */
+/** Some sound, with times counted from its first sample. */
 export interface Audio {
   samples: Int16Array;
   bounds: Span;
   speech: Span[];
-  /** What is worth sending: the speech, and any other sound loud enough to hide some. */
-  audible: Span[];
 }
 
-const boundsOf = (samples: Int16Array): Span => ({
-  startMs: 0,
-  endMs: Math.floor(samples.length / SAMPLES_PER_MS),
-});
+const samplesIn = (samples: Int16Array, { startMs, endMs }: Span) =>
+  samples.subarray(startMs * SAMPLES_PER_MS, endMs * SAMPLES_PER_MS);
 
 function loudSpans(levels: Float32Array, speech: Span[]): Span[] {
   const spoken = speech.flatMap(({ startMs, endMs }) =>
-    Array.from(levels.subarray(startMs / LEVEL_MS, endMs / LEVEL_MS)),
+    Array.from(levels.subarray(startMs / LEVEL_FRAME_MS, endMs / LEVEL_FRAME_MS)),
   );
   const speechDb = Float32Array.from(spoken).sort()[Math.floor(spoken.length * 0.8)];
   const silenceDb = speechDb === undefined ? SILENCE_DB : speechDb - SILENCE_UNDER_SPEECH_DB;
   const loud: Span[] = [];
   levels.forEach((level, frame) => {
-    if (level > silenceDb) loud.push({ startMs: frame * LEVEL_MS, endMs: (frame + 1) * LEVEL_MS });
+    if (level > silenceDb)
+      loud.push({ startMs: frame * LEVEL_FRAME_MS, endMs: (frame + 1) * LEVEL_FRAME_MS });
   });
   return joined(loud).filter((span) => lengthOf(span) > CLICK_MS);
 }
 
-export function surveyAudio(samples: Int16Array): Audio {
-  const bounds = boundsOf(samples);
-  const speech = findSpeech(samples);
-  const sound = joined([...speech, ...loudSpans(frameLevels(samples), speech)], SKIPPED_SILENCE_MS);
+/** Finds the speech, and what is worth sending: the speech, and any other sound loud enough to hide some. */
+export async function surveyAudio(
+  samples: Int16Array,
+  signal?: AbortSignal,
+): Promise<Audio & { audible: Span[] }> {
+  const bounds = { startMs: 0, endMs: Math.floor(samples.length / SAMPLES_PER_MS) };
+  const pacer = createPacer({ signal });
+  const levels = new Float32Array(Math.ceil(bounds.endMs / LEVEL_FRAME_MS));
+  const found: Span[] = [];
+  for (let startMs = 0; startMs < bounds.endMs; startMs += SURVEY_STEP_MS) {
+    const step = { startMs, endMs: Math.min(bounds.endMs, startMs + SURVEY_STEP_MS) };
+    const wider = within(padded([step], SURVEY_OVERLAP_MS), bounds)[0]!;
+    found.push(...within(shifted(findSpeech(samplesIn(samples, wider)), wider.startMs), step));
+    levels.set(frameLevels(samplesIn(samples, step)), startMs / LEVEL_FRAME_MS);
+    await pacer.breathe();
+  }
+  const speech = joined(found);
+  const sound = joined([...speech, ...loudSpans(levels, speech)], SKIPPED_SILENCE_MS);
   return { samples, bounds, speech, audible: within(padded(sound, MARGIN_MS), bounds) };
-}
-
-export function audioUpTo({ samples, speech, audible }: Audio, endMs: number): Audio {
-  const bounds = { startMs: 0, endMs };
-  return {
-    samples: samples.subarray(0, endMs * SAMPLES_PER_MS),
-    bounds,
-    speech: within(speech, bounds),
-    audible: within(audible, bounds),
-  };
 }
 
 /** The middle of the longest pause in the range. Undefined where the speech never stops. */
@@ -66,34 +70,36 @@ export function pauseIn({ speech }: Audio, range: Span): number | undefined {
   return longest && lengthOf(longest) >= SHORTEST_PAUSE_MS ? Math.round(middleOf(longest)) : undefined;
 }
 
-/** Pieces of some audio, joined end to end as they are sent to Google. */
-export interface Splice {
-  samples: Int16Array;
-  durationMs: number;
-  /** Moves a word from the splice's time to the audio's. It never comes to span a cut. */
-  restore(word: TimedWord): TimedWord;
+/** Pieces of some audio, joined end to end. */
+export interface Splice extends Audio {
+  /** Moves a word from the splice's time to its source's. It never comes to span a cut. */
+  restore: <T extends Span>(word: T) => T;
+  /** The pieces of the source that a span of the splice holds. */
+  sourceOf: (span: Span) => Span[];
+  /** The time in the splice of a time in its source. */
+  timeOf: (sourceMs: number) => number;
 }
 
-export function splice({ samples: source }: Audio, pieces: readonly Span[]): Splice {
-  const durationMs = totalLength(pieces);
-  const samples = new Int16Array(durationMs * SAMPLES_PER_MS);
+export function splice(source: Audio, pieces: readonly Span[]): Splice {
+  const bounds = { startMs: 0, endMs: totalLength(pieces) };
+  const samples = new Int16Array(bounds.endMs * SAMPLES_PER_MS);
   let atMs = 0;
   const placed = pieces.map((piece) => {
-    const part = source.subarray(piece.startMs * SAMPLES_PER_MS, piece.endMs * SAMPLES_PER_MS);
-    samples.set(part, atMs * SAMPLES_PER_MS);
-    const shiftMs = piece.startMs - atMs;
-    atMs += lengthOf(piece);
-    return { ...piece, shiftMs, untilMs: atMs };
+    samples.set(samplesIn(source.samples, piece), atMs * SAMPLES_PER_MS);
+    return { piece, shiftMs: piece.startMs - atMs, untilMs: (atMs += lengthOf(piece)) };
   });
 
   return {
     samples,
-    durationMs,
+    bounds,
+    speech: placed.flatMap(({ piece, shiftMs }) => shifted(within(source.speech, piece), -shiftMs)),
     restore(word) {
-      const { startMs, endMs, shiftMs } =
+      const { piece, shiftMs } =
         placed.find(({ untilMs }) => middleOf(word) < untilMs) ?? placed[placed.length - 1]!;
-      const move = (timeMs: number) => clamp(timeMs + shiftMs, startMs, endMs);
+      const move = (timeMs: number) => clamp(timeMs + shiftMs, piece.startMs, piece.endMs);
       return { ...word, startMs: move(word.startMs), endMs: move(word.endMs) };
     },
+    sourceOf: (span) => placed.flatMap(({ piece, shiftMs }) => within(shifted([span], shiftMs), piece)),
+    timeOf: (sourceMs) => totalLength(within(pieces, { startMs: 0, endMs: sourceMs })),
   };
 }

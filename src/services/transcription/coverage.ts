@@ -1,26 +1,33 @@
-import type { Span, TimedWord } from '@/captions/model';
+import type { Span } from '@/captions/model';
 import { lengthOf, spanOf } from '@/captions/timing';
-import type { Audio } from './audio';
-import { byStart, gapsIn, holds, joined, middleOf, padded, totalLength, within } from './spans';
+import { type Audio, pauseIn } from './audio';
+import { gapsIn, joined, padded, totalLength, within } from './spans';
 
 /** Less speech than this between two words may be a breath, a laugh or a filler, and is not worth a request. */
 const SKIPPED_SPEECH_MS = 1000;
 /** Beside a cut between chunks, where models do lose words, a single word is worth one. */
 const SKIPPED_AT_SEAM_MS = 250;
-/** A repair takes in this much on each side, so that the model hears whole phrases. */
-const CONTEXT = { leastMs: 1000, mostMs: 4000 };
+/** How far Google's times can be from the truth: a slip, and a drift that grows. */
+const SLIP_MS = 700;
+const DRIFT = 0.08;
+/** A repair takes in this much on each side, so that its words can be joined to their neighbours. */
+const CONTEXT_MS = 2000;
 
+export const driftAt = (timeMs: number): number => SLIP_MS + DRIFT * timeMs;
+
+/** Whether another chunk lies before this audio, and after it. */
 export interface Seams {
   atStart: boolean;
   atEnd: boolean;
 }
 
-/** The stretches of speech that have no words. */
-export function uncoveredSpeech(
-  { speech, bounds }: Audio,
-  words: readonly TimedWord[],
-  seams: Seams,
-): Span[] {
+export const NO_SEAMS: Seams = { atStart: false, atEnd: false };
+
+export const isWorthAsking = ({ speech }: Audio, hole: Span): boolean =>
+  totalLength(within(speech, hole)) >= SKIPPED_SPEECH_MS;
+
+/** The stretches of speech that aligned words leave uncovered. */
+export function holesInAligned({ speech, bounds }: Audio, words: readonly Span[], seams: Seams): Span[] {
   return gapsIn(words, bounds).flatMap((gap) => {
     const missed = within(speech, gap);
     const atSeam = (seams.atStart && gap.startMs === 0) || (seams.atEnd && gap.endMs === bounds.endMs);
@@ -28,32 +35,33 @@ export function uncoveredSpeech(
   });
 }
 
-/** The audio to send again for the holes: each with a little around it, cut in pauses between words. */
-export function piecesToRepair(audio: Audio, words: readonly TimedWord[], holes: readonly Span[]): Span[] {
-  const pauses = gapsIn(padded(words, -1), audio.bounds);
-  const cutIn = (startMs: number, endMs: number, otherwiseMs: number) => {
-    const [longest] = within(pauses, { startMs, endMs }).sort((a, b) => lengthOf(b) - lengthOf(a));
-    return longest ? Math.round(middleOf(longest)) : otherwiseMs;
-  };
-  const { leastMs, mostMs } = CONTEXT;
-  const widened = holes.map(({ startMs, endMs }) => ({
-    startMs: cutIn(startMs - mostMs, startMs - leastMs, startMs - mostMs),
-    endMs: cutIn(endMs + leastMs, endMs + mostMs, endMs + mostMs),
-  }));
-  return joined(widened).flatMap((span) => within(audio.audible, span));
+/**
+ * The gaps in Google's own times that neither a pause nor drift explains. They are found before aligning, since an
+ * aligner that is given half the words tends to spread them over all the speech.
+ */
+export function holesInRough(audio: Audio, words: readonly Span[], cutShort: boolean): Span[] {
+  const { speech, bounds } = audio;
+  const pauses = gapsIn(speech, bounds);
+  return gapsIn(words, bounds).filter((gap) => {
+    const missedMs = totalLength(within(speech, gap));
+    if (!words.length) return missedMs > 0;
+    if (!isWorthAsking(audio, gap)) return false;
+    if (gap.startMs === 0) return true;
+    if (gap.endMs === bounds.endMs) return cutShort || missedMs > driftAt(gap.endMs);
+    const [near] = padded([gap], driftAt(gap.endMs));
+    return !within(pauses, near!).some((pause) => lengthOf(pause) > lengthOf(gap) - SKIPPED_SPEECH_MS);
+  });
 }
 
-/** Puts a repair's words in place of the old ones, in each piece where it heard more. */
-export function withRepair(
-  words: TimedWord[],
-  heard: readonly TimedWord[],
-  pieces: readonly Span[],
-): TimedWord[] {
-  return pieces
-    .reduce((kept, piece) => {
-      const others = kept.filter((word) => !holds(piece, word));
-      const fresh = heard.filter((word) => holds(piece, word));
-      return fresh.length > kept.length - others.length ? [...others, ...fresh] : kept;
-    }, words)
-    .sort(byStart);
+/** The audio to send again for the holes: each with some speech around it, cut in pauses. */
+export function piecesToRepair(audio: Audio, holes: readonly Span[]): Span[] {
+  const widened = holes.map(({ startMs, endMs }) => {
+    const reachMs = CONTEXT_MS + Math.round(driftAt(startMs) / 2);
+    const [fromMs, toMs] = [startMs - reachMs, endMs + reachMs];
+    return {
+      startMs: fromMs <= 0 ? 0 : (pauseIn(audio, { startMs: fromMs - CONTEXT_MS, endMs: fromMs }) ?? fromMs),
+      endMs: pauseIn(audio, { startMs: toMs, endMs: toMs + CONTEXT_MS }) ?? toMs,
+    };
+  });
+  return within(joined(widened), audio.bounds);
 }

@@ -6,7 +6,8 @@ import { projectsOf } from '../projects/projects';
 import { settingsOf } from '../settings/settings';
 import type { Workspace } from '../workspace/workspace';
 import { withConsent } from './consent';
-import { transcribe, type TranscribeJob, type Transcript } from './transcribe';
+import type { TranscribeJob } from './nextChunk';
+import { transcribe, type Transcript } from './transcribe';
 
 export interface Transcriber {
   workspace: Workspace;

@@ -55,10 +55,10 @@ export const responder: Responder = {
 
     const durationMs = Math.round((samples.length * 1000) / SAMPLE_RATE);
     const known = await clips.hear(samples);
-    const words = known.map(({ text }) => text);
+    const words = (known ?? []).map(({ text }) => text);
     entry.audio = { mimeType, bytes: bytes.length, durationMs, channels, sampleRate, words };
     const isSilent = samples.every((sample) => Math.abs(sample) < 100);
-    const heard = known.length || isSilent ? known : unknownWords(durationMs);
+    const heard = known ?? (isSilent ? [] : unknownWords(durationMs));
 
     if (model.includes('transcribe')) {
       const config = body.generationConfig ?? {};

@@ -19,7 +19,7 @@ export class ClipLibrary {
     this.clips.set(id, { print, words });
   }
 
-  async hear(samples: Int16Array): Promise<TimedWord[]> {
+  async hear(samples: Int16Array): Promise<TimedWord[] | null> {
     await (this.sample ??= this.addSample());
     return wordsIn(fingerprint(samples), [...this.clips.values()]);
   }

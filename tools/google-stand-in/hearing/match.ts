@@ -99,10 +99,11 @@ function findLeads(audio: Fingerprint, clips: Clip[]): Lead[] {
   return leads;
 }
 
-/** The words of known clips that the audio holds, timed within the audio. It may be spliced from many stretches. */
-export function wordsIn(audio: Fingerprint, clips: Clip[]): TimedWord[] {
-  if (audio.frames < 5) return [];
+/** The words of known clips that the audio holds, timed within it, however it was spliced. Null for unknown audio. */
+export function wordsIn(audio: Fingerprint, clips: Clip[]): TimedWord[] | null {
+  if (audio.frames < 5) return null;
   const leads = findLeads(audio, clips);
+  if (!leads.length) return null;
   const owners = assign(audio, leads);
   const heard = leads.flatMap(({ clip, shift }, index) =>
     clip.words.flatMap(({ text, startMs, endMs }) => {
