@@ -27,7 +27,8 @@ export const spokenText = (draft: Draft): string =>
 export const postText = ({ title, description, hashtags }: Draft): string =>
   [title, description, hashtags].filter((text) => text.trim()).join('\n\n');
 
-export const blanksIn = (text: string): string[] => text.match(BLANK) ?? [];
+/** Each different blank, once. */
+export const blanksIn = (text: string): string[] => [...new Set(text.match(BLANK))];
 
 export const sameDraft = (a: Draft, b: Draft): boolean => a === b || contentOf(a) === contentOf(b);
 const contentOf = (draft: Draft) =>

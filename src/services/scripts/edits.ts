@@ -1,14 +1,14 @@
 import type { Draft, Part } from './model';
 
-export function changePart(draft: Draft, id: string, fields: Partial<Omit<Part, 'id'>>): Draft {
-  const change = (part: Part) => (part.id === id ? { ...part, ...fields } : part);
-  return {
-    ...draft,
-    hooks: draft.hooks.map(change),
-    beats: draft.beats.map(change),
-    ending: change(draft.ending),
-  };
-}
+const mapParts = (draft: Draft, change: (part: Part) => Part): Draft => ({
+  ...draft,
+  hooks: draft.hooks.map(change),
+  beats: draft.beats.map(change),
+  ending: change(draft.ending),
+});
+
+export const changePart = (draft: Draft, id: string, fields: Partial<Omit<Part, 'id'>>): Draft =>
+  mapParts(draft, (part) => (part.id === id ? { ...part, ...fields } : part));
 
 /** Adds an empty beat after another, or last. */
 export function addBeat(draft: Draft, id: string, afterId?: string): Draft {
@@ -29,6 +29,17 @@ export function moveBeat(draft: Draft, id: string, by: number): Draft {
   const beats = [...draft.beats];
   beats.splice(from + by, 0, ...beats.splice(from, 1));
   return { ...draft, beats };
+}
+
+/** Replaces one blank, such as `[price]`, wherever it stands. */
+export function fillBlank(draft: Draft, blank: string, value: string): Draft {
+  const fill = (text: string) => text.split(blank).join(value);
+  const fillPart = (part: Part) => ({ ...part, spoken: fill(part.spoken), shot: fill(part.shot) });
+  return {
+    ...mapParts(draft, fillPart),
+    title: fill(draft.title),
+    description: fill(draft.description),
+  };
 }
 
 /** A script for the user to write or paste themselves, which needs no key. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { AppError } from '@/utils/errors';
 import { createCollection } from '../storage/collection';
 import { readDocument, writeDocument } from '../storage/documents';
+import type { Format } from '../storage/format';
 import { perWorkspace } from '../workspace/workspace';
 import { draftSyllables, spokenText } from './draft';
 import {
@@ -53,7 +54,13 @@ export const libraryOf = perWorkspace((workspace) => {
     return revision;
   }
 
-  const readDraft = (id: string) => readDocument(files, path(id, 'draft'), DRAFT);
+  async function required<T>(id: string, name: 'brief' | 'draft', format: Format<T>): Promise<T> {
+    const value = await readDocument(files, path(id, name), format);
+    if (!value) throw new AppError('scripts.errors.missing');
+    return value;
+  }
+
+  const readDraft = (id: string) => required(id, 'draft', DRAFT);
   const readVersions = async (id: string) =>
     (await readDocument(files, path(id, 'versions'), VERSIONS)) ?? [];
 
@@ -64,18 +71,18 @@ export const libraryOf = perWorkspace((workspace) => {
     await writeDocument(files, path(id, 'versions'), VERSIONS, all);
   }
 
-  /** Runs `work` on a script that still exists, with its current revision. */
+  /** Runs `work` on a script that still exists, with its current revision. Else it gives undefined. */
   const withScript = <T>(id: string, work: (revision: number) => Promise<T>) =>
     workspace.withLock(`script:${id}`, async () => {
       await summaries.ready;
       const summary = summaries.get().items.get(id);
-      if (!summary) throw new AppError('scripts.errors.missing');
-      return work(summary.revision);
+      return summary && work(summary.revision);
     });
 
   return {
     summaries,
     readDraft,
+    readBrief: (id: string) => required(id, 'brief', BRIEF),
     /** Oldest first. */
     readVersions,
 
@@ -92,18 +99,8 @@ export const libraryOf = perWorkspace((workspace) => {
       return id;
     },
 
-    read: (id: string) =>
-      withScript(id, async (revision) => {
-        const [brief, draft] = await Promise.all([
-          readDocument(files, path(id, 'brief'), BRIEF),
-          readDraft(id),
-        ]);
-        if (!brief || !draft) throw new AppError('common.errors.damagedRecord');
-        return { brief, draft, revision };
-      }),
-
     /** Gives the new revision. Text that another tab has saved since `basedOn` is kept as a version. */
-    save: (id: string, draft: Draft, basedOn: number) =>
+    save: (id: string, draft: Draft, basedOn: number | undefined) =>
       withScript(id, async (revision) => {
         const theirs = revision === basedOn ? null : await readDraft(id);
         if (theirs) await appendVersions(id, [{ reason: 'otherTab', draft: theirs }]);

@@ -52,7 +52,7 @@ export const studioOf = perWorkspace((workspace) => {
   /** What a reply would change, and whether the text that it replaces is still as it was sent. */
   async function propose(session: ScriptSession, partId: string | null, change: Change, signal: AbortSignal) {
     const sent = session.get().draft;
-    const desk = await deskFor(session.brief);
+    const desk = await deskFor(await library.readBrief(session.id));
     const part = partId === null ? undefined : findPart(sent, partId);
     if (!part) {
       const { draft } = await rewriteScript(desk, sent, change, { signal });
@@ -88,6 +88,8 @@ export const studioOf = perWorkspace((workspace) => {
       const work = { partId, cancel: () => abort.abort() };
       rewriting.get()[session.id]?.cancel();
       mark(session.id, work);
+      // A watched session stays open, so the reply still meets the latest text if the user comes back.
+      const release = session.subscribe(() => undefined);
       try {
         const { sent, apply, isCurrent } = await propose(session, partId, change, abort.signal);
         throwIfCancelled(abort.signal);
@@ -101,6 +103,7 @@ export const studioOf = perWorkspace((workspace) => {
         await library.addVersion(session.id, { reason: 'lateReply', draft: apply(session.get().draft) });
         return { late: true, use: () => session.restore(apply(session.get().draft)) };
       } finally {
+        release();
         if (rewriting.get()[session.id] === work) mark(session.id);
       }
     },
