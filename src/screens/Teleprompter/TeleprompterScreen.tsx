@@ -1,3 +1,96 @@
-import { Pending } from '@/components';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText, Button, IconButton, Pending, ProgressBar, Row, Screen } from '@/components';
+import { colors, sizes, space } from '@/constants/theme';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useStore } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import { cuesOf } from '@/services/scripts/cues';
+import { spokenText } from '@/services/scripts/draft';
+import { prompterOf, type PrompterSettings } from '@/services/scripts/preferences';
+import type { ScriptSession } from '@/services/scripts/session';
+import { clock } from '@/services/scripts/wording';
+import { AppError } from '@/utils/errors';
+import { CaptioningModal, useCaptioning } from '../Scripts/captioning';
+import { type KeptForm, useKeptForm } from '../Scripts/useKeptForm';
+import { usePace, useScript } from '../Scripts/useScript';
+import { PrompterControls, PrompterSettingsSheet } from './PrompterControls';
+import { PrompterText } from './PrompterText';
+import { usePrompter } from './usePrompter';
 
-export const TeleprompterScreen = () => <Pending />;
+export function TeleprompterScreen({ route }: ScreenProps<'Teleprompter'>) {
+  const { t } = useTranslation();
+  const { value: session, error } = useScript(route.params.scriptId);
+  const settings = useKeptForm(prompterOf(useWorkspace()));
+  const isEmpty = session && spokenText(session.get().draft) === '';
+  if (session && settings && !isEmpty) return <Teleprompter session={session} settings={settings} />;
+  return (
+    <Screen title={t('scripts.prompter.title')}>
+      <Pending error={isEmpty ? new AppError('scripts.errors.emptyScript') : error} />
+    </Screen>
+  );
+}
+
+/** Mounted only while the teleprompter is in view, since the screen stays mounted under later ones. */
+function FullScreen() {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return <StatusBar hidden style="light" />;
+}
+
+function Teleprompter({ session, settings }: { session: ScriptSession; settings: KeptForm<PrompterSettings> }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const focused = useIsFocused();
+  const pace = usePace();
+  const draft = useStore(session, (state) => state.draft);
+  const cues = useMemo(() => cuesOf(draft, pace), [draft, pace]);
+  const totalMs = cues.at(-1)?.endMs ?? 0;
+  const prompter = usePrompter(totalMs, settings.value);
+  const captioning = useCaptioning(session);
+  const [adjusting, setAdjusting] = useState(false);
+  const edges = { paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
+
+  function adjust() {
+    prompter.pause();
+    setAdjusting(true);
+  }
+
+  return (
+    <View role="main" style={[styles.screen, edges]}>
+      {focused && <FullScreen />}
+      <Row style={styles.top}>
+        <IconButton icon="close" label={t('common.close')} onPress={() => navigation.goBack()} />
+        <View style={styles.grow}>
+          <ProgressBar share={prompter.shownMs / totalMs} label={t('scripts.prompter.progress')} />
+        </View>
+        <AppText role="timer" variant="smallStrong" color="textSoft" style={styles.left}>
+          {t('scripts.prompter.left', { time: clock((totalMs - prompter.shownMs) / settings.value.speed) })}
+        </AppText>
+      </Row>
+      <PrompterText cues={cues} prompter={prompter} settings={settings.value} sinhala={draft.language !== 'english'} held={adjusting} />
+      <View style={styles.bottom}>
+        <PrompterControls prompter={prompter} settings={settings} onAdjust={adjust} />
+        {prompter.finished && (
+          <Button icon="film-outline" label={t('scripts.prompter.finished')} onPress={captioning.start} style={styles.onward} />
+        )}
+      </View>
+      {adjusting && <PrompterSettingsSheet settings={settings} onClose={() => setAdjusting(false)} />}
+      <CaptioningModal captioning={captioning} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.black },
+  top: { paddingLeft: space.xs, paddingRight: space.gutter, paddingVertical: space.xs },
+  grow: { flex: 1 },
+  left: { minWidth: 72, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  bottom: { width: '100%', maxWidth: sizes.column, alignSelf: 'center', paddingVertical: space.md },
+  onward: { position: 'absolute', left: space.gutter, right: space.gutter, bottom: '100%', marginBottom: space.lg },
+});

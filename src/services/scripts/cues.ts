@@ -7,7 +7,7 @@ export interface Cue {
   text: string;
   startMs: number;
   endMs: number;
-  startsPart: boolean;
+  endsPart: boolean;
 }
 
 /** A full stop after a title or a currency does not end a sentence. */
@@ -22,10 +22,10 @@ export function cuesOf(draft: Draft, pace: Pace): Cue[] {
       .split(SENTENCE_END)
       .map((text) => text.trim())
       .filter(Boolean)
-      .map((text, index) => {
+      .map((text, index, all) => {
         const startMs = endMs;
         endMs += Math.max(LEAST_CUE_MS, syllablesMs(syllablesOf(text, draft.language), pace));
-        return { text, startMs, endMs, startsPart: index === 0 };
+        return { text, startMs, endMs, endsPart: index === all.length - 1 };
       }),
   );
 }

@@ -13,7 +13,7 @@ export const voiceOf = perWorkspace((workspace) =>
 );
 
 export const PROMPTER_SPEED = { least: 0.5, most: 2, step: 0.1 } as const;
-export const PROMPTER_SIZE = { least: 22, most: 72, step: 4 } as const;
+export const PROMPTER_SIZE = { least: 22, most: 70, step: 4 } as const;
 
 const prompterSchema = z.object({
   /** A multiple of the user's pace. */

@@ -1,9 +1,10 @@
-import { isCancelled, throwIfCancelled } from '@/utils/errors';
+import { AppError, isCancelled, throwIfCancelled } from '@/utils/errors';
 import { createStore } from '@/utils/store';
 import { googleOf } from '../google/google';
 import { planOf } from '../plan/plan';
 import { settingsOf } from '../settings/settings';
 import { perWorkspace } from '../workspace/workspace';
+import { voiceProblems } from './brief';
 import { findPart, sameDraft } from './draft';
 import { changePart } from './edits';
 import { libraryOf, type NewVersion } from './library';
@@ -42,6 +43,7 @@ export const studioOf = perWorkspace((workspace) => {
       settings.ready,
       google.ready,
     ]);
+    if (Object.keys(voiceProblems(voice.get())).length) throw new AppError('scripts.errors.longVoice');
     const glossary = [voice.get().glossary, ...settings.get().glossary].join('\n');
     const ask = askGoogle(google.client());
     return { brief, pace, voice: { ...voice.get(), glossary }, ask, newId: workspace.newId };

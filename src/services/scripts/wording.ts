@@ -1,7 +1,7 @@
 import type { Pace } from '@/captions/speaking/pace';
 import { i18n } from '@/i18n/i18n';
 import { formatDuration } from '@/utils/format';
-import { postText, timeParts, type TimedPart } from './draft';
+import { type Fit, postText, timeParts, type TimedPart } from './draft';
 import type { Draft } from './model';
 
 /** An estimate on a clock, to the nearest second. */
@@ -11,6 +11,11 @@ export const clock = (ms: number): string => formatDuration(ms + 500);
 export function lengthLabel(seconds: number): string {
   if (seconds < 60) return i18n.t('scripts.seconds', { n: seconds });
   return seconds % 60 ? clock(seconds * 1000) : i18n.t('scripts.minutes', { n: seconds / 60 });
+}
+
+export function fitLabel({ fits, offMs }: Fit): string {
+  const time = lengthLabel(Math.round(Math.abs(offMs) / 1000));
+  return fits ? i18n.t('scripts.fit.fits') : i18n.t(offMs > 0 ? 'scripts.fit.over' : 'scripts.fit.under', { time });
 }
 
 /** The name of the part at `index` among the `count` that are spoken. */

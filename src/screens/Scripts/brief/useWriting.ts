@@ -1,0 +1,69 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { GoogleError } from '@/api/google/errors';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useAction } from '@/hooks/useAction';
+import { useToast } from '@/hooks/useToast';
+import { describeError } from '@/i18n/i18n';
+import { haptic } from '@/services/haptics';
+import { nextBrief } from '@/services/scripts/brief';
+import { emptyDraft } from '@/services/scripts/edits';
+import { libraryOf } from '@/services/scripts/library';
+import type { Brief } from '@/services/scripts/model';
+import { studioOf } from '@/services/scripts/studio';
+import type { Stage } from '@/services/scripts/writing/writer';
+import { AppError } from '@/utils/errors';
+import type { KeptForm } from '../useKeptForm';
+
+/** Turns the brief into a script and opens it. After a failure the brief stays, with the cause in `error`. */
+export function useWriting({ value: brief, change }: KeptForm<Brief>) {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const [stage, setStage] = useState<Stage | null>(null);
+  const [failed, setFailed] = useState<{ brief: Brief; error: AppError }>();
+  const abort = useRef<AbortController>(null);
+
+  function open(scriptId: string) {
+    change(nextBrief(brief));
+    // A browser's Back can leave while the script is written. It then waits in the library.
+    if (navigation.isFocused()) navigation.dispatch(StackActions.replace('ScriptEditor', { scriptId }));
+  }
+
+  const write = useAction(async () => {
+    Keyboard.dismiss();
+    setFailed(undefined);
+    abort.current = new AbortController();
+    try {
+      const options = { signal: abort.current.signal, onStage: setStage };
+      const { id, repairError } = await studioOf(workspace).write(brief, options);
+      if (repairError) toast.info(t('scripts.working.notRepaired', { reason: describeError(repairError) }));
+      haptic('success');
+      open(id);
+    } catch (error) {
+      // A wait gets the countdown dialog instead.
+      if (!(error instanceof AppError) || (error instanceof GoogleError && error.retryAtMs)) throw error;
+      haptic('error');
+      setFailed({ brief, error });
+    } finally {
+      setStage(null);
+    }
+  });
+
+  const startEmpty = useAction(async () => {
+    const { language, seconds, topic } = brief;
+    const draft = emptyDraft({ language, seconds, title: topic.trim() }, workspace.newId);
+    open(await libraryOf(workspace).create(brief, draft));
+  });
+
+  return {
+    stage,
+    error: failed?.brief === brief ? failed.error : undefined,
+    write: write.run,
+    startEmpty: () => startEmpty.run(),
+    stop: () => abort.current?.abort(),
+  };
+}

@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, Button, Card, Dialog, ListRow, ProgressBar } from '@/components';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useAction } from '@/hooks/useAction';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useStartTranscription } from '@/hooks/useStartTranscription';
+import { pickVideos } from '@/services/projects/importVideo';
+import { lengthProblem } from '@/services/scripts/brief';
+import { type Captioned, captionFromScript } from '@/services/scripts/captioning';
+import { blanksIn, spokenText } from '@/services/scripts/draft';
+import { SCRIPT_LIMITS } from '@/services/scripts/model';
+import type { ScriptSession } from '@/services/scripts/session';
+import { AppError } from '@/utils/errors';
+import { formatDuration } from '@/utils/format';
+
+const PLACES_NAMED = 3;
+
+/** Picks a recording of the script and captions it. Render a `CaptioningModal` with the result. */
+export function useCaptioning(session: ScriptSession) {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const startTranscription = useStartTranscription();
+  const [progress, setProgress] = useState<number | null>(null);
+  const abort = useRef<AbortController>(null);
+  useEffect(() => () => abort.current?.abort(), []);
+
+  function wantsTranscription({ strays }: Captioned) {
+    const places = strays.slice(0, PLACES_NAMED).map(({ startMs }) => formatDuration(startMs)).join(', ');
+    return confirm({
+      title: t('scripts.captioning.straysTitle'),
+      text: `${places && t('scripts.captioning.straysAt', { places })} ${t('scripts.captioning.straysText')}`.trim(),
+      confirmLabel: t('scripts.captioning.transcribe'),
+      cancelLabel: t('scripts.captioning.keep'),
+    });
+  }
+
+  const { run } = useAction(async () => {
+    const { draft } = session.get();
+    const text = spokenText(draft);
+    const problem = text ? lengthProblem(text, SCRIPT_LIMITS.spoken) : new AppError('scripts.errors.emptyScript');
+    if (problem) throw problem;
+    const [file] = await pickVideos({ multiple: false });
+    if (!file) return;
+    const blanks = blanksIn(text).join(' ');
+    const question = {
+      title: t('scripts.captioning.blanksTitle'),
+      text: t('scripts.captioning.blanksText', { blanks }),
+      confirmLabel: t('common.continue'),
+    };
+    if (blanks && !(await confirm(question))) return;
+
+    abort.current = new AbortController();
+    setProgress(0);
+    const watch = { signal: abort.current.signal, onProgress: (share: number) => setProgress(Math.round(share * 50) / 50) };
+    try {
+      const captioned = await captionFromScript(workspace, file, draft, watch);
+      const transcribe = captioned.straying && (await wantsTranscription(captioned));
+      setProgress(null);
+      if (!transcribe) navigation.navigate('Transcript', { projectId: captioned.project.id });
+      else if (await startTranscription([captioned.project])) navigation.navigate('Tabs', { screen: 'Queue' }, { pop: true });
+    } finally {
+      setProgress(null);
+    }
+  });
+
+  return { progress, start: () => run(), cancel: () => abort.current?.abort() };
+}
+
+export function CaptioningModal({ captioning }: { captioning: ReturnType<typeof useCaptioning> }) {
+  const { t } = useTranslation();
+  if (captioning.progress === null) return null;
+  const title = t('scripts.captioning.working');
+  return (
+    <Dialog
+      title={title}
+      onClose={captioning.cancel}
+      footer={<Button variant="secondary" label={t('common.cancel')} onPress={captioning.cancel} />}
+    >
+      <ProgressBar share={captioning.progress} label={title} />
+      <AppText variant="small" color="textSoft">
+        {t('scripts.onward.captionText')}
+      </AppText>
+    </Dialog>
+  );
+}
+
+export function CaptionRow({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <ListRow icon="film-outline" label={t('scripts.onward.caption')} description={t('scripts.onward.captionText')} onPress={onPress} />
+    </Card>
+  );
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { Pace } from '@/captions/speaking/pace';
+import { ListRow, Sheet } from '@/components';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useAction } from '@/hooks/useAction';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useToast } from '@/hooks/useToast';
+import { spokenText } from '@/services/scripts/draft';
+import { libraryOf } from '@/services/scripts/library';
+import type { ScriptSession } from '@/services/scripts/session';
+import { studioOf } from '@/services/scripts/studio';
+import { scriptSheet } from '@/services/scripts/wording';
+import { canShare, saveToFiles, shareFile, textFile } from '@/services/sharing/sharing';
+import type { Deliver } from '@/services/sharing/types';
+import { useCopy } from './useCopy';
+
+interface ActionsSheetProps {
+  session: ScriptSession;
+  pace: Pace;
+  onVersions: () => void;
+  onClose: () => void;
+}
+
+export function ActionsSheet({ session, pace, onVersions, onClose }: ActionsSheetProps) {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const confirm = useConfirm();
+  const copy = useCopy();
+  const { draft } = session.get();
+
+  // The sheet closes last: iOS cannot present its own picker from one that is on its way out.
+  const deliver = useAction(async (how: Deliver) => {
+    const name = `${draft.title.trim() || t('scripts.untitled')}.txt`;
+    if (!(await how(await textFile(scriptSheet(draft, pace), name), name, 'text/plain'))) return;
+    if (how === saveToFiles) toast.success(t('scripts.onward.saved'));
+    onClose();
+  });
+
+  const remove = useAction(async () => {
+    const agreed = await confirm({
+      title: t('scripts.onward.deleteTitle'),
+      text: t('scripts.onward.deleteText'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (!agreed) return;
+    studioOf(workspace).rewriting.get()[session.id]?.cancel();
+    onClose();
+    navigation.goBack();
+    await libraryOf(workspace).remove(session.id);
+  });
+
+  const andClose = (act: () => void) => () => {
+    act();
+    onClose();
+  };
+
+  return (
+    <Sheet title={t('scripts.editor.more')} onClose={onClose}>
+      <ListRow icon="time-outline" label={t('scripts.versions.title')} onPress={onVersions} />
+      <ListRow icon="mic-outline" tone="ai" label={t('scripts.onward.voiceover')} onPress={andClose(() => navigation.navigate('Voiceover', { text: spokenText(draft) }))} />
+      <ListRow icon="copy-outline" trailing={false} label={t('scripts.onward.copy')} onPress={andClose(() => copy(spokenText(draft)))} />
+      {canShare && <ListRow icon="share-outline" trailing={false} label={t('common.share')} onPress={() => deliver.run(shareFile)} />}
+      <ListRow icon="download-outline" trailing={false} label={t('scripts.onward.saveText')} onPress={() => deliver.run(saveToFiles)} />
+      <ListRow icon="trash-outline" tone="danger" trailing={false} label={t('scripts.onward.delete')} onPress={() => remove.run()} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useAction } from '@/hooks/useAction';
+import { useStore } from '@/hooks/useStore';
+import { useToast } from '@/hooks/useToast';
+import type { ScriptSession } from '@/services/scripts/session';
+import { studioOf } from '@/services/scripts/studio';
+import type { Change } from '@/services/scripts/writing/requests';
+
+export function useRewriting(session: ScriptSession) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const studio = studioOf(useWorkspace());
+  const work = useStore(studio.rewriting, (all) => all[session.id]);
+  // The user's own instruction outlives its sheet, so that a failure does not lose it.
+  const [instruction, setInstruction] = useState('');
+
+  const { run } = useAction(async (partId: string | null, change: Change) => {
+    const outcome = await studio.rewrite(session, partId, change);
+    if (change.kind === 'own') setInstruction('');
+    if (!outcome.late) return toast.success(t('scripts.rewrite.done'));
+    const use = () => void outcome.use().catch(toast.failure);
+    toast.info(t('scripts.rewrite.late'), { label: t('scripts.rewrite.useLate'), onPress: use });
+  });
+
+  return { work, start: run, instruction, setInstruction };
+}
+export type RewritingControls = ReturnType<typeof useRewriting>;
