@@ -1,8 +1,11 @@
 import removeMarkdown from 'remove-markdown';
 
-/** Words that mark a note to the performer or editor, in English and Sinhala. */
-const DIRECTION =
-  /\b(?:pauses?|beat|smil(?:es?|ing)|laugh(?:s|ing|ter)?|chuckles?|sighs?|gasps?|winks?|whispers?|shrugs?|nods?|wav(?:es|ing)|points?(?:ing)? (?:to|at)|holds? up|shows?|cuts? to|close[- ]?up|zoom|b-roll|music|sfx|sound effect|camera|on[- ]screen|transition|fade|applause|excited(?:ly)?|intro|outro)\b|සිනා|හිනා|විරාම|නවතින්න|සංගීත|කැමරා|පෙන්ව|පසුබිම්|තිරයේ|දර්ශන/i;
+/** How a note to the performer begins, in English, or what it holds, in Sinhala. */
+const ACTION =
+  /^(?:\w+ )?(?:pauses?|smil(?:es?|ing)|laugh(?:s|ing|ter)|chuckles|sighs|gasps|winks|whispers|shrugs|nods|waves)\b|සිනාසෙ|හිනාවෙ|හිනා වෙ|විරාම/i;
+/** The same for a note to whoever films or edits. */
+const PRODUCTION =
+  /^(?:\w+ )?(?:beat$|points? (?:to|at)|pointing|holds? up|holding|show(?:s|ing)? |cuts? to|close[- ]?up|zoom|b-roll|music|sfx|sound effect|on[- ]screen|transition|fade|applause|excited)|\b(?:to|at) (?:the )?camera$|සංගීතය|කැමරාව(?:ට| දෙස| දිහා)|පෙන්ව(?:මින්|න්න|යි)|තිරයේ/i;
 const LABEL =
   /^(?:host|narrator|presenter|speaker|voice[- ]?over|v\.?o\.?|hook|intro|outro|ending|cta|(?:beat|scene|part) ?\d*|කථකයා|නිවේදක(?:යා)?|දර්ශනය ?\d*)\s*(?:\([^)]*\))?\s*:\s*/gim;
 const TIMESTAMP = /[[(]\s*\d+:\d\d(?:\s*[-–]\s*\d+:\d\d)?\s*[\])]:?|^\d+:\d\d\s*[-–]\s*\d+:\d\d:?/gm;
@@ -44,7 +47,9 @@ export function cleanSpoken(text: string): { spoken: string; directions: string[
       const index = Number(at);
       const alone = standsAlone(untimed.slice(0, index), untimed.slice(index + whole.length));
       const isLink = untimed[index - 1] === ']' && round !== undefined && /^(?:https?:|www\.)/.test(inner);
-      if (isLink || !(DIRECTION.test(inner) || (alone && starred === undefined))) return whole;
+      // Stars more often stress a word than hold a note.
+      const isDirection = ACTION.test(inner) || (starred === undefined && (alone || PRODUCTION.test(inner)));
+      if (isLink || !isDirection) return whole;
       directions.push(inner);
       return ' ';
     },
