@@ -6,6 +6,7 @@ import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useStartTranscription } from '@/hooks/useStartTranscription';
+import { useToast } from '@/hooks/useToast';
 import { pickVideos } from '@/services/projects/importVideo';
 import { lengthProblem } from '@/services/scripts/brief';
 import { type Captioned, captionFromScript } from '@/services/scripts/captioning';
@@ -23,6 +24,7 @@ export function useCaptioning(session: ScriptSession) {
   const workspace = useWorkspace();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const toast = useToast();
   const startTranscription = useStartTranscription();
   const [progress, setProgress] = useState<number | null>(null);
   const abort = useRef<AbortController>(null);
@@ -61,7 +63,7 @@ export function useCaptioning(session: ScriptSession) {
       const transcribe = captioned.straying && (await wantsTranscription(captioned));
       setProgress(null);
       if (!transcribe) navigation.navigate('Transcript', { projectId: captioned.project.id });
-      else if (await startTranscription([captioned.project])) navigation.navigate('Tabs', { screen: 'Queue' }, { pop: true });
+      else if (!(await startTranscription([captioned.project]))) toast.info(t('scripts.captioning.onHome'));
     } finally {
       setProgress(null);
     }

@@ -19,8 +19,7 @@ async function meanwhile(session, partId, act) {
   const rewriting = studio.rewrite(session, partId, { kind: 'funnier' });
   await google.received(2);
   act();
-  await google.release();
-  return rewriting;
+  return (await Promise.all([rewriting, google.release()]))[0];
 }
 
 test.each([

@@ -1,3 +1,4 @@
+import './testing/development';
 import { createCaptions } from '@/captions/create';
 import { USUAL_PACE } from '@/captions/speaking/pace';
 import { check } from '../../../tools/check-google/checks/script';
@@ -8,7 +9,7 @@ import { aiKeyOf } from '../settings/aiKey';
 import { blanksIn, fitOf } from './draft';
 import { SCRIPT_LANGUAGES } from './model';
 import { voiceOf } from './preferences';
-import { google, reasons, requests, workspace, write } from './testing/studio';
+import { google, reasons, requests, studio, workspace, write } from './testing/studio';
 import { languageFault } from './writing/language';
 
 describe('a new script', () => {

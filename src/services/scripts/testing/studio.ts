@@ -1,3 +1,4 @@
+import './development';
 import { USUAL_PACE } from '@/captions/speaking/pace';
 import { deployment } from '@/config/deployment';
 import { memoryWorkspace } from '../../../../tests/support/memoryWorkspace';
@@ -15,8 +16,7 @@ import { studioOf } from '../studio';
 let server;
 beforeAll(async () => {
   server = await startGoogleStandIn();
-  // Usage events go to the stand-in too, which refuses them: no test reaches a backend that happens to run.
-  Object.assign(deployment, { geminiUrl: server.url, apiUrl: server.url });
+  deployment.geminiUrl = server.url;
 });
 afterAll(() => server.close());
 

@@ -9,8 +9,9 @@ const MOST_HOOKS = 3;
 const MOST_BEATS = 60;
 
 const optionalText = z.string().catch('');
+const wholePart = z.object({ spoken: z.string(), shot: optionalText });
 const partReply = z.union([
-  z.object({ spoken: z.string(), shot: optionalText }),
+  wholePart,
   z.string().transform((spoken) => ({ spoken, shot: '' })),
 ]);
 const scriptReply = z.object({
@@ -45,7 +46,7 @@ function cleanPart(reply: z.infer<typeof partReply>, censor: Censor): Omit<Part,
 }
 
 export function readPart(text: string, censor: Censor): Omit<Part, 'id'> {
-  const part = cleanPart(parse(partReply, text), censor);
+  const part = cleanPart(parse(wholePart, text), censor);
   if (!part.spoken) throw unusableReply();
   return part;
 }

@@ -149,7 +149,7 @@ export function rewriteScriptRequest(
   fault: LanguageFault | null = null,
 ): GenerateRequest {
   const spoken = spokenText(draft);
-  const sameLanguage = target.language === draft.language && fault !== 'language';
+  const sameLanguage = target.language === draft.language && !fault;
   const words = wordsFor(target, commission.pace, sameLanguage ? spoken : '');
   const keepsBeats = !sameLanguage || Math.abs(words / countWords(spoken) - 1) < 0.4;
   return request(commission, target.language, {
