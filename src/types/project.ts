@@ -14,6 +14,8 @@ export const projectSchema = z.object({
   error: z.string().optional(),
   /** Text that the speaker meant to say, which guides Google's spelling. */
   spellingHint: z.string().optional(),
+  /** Our own sample, whose voice says nothing about the user's pace. */
+  sample: z.boolean().optional(),
   /** Counts saves of the captions, so that another tab knows to read them again. */
   revision: z.int(),
   createdAt: z.iso.datetime(),

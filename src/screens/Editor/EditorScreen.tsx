@@ -24,7 +24,7 @@ function PhoneTools() {
   const typing = useKeyboardState((keyboard) => keyboard.isVisible);
   const { height } = useWindowDimensions();
   return (
-    <View style={[styles.dock, { height: typing ? 150 : clamp(height * 0.42, 290, 380) }]}>
+    <View style={[styles.dock, { height: typing ? 150 : clamp(height * 0.39, 290, 360) }]}>
       {!typing && (tool === 'text' || tool === 'timing') && <Timeline />}
       <ToolPanel />
       {!typing && <ToolBar />}

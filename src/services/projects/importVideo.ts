@@ -1,4 +1,3 @@
-import type { LanguageMode } from '@/captions/model';
 import { INPUT_LIMITS } from '@/config/limits';
 import type { PickedFile } from '@/types/files';
 import type { Project } from '@/types/project';
@@ -39,9 +38,7 @@ export function newProject(
   return { ...fields, status: 'ready', revision: 0, createdAt: now, updatedAt: now };
 }
 
-interface ImportOptions {
-  languageMode: LanguageMode;
-  spellingHint?: string;
+interface ImportOptions extends Pick<Project, 'languageMode' | 'spellingHint' | 'sample'> {
   /** From `inspectVideo`, where that has run already. */
   video?: VideoInfo;
 }

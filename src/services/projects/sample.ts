@@ -10,7 +10,7 @@ import { projectsOf } from './projects';
 /** A captioned project to edit and export before the user has a key or a video. */
 export async function createSampleProject(workspace: Workspace, name: string): Promise<Project> {
   const file = { ...(await bundledFile(sampleVideo)), name: `${name}.mp4` };
-  const project = await importVideo(workspace, file, { languageMode: 'mixed' });
+  const project = await importVideo(workspace, file, { languageMode: 'mixed', sample: true });
   await projectsOf(workspace).saveCaptions(project.id, createCaptions(sampleWords, project.video));
   return project;
 }

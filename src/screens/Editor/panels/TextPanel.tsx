@@ -4,6 +4,7 @@ import { addSegment, deleteSegment, freeSpanFrom, mergeWithNext, splitSegment } 
 import { AppText, Chip } from '@/components';
 import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
+import { SegmentTextField } from '@/screens/Transcript/SegmentTextField';
 import { AppError } from '@/utils/errors';
 import { useEditor } from '../editor';
 import { Strip } from './controls';
@@ -48,6 +49,7 @@ export function TextPanel() {
   const index = segment.words.indexOf(word);
   return (
     <>
+      <SegmentTextField key={segment.id} session={session} segment={segment} />
       <Strip>
         <Chip
           icon="cut"
