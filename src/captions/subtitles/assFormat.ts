@@ -26,6 +26,12 @@ export function assSizeOf(fontId = ''): number {
   return font ? LINE_HEIGHTS_EM[font.id] * font.scale : USUAL_LINE_HEIGHT_EM;
 }
 
+const ONE_WEIGHT: readonly string[] = ['anton', 'bangers', 'dm-serif-display'];
+
+/** The bundled fonts are their families' bold faces. Asking for a bold that doesn't exist smears the letters. */
+export const isBold = (fontId: string): boolean =>
+  bundledFont(fontId) !== undefined && !ONE_WEIGHT.includes(fontId);
+
 /** Our sizes are points on a frame whose shorter side is 1080. */
 export const pixelsPerPoint = (frame: Size): number => Math.min(frame.width, frame.height) / 1080;
 

@@ -64,8 +64,9 @@ function styleOf(fields: Fields, frame: Size, base: CaptionStyle, karaoke: boole
   const primary = fromAssColour(fields.get('primarycolour')) ?? base.color;
   const unspoken = karaoke ? fromAssColour(fields.get('secondarycolour')) : null;
   const highlighted = unspoken !== null && unspoken.slice(0, 7) !== primary.slice(0, 7);
-  const border = fromAssColour(fields.get('outlinecolour'));
-  const boxed = fields.get('borderstyle') === '3';
+  const kind = fields.get('borderstyle');
+  const border = fromAssColour(fields.get(kind === '4' ? 'backcolour' : 'outlinecolour'));
+  const boxed = kind === '3' || kind === '4';
   const font = BUNDLED_FONTS.find(({ family }) => family === fields.get('fontname'));
   const emPx = Number(fields.get('fontsize')) / assSizeOf(font?.id);
   const widthEm = Math.min(0.2, Number(fields.get('outline')) / emPx);

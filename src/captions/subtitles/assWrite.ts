@@ -3,7 +3,7 @@ import { wrapLines } from '../lines';
 import { type Captions, type Look, lookOf, type Segment, type Size, type Word } from '../model';
 import type { CaptionStyle } from '../styles/schema';
 import { scriptOf } from '../units';
-import { assSizeOf, pixelsPerPoint, toAssColour } from './assFormat';
+import { assSizeOf, isBold, pixelsPerPoint, toAssColour } from './assFormat';
 import { guardBackslashes } from './markup';
 
 export interface AssOptions {
@@ -34,6 +34,7 @@ const safeName = (name: string) => name.replace(/[\s,{}()\\]+/g, ' ').trim();
 interface Font {
   name: string;
   size: number;
+  bold: boolean;
 }
 
 function fontOf(style: CaptionStyle, script: Word['script'], { frame, fontFamily }: AssOptions): Font {
@@ -41,14 +42,25 @@ function fontOf(style: CaptionStyle, script: Word['script'], { frame, fontFamily
   return {
     name: safeName(fontFamily(id)),
     size: tenths(style.sizePt * pixelsPerPoint(frame) * assSizeOf(id)),
+    bold: isBold(id),
   };
+}
+
+function borderOf({ background, outline, shadow }: CaptionStyle) {
+  if (!background)
+    return { kind: 1, outlineEm: outline?.widthEm ?? 0, shadowEm: Math.max(0, shadow?.yEm ?? 0) };
+  // The standard box is drawn word by word, so a see-through one has dark seams. libass has a whole one,
+  // padded by the shadow's depth.
+  return toAssColour(background).startsWith('&H00')
+    ? { kind: 3, outlineEm: BOX_PADDING_EM, shadowEm: 0 }
+    : { kind: 4, outlineEm: 0, shadowEm: BOX_PADDING_EM };
 }
 
 function styleFields(style: CaptionStyle, font: Font, frame: Size) {
   const emPx = style.sizePt * pixelsPerPoint(frame);
   // Karaoke turns a word from the secondary colour to the primary as it is spoken.
   const unspoken = style.animation && !style.highlight ? `${style.color.slice(0, 7)}66` : style.color;
-  const borderEm = style.background ? BOX_PADDING_EM : (style.outline?.widthEm ?? 0);
+  const border = borderOf(style);
   return {
     Fontname: font.name,
     Fontsize: font.size,
@@ -56,7 +68,7 @@ function styleFields(style: CaptionStyle, font: Font, frame: Size) {
     SecondaryColour: toAssColour(unspoken),
     OutlineColour: toAssColour(style.background ?? style.outline?.color ?? NO_COLOUR),
     BackColour: toAssColour(style.background ?? style.shadow?.color ?? NO_COLOUR),
-    Bold: -1,
+    Bold: font.bold ? -1 : 0,
     Italic: 0,
     Underline: 0,
     StrikeOut: 0,
@@ -65,9 +77,9 @@ function styleFields(style: CaptionStyle, font: Font, frame: Size) {
     // Any letter spacing turns off shaping, and Sinhala falls apart.
     Spacing: 0,
     Angle: 0,
-    BorderStyle: style.background ? 3 : 1,
-    Outline: tenths(emPx * borderEm),
-    Shadow: style.background ? 0 : tenths(emPx * Math.max(0, style.shadow?.yEm ?? 0)),
+    BorderStyle: border.kind,
+    Outline: tenths(emPx * border.outlineEm),
+    Shadow: tenths(emPx * border.shadowEm),
     Alignment: 5,
     MarginL: 0,
     MarginR: 0,
@@ -88,7 +100,10 @@ function karaokeText(segment: Segment, style: CaptionStyle, styleFont: Font, opt
     const runs = (style.uppercase ? word.text.toUpperCase() : word.text).match(SCRIPT_RUNS)!.map((run) => {
       const before = font;
       if (/[a-z\u0D80-\u0DFF]/i.test(run)) font = fontOf(style, scriptOf(run), options);
-      return (font.name === before.name ? '' : `{\\fn${font.name}\\fs${font.size}}`) + escapeText(run);
+      return (
+        (font.name === before.name ? '' : `{\\fn${font.name}\\fs${font.size}\\b${Number(font.bold)}}`) +
+        escapeText(run)
+      );
     });
     const after = !next ? '' : lineEnds.has(word) ? '\\N' : ' ';
     return `{\\k${centis(next?.startMs ?? word.endMs) - centis(word.startMs)}}${runs.join('')}${after}`;

@@ -1,7 +1,8 @@
+import { execFileSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { inkOf } from '../../../tests/support/frames';
-import { ffmpeg, scratchFolder } from '../../../tests/support/videos';
+import { scratchFolder } from '../../../tests/support/videos';
 import { bundledFontPath } from '../../../tools/skia/nodeRenderer';
 import { createCaptions } from '../create';
 import { BUNDLED_FONTS, bundledFont } from '../styles/fonts';
@@ -12,30 +13,18 @@ import { LINE_HEIGHTS_EM } from './assFormat';
 
 const frame = { width: 540, height: 960 };
 
+/** Draws on a system whose only fonts are the bundled ones. */
 function drawn(text, { look = DEFAULT_LOOK, atMs = 0 } = {}) {
-  const path = join(scratchFolder(), 'captions.ass');
+  const cwd = scratchFolder();
   const captions = createCaptions(say(text), { look });
-  writeFileSync(path, writeSubtitles(captions, 'ass', { frame, fontFamily: (id) => bundledFont(id).family }));
-  const filter = `setpts=${atMs / 1000}/TB,ass=${path}:fontsdir=${dirname(bundledFontPath('inter'))}`;
-  const source = `color=0x305070:size=${frame.width}x${frame.height}:rate=100`;
-  return {
-    ...frame,
-    rgba: ffmpeg([
-      '-f',
-      'lavfi',
-      '-i',
-      source,
-      '-vf',
-      filter,
-      '-frames:v',
-      '1',
-      '-pix_fmt',
-      'rgba',
-      '-f',
-      'rawvideo',
-      '-',
-    ]),
-  };
+  const fontFamily = (id) => bundledFont(id).family;
+  writeFileSync(join(cwd, 'captions.ass'), writeSubtitles(captions, 'ass', { frame, fontFamily }));
+  const fonts = `<dir>${dirname(bundledFontPath('inter'))}</dir><cachedir>${cwd}</cachedir>`;
+  writeFileSync(join(cwd, 'fonts.conf'), `<fontconfig>${fonts}</fontconfig>`);
+  const args = `-v error -f lavfi -i color=0x305070:size=${frame.width}x${frame.height}:rate=100
+    -vf setpts=${atMs / 1000}/TB,ass=captions.ass -frames:v 1 -pix_fmt rgba -f rawvideo -`;
+  const env = { ...process.env, FONTCONFIG_FILE: join(cwd, 'fonts.conf') };
+  return { ...frame, rgba: execFileSync('ffmpeg', args.split(/\s+/), { cwd, env, maxBuffer: 2 ** 24 }) };
 }
 
 function widthOf(text) {

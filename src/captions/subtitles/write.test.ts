@@ -75,7 +75,7 @@ test('ASS carries the style, position, fonts, line breaks and a \\k for each wor
   expect(one.Text.combined).toBe('ශ්‍රී ලංකා\\Nphone');
   expect(tags(one, 'k')).toEqual([39, 50, 60]);
   expect(tags(one, 'fn')).toEqual(['Poppins']);
-  expect([two.Style, tags(two, 'pos')]).toEqual(['Style2', [{ x: 270, y: 192 }]]);
+  expect([two.Style, tags(two, 'pos')]).toEqual(['Style2', [270, 192]]);
 });
 
 test("a font's name can't break out of its field or tag", () => {

@@ -1,6 +1,13 @@
 import { alignInSpan } from '@/captions/alignment/align';
 import { retimeWords, roomFor } from '@/captions/edits';
-import { type Captions, type ReadAudio, SAMPLE_RATE, type Segment, type Span } from '@/captions/model';
+import {
+  type Captions,
+  type ReadAudio,
+  SAMPLE_RATE,
+  type Segment,
+  type Span,
+  type Word,
+} from '@/captions/model';
 import { throwIfCancelled } from '@/utils/errors';
 import type { CaptionSession } from '../projects/captionSession';
 
@@ -19,30 +26,33 @@ export interface WorkOptions {
 export const segmentIn = (captions: Captions, segmentId: string): Segment | undefined =>
   captions.segments.find((segment) => segment.id === segmentId);
 
-async function listenTo(
-  readAudio: ReadAudio,
-  segment: Segment,
-  from: number,
-  to: number,
-  signal?: AbortSignal,
-) {
-  const run = segment.words.slice(from, to);
-  const texts = run.map((word) => word.text);
-  const heard = await alignInSpan(readAudio, roomFor(segment, from, to), texts, { signal });
-  return (captions: Captions) => retimeWords(captions, segment.id, run, heard);
-}
+/** The aligner's times for words `from` up to `to`, which lie between their neighbours. */
+const listenTo = (readAudio: ReadAudio, segment: Segment, from: number, to: number, signal?: AbortSignal) =>
+  alignInSpan(
+    readAudio,
+    roomFor(segment, from, to),
+    segment.words.slice(from, to).map((word) => word.text),
+    { signal },
+  );
 
 /** Aligns the words that an edit has changed since `before`, each run between its untouched neighbours. */
 export async function alignChanged(session: CaptionSession, { readAudio }: Recording, before: Segment) {
   const segment = segmentIn(session.get().captions, before.id);
   if (!readAudio || !segment) return;
+  const old = new Map(before.words.map((word) => [word.id, word]));
+  const keepsStart = (word: Word) => old.get(word.id)?.startMs === word.startMs;
   // A word that was only respelt, or moved to another line, already has its time.
-  const timed = new Set(before.words.map((word) => `${word.id} ${word.startMs} ${word.endMs}`));
-  const changed = segment.words.map((word) => !timed.has(`${word.id} ${word.startMs} ${word.endMs}`));
+  const changed = segment.words.map((word) => !keepsStart(word) || old.get(word.id)?.endMs !== word.endMs);
   for (let from = changed.indexOf(true); from >= 0;) {
     let to = from;
     while (changed[to]) to++;
-    session.amend(await listenTo(readAudio, segment, from, to));
+    const run = segment.words.slice(from, to);
+    if (!run.every(keepsStart)) {
+      const heard = await listenTo(readAudio, segment, from, to);
+      // A word that only lent its tail to a new one still starts where it did.
+      if (keepsStart(run[0]!)) heard[0] = { ...heard[0]!, startMs: run[0]!.startMs };
+      session.amend((captions) => retimeWords(captions, segment.id, run, heard));
+    }
     from = changed.indexOf(true, to);
   }
 }
@@ -87,8 +97,9 @@ export async function alignSegments(
       const changes: ((captions: Captions) => Captions)[] = [];
       for (const segment of segments.slice(from, from + SEGMENTS_PER_UPDATE)) {
         throwIfCancelled(signal);
-        if (present.has(segment))
-          changes.push(await listenTo(read, segment, 0, segment.words.length, signal));
+        if (!present.has(segment)) continue;
+        const heard = await listenTo(read, segment, 0, segment.words.length, signal);
+        changes.push((captions) => retimeWords(captions, segment.id, segment.words, heard));
       }
       session.amend((captions) => changes.reduce((next, change) => change(next), captions));
       onProgress?.(Math.min(1, (from + SEGMENTS_PER_UPDATE) / segments.length));
