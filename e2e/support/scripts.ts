@@ -1,4 +1,5 @@
-import { button, choice, expect, openTab, startAsNewUser } from './app';
+import { button, choice, expect, startAsNewUser } from './app';
+import { openTab } from './signIn';
 
 export const TOPIC = 'What is the video about?';
 
