@@ -1,5 +1,4 @@
-import { button, choice, expect, startAsNewUser } from './app';
-import { openTab } from './signIn';
+import { button, choice, expect, openTab, startAsNewUser } from './app';
 
 export const TOPIC = 'What is the video about?';
 
@@ -7,7 +6,9 @@ export const field = (page, name) => page.getByRole('textbox', { name, exact: tr
 export const spoken = (page, part) => field(page, `${part}: spoken words`);
 export const meter = (page) => page.getByTestId('fit-meter');
 export const spokenTexts = (page) =>
-  page.getByRole('textbox', { name: /: spoken words$/ }).evaluateAll((fields) => fields.map(({ value }) => value));
+  page
+    .getByRole('textbox', { name: /: spoken words$/ })
+    .evaluateAll((fields) => fields.map(({ value }) => value));
 
 /** Signs in and opens an empty brief. Gives the stand-in's controls when there is a key. */
 export async function openBrief(page, { key = true } = {}) {

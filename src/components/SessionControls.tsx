@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from '@/hooks/useStore';
 import { describeError } from '@/i18n/i18n';
-import type { CaptionSession } from '@/services/projects/captionSession';
+import type { EditSession } from '@/services/storage/editSession';
 import { IconButton } from './IconButton';
 import { Notice } from './Notice';
 
-export function UndoButtons({ session }: { session: CaptionSession }) {
+type AnySession = Omit<EditSession<never, unknown>, 'edit' | 'amend'>;
+
+export function UndoButtons({ session }: { session: AnySession }) {
   const { t } = useTranslation();
   const canUndo = useStore(session, (state) => state.canUndo);
   const canRedo = useStore(session, (state) => state.canRedo);
@@ -18,7 +20,7 @@ export function UndoButtons({ session }: { session: CaptionSession }) {
 }
 
 /** Shows only while autosave is failing. */
-export function SaveNotice({ session }: { session: CaptionSession }) {
+export function SaveNotice({ session }: { session: AnySession }) {
   const { t } = useTranslation();
   const error = useStore(session, (state) => state.saveError);
   if (!error) return null;

@@ -3,6 +3,7 @@ import { AppState, Platform } from 'react-native';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { captionSessionsOf } from '@/services/projects/captionSession';
 import { sweepProjects } from '@/services/projects/upkeep';
+import { scriptSessionsOf } from '@/services/scripts/session';
 import { logFailure } from '@/utils/log';
 
 /** Saves edits when the app is left, and tidies up after a kill. */
@@ -11,16 +12,14 @@ export function ProjectsHost() {
 
   useEffect(() => {
     sweepProjects(workspace).catch((error) => logFailure('sweep projects', error));
-    const sessions = captionSessionsOf(workspace);
-    const leaving = AppState.addEventListener(
-      'change',
-      (state) => state !== 'active' && void sessions.flush(),
-    );
+    const editing = [captionSessionsOf(workspace), scriptSessionsOf(workspace)];
+    const flush = () => editing.forEach((sessions) => void sessions.flush());
+    const leaving = AppState.addEventListener('change', (state) => state !== 'active' && flush());
     if (Platform.OS !== 'web') return () => leaving.remove();
 
     const beforeUnload = (event: BeforeUnloadEvent) => {
-      if (sessions.allSaved()) return;
-      void sessions.flush();
+      if (editing.every((sessions) => sessions.allSaved())) return;
+      flush();
       event.preventDefault();
     };
     addEventListener('beforeunload', beforeUnload);

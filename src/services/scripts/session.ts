@@ -5,7 +5,6 @@ import { libraryOf } from './library';
 import type { Draft } from './model';
 
 export interface ScriptSession extends EditSession<'draft', Draft> {
-  id: string;
   /** Stores the present text as a version, unless a version already holds it. */
   keep: (reason: 'beforeRewrite' | 'beforeRestore') => Promise<void>;
   /** Replaces the text, after keeping it. */
@@ -25,12 +24,13 @@ export const scriptSessionsOf = perWorkspace((workspace) => {
       const { draft } = session.get();
       const versions = await library.readVersions(id);
       // An older match could be pushed out by the versions that follow; the first never is.
-      const held = [versions[0], versions.at(-1)].some((version) => version && sameDraft(version.draft, draft));
+      const held = [versions[0], versions.at(-1)].some(
+        (version) => version && sameDraft(version.draft, draft),
+      );
       if (!held) await library.addVersion(id, { reason, draft });
     };
     return {
       ...session,
-      id,
       keep,
       async restore(draft) {
         await keep('beforeRestore');

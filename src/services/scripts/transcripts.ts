@@ -16,7 +16,7 @@ const WORDS_HEARD = 1500;
 /** The user's own captioned projects, newest first. */
 export const ownTranscripts = (projects: Iterable<Project>): Project[] =>
   [...projects]
-    .filter((project) => project.status === 'ready' && project.revision > 0)
+    .filter((project) => project.status === 'ready' && project.revision > 0 && !project.sample)
     .sort((a, b) => b.createdAt.localeCompare(a.createdAt));
 
 /** A transcript as material for a script. One past the limit on text is refused, never cut unseen. */

@@ -12,9 +12,11 @@ export interface EditStatus {
 
 /** A stored document while screens edit it, with undo and autosave. The document is at `Key` in the state. */
 export interface EditSession<Key extends string, T> extends Store<EditStatus & Record<Key, T>> {
+  /** The document's id. */
+  id: string;
   /** Edits that follow each other with the same `group` make one undo step. */
   edit: (change: (value: T) => T, options?: { group?: string }) => void;
-  /** Changes the present without an undo step. */
+  /** Changes the present without an undo step, as late alignment does. */
   amend: (change: (value: T) => T) => void;
   undo: () => void;
   redo: () => void;
@@ -36,11 +38,19 @@ const AUTOSAVE_MS = 400;
 const RETRY_MS = 5000;
 const KEPT_SESSIONS = 3;
 
-async function openSession<Key extends string, T>(source: DocumentSource<Key, T>, id: string, closed: AbortSignal) {
+async function openSession<Key extends string, T>(
+  source: DocumentSource<Key, T>,
+  id: string,
+  closed: AbortSignal,
+) {
   const storedRevision = () => source.records.get().items.get(id)?.revision;
   const stateOf = ({ past, present, future }: History<T>, saveError?: unknown) =>
-    ({ [source.key]: present, canUndo: past.length > 0, canRedo: future.length > 0, saveError }) as EditStatus &
-      Record<Key, T>;
+    ({
+      [source.key]: present,
+      canUndo: past.length > 0,
+      canRedo: future.length > 0,
+      saveError,
+    }) as EditStatus & Record<Key, T>;
 
   await source.records.ready;
   let revision = storedRevision();
@@ -80,7 +90,7 @@ async function openSession<Key extends string, T>(source: DocumentSource<Key, T>
       }
     });
 
-  /** What something else saved, such as another tab, arrives as an edit, so Undo brings back what was here. */
+  /** What something else saved, such as the queue or another tab, arrives as an edit, so Undo brings back what was here. */
   const follow = () =>
     inTurn('storage', async () => {
       const stored = storedRevision();
@@ -92,6 +102,7 @@ async function openSession<Key extends string, T>(source: DocumentSource<Key, T>
   const close = source.records.subscribe(() => void follow().catch((error) => logFailure('follow', error)));
 
   const session: EditSession<Key, T> = {
+    id,
     get: state.get,
     subscribe(listener) {
       const unsubscribe = state.subscribe(listener);
@@ -115,7 +126,10 @@ async function openSession<Key extends string, T>(source: DocumentSource<Key, T>
 }
 
 /** Screens share one session per document. The last few stay open, so Undo survives leaving a screen. */
-export function createEditSessions<Key extends string, T>(source: DocumentSource<Key, T>, closed: AbortSignal) {
+export function createEditSessions<Key extends string, T>(
+  source: DocumentSource<Key, T>,
+  closed: AbortSignal,
+) {
   const open = new Map<string, Awaited<ReturnType<typeof openSession<Key, T>>>>();
   const inTurn = createMutex();
   const sessions = () => [...open.values()].map(({ session }) => session);
