@@ -6,7 +6,7 @@ import { projectsOf } from '@/services/projects/projects';
 import type { Recording } from '@/services/subtitles/realign';
 
 /** The length and sound of the video behind a session. */
-export function useRecording({ projectId }: CaptionSession): Recording {
+export function useRecording({ id: projectId }: CaptionSession): Recording {
   const workspace = useWorkspace();
   return useMemo(() => {
     const project = projectsOf(workspace).records.get().items.get(projectId);
