@@ -17,7 +17,7 @@ const envSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(8787),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
-  DATA_DIR: z.string().default('.data/server'),
+  DATA_DIR: z.string().default('.data'),
   GOOGLE_ISSUER: webAddress.default(GOOGLE_ISSUER),
   GOOGLE_CLIENT_IDS: list,
   WEB_ORIGINS: list.pipe(z.array(webAddress)),

@@ -1,5 +1,12 @@
 import { expect, openTab } from './app';
 
+export const newEmail = () => `${crypto.randomUUID()}@example.com`;
+export const keyField = (page) => page.getByLabel('Google AI key', { exact: true });
+export const apiUrlOf = async (page) => (await (await page.request.get('/settings.json')).json()).apiUrl;
+
+/** Everything in the two places where a browser keeps secrets, as text. */
+export const storedSecrets = (page) => page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
+
 /** Presses a button that opens the local issuer, and answers its page. */
 export async function answerIssuer(page, button, email) {
   const [popup] = await Promise.all([page.waitForEvent('popup'), button.click()]);
@@ -23,15 +30,15 @@ export async function signIn(page, email) {
 
 /** From AI Key setup. */
 export async function saveKey(page, key) {
-  await page.getByLabel('Google AI key', { exact: true }).fill(key);
+  await keyField(page).fill(key);
   await page.getByRole('button', { name: 'Test', exact: true }).click();
-  await expect(page.getByLabel('Google AI key', { exact: true })).toBeHidden();
+  await expect(keyField(page)).toBeHidden();
 }
 
 /** From AI Key setup. */
 export async function skipKey(page) {
   await page.getByRole('button', { name: 'Skip for now' }).click();
-  await expect(page.getByLabel('Google AI key', { exact: true })).toBeHidden();
+  await expect(keyField(page)).toBeHidden();
 }
 
 /** From the Paywall, where it ends on the screen beneath; or from any tab, where it ends on Home. */

@@ -1,3 +1,4 @@
+import type * as GoogleSignIn from 'react-native-nitro-google-signin';
 import { deployment } from '@/config/deployment';
 import { AppError, Cancelled } from '@/utils/errors';
 import { idTokenByCode, localIssuer, requireClientId, signInFailed } from './openId';
@@ -7,7 +8,8 @@ export async function requestIdToken(): Promise<string> {
   if (deployment.localIssuer) return idTokenByCode(localIssuer());
   const webClientId = requireClientId(deployment.googleWebClientId);
   // Importing the library starts its native half, which a launch does not need.
-  const { GoogleOneTapSignIn: google } = await import('react-native-nitro-google-signin');
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const { GoogleOneTapSignIn: google } = require('react-native-nitro-google-signin') as typeof GoogleSignIn;
 
   google.configure({ webClientId });
   await google.checkPlayServices().catch((cause: unknown) => {
