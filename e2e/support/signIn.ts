@@ -1,4 +1,6 @@
-import { expect, openTab } from './app';
+import { expect } from '@playwright/test';
+
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 export const newEmail = () => `${crypto.randomUUID()}@example.com`;
 export const keyField = (page) => page.getByLabel('Google AI key', { exact: true });
