@@ -8,7 +8,7 @@ import { centred, grown, union } from './geometry';
 import { measureLines, type WordPiece } from './pieces';
 import { sweepOf } from './reach';
 import type { Shaper } from './shaper';
-import { BACKGROUND, BASELINE, bleedOf, LINE_HEIGHT, OVERHANG, wordGap } from './spacing';
+import { BACKGROUND, BASELINE, bleedOf, LINE_HEIGHT,  wordGap } from './spacing';
 import type { Arrangement, PlacedWord, Rect } from './types';
 
 const REFERENCE_SIDE = 1080;
@@ -19,7 +19,7 @@ const SOLO_SCALE = 1.6;
 /** A word is cut only if it would have to shrink below this to fit on a line. */
 const LEAST_WORD_SCALE = 0.45;
 /** How much wider a word may grow as it moves: as a share of the text size, and at most of its own width. */
-const GROWTH = { em: 0.45, most: 0.2 };
+const GROWTH = { em: 0.4, most: 0.2 };
 
 /** The height of a caption's lines and the depth of their baseline, as shares of the text size. */
 export function lineMetricsOf({ words }: Segment, { style }: Look) {
@@ -50,7 +50,7 @@ export function arrange(shaper: Shaper, segment: Segment, look: Look, frame: Siz
   const animation = animationOf(style.animation);
   const palette = paletteOf(style);
   const gap = wordGap(palette);
-  const bleed = bleedOf(palette.plain);
+  const bleed = bleedOf(palette);
   const metrics = lineMetricsOf(segment, look);
   const pointSize = Math.min(frame.width, frame.height) / REFERENCE_SIDE;
   const fullEm = style.sizePt * pointSize * (animation?.solo ? SOLO_SCALE : 1);
@@ -112,7 +112,7 @@ export function arrange(shaper: Shaper, segment: Segment, look: Look, frame: Siz
     const width = piece.width * unit;
     const above = Math.max(piece.measure.above + bleed.above - metrics.baseline, metrics.height / 2 + 0.02);
     const below = Math.max(piece.measure.below + bleed.below + metrics.baseline, metrics.height / 2 + 0.15);
-    const side = width / 2 + (OVERHANG + bleed.side) * size;
+    const side = width / 2 + (piece.measure.overhang + bleed.side) * size;
     return {
       text: piece.text,
       index: piece.index,

@@ -3,7 +3,7 @@ import type { Ink } from '@/captions/styles/inks';
 import { centred, grown } from './geometry';
 import { release } from './release';
 import { EM, type FontChoice, type Shaper } from './shaper';
-import { NORMAL_BLUR, ROUND_JOIN, STROKE } from './skiaEnums';
+import { INTERSECT, NORMAL_BLUR, ROUND_JOIN, STROKE } from './skiaEnums';
 import { CARET, PILL, shadowSpread, UNDERLINE } from './spacing';
 import type { Face, PlacedWord, Rect, SkiaApi } from './types';
 
@@ -47,7 +47,8 @@ export function recordFace(
   typed?: string,
 ): Face {
   const unit = EM / word.em;
-  const cull = centred({ width: word.ink.width * unit, height: 4 * word.ink.height * unit });
+  const { ink: bounds } = word;
+ const limit = { x: bounds.x * unit, y: bounds.y * unit, width: bounds.width * unit, height: bounds.height * unit };
   const text = typed ?? word.text;
   const fullWidth = shaper.measure(word.text, fonts).width * EM;
   const height = word.height * unit;
@@ -66,7 +67,10 @@ export function recordFace(
 
   function record(draw: (canvas: SkCanvas) => void): SkPicture {
     const recorder = Skia.PictureRecorder();
-    draw(recorder.beginRecording(cull));
+    const canvas = recorder.beginRecording(limit);
+ // A tower of stacked accents must not leave the area that an export repaints.
+ canvas.clipRect(limit, INTERSECT, false);
+ draw(canvas);
     const picture = recorder.finishRecordingAsPicture();
     recorder.dispose();
     return picture;

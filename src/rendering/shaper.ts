@@ -1,5 +1,5 @@
 import type { SkCanvas, SkPaint, SkParagraph, SkTypeface } from '@shopify/react-native-skia';
-import { bundledFont, EMOJI_FONT_ID, FALLBACK_FONT_IDS } from '@/captions/styles/fonts';
+import { bundledFont, EMOJI_FONT_ID, FALLBACK_FONT_IDS, isBundledFontId } from '@/captions/styles/fonts';
 import type { CaptionStyle } from '@/captions/styles/schema';
 import { clamp } from '@/utils/numbers';
 import { release } from './release';
@@ -12,15 +12,17 @@ export const EM = 100;
 const UNBOUNDED_WIDTH = 1_000_000;
 const MOST_CACHED_MEASURES = 4000;
 const EMOJI_SCALE = 0.95;
+/** A user's font may have long swashes. The built-in ones only lean a little. */
+const OVERHANG = { bundled: 0.25, added: 0.8 };
 
 export type FontChoice = Pick<CaptionStyle, 'sinhalaFontId' | 'englishFontId'>;
 
-/** As shares of the text size. `above` and `below` bound the ink, from the baseline. */
+/** As shares of the text size. The ink stays within `above` and `below` the baseline, and `overhang` of each end. */
 export interface Measure {
   width: number;
   above: number;
   below: number;
-}
+ overhang: number; }
 
 export interface Shaper {
   measure(text: string, fonts: FontChoice): Measure;
@@ -39,6 +41,7 @@ export function createShaper(Skia: SkiaApi, typefaces: ReadonlyMap<string, SkTyp
     const { bounds, ascent, descent } = font.getMetrics();
     font.dispose();
     extents.set(id, {
+ overhang: isBundledFontId(id) ? OVERHANG.bundled : OVERHANG.added,
       above: clamp(-(bounds?.y ?? ascent) / EM, 0.8, 1.5),
       below: clamp((bounds ? bounds.y + bounds.height : descent) / EM, 0.2, 0.9),
     });
@@ -80,11 +83,12 @@ export function createShaper(Skia: SkiaApi, typefaces: ReadonlyMap<string, SkTyp
 
   function measure(text: string, fonts: FontChoice): Measure {
     const paragraph = shape(text, fonts, solid, true);
-    const size = { width: paragraph.getMaxIntrinsicWidth() / EM, above: 0, below: 0 };
+    const size = { width: paragraph.getMaxIntrinsicWidth() / EM, above: 0, below: 0, overhang: 0 };
     paragraph.dispose();
     for (const run of splitRuns(text)) {
       const { first, scale } = fontsFor(run, fonts);
-      size.above = Math.max(size.above, (extents.get(first)?.above ?? 1) * scale);
+      size.overhang = Math.max(size.overhang, extents.get(first)?.overhang ?? 0);
+size.above = Math.max(size.above, (extents.get(first)?.above ?? 1) * scale);
       size.below = Math.max(size.below, (extents.get(first)?.below ?? 0.4) * scale);
     }
     return size;

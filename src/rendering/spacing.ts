@@ -1,4 +1,4 @@
-import type { Ink, Palette } from '@/captions/styles/inks';
+import { shadowsOf, type Ink, type Palette } from '@/captions/styles/inks';
 import type { Emphasis } from '@/captions/styles/smart';
 
 // Every length here is a share of the text size.
@@ -14,8 +14,7 @@ export const UNDERLINE = { thickness: 0.11 };
 export const CARET = { gap: 0.07, width: 0.08, height: 0.95 };
 export const BACKGROUND = { radius: 0.28, lines: { x: 0.36, y: 0.1 }, block: { x: 0.5, y: 0.28 } };
 
-/** How far a letter may lean out of its own width. */
-export const OVERHANG = 0.25;
+
 
 const SPACE = 0.25;
 
@@ -39,14 +38,16 @@ export function shadowSpread({ outline, shadow }: Ink): number {
   return Math.hypot(shadow.xEm, shadow.yEm) > 2 * around ? 0 : around;
 }
 
-/** How far the outline and the shadow stand out from the letters. */
-export function bleedOf(ink: Ink) {
-  const outline = ink.outline?.widthEm ?? 0;
-  const { blurEm = 0, xEm = 0, yEm = 0 } = ink.shadow ?? {};
-  const shadow = shadowSpread(ink) + blurEm * BLUR_REACH;
-  return {
-    side: Math.max(outline, shadow + Math.abs(xEm)),
-    above: Math.max(outline, shadow - yEm),
-    below: Math.max(outline, shadow + yEm),
-  };
+/** How far outlines and shadows stand out from the letters. */
+export function bleedOf(palette: Palette) {
+  const outline = palette.plain.outline?.widthEm ?? 0;
+  const bleed = { side: outline, above: outline, below: outline };
+  for (const ink of shadowsOf(palette)) {
+    const { blurEm = 0, xEm = 0, yEm = 0 } = ink.shadow ?? {};
+    const shadow = shadowSpread(ink) + blurEm * BLUR_REACH;
+    bleed.side = Math.max(bleed.side, shadow + Math.abs(xEm));
+    bleed.above = Math.max(bleed.above, shadow - yEm);
+    bleed.below = Math.max(bleed.below, shadow + yEm);
+  }
+  return bleed;
 }

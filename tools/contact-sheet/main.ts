@@ -94,10 +94,10 @@ const styleRows = (smart: boolean): Row[] =>
 /** The third word starts at 660 ms and lasts 700. */
 const animationRows: Row[] = ANIMATION_IDS.map((animation) => ({
   label: en.styles.animations[animation],
-  style: { ...DEFAULT_LOOK.style, animation },
+  style: { ...DEFAULT_LOOK.style, animation, ...(animation === 'glide' && { highlight: null }) },
   cells: [
-    ...[690, 780].map((timeMs) => ({ text: 'Make it move\nlike this', timeMs, ground: GROUNDS.bright })),
-    ...[690, 780, 1100].map((timeMs) => ({ text: 'මේ ශ්‍රී ලංකාවේ\nලස්සන තැන්', timeMs, ground: GROUNDS.dark })),
+    ...[725, 800].map((timeMs) => ({ text: 'Make it move\nlike this', timeMs, ground: GROUNDS.bright })),
+    ...[690, 760, 1100].map((timeMs) => ({ text: 'මේ ශ්‍රී ලංකාවේ\nලස්සන තැන්', timeMs, ground: GROUNDS.dark })),
   ],
 }));
 

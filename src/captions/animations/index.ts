@@ -54,10 +54,10 @@ const ANIMATIONS = {
     settleMs: 160,
     needsHighlight: true,
     travellingPill: true,
-    pose: () => {
-      'worklet';
-      return {};
-    },
+    pose: ({ current, progress }) => {
+ 'worklet';
+ // The letters change colour once the pill is under them.
+ return { lit: current && progress > 0.3 ? 1 : 0 }; },
   },
   spotlight: {
     settleMs: 130,

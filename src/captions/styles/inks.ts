@@ -1,9 +1,11 @@
 import { animationOf } from '../animations';
-import { inkOn, isDark, opacityOf, readsOn, shadeFor } from './colours';
+import { inkOn, opacityOf, readsOn, shadeFor } from './colours';
 import type { CaptionStyle } from './schema';
 import type { Emphasis } from './smart';
 
 const LENT_HIGHLIGHT = { letters: '#FFE11A', pill: '#7C3AED' };
+
+const HALO = { blurEm: 0.07, xEm: 0, yEm: 0.02 };
 
 /** Everything that goes into drawing one word, from the back to the front. */
 export interface Ink {
@@ -17,7 +19,9 @@ export interface Ink {
 /** A style with its gaps filled, so that any mix of the user's choices stays legible. */
 export interface Palette {
   plain: Ink;
-  /** What the letters are read against. */
+  /** Neither an outline nor a background stands between the letters and the footage. */
+ bare: boolean;
+/** What the letters are read against. */
   ground: string;
   highlight: string | null;
   highlightShape: NonNullable<CaptionStyle['highlightShape']> | 'travellingPill';
@@ -29,15 +33,13 @@ export function paletteOf(style: CaptionStyle): Palette {
   const panel = style.background !== null && opacityOf(style.background) >= 0.4 ? style.background : null;
   const ground = outline?.color ?? panel ?? inkOn(style.color);
 
-  // Bare letters would vanish on footage of their own tone, so they get a halo of the opposite one.
-  const halo = { color: isDark(style.color) ? '#FFFFFF' : '#000000', blurEm: 0.07, xEm: 0, yEm: 0.02 };
-  const ownShadowServes = style.shadow && (outline || readsOn(style.color, style.shadow.color));
-  const shadow = ownShadowServes ? style.shadow : outline || panel ? undefined : halo;
+  
 
   const pill = animation?.travellingPill || style.highlightShape === 'pill';
   const lent = pill ? LENT_HIGHLIGHT.pill : shadeFor(LENT_HIGHLIGHT.letters, ground);
   return {
-    plain: { color: style.color, outline, shadow },
+    plain: { color: style.color, outline, shadow: style.shadow },
+ bare: !outline && !panel,
     ground,
     highlight: style.highlight ?? (animation?.needsHighlight ? lent : null),
     highlightShape: animation?.travellingPill ? 'travellingPill' : (style.highlightShape ?? 'letters'),
@@ -46,10 +48,20 @@ export function paletteOf(style: CaptionStyle): Palette {
 
 const sticker = (pill: string): Ink => ({ pill, color: inkOn(pill), outline: null });
 
+/** Bare letters would vanish on footage of their own tone, so they get a halo of the opposite one. */
+function lettersIn(color: string, { plain, bare }: Palette): Ink {
+  const shielded = !bare || (plain.shadow && readsOn(color, plain.shadow.color));
+  return { ...plain, color, shadow: shielded ? plain.shadow : { ...HALO, color: inkOn(color) } };
+}
+
+/** Every shadow that a word in this palette can have, whatever its colour. */
+export const shadowsOf = ({ plain, bare }: Palette): Ink[] =>
+  bare ? [plain, { ...plain, shadow: { ...HALO, color: plain.color } }] : [plain];
+
 /** A word that is not being spoken. */
-export function restingInk({ plain, ground }: Palette, { badge, color }: Emphasis): Ink {
+export function restingInk(palette: Palette, { badge, color }: Emphasis): Ink {
   if (badge) return sticker(badge);
-  return color ? { ...plain, color: shadeFor(color, ground) } : plain;
+  return lettersIn(color ? shadeFor(color, palette.ground) : palette.plain.color, palette);
 }
 
 /** The word being spoken. Null if it looks no different. */
@@ -58,9 +70,9 @@ export function spokenInk(palette: Palette, emphasis: Emphasis): Ink | null {
   if (highlight === null) return null;
   if (emphasis.badge) return sticker(highlight);
   const resting = restingInk(palette, emphasis);
-  if (highlightShape === 'letters') return { ...resting, color: highlight };
+  if (highlightShape === 'letters') return lettersIn(highlight, palette);
   if (highlightShape === 'underline') return { ...resting, underline: highlight };
-  const keepsLook = resting.outline !== null || readsOn(resting.color, highlight);
-  const letters = keepsLook ? { ...resting, shadow: undefined } : { color: inkOn(highlight), outline: null };
+  
+  const letters = resting.outline ? { ...resting, shadow: undefined } : { color: inkOn(highlight), outline: null };
   return highlightShape === 'pill' ? { ...letters, pill: highlight } : letters;
 }

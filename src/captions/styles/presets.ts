@@ -23,8 +23,7 @@ const preset = <Id extends string>(id: Id, name: string, style: Partial<Omit<Cap
 };
 
 const CLASSIC = preset('classic', 'Classic', {
-  outline: { color: INK, widthEm: 0.09 },
-  shadow: { ...HARD_SHADOW, yEm: 0.04 },
+  outline: { color: INK, widthEm: 0.1 }, shadow: { ...HARD_SHADOW, yEm: 0.05 },
   highlight: '#FFE11A',
 });
 
@@ -42,7 +41,7 @@ export const STYLE_PRESETS = [
   }),
   preset('pill', 'Pill', {
     englishFontId: 'montserrat',
-    outline: { color: '#1B0B45', widthEm: 0.06 },
+    outline: { color: '#1B0B45', widthEm: 0.07 },
     shadow: SOFT_SHADOW,
     highlight: '#7C3AED',
     highlightShape: 'pill',
@@ -58,9 +57,9 @@ export const STYLE_PRESETS = [
   preset('neon', 'Neon', {
     sinhalaFontId: 'yaldevi',
     englishFontId: 'fredoka',
-    sizePt: 72,
-    outline: { color: '#A3007D', widthEm: 0.06 },
-    shadow: { color: '#FF2BD1', blurEm: 0.14, xEm: 0, yEm: 0 },
+    sizePt: 76,
+    outline: { color: '#6B0057', widthEm: 0.075 },
+    shadow: { color: '#FF2BD1', blurEm: 0.16, xEm: 0, yEm: 0 },
     highlight: '#6BFFF5',
   }),
   preset('comic', 'Comic', {
@@ -74,9 +73,7 @@ export const STYLE_PRESETS = [
   preset('cinema', 'Cinema', {
     sinhalaFontId: 'abhaya-libre',
     englishFontId: 'dm-serif-display',
-    sizePt: 66,
-    color: '#FFF6E3',
-    outline: { color: '#1F1505', widthEm: 0.035 },
+    sizePt: 72, color: '#FFF6E3', outline: { color: '#1F1505', widthEm: 0.055 },
     shadow: { ...SOFT_SHADOW, blurEm: 0.12, yEm: 0.03 },
     highlight: '#F5B83D',
     highlightShape: 'underline',
@@ -112,14 +109,13 @@ export const STYLE_PRESETS = [
     smart: 'loudness',
   }),
   preset('script', 'Two tongues', {
-    sinhalaFontId: 'noto-serif-sinhala',
-    englishFontId: 'fredoka',
+    englishFontId: 'fredoka', sizePt: 72,
     outline: { color: '#10123B', widthEm: 0.1 },
     shadow: { ...HARD_SHADOW, color: '#10123B' },
     smart: 'script',
   }),
   preset('pace', 'Pace', {
-    sinhalaFontId: 'stick-no-bills',
+    sinhalaFontId: 'gemunu-libre',
     englishFontId: 'montserrat',
     sizePt: 64,
     background: '#0A0A0FF2',

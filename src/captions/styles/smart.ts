@@ -75,9 +75,9 @@ const keywords: SmartRule = (words) => {
 const loudness: SmartRule = (words) =>
   words.map((word) => {
     const db = word.loudnessDb ?? (word.text.includes('!') ? 6 : 0);
-    if (db >= 5) return { color: RED, scale: 1.4, turn: -2 };
+    if (db >= 5) return { color: RED, scale: 1.32, turn: -2 };
     if (db >= 2) return { color: AMBER, scale: 1.18 };
-    return db <= -5 ? { scale: 0.78 } : {};
+    return db <= -5 ? { scale: 0.82 } : {};
   });
 
 const pace: SmartRule = (words) =>
