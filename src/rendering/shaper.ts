@@ -22,7 +22,8 @@ export interface Measure {
   width: number;
   above: number;
   below: number;
- overhang: number; }
+  overhang: number;
+}
 
 export interface Shaper {
   measure(text: string, fonts: FontChoice): Measure;
@@ -41,7 +42,7 @@ export function createShaper(Skia: SkiaApi, typefaces: ReadonlyMap<string, SkTyp
     const { bounds, ascent, descent } = font.getMetrics();
     font.dispose();
     extents.set(id, {
- overhang: isBundledFontId(id) ? OVERHANG.bundled : OVERHANG.added,
+      overhang: isBundledFontId(id) ? OVERHANG.bundled : OVERHANG.added,
       above: clamp(-(bounds?.y ?? ascent) / EM, 0.8, 1.5),
       below: clamp((bounds ? bounds.y + bounds.height : descent) / EM, 0.2, 0.9),
     });
@@ -73,7 +74,8 @@ export function createShaper(Skia: SkiaApi, typefaces: ReadonlyMap<string, SkTyp
       const foreground = run.kind !== 'emoji' ? paint : emoji ? solid : invisible;
       // Without a background paint, the web build makes one for each run and never frees it.
       builder.pushStyle({ fontFamilies: families, fontSize: EM * scale }, foreground, invisible);
-      builder.addText(run.text);
+      // Skia swallows the first variation selector, and the emoji font needs one to join ❤️‍🔥 or 🏃‍♀️.
+      builder.addText(run.kind === 'emoji' ? run.text.replace(/\uFE0F/g, '$&$&') : run.text);
       builder.pop();
     }
     const paragraph = builder.build();
@@ -88,7 +90,7 @@ export function createShaper(Skia: SkiaApi, typefaces: ReadonlyMap<string, SkTyp
     for (const run of splitRuns(text)) {
       const { first, scale } = fontsFor(run, fonts);
       size.overhang = Math.max(size.overhang, extents.get(first)?.overhang ?? 0);
-size.above = Math.max(size.above, (extents.get(first)?.above ?? 1) * scale);
+      size.above = Math.max(size.above, (extents.get(first)?.above ?? 1) * scale);
       size.below = Math.max(size.below, (extents.get(first)?.below ?? 0.4) * scale);
     }
     return size;
