@@ -28,13 +28,26 @@ interface CaptionOverlayProps extends Size {
 const ALWAYS: Span = { startMs: -Infinity, endMs: Infinity };
 
 /** The captions over a playing video. Playback renders nothing in React, and draws only when the picture changes. */
-export function CaptionOverlay({ captions, frame, width, height, timeMs, onBounds, offset }: CaptionOverlayProps) {
+export function CaptionOverlay({
+  captions,
+  frame,
+  width,
+  height,
+  timeMs,
+  onBounds,
+  offset,
+}: CaptionOverlayProps) {
   const renderer = useCaptionRenderer(useMemo(() => fontsNeededBy(captions), [captions]));
   const { staged, stage } = useLayouts();
   const picture = usePicture();
   /** While the time stays in here, the JavaScript thread has nothing to do. */
   const steady = useSharedValue(ALWAYS);
-  const latest = useRef<{ captions: Captions; frame: Size; renderer: typeof renderer; onBounds: typeof onBounds }>(null);
+  const latest = useRef<{
+    captions: Captions;
+    frame: Size;
+    renderer: typeof renderer;
+    onBounds: typeof onBounds;
+  }>(null);
   const reported = useRef<string>(undefined);
 
   const refresh = useCallback(() => {
@@ -96,7 +109,7 @@ export function CaptionOverlay({ captions, frame, width, height, timeMs, onBound
   );
 
   return (
-    <View testID="caption-overlay" aria-hidden>
+    <View testID="caption-overlay">
       <PictureCanvas picture={picture} width={width} height={height} />
     </View>
   );

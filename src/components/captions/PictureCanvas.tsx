@@ -1,5 +1,13 @@
-import { Canvas, Picture, type SkCanvas, Skia, type SkPicture, useCanvasRef } from '@shopify/react-native-skia';
-import { memo, useState } from 'react';
+import {
+  Canvas,
+  Picture,
+  type SkCanvas,
+  Skia,
+  type SkPicture,
+  useCanvasRef,
+} from '@shopify/react-native-skia';
+import { memo, useRef, useState } from 'react';
+import { View } from 'react-native';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import type { Size } from '@/captions/model';
 import { keepSrgb } from './keepSrgb';
@@ -24,10 +32,18 @@ export const PictureCanvas = memo(function PictureCanvas({
   width,
   height,
 }: Size & { picture: SharedValue<SkPicture> }) {
+  const host = useRef<View>(null);
   const ref = useCanvasRef();
   return (
-    <Canvas ref={ref} colorSpace="srgb" onLayout={keepSrgb && ((event) => keepSrgb?.(event, ref.current))} style={{ width, height }}>
-      <Picture picture={picture} />
-    </Canvas>
+    <View ref={host} aria-hidden>
+      <Canvas
+        ref={ref}
+        colorSpace="srgb"
+        onLayout={keepSrgb && (() => keepSrgb?.(host.current, ref.current))}
+        style={{ width, height }}
+      >
+        <Picture picture={picture} />
+      </Canvas>
+    </View>
   );
 });

@@ -32,7 +32,13 @@ interface StylePickerProps<Id extends string> {
 const FOOTAGE = [tint(colors.textSoft, 0.55), tint(colors.textSoft, 0.12)] as const;
 
 /** A horizontal strip of live previews, for styles, animations and fonts. */
-export function StylePicker<Id extends string>({ options, selectedId, sample, onSelect, label }: StylePickerProps<Id>) {
+export function StylePicker<Id extends string>({
+  options,
+  selectedId,
+  sample,
+  onSelect,
+  label,
+}: StylePickerProps<Id>) {
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
   const strip = useAnimatedRef<Animated.ScrollView>();
@@ -92,7 +98,7 @@ export function StylePicker<Id extends string>({ options, selectedId, sample, on
         })}
       </Animated.ScrollView>
       {width > 0 && (
-        <View aria-hidden style={styles.previews}>
+        <View style={styles.previews}>
           <StylePreviews styles={previews} sample={sample} width={width} scrollX={scrollX} />
         </View>
       )}

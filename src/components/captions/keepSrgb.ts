@@ -1,5 +1,5 @@
 import type { CanvasRef } from '@shopify/react-native-skia';
-import type { LayoutChangeEvent } from 'react-native';
+import type { View } from 'react-native';
 
 /** A phone's canvas obeys its `colorSpace`, and takes no layout handler. */
-export const keepSrgb: ((event: LayoutChangeEvent, canvas: CanvasRef | null) => void) | undefined = undefined;
+export const keepSrgb: ((host: View | null, canvas: CanvasRef | null) => void) | undefined = undefined;
