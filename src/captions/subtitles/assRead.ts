@@ -13,6 +13,7 @@ type Fields = Map<string, string>;
 
 const EVENT_COLUMNS = 'layer start end style name marginl marginr marginv effect text'.split(' ');
 const DEFAULT_FRAME = { width: 384, height: 288 };
+const MAX_EVENT_CHARACTERS = 100_000;
 const SIZE_PT = { least: 32, most: 140 };
 
 /** The last column keeps its commas. */
@@ -28,8 +29,8 @@ const ESCAPES: Record<string, string> = { N: '\n', n: ' ', h: ' ', '{': '{', '}'
 
 function cueOf(event: Fields, frame: Size): Cue | null {
   const span = spanBetween(event.get('start') ?? '', event.get('end') ?? '');
-  if (!span) return null;
   const source = event.get('text') ?? '';
+  if (!span || source.length > MAX_EVENT_CHARACTERS) return null;
   const wordStartsMs: number[] = [];
   const syllable = { startMs: span.startMs, endMs: span.startMs };
   let text = '';

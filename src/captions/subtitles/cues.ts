@@ -17,6 +17,12 @@ export type FoundCues = (Cue | null)[];
 /** A cue longer than this could never be read on screen, so it is cut into lines. */
 const MAX_CUE_WORDS = 100;
 
+/** No word is this long, and drawing one would stall the preview. */
+const MAX_WORD_CHARACTERS = 500;
+
+export const isUsable = (cue: Cue | null): cue is Cue =>
+  cue !== null && cue.words.length > 0 && cue.words.every((word) => word.text.length <= MAX_WORD_CHARACTERS);
+
 const sameCue = (a: Cue, b: Cue) =>
   a.startMs === b.startMs &&
   a.endMs === b.endMs &&

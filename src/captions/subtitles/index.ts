@@ -1,11 +1,12 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { AppError } from '@/utils/errors';
+import { sum } from '@/utils/numbers';
 import { formatClock } from '../clock';
 import type { Captions, Look, Segment } from '../model';
 import { DEFAULT_LOOK } from '../styles/presets';
 import { readAss } from './assRead';
 import { type AssOptions, writeAss } from './assWrite';
-import { type Cue, type FoundCues, resolveOverlaps, segmentsOf } from './cues';
+import { type Cue, type FoundCues, isUsable, resolveOverlaps, segmentsOf } from './cues';
 import { readSrt, writeSrt } from './srt';
 import { readVtt, writeVtt } from './vtt';
 
@@ -35,6 +36,11 @@ export interface Subtitles {
   look?: Look;
 }
 
+/** Ten hours of talk. A file within the size limit could otherwise hold millions of words. */
+const MAX_WORDS = 100_000;
+const MAX_LINES = 5 * MAX_WORDS;
+const tooMuchText = () => new AppError('subtitles.errors.tooMuchText');
+
 function decode(bytes: Uint8Array): string {
   try {
     // Hermes's own decoder knows only UTF-8.
@@ -45,7 +51,8 @@ function decode(bytes: Uint8Array): string {
 }
 
 function findCues(text: string, look: Look): { cues: FoundCues; look?: Look } {
-  const lines = text.split(/\r{0,2}\n|\r/);
+  const lines = text.split(/\r{0,2}\n|\r/, MAX_LINES + 1);
+  if (lines.length > MAX_LINES) throw tooMuchText();
   const first = lines.find((line) => line.trim() !== '')?.trim() ?? '';
   if (/^WEBVTT\b/.test(first)) return { cues: readVtt(lines) };
   if (/^(?:;|\[(?:Script Info|V4\+? Styles|Events)\])/i.test(first)) return readAss(lines, look);
@@ -59,9 +66,11 @@ function findCues(text: string, look: Look): { cues: FoundCues; look?: Look } {
 export function readSubtitles(bytes: Uint8Array, options: ReadOptions = {}): Subtitles {
   const { durationMs = Infinity } = options;
   const { cues, look } = findCues(decode(bytes), options.look ?? DEFAULT_LOOK);
-  const usable = cues.filter((cue): cue is Cue => cue !== null && cue.words.length > 0);
+  const usable = cues.filter(isUsable);
   const skipped = cues.length - usable.length;
   if (usable.length === 0) throw new AppError('subtitles.errors.noCues', { skipped });
+
+  if (sum(usable.map((cue) => cue.words.length)) > MAX_WORDS) throw tooMuchText();
 
   const fits = (cue: Cue) => cue.startMs + cue.words.length <= durationMs;
   const inVideo = usable.filter(fits);

@@ -67,6 +67,8 @@ test.each([
   ['encoding', 'Windows-1252', Buffer.from(srt(['01,000', '02,000', 'café']), 'latin1')],
   ['encoding', 'UTF-16 with no mark', Buffer.from(srt(['01,000', '02,000', 'tea']), 'utf16le')],
   ['encoding', 'a picture', Buffer.from('89504e470d0a1a0a', 'hex')],
+  ['tooMuchText', 'over 100,000 words', srt(['01,000', '02,000', 'a '.repeat(100_001)])],
+  ['noCues', 'a word with no end', srt(['01,000', '02,000', 'a'.repeat(501)])],
   ['noCues', 'a header alone', 'WEBVTT\n'],
 ])('%s is the cause for %s', (name, _, file) => {
   expect(() => read(file)).toThrow(code(name));

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import type { Segment } from '@/captions/model';
 import { space } from '@/constants/theme';
 import { useStore } from '@/hooks/useStore';
@@ -20,42 +20,72 @@ export function SegmentList({ review, selection }: { review: Review; selection: 
   const segments = useStore(session, (state) => state.captions.segments);
   const playingId = usePlayingId(review);
   const list = useRef<FlashListRef<Segment>>(null);
-  const scrolledAway = useRef(false);
-  const [height, setHeight] = useState(0);
+  const height = useRef(0);
+  const editing = useRef(false);
 
-  /** Scrolls as little as shows the whole caption. One too tall for the list shows its top, where the fields are. */
-  const reveal = useEffectEvent((segmentId: string | null) => {
+  /** Where a caption lies, measured from the top of what the list shows. */
+  function placeOf(segmentId: string | null) {
     const index = segments.findIndex(({ id }) => id === segmentId);
     const view = list.current;
     const row = index < 0 ? undefined : view?.getLayout(index);
-    if (!view || !row) return;
+    if (!view || !row) return null;
     const top = row.y + view.getFirstItemOffset() - view.getAbsoluteLastScrollOffset();
-    if (top >= 0 && top + row.height <= height) return;
-    const justBelow = top > 0 && top < height && row.height <= height;
-    void view.scrollToIndex({ index, viewPosition: justBelow ? 1 : 0 });
-  });
+    return { index, top, bottom: top + row.height };
+  }
 
-  // The keyboard shortens the list, so this also keeps the field that is being typed in above it.
+  /** Scrolls as little as shows the whole caption. One too tall for the list shows its top, where the fields are. */
+  function reveal(segmentId: string | null) {
+    const place = placeOf(segmentId);
+    if (!place || (place.top >= 0 && place.bottom <= height.current)) return;
+    const { index, top, bottom } = place;
+    const justBelow = top > 0 && top < 2 * height.current && bottom - top <= height.current;
+    void list.current?.scrollToIndex({ index, viewPosition: justBelow ? 1 : 0 });
+  }
+
+  const revealSelected = useEffectEvent(() => reveal(selection.segmentId));
+  const [shrinks, setShrinks] = useState(0);
   useEffect(() => {
-    const frame = requestAnimationFrame(() => reveal(selection.segmentId));
+    const frame = requestAnimationFrame(() => revealSelected());
     return () => cancelAnimationFrame(frame);
-  }, [selection, height]);
+  }, [selection, shrinks]);
 
-  useEffect(() => playback.playing.subscribe(() => (scrolledAway.current = false)), [playback]);
-  useEffect(() => playingId.subscribe(() => !scrolledAway.current && reveal(playingId.get())), [playingId]);
+  /** The keyboard shortens the list, and the field that it opened for must stay above it. */
+  function resize({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.height === 0) return;
+    if (layout.height < height.current) setShrinks((count) => count + 1);
+    height.current = layout.height;
+  }
+
+  /** The list keeps up with the video, unless the user is typing or has scrolled away from it. */
+  const follow = useEffectEvent((lastId: string | null, id: string) => {
+    const last = placeOf(lastId);
+    if (!editing.current && (!last || (last.bottom > 0 && last.top < height.current))) reveal(id);
+  });
+  useEffect(() => {
+    let lastId: string | null = null;
+    const stops = [
+      playback.playing.subscribe(() => {
+        lastId = null;
+        editing.current = false;
+      }),
+      playingId.subscribe(() => {
+        const id = playingId.get();
+        if (!id) return;
+        follow(lastId, id);
+        lastId = id;
+      }),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [playback, playingId]);
 
   return (
-    <View
-      style={styles.list}
-      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
-    >
+    <View style={styles.list} onLayout={resize} onFocus={() => (editing.current = true)}>
       <FlashList
         ref={list}
         data={segments}
         extraData={selection}
         keyExtractor={(segment) => segment.id}
         keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={() => (scrolledAway.current = true)}
         renderItem={({ item, index }) => (
           <View style={styles.item}>
             {item.id === selection.segmentId ? (

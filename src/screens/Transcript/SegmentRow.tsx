@@ -62,9 +62,9 @@ export const SegmentRow = memo(function SegmentRow({ review, segment, playingId 
 const styles = StyleSheet.create({
   card: { gap: space.xs, paddingVertical: space.md },
   head: { justifyContent: 'space-between' },
+  // An underline would cut through the signs below Sinhala letters.
   unsure: {
     color: colors.warning,
-    backgroundColor: tint(colors.warning, 0.15),
-    textDecorationLine: 'underline',
+    backgroundColor: tint(colors.warning, 0.2),
   },
 });

@@ -109,6 +109,7 @@ const styles = StyleSheet.create({
   menu: {
     width: '100%',
     maxWidth: 380,
+    gap: space.sm,
     padding: space.md,
     borderRadius: radii.large,
     borderWidth: 1,
