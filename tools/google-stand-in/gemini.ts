@@ -77,6 +77,7 @@ export async function generateContent({ key, state, model, body, clips, hungUp }
   const prompt = parts.flatMap(({ text }) => text ?? []).join('\n');
   const rule = state.takeRule(model);
   const fault = rule?.fault;
+  const earlier = [...state.requests];
   const entry = state.log({ call: 'generateContent', model, prompt, config: body.generationConfig, fault });
   void hungUp.then(() => (entry.abandoned = true));
 
@@ -87,7 +88,9 @@ export async function generateContent({ key, state, model, body, clips, hungUp }
     if (fault === 'say') return candidate([{ text: rule?.text }], rule?.finishReason);
     if (fault === 'replay') return { status: rule?.status ?? 200, body: rule?.body };
     if (fault === 'hold') await Promise.race([state.hold(), hungUp]);
-    return failureNamed(fault)?.({ key, model }) ?? answer({ model, body, prompt, fault, clips, entry });
+    return (
+      failureNamed(fault)?.({ key, model }) ?? answer({ model, body, prompt, fault, clips, entry, earlier })
+    );
   }
 
   const result = await reply();

@@ -17,6 +17,8 @@ export interface Call {
   clips: ClipLibrary;
   /** The call's entry in the request log. */
   entry: LoggedRequest;
+  /** The key's calls before this one. */
+  earlier: LoggedRequest[];
 }
 
 export type Answer = { parts: ReplyPart[]; finishReason?: string } | HttpReply;

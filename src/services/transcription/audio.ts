@@ -1,4 +1,5 @@
-import { findSpeech, frameLevels, LEVEL_FRAME_MS } from '@/captions/alignment/speech';
+import { readerOf } from '@/captions/alignment/align';
+import { findSpeechIn, frameLevels, LEVEL_FRAME_MS } from '@/captions/alignment/speech';
 import { createPacer } from '@/captions/alignment/pacer';
 import { SAMPLE_RATE, type Span } from '@/captions/model';
 import { lengthOf } from '@/captions/timing';
@@ -6,9 +7,8 @@ import { clamp } from '@/utils/numbers';
 import { gapsIn, joined, middleOf, padded, shifted, totalLength, within } from './spans';
 
 const SAMPLES_PER_MS = SAMPLE_RATE / 1000;
-/** The audio is looked at in pieces, so that the interface stays live. */
-const SURVEY_STEP_MS = 10_000;
-const SURVEY_OVERLAP_MS = 1000;
+/** Levels are measured in pieces, so that the interface stays live. */
+const LEVELS_STEP_MS = 5000;
 /** Sound that is not speech counts as silence this far below the speech, or below this level without any. */
 const SILENCE_UNDER_SPEECH_DB = 20;
 const SILENCE_DB = -48;
@@ -49,17 +49,14 @@ export async function surveyAudio(
   signal?: AbortSignal,
 ): Promise<Audio & { audible: Span[] }> {
   const bounds = { startMs: 0, endMs: Math.floor(samples.length / SAMPLES_PER_MS) };
+  const speech = await findSpeechIn(readerOf(samples), bounds.endMs, { signal });
   const pacer = createPacer({ signal });
-  const levels = new Float32Array(Math.ceil(bounds.endMs / LEVEL_FRAME_MS));
-  const found: Span[] = [];
-  for (let startMs = 0; startMs < bounds.endMs; startMs += SURVEY_STEP_MS) {
-    const step = { startMs, endMs: Math.min(bounds.endMs, startMs + SURVEY_STEP_MS) };
-    const wider = within(padded([step], SURVEY_OVERLAP_MS), bounds)[0]!;
-    found.push(...within(shifted(findSpeech(samplesIn(samples, wider)), wider.startMs), step));
-    levels.set(frameLevels(samplesIn(samples, step)), startMs / LEVEL_FRAME_MS);
+  const levels = new Float32Array(Math.ceil(samples.length / SAMPLES_PER_MS / LEVEL_FRAME_MS));
+  for (let startMs = 0; startMs < bounds.endMs; startMs += LEVELS_STEP_MS) {
+    const step = samplesIn(samples, { startMs, endMs: startMs + LEVELS_STEP_MS });
+    levels.set(frameLevels(step), startMs / LEVEL_FRAME_MS);
     await pacer.breathe();
   }
-  const speech = joined(found);
   const sound = joined([...speech, ...loudSpans(levels, speech)], SKIPPED_SILENCE_MS);
   return { samples, bounds, speech, audible: within(padded(sound, MARGIN_MS), bounds) };
 }

@@ -7,6 +7,8 @@ import { gapsIn, joined, padded, totalLength, within } from './spans';
 const SKIPPED_SPEECH_MS = 1000;
 /** Beside a cut between chunks, where models do lose words, a single word is worth one. */
 const SKIPPED_AT_SEAM_MS = 250;
+/** Sound can reach this far past a word's edge and still be that word. */
+const WORD_FRINGE_MS = 120;
 /** How far Google's times can be from the truth: a slip, and a drift that grows. */
 const SLIP_MS = 700;
 const DRIFT = 0.08;
@@ -29,7 +31,7 @@ export const isWorthAsking = ({ speech }: Audio, hole: Span): boolean =>
 /** The stretches of speech that aligned words leave uncovered. */
 export function holesInAligned({ speech, bounds }: Audio, words: readonly Span[], seams: Seams): Span[] {
   return gapsIn(words, bounds).flatMap((gap) => {
-    const missed = within(speech, gap);
+    const missed = within(speech, gap).filter((span) => lengthOf(span) > WORD_FRINGE_MS);
     const atSeam = (seams.atStart && gap.startMs === 0) || (seams.atEnd && gap.endMs === bounds.endMs);
     return totalLength(missed) >= (atSeam ? SKIPPED_AT_SEAM_MS : SKIPPED_SPEECH_MS) ? spanOf(missed) : [];
   });

@@ -1,6 +1,6 @@
 import type { Project } from '@/types/project';
 import { AppError } from '@/utils/errors';
-import type { Google } from '../google/google';
+import type { Google } from '../google/createGoogle';
 import type { MediaEngine } from '../media/types';
 import { projectsOf } from '../projects/projects';
 import { settingsOf } from '../settings/settings';

@@ -102,7 +102,9 @@ function withoutLeap(anchors: number[], phrases: readonly TimedWord[], durationM
  */
 export function repairTimes(phrases: readonly TimedWord[], durationMs: number): TimedWord[] {
   if (!phrases.length) return [];
-  const anchors = withoutLeap(inOrder(phrases), phrases, durationMs);
+  const ordered = withoutLeap(inOrder(phrases), phrases, durationMs);
+  // A time that follows a bad one may be in order only by chance.
+  const anchors = ordered.filter((index, n) => n === 0 || ordered[n - 1] === index - 1);
   if (!anchors.length) return intoRange(share(phrases, 0, durationMs), durationMs);
 
   const firstMs = phrases[anchors[0]!]!.startMs;

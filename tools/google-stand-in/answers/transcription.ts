@@ -42,6 +42,8 @@ function dedicatedParts(heard: TimedWord[]): ReplyPart[] {
   }));
 }
 
+const lastWordBefore = ({ earlier }: Call) => earlier.flatMap(({ audio }) => audio?.words ?? []).at(-1) ?? '';
+
 export const responder: Responder = {
   matches: (call) => mediaOf(call) !== undefined,
 
@@ -70,6 +72,7 @@ export const responder: Responder = {
     }
 
     const phrases = spoil(estimated(phrasesOf(heard)), durationMs, fault);
+    if (fault === 'echo' && phrases[0]) phrases[0].text = `${lastWordBefore(call)} ${phrases[0].text}`;
     const { text, finishReason } = writeTranscript(phrases, fault);
     const middle = text.length >> 1;
     const thought = { text: 'Listening for the pauses.', thought: true };
