@@ -69,23 +69,25 @@ async function openProjectId(page, screen) {
   return address.exec(page.url())[1];
 }
 
-/** Reads a file of the only account that the browser holds, or writes it when `text` is given. */
-export const storedFile = (page, path, text?) =>
+/** Calls a method on the `records` or `files` of the only account that the browser holds. Files pass as text. */
+export const inStorage = (page, store, method, ...args) =>
   page.evaluate(
-    async ([path, text]) => {
+    async ([store, method, args]) => {
       const done = (request) =>
-        new Promise((resolve, reject) =>
-          Object.assign(request, { onsuccess: () => resolve(request.result), onerror: reject }),
-        );
-      const { name } = (await indexedDB.databases()).find(({ name }) =>
-        /^studio-files-(?!device)/.test(name),
-      );
-      const files = (await done(indexedDB.open(name))).transaction('files', 'readwrite').objectStore('files');
-      if (text === undefined) return (await done(files.get(path)))?.text();
-      await done(files.put(new Blob([text]), path));
+        new Promise((resolve, reject) => Object.assign(request, { onsuccess: () => resolve(request.result), onerror: reject }));
+      const { name } = (await indexedDB.databases()).find(({ name }) => name.match(`^studio-${store}-(?!device)`));
+      const db = await done(indexedDB.open(name));
+      if (store === 'files' && method === 'put') args[0] = new Blob([args[0]]);
+      const result = await done(db.transaction(store, 'readwrite').objectStore(store)[method](...args));
+      db.close();
+      return result instanceof Blob ? result.text() : result;
     },
-    [path, text],
+    [store, method, args],
   );
+
+/** Reads one of the account's files, or writes it when `text` is given. */
+export const storedFile = (page, path, text?) =>
+  text === undefined ? inStorage(page, 'files', 'get', path) : inStorage(page, 'files', 'put', text, path);
 
 export async function storedCaptions(page, projectId) {
   const text = await storedFile(page, `projects/${projectId}/captions.json`);
