@@ -5,7 +5,7 @@ import { button, choice, download, expect, transcribeVideos } from './app';
 /** From Home: transcribes a video, changes its first word, and downloads the MP4 and the SRT. */
 export async function captionVideo(page, video, { language = 'Mixed', fixedWord }) {
   await transcribeVideos(page, video, { language });
-  await button(page, 'Open').click({ timeout: 120_000 });
+  await button(page.getByTestId('job'), 'Open').click({ timeout: 120_000 });
 
   await page.getByTestId('caption-row').first().click();
   const field = page.getByLabel('Caption text', { exact: true });

@@ -34,21 +34,20 @@ function beginDrag({ session, selection, zoom, durationMs, newGesture }: Editor,
 }
 
 function dragGesture(editor: Editor, grip: Grip, lift: SharedValue<number>, scrub: PanGesture) {
-  let fromX = 0;
-  let drag: ReturnType<typeof beginDrag> | undefined;
+  const drag: { fromX: number; moveBy?: (points: number) => void } = { fromX: 0 };
   return (
     Gesture.Pan()
       .runOnJS(true)
       .minDistance(2)
       .blocksExternalGesture(scrub)
       // The grip moves with the finger, so distances are measured against the window.
-      .onBegin(({ absoluteX }) => (fromX = absoluteX))
+      .onBegin(({ absoluteX }) => (drag.fromX = absoluteX))
       .onStart(() => {
         haptic('light');
         lift.set(withSpring(1, motion.lively));
-        drag = beginDrag(editor, grip);
+        drag.moveBy = beginDrag(editor, grip);
       })
-      .onUpdate(({ absoluteX }) => drag?.(absoluteX - fromX))
+      .onUpdate(({ absoluteX }) => drag.moveBy?.(absoluteX - drag.fromX))
       .onFinalize(() => lift.set(withSpring(0, motion.lively)))
   );
 }

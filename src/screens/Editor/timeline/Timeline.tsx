@@ -21,23 +21,23 @@ import { zoomBy } from './zoom';
 const CLICK_AFTER_DRAG_MS = 150;
 
 function createGestures({ playback, zoom, goTo }: Editor) {
-  let fromMs = 0;
-  let draggedAt = 0;
+  // Reanimated's compiler copies the variables that gesture callbacks use, so what changes lives in an object.
+  const drag = { fromMs: 0, endedAt: 0 };
   const scrub = Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)
     .activeOffsetX([-8, 8])
     .onStart(() => {
       playback.pause();
-      fromMs = playback.timeMs.get();
-      draggedAt = Infinity;
+      drag.fromMs = playback.timeMs.get();
+      drag.endedAt = Infinity;
     })
-    .onUpdate(({ translationX }) => playback.seek(fromMs - translationX / zoom.get()))
-    .onEnd(() => (draggedAt = Date.now()));
+    .onUpdate(({ translationX }) => playback.seek(drag.fromMs - translationX / zoom.get()))
+    .onEnd(() => (drag.endedAt = Date.now()));
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .onChange(({ scaleChange }) => zoomBy(zoom, scaleChange));
-  const onTapWord = (word: Word) => Date.now() - draggedAt > CLICK_AFTER_DRAG_MS && goTo(word);
+  const onTapWord = (word: Word) => Date.now() - drag.endedAt > CLICK_AFTER_DRAG_MS && goTo(word);
   return { scrub, gesture: Gesture.Simultaneous(scrub, pinch), onTapWord };
 }
 
