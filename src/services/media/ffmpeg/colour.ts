@@ -44,7 +44,7 @@ export const toRgbFilter = (colour: Colour): string =>
 
 /** Turns drawn RGB into the video's own YUV. Left alone, FFmpeg would use BT.601 and shift every colour. */
 export const fromRgbFilter = (colour: Colour, pixelFormat: string): string =>
-  `scale=out_color_matrix=${SCALER_NAMES[colour.matrix]}:out_range=tv:flags=bilinear,format=${pixelFormat}`;
+  `scale=out_color_matrix=${SCALER_NAMES[colour.matrix]}:out_range=tv:flags=area,format=${pixelFormat}`;
 
 export const colourTagArgs = ({ matrix, primaries, transfer }: Colour): string[] => [
   ...['-color_range', 'tv', '-colorspace', matrix],

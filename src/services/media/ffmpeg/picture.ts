@@ -7,6 +7,7 @@ import type { Stream } from './streams';
 import { hdrTransferOf, toneMapFilters, toneMapTable } from './toneMap';
 
 type Frame = Pick<OutputPlan, 'width' | 'height' | 'picture'>;
+type Depth = '' | '10le';
 
 /** Filters that turn a decoded, upright video into limited-range yuv420p with square pixels, and its colour. */
 export interface Picture {
@@ -14,21 +15,25 @@ export interface Picture {
   colour: Colour;
 }
 
-/** An odd side is padded in 4:4:4, since `pad` would first crop 4:2:0 to an even size. */
-function fitFilters(video: Stream, { width, height, picture }: Frame, depth: '' | '10le'): string[] {
-  const matrix = isRgb(video) ? ':out_color_matrix=bt709' : '';
-  const scale = `scale=${picture.width}:${picture.height}:in_range=${rangeOf(video)}:out_range=tv${matrix}`;
+/** Repeats the last row or column of an odd picture. This needs 4:4:4: `pad` would first crop 4:2:0 to even. */
+export function paddingFilters({ width, height, picture }: Frame, depth: Depth = ''): string[] {
   const [right, bottom] = [width - picture.width, height - picture.height];
-  const padding = [
+  if (!right && !bottom) return [];
+  return [
     `format=yuv444p${depth}`,
     `pad=${width}:${height}`,
     `fillborders=right=${right}:bottom=${bottom}:mode=smear`,
   ];
-  // Frames carry their rotation and HDR levels, which no longer hold and which FFmpeg 7 would write out again.
+}
+
+function fitFilters(video: Stream, frame: Frame, depth: Depth): string[] {
+  const { width, height } = frame.picture;
+  const matrix = isRgb(video) ? ':out_color_matrix=bt709' : '';
   return [
+    // Frames carry their rotation and HDR levels, which no longer hold and which FFmpeg 7 would write out again.
     'sidedata=mode=delete',
-    scale,
-    ...(right || bottom ? padding : []),
+    `scale=${width}:${height}:in_range=${rangeOf(video)}:out_range=tv${matrix}`,
+    ...paddingFilters(frame, depth),
     `format=yuv420p${depth}`,
     'setsar=1',
   ];

@@ -17,6 +17,8 @@ const GRID = Array.from({ length: STEPS + 1 }, (_, index) => index * STEP);
 
 /** How much a mid-tone's chroma grows. */
 const CHROMA_GAIN = { hlg: 1.4, pq: 2.4 };
+/** Real colours fill only the middle of chroma's range, so the table spends its entries there. */
+const CHROMA_ZOOM = { hlg: 1.4, pq: 2 };
 const REDUCTION = 4;
 
 /** Dolby Vision from phones carries an ordinary HLG or PQ picture, and says which. */
@@ -40,9 +42,10 @@ function buildTable(transfer: HdrTransfer): string {
   const share = (change: number) => (clamp(512.5 + change, 0, 1023) / 1023).toFixed(4);
   const lines = [`LUT_3D_SIZE ${GRID.length}`];
   // The planes Y, U and V pose as G, B and R, and a cube file's red runs fastest.
-  for (const u of GRID) {
+  const chromas = GRID.map((code) => 512 + (code - 512) / CHROMA_ZOOM[transfer]);
+  for (const u of chromas) {
     GRID.forEach((y, index) => {
-      for (const v of GRID) {
+      for (const v of chromas) {
         const [luma, cb, cr] = mapCodes(transfer, y, u, v);
         lines.push(`${share(cr - gained(v))} ${share(luma - grey[index]!)} ${share(cb - gained(u))}`);
       }
@@ -65,13 +68,16 @@ function greyExpression(transfer: HdrTransfer): string {
   return [grey[0]! + 0.5, ...ramps].join('+');
 }
 
+const chromaTimes = (factor: number) =>
+  ['u', 'v'].map((plane) => `${plane}='clip(512.5+(val-512)*${factor},0,1023)'`).join(':');
+
 const relabelPlanes = (format: string) => `mergeplanes=map1p=1:map2p=2:format=${format}`;
 
 /** Takes yuv420p10le of an even size, and gives BT.709 yuv420p. */
 export function toneMapFilters(transfer: HdrTransfer, tablePath: string, { width, height }: Size): string {
-  const chroma = `'clip(512.5+(val-512)*${CHROMA_GAIN[transfer]},0,1023)'`;
   const correction = [
     `scale=${Math.ceil(width / REDUCTION)}:${Math.ceil(height / REDUCTION)}:flags=area,format=yuv444p10le`,
+    `lutyuv=y=val:${chromaTimes(CHROMA_ZOOM[transfer])}`,
     relabelPlanes('gbrp10le'),
     `lut3d=file=${filterValue(tablePath)}`,
     relabelPlanes('yuv444p10le'),
@@ -80,7 +86,7 @@ export function toneMapFilters(transfer: HdrTransfer, tablePath: string, { width
   return [
     'split[hdrSmall][hdrFull]',
     `[hdrSmall]${correction.join(',')}[correction]`,
-    `[hdrFull]lutyuv=y='${greyExpression(transfer)}':u=${chroma}:v=${chroma},scale,format=yuv420p[rough]`,
+    `[hdrFull]lutyuv=y='${greyExpression(transfer)}':${chromaTimes(CHROMA_GAIN[transfer])},scale,format=yuv420p[rough]`,
     '[correction][rough]blend=all_mode=grainmerge',
   ].join(';');
 }

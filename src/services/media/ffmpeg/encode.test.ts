@@ -1,0 +1,242 @@
+import { execFileSync } from 'node:child_process';
+import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { colourDistance, decodeFrames, inspect, pixelAt } from '../../../../tests/support/frames';
+import { ffmpeg, makeFile, makeVideo, scratchFolder } from '../../../../tests/support/videos';
+import { desktopMedia, localFile } from '../../../../tools/ffmpeg/desktopMedia';
+import { desktopRunner, programPath } from '../../../../tools/ffmpeg/desktopRunner';
+import { pathOf } from './args';
+import { ENCODERS } from './encoders';
+import { createFFmpegEngine } from './engine';
+import { burn, numberedSprites, timingFaults } from './testing/burns';
+
+const clip = (options) =>
+  makeVideo({ width: 160, height: 96, seconds: 1, background: 'pattern', ...options });
+let source;
+beforeAll(() => void (source = clip()));
+
+/** A desktop runner whose encodes go through `intercept(args, start, attempt)`. */
+function rigged(intercept, encoders = ENCODERS.desktop) {
+  const folder = scratchFolder();
+  const real = desktopRunner(folder);
+  let attempt = 0;
+  const start = (program, args, onProgress) =>
+    program === 'ffmpeg'
+      ? intercept(args, (changed) => real.start(program, changed, onProgress), attempt++)
+      : real.start(program, args, onProgress);
+  return { runner: { ...real, encoders, start }, left: () => readdirSync(folder), attempts: () => attempt };
+}
+
+const ended = (exitCode, log = '') => ({
+  finished: Promise.resolve({ exitCode, log }),
+  write: async () => false,
+  endInput() {},
+  stop() {},
+});
+
+const editGraph = (args, filter) =>
+  args.map((arg) => arg.replace(/\[out\]$/, (end) => (arg === end ? end : `,${filter}${end}`)));
+
+const hasX264 = execFileSync(programPath('ffmpeg'), ['-v', 'error', '-encoders']).includes('libx264');
+
+/** The phone's table with the chip swapped for software, so that everything else about its arguments runs. */
+const asSoftware = (args) => {
+  const at = args.indexOf('h264_mediacodec');
+  const name = hasX264 ? 'libx264' : 'libopenh264';
+  return args.flatMap((arg, index) => (index === at ? name : /^(-bitrate_mode|vbr)$/.test(arg) ? [] : arg));
+};
+
+describe('falling back', () => {
+  test.each(['android', 'ios'])('with no working chip, %s ends on MPEG-4 and says so', async (platform) => {
+    const { runner, left, attempts } = rigged((args, start) => start(args), ENCODERS[platform]);
+    const { path, lastResortEncoder } = await burn(source, numberedSprites(), { runner });
+    expect([attempts(), lastResortEncoder, inspect(path).video.codec_name]).toEqual([3, true, 'mpeg4']);
+    expect(timingFaults(source, path)).toEqual([]);
+    expect(left()).toHaveLength(1);
+  });
+
+  test("the phone's first choice is NV12, with a bit rate and a key-frame interval", async () => {
+    let asked;
+    const { runner, attempts } = rigged((args, start) => start(asSoftware((asked = args))), ENCODERS.android);
+    const { path, lastResortEncoder } = await burn(source, numberedSprites(), { runner });
+    expect(asked.join(' ')).toMatch(/format=nv12\[out\].* -b:v 400000 .*-g 60 /);
+    expect([attempts(), lastResortEncoder]).toEqual([1, false]);
+    expect(timingFaults(source, path)).toEqual([]);
+  });
+
+  test.each([
+    ['fails', () => ended(1)],
+    ['writes no file', () => ended(0)],
+    ['writes no frames', (args, start) => start(editGraph(args, 'select=0'))],
+    ['drops a frame', (args, start) => start(editGraph(args, "select='n-7'"))],
+    ['writes another size', (args, start) => start(editGraph(args, 'pad=176:96'))],
+    ['loses the sound', (args, start) => start([...args.slice(0, -1), '-an', args.at(-1)])],
+  ])('an encoder that %s gives way to the next', async (_, misbehave) => {
+    const { runner, left, attempts } = rigged(
+      (args, start, attempt) =>
+        (attempt === 0 ? misbehave : () => start(asSoftware(args)))(asSoftware(args), start),
+      ENCODERS.android,
+    );
+    const { path, lastResortEncoder } = await burn(source, numberedSprites(), { runner });
+    expect([attempts(), lastResortEncoder, left().length]).toEqual([2, false, 1]);
+    expect(timingFaults(source, path)).toEqual([]);
+  });
+
+  test('an encoder that hangs, and cannot even be stopped, gives way to the next', async () => {
+    const never = new Promise(() => {});
+    const hang = () => {
+      jest.advanceTimersByTime(61_000);
+      return never;
+    };
+    jest.useFakeTimers({ doNotFake: ['setTimeout', 'clearTimeout', 'setImmediate', 'nextTick'] });
+    try {
+      const { runner } = rigged((args, start, attempt) =>
+        attempt ? start(args) : { ...ended(0), finished: never, write: hang },
+      );
+      expect(timingFaults(source, (await burn(source, numberedSprites(), { runner })).path)).toEqual([]);
+    } finally {
+      jest.useRealTimers();
+    }
+  });
+
+  test('when every encoder fails, nothing is left', async () => {
+    const { runner, left } = rigged((args, start) => start(editGraph(args, 'select=0')));
+    await expect(burn(source, undefined, { runner })).rejects.toThrow('media.errors.encodeFailed');
+    expect(left()).toEqual([]);
+  });
+
+  test('a full disk is reported at once', async () => {
+    const { runner, attempts } = rigged(() => ended(1, 'Error writing trailer: No space left on device'));
+    await expect(burn(source, undefined, { runner })).rejects.toThrow('media.errors.noSpace');
+    expect(attempts()).toBe(1);
+  });
+});
+
+describe('stopping', () => {
+  async function stoppedAt(interrupt) {
+    let run;
+    const { runner, left } = rigged((args, start) => (run = start(args)));
+    const sprites = numberedSprites();
+    const controller = new AbortController();
+    const render = (timeMs) => {
+      if (timeMs > 400) interrupt(controller);
+      return sprites.render(timeMs);
+    };
+    const error = await burn(source, { ...sprites, render }, { runner, signal: controller.signal }).catch(
+      (thrown) => thrown,
+    );
+    expect(left()).toEqual([]);
+    expect((await run.finished).exitCode).not.toBe(0);
+    expect(Math.max(...sprites.drawnAt)).toBeLessThan(470);
+    return error;
+  }
+
+  test('cancelling ends FFmpeg and the drawing, and leaves nothing', async () => {
+    expect((await stoppedAt((controller) => controller.abort())).name).toBe('AbortError');
+  });
+
+  test('so does a failure to draw, which no other encoder would cure', async () => {
+    const fail = () => {
+      throw new Error('no surface');
+    };
+    expect((await stoppedAt(fail)).message).toBe('no surface');
+  });
+});
+
+test('progress only rises, whatever times FFmpeg reports, and reaches 1 once the file is checked', async () => {
+  const real = desktopRunner(scratchFolder());
+  const start = (program, args, onProgress) => {
+    if (program === 'ffmpeg') [-40, 500, NaN, 250, 9000].forEach(onProgress);
+    return real.start(program, args, () => {});
+  };
+  const shares = [];
+  await burn(source, undefined, {
+    runner: { ...real, start, encoders: ENCODERS.desktop.slice(-1) },
+    onProgress: (share) => shares.push(share),
+  });
+  expect(shares).toEqual([0.49, 0.98, 1]);
+});
+
+describe('bad input', () => {
+  const written = (name, content) => {
+    const path = join(scratchFolder(), name);
+    writeFileSync(path, content);
+    return path;
+  };
+
+  test.each([
+    ['an empty file', () => written('a.mp4', '')],
+    ['text', () => written('a.txt', 'not a video\n'.repeat(500))],
+    ['a photo', () => makeFile('a.jpg', ['-i', source, '-frames:v', '1'])],
+    ['sound alone', () => makeFile('a.m4a', ['-i', source, '-vn'])],
+    [
+      'sound with cover art',
+      () =>
+        makeFile('a.mp4', [
+          '-i',
+          source,
+          '-c:v',
+          'mjpeg',
+          '-frames:v',
+          '1',
+          '-disposition:v',
+          'attached_pic',
+        ]),
+    ],
+    [
+      'a playlist that names another file',
+      () => {
+        const path = written('list.mp4', "ffconcat version 1.0\nfile 'other.mp4'\n");
+        copyFileSync(source, join(path, '../other.mp4'));
+        return path;
+      },
+    ],
+    ['a recording that lost its index', () => written('a.mp4', readFileSync(source).subarray(0, 20_000))],
+  ])('%s is an unsupported video', async (_, make) => {
+    await expect(desktopMedia.probe(localFile(make()))).rejects.toThrow('media.errors.unsupported');
+  });
+
+  test('a download that broke off is refused, not exported short', async () => {
+    const whole = readFileSync(clip({ seconds: 3, args: ['-movflags', '+faststart'] }));
+    await expect(burn(written('a.mp4', whole.subarray(0, whole.length / 2)))).rejects.toThrow(
+      'media.errors.damaged',
+    );
+  });
+
+  test('a few frames that do not decode cost only themselves', async () => {
+    const bytes = readFileSync(clip({ audio: false, args: ['-g', '5'] }));
+    const { path, lastResortEncoder } = await burn(
+      written('a.mp4', bytes.fill(0, bytes.length >> 1, (bytes.length >> 1) + 6000)),
+    );
+    expect(lastResortEncoder).toBe(false);
+    expect(Number(inspect(path).video.nb_frames)).toBeGreaterThan(20);
+    expect(Number(inspect(path).video.nb_frames)).toBeLessThan(30);
+  });
+
+  test('a recording that states no length is measured', async () => {
+    const streamed = written(
+      'a.mkv',
+      ffmpeg(['-i', source, '-an', '-c', 'copy', '-live', '1', '-f', 'matroska', '-']),
+    );
+    expect((await desktopMedia.probe(localFile(streamed))).durationMs).toBe(1000);
+  });
+});
+
+test('drawn frames become a silent video of their colours', async () => {
+  const colours = [
+    [200, 30, 30],
+    [30, 200, 30],
+    [30, 30, 200],
+  ];
+  const pixels = new Uint8Array(65 * 48 * 4);
+  const frame = (index) => pixels.map((_, at) => [...colours[index], 255][at % 4]);
+  const media = createFFmpegEngine(desktopRunner(scratchFolder()));
+  const { file } = await media.encodeFrames({ width: 65, height: 48, frameCount: 3, frameRate: 30, frame });
+  const frames = decodeFrames(pathOf(file));
+  expect(inspect(pathOf(file)).streams).toMatchObject([
+    { codec_name: 'h264', width: 66, height: 48, nb_frames: '3' },
+  ]);
+  expect(
+    Math.max(...frames.map((shown, index) => colourDistance(pixelAt(shown, 64, 24), colours[index]))),
+  ).toBeLessThan(10);
+});
