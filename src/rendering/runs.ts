@@ -4,12 +4,14 @@ export interface Run {
 }
 
 // ©, ® and ™ are emoji only when a variation selector asks for it.
-const PICTOGRAPH = /(?![©®™](?!\uFE0F))\p{Extended_Pictographic}|\p{Regional_Indicator}|[\d#*]\uFE0F?\u20E3/u;
-const EMOJI = `(?:(?:${PICTOGRAPH.source})(?:\\u200D|\\uFE0F|\\p{Emoji_Modifier}|[\\u{E0020}-\\u{E007F}])*)+`;
+const PICTOGRAPH =
+  '(?![©®™](?!\\uFE0F))\\p{Extended_Pictographic}|\\p{Regional_Indicator}|[\\d#*]\\uFE0F?\\u20E3';
+const EMOJI = `(?:(?:${PICTOGRAPH})(?:\\u200D|\\uFE0F|\\p{Emoji_Modifier}|[\\u{E0020}-\\u{E007F}])*)+`;
 const SINHALA = '[\\u0D80-\\u0DFF][\\u0D80-\\u0DFF\\u200C\\u200D]*';
+const ANY_EMOJI = new RegExp(PICTOGRAPH, 'u');
 const SPECIAL_RUN = new RegExp(`(${EMOJI})|${SINHALA}`, 'gu');
 
-export const hasEmoji = (text: string): boolean => PICTOGRAPH.test(text);
+export const hasEmoji = (text: string): boolean => ANY_EMOJI.test(text);
 
 /** Cuts text where its font changes. A joiner stays with the letters or emoji that it joins. */
 export function splitRuns(text: string): Run[] {

@@ -12,8 +12,8 @@ export const EM = 100;
 const UNBOUNDED_WIDTH = 1_000_000;
 const MOST_CACHED_MEASURES = 4000;
 const EMOJI_SCALE = 0.95;
-/** A user's font may have long swashes. The built-in ones only lean a little. */
-const OVERHANG = { bundled: 0.25, added: 0.8 };
+/** A user's font may have long swashes. The built-in ones are known to need less room. */
+const ROOM = { bundled: { overhang: 0.25, below: 0.36 }, added: { overhang: 0.8, below: 0.9 } };
 
 export type FontChoice = Pick<CaptionStyle, 'sinhalaFontId' | 'englishFontId'>;
 
@@ -41,10 +41,11 @@ export function createShaper(Skia: SkiaApi, typefaces: ReadonlyMap<string, SkTyp
     const font = Skia.Font(typeface, EM);
     const { bounds, ascent, descent } = font.getMetrics();
     font.dispose();
+    const room = isBundledFontId(id) ? ROOM.bundled : ROOM.added;
     extents.set(id, {
-      overhang: isBundledFontId(id) ? OVERHANG.bundled : OVERHANG.added,
+      overhang: room.overhang,
       above: clamp(-(bounds?.y ?? ascent) / EM, 0.8, 1.5),
-      below: clamp((bounds ? bounds.y + bounds.height : descent) / EM, 0.2, 0.9),
+      below: clamp((bounds ? bounds.y + bounds.height : descent) / EM, 0.2, room.below),
     });
   }
 

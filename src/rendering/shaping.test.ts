@@ -77,6 +77,13 @@ it('takes letters that a font lacks from the fallback', () => {
   );
 });
 
+it.each(BUNDLED_FONTS.filter(({ script }) => script === 'latin'))(
+  '$id clips no tall or deep letter',
+  async ({ id }) => {
+    expect(await shapingFaults(id, ['jÅgQy', '(Éf)'])).toEqual([]);
+  },
+);
+
 it('draws every bundled font differently, and a missing one as the fallback', () => {
   const drawn = (style) => preview(renderer, caption('Hello ලංකා'), lookWith('classic', style), 0);
   const counts = BUNDLED_FONTS.map(({ id, script }) => {

@@ -37,7 +37,7 @@ export function sampleSegment(text: string): Segment {
 
 export const FONT_SAMPLES = {
   sinhala: { short: 'ආයුබෝවන්\nශ්‍රී ලංකා', long: 'ආයුබෝවන් ශ්‍රී ලංකාව' },
-  latin: { short: 'Hello\nSri Lanka', long: 'Captions that pop 123' },
+  latin: { short: 'Hello\nSri Lanka', long: 'Hello Sri Lanka' },
 };
 
 const SMART_SAMPLES: Record<string, string> = {

@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fontLicence } from '@/assets/fonts';
-import { EMOJI_FONT_ID, FALLBACK_FONT_IDS, isBundledFontId, type BundledFontId } from '@/captions/styles/fonts';
+import {
+  EMOJI_FONT_ID,
+  FALLBACK_FONT_IDS,
+  isBundledFontId,
+  type BundledFontId,
+} from '@/captions/styles/fonts';
 import { AppText, Button, Card, IconButton, Screen, Sheet } from '@/components';
 import { AddFontButton } from '@/components/captions/AddFontButton';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
@@ -13,7 +18,12 @@ import { fontsOf } from '@/services/fonts/fonts';
 import { FontRow } from './FontRow';
 
 /** The licences are wrapped for a terminal, which looks ragged on a phone. */
-const unwrapped = (text: string) => text.replace(/\r/g, '').replace(/-{5,}/g, '').replace(/([a-z,;]) ?\n(?=\S)/g, '$1 ');
+const unwrapped = (text: string) =>
+  text
+    .replace(/\r/g, '')
+    .replace(/-{5,}/g, '')
+    .replace(/\n{3,}/g, '\n\n')
+    .replace(/([a-z,;]) ?\n(?=\S)/g, '$1 ');
 
 export function FontsScreen() {
   const { t } = useTranslation();
@@ -79,7 +89,12 @@ export function FontsScreen() {
       <AppText variant="small" color="textMuted">
         {t('fonts.credits')}
       </AppText>
-      <Button compact variant="plain" label={t('fonts.licence', { name: 'Twemoji' })} onPress={() => setLicensed({ id: EMOJI_FONT_ID, name: 'Twemoji' })} />
+      <Button
+        compact
+        variant="plain"
+        label={t('fonts.licence', { name: 'Twemoji' })}
+        onPress={() => setLicensed({ id: EMOJI_FONT_ID, name: 'Twemoji' })}
+      />
       {licensed && (
         <Sheet title={t('fonts.licence', { name: licensed.name })} onClose={() => setLicensed(undefined)}>
           <AppText variant="small" color="textSoft" selectable>
