@@ -4,7 +4,14 @@ import { defineConfig } from 'eslint/config';
 import globals from 'globals';
 import ts from 'typescript-eslint';
 
-const TESTS = ['**/*.test.{ts,tsx}', '**/*.corpus.ts', '**/testing/**', 'tests/**', 'e2e/**'];
+const TESTS = [
+  '**/*.test.{ts,tsx}',
+  '**/*.corpus.ts',
+  '**/testing/**',
+  'tests/**',
+  'e2e/**',
+  'bench/browser/**',
+];
 
 /** The folders of `src/`, lowest first. A folder imports only from those before it. */
 const LAYERS = [

@@ -24,6 +24,7 @@ module.exports = defineConfig({
   projects: [
     { name: 'app', testDir: 'e2e', testIgnore: '**/corpus/**' },
     { name: 'corpus', testDir: 'e2e/corpus' },
+    { name: 'bench', testDir: 'bench/browser', timeout: 900_000 },
   ],
   webServer: {
     command: 'npm start -- --stand-in',

@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { copyFileSync, existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 
 export const EXPO_CLI = require.resolve('expo/bin/cli');
 /** Expo then calls no server, downloads no debugger and announces nothing on the network. */
@@ -12,6 +12,8 @@ export const EXPO_ENV = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
+export const WEB_BUILD = resolve('.cache/web');
+
 const INPUTS = [
   'src',
   'contract',
@@ -19,6 +21,7 @@ const INPUTS = [
   'public/index.html',
   'index.web.ts',
   'app.config.ts',
+  'tools/fonts',
   'package-lock.json',
 ];
 
@@ -28,7 +31,7 @@ export const filesUnder = (path: string): string[] =>
 function inputsHash(): string {
   const hash = createHash('sha256');
   for (const file of INPUTS.filter(existsSync).flatMap(filesUnder)) {
-    if (!/\.(test|corpus)\./.test(file)) hash.update(file).update(readFileSync(file));
+    if (!/\.(test|corpus)\.|generated/.test(file)) hash.update(file).update(readFileSync(file));
   }
   return hash.digest('hex');
 }
@@ -37,12 +40,12 @@ function inputsHash(): string {
 export const copyCanvasKit = (): void =>
   copyFileSync(require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm'), 'public/canvaskit.wasm');
 
-/** Exports the web app into `folder`, unless it is already there for this source. */
-export function buildWeb(folder: string): void {
-  const [stamp, hash] = [`${folder}.hash`, inputsHash()];
-  if (existsSync(folder) && existsSync(stamp) && readFileSync(stamp, 'utf8') === hash) return;
+/** Exports the web app, unless it is already there for this source. */
+export function buildWeb(): void {
+  const [stamp, hash] = [`${WEB_BUILD}.hash`, inputsHash()];
+  if (existsSync(WEB_BUILD) && existsSync(stamp) && readFileSync(stamp, 'utf8') === hash) return;
   copyCanvasKit();
-  const args = [EXPO_CLI, 'export', '--platform', 'web', '--output-dir', folder];
+  const args = [EXPO_CLI, 'export', '--platform', 'web', '--output-dir', WEB_BUILD];
   const { status, stdout } = spawnSync(process.execPath, args, {
     env: EXPO_ENV,
     stdio: ['ignore', 'pipe', 2],

@@ -1,19 +1,16 @@
 import { rmSync, writeFileSync } from 'node:fs';
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { createWebServer, type PageSettings } from '../../server/web/webServer';
-import { buildWeb, copyCanvasKit, EXPO_CLI, EXPO_ENV } from '../build/webBuild';
+import { buildWeb, copyCanvasKit, EXPO_CLI, EXPO_ENV, WEB_BUILD } from '../build/webBuild';
 import { startGoogleStandIn } from '../google-stand-in/server';
 import { startLocalIssuer } from '../local-issuer/issuer';
 import { freePort, LOOPBACK, runAlongside, startBackend, untilAnswering } from './backend';
 
-const BUILD = resolve('.cache/web');
-
 async function serveBuild(port: number, settings: PageSettings) {
   console.log('Building the web app. The first time takes a minute or two.');
-  buildWeb(BUILD);
+  buildWeb();
   await untilAnswering(`${settings.apiUrl}/health`);
-  await (await createWebServer(BUILD, settings)).listen({ port, host: LOOPBACK });
+  await (await createWebServer(WEB_BUILD, settings)).listen({ port, host: LOOPBACK });
 }
 
 /** Metro serves the source as it changes, to the browser and to a phone's development build. */
