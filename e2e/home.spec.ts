@@ -1,10 +1,22 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, rmSync } from 'node:fs';
 import { makeVideo } from '../tests/support/videos';
-import { button, expect, inStorage, openSample, pickFiles, startAsNewUser, storedFile, test } from './support/app';
+import {
+  addVideo,
+  button,
+  expect,
+  inStorage,
+  openSample,
+  pickFiles,
+  startAsNewUser,
+  storedFile,
+  test,
+} from './support/app';
 
 test.beforeEach(({ page }) => startAsNewUser(page));
 
-test('New project names each shape, refuses what is no video, and offers typed captions without audio', async ({ page }) => {
+test('New project names each shape, refuses what is no video, and offers typed captions without audio', async ({
+  page,
+}) => {
   const file = (name, options) => ({ name, mimeType: 'video/mp4', buffer: readFileSync(makeVideo(options)) });
   await pickFiles(page, button(page, 'New project'), [
     file('tall.mp4', { width: 356, height: 400 }),
@@ -12,7 +24,13 @@ test('New project names each shape, refuses what is no video, and offers typed c
     file('silent.mp4', { width: 444, height: 400, audio: false }),
     { name: 'notes.mp4', mimeType: 'video/mp4', buffer: Buffer.from('not a video') },
   ]);
-  for (const text of ['Portrait · 356×400', 'Square · 440×400', 'Landscape · 444×400', 'This video has no audio', 'Unsupported video']) {
+  for (const text of [
+    'Portrait · 356×400',
+    'Square · 440×400',
+    'Landscape · 444×400',
+    'This video has no audio',
+    'Unsupported video',
+  ]) {
     await expect(page.getByText(text)).toBeVisible();
   }
   await expect(button(page, 'Transcribe')).toBeDisabled();
@@ -22,13 +40,23 @@ test('New project names each shape, refuses what is no video, and offers typed c
   await expect(page.getByTestId('project-card')).toHaveCount(3);
 });
 
+test('a project keeps its video when the picked file is gone', async ({ page }) => {
+  const video = makeVideo();
+  const id = await addVideo(page, video);
+  rmSync(video);
+  expect(await storedFile(page, `projects/${id}/video.mp4`)).toContain('ftyp');
+});
+
 test('a video dropped on any screen starts a new project', async ({ page }) => {
   await openSample(page);
-  await page.evaluate((bytes) => {
-    const dataTransfer = new DataTransfer();
-    dataTransfer.items.add(new File([new Uint8Array(bytes)], 'from WhatsApp.mp4'));
-    dispatchEvent(new DragEvent('drop', { dataTransfer }));
-  }, [...readFileSync(makeVideo())]);
+  await page.evaluate(
+    (bytes) => {
+      const dataTransfer = new DataTransfer();
+      dataTransfer.items.add(new File([new Uint8Array(bytes)], 'from WhatsApp.mp4'));
+      dispatchEvent(new DragEvent('drop', { dataTransfer }));
+    },
+    [...readFileSync(makeVideo())],
+  );
   await expect(page.getByRole('dialog').getByText('from WhatsApp.mp4')).toBeVisible();
 });
 
@@ -41,7 +69,10 @@ test('a project can be renamed, and deleting it frees all it held', async ({ pag
   await button(page, 'Save').click();
   await button(page, 'Options for ගාල්ල <b>trip</b>').click();
   await button(page, 'Delete').click();
-  await page.getByRole('dialog', { name: /^Delete/ }).getByRole('button', { name: 'Delete' }).click();
+  await page
+    .getByRole('dialog', { name: /^Delete/ })
+    .getByRole('button', { name: 'Delete' })
+    .click();
   await expect(page.getByText('No projects yet — pick a video')).toBeVisible();
   await expect.poll(() => inStorage(page, 'files', 'getAllKeys')).toEqual([]);
 });
@@ -63,7 +94,10 @@ test('the page may not connect to any other server', async ({ page, baseURL }) =
     (url) =>
       new Promise((resolve) => {
         addEventListener('securitypolicyviolation', (event) => resolve(event.effectiveDirective));
-        fetch(url, { mode: 'no-cors' }).then(() => resolve('allowed'), () => undefined);
+        fetch(url, { mode: 'no-cors' }).then(
+          () => resolve('allowed'),
+          () => undefined,
+        );
       }),
     elsewhere,
   );

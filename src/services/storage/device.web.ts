@@ -39,6 +39,15 @@ function browserRecords(scope: string): KeyValues {
   };
 }
 
+/** More than a private window can store. */
+const DISK_ONLY_BYTES = 2 ** 31;
+
+/** A private window keeps a stored Blob as a link to its file, which can vanish. Streaming makes a real copy. */
+const detached = async (blob: Blob) =>
+  new Blob([blob.size < DISK_ONLY_BYTES ? await new Response(blob.stream()).blob() : blob], {
+    type: blob.type,
+  });
+
 function browserFiles(scope: string): FileStore {
   const db = createStore(`studio-files-${scope}`, 'files');
   const urls = new Map<string, string>();
@@ -73,8 +82,7 @@ function browserFiles(scope: string): FileStore {
       // Without this the browser may clear the projects when the disk runs low.
       void navigator.storage.persist();
       const blob = source.blob ?? (await (await fetch(source.uri)).blob());
-      // A stored File may be kept as a link to the original; a plain Blob is copied.
-      await put(path, new Blob([blob], { type: blob.type }));
+      await put(path, await explainingFailure(() => detached(blob)));
       if (how === 'move') URL.revokeObjectURL(source.uri);
     },
     async list(folder) {
