@@ -4,6 +4,7 @@ import { buyPro, newEmail, signIn, skipKey } from './support/signIn';
 async function openStyles(page) {
   await openSample(page);
   await choice(page, 'Style').click();
+  await choice(page, 'Smart').click();
 }
 
 test('Pro bought on one device unlocks Pro styles on another', async ({ page: deviceA, browser }) => {

@@ -32,13 +32,17 @@ async function newDevice(email = newEmail(), timeoutMs?) {
   const device = {
     email,
     network,
+    timeZone: zoneAtNoon(),
     diskOf: (scope) => disks.get(scope) ?? disks.set(scope, memoryDisk()).get(scope),
     requestIdToken: jest.fn(() => issuer.idToken(device.email)),
     /** Starts the app on what the device has stored. Twice without a pause is two tabs. */
     async launch() {
       const backend = createBackend({ baseUrl: network.url, timeoutMs });
       const accounts = createAccounts({
-        backend: { ...backend, signIn: (request) => backend.signIn({ ...request, timeZone: zoneAtNoon() }) },
+        backend: {
+          ...backend,
+          signIn: (request) => backend.signIn({ ...request, timeZone: request.timeZone && device.timeZone }),
+        },
         openStorage: (scope) => memoryWorkspace(device.diskOf(scope)),
         newId: randomUUID,
         requestIdToken: device.requestIdToken,
@@ -92,6 +96,12 @@ describe('signing in', () => {
     await Promise.all([accounts.signIn(), accounts.signIn()]);
     expect(device.requestIdToken).toHaveBeenCalledTimes(2);
     expect(accounts.get()).toMatchObject({ status: 'signedIn', account: { email: device.email } });
+  });
+
+  it('works from a time zone that the server does not know', async () => {
+    const accounts = await Object.assign(await newDevice(), { timeZone: 'GMT+05:30' }).launch();
+    await accounts.signIn();
+    expect(accounts.get().status).toBe('signedIn');
   });
 
   it('carries on, with its plan, when the server is down at launch', async () => {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { type Account, accountSchema } from '@contract/api';
-import { isTimeZone } from '@contract/days';
 import type { Backend } from '@/api/backend/client';
+import { failedWith } from '@/api/backend/errors';
 import { logFailure } from '@/utils/log';
 import { createStore } from '@/utils/store';
 import { planOf } from '../plan/plan';
@@ -39,10 +39,14 @@ const SIGNED_OUT: AccountState = {
   sessionExpired: false,
 };
 
-function deviceTimeZone(): string | undefined {
-  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-  return isTimeZone(timeZone) ? timeZone : undefined;
-}
+/** A time zone that the server does not know must not keep the user out. */
+const startSession = (backend: Backend, idToken: string) =>
+  backend
+    .signIn({ idToken, timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone })
+    .catch((error: unknown) => {
+      if (failedWith(error, 'bad_request')) return backend.signIn({ idToken });
+      throw error;
+    });
 
 /** Who is signed in on this device, and their workspace. Starting needs no server, and tabs stay in step. */
 export function createAccounts({ backend, openStorage, newId, requestIdToken }: Dependencies) {
@@ -118,8 +122,7 @@ export function createAccounts({ backend, openStorage, newId, requestIdToken }: 
   }
 
   async function signIn() {
-    const idToken = await requestIdToken();
-    const { token, account } = await backend.signIn({ idToken, timeZone: deviceTimeZone() });
+    const { token, account } = await startSession(backend, await requestIdToken());
     await wiping;
     await storageOf(account.id).secrets.set(SESSION_SECRET, token, { remember: true });
     await device.update((was) => ({
