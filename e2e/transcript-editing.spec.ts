@@ -160,6 +160,8 @@ test('in an hour of captions few rows are mounted, and the next unsure word is o
   page,
 }) => {
   await openTranscript(page, {
+    seconds: 3590,
+    audio: false,
     captions() {
       const hour = hourOfCaptions();
       Object.assign(hour.segments[900].words[0], { text: 'far', script: 'latin', unsure: true });

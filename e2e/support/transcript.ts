@@ -8,12 +8,12 @@ export const row = (page, text) => rows(page).filter({ hasText: text });
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 /**
- * A new user on Transcript review, with a video of 12 s of mixed speech. `captions` makes the project's
+ * A new user on Transcript review, with a video that opens with 12 s of mixed speech. `captions` makes the project's
  * captions from the words that are really said; without it the project has none.
  */
-export async function openTranscript(page, { captions, key = false, audio = true } = {}) {
+export async function openTranscript(page, { captions, key = false, audio = true, seconds = 12 } = {}) {
   const { wavPath, words } = makeSpeech({ seconds: 12 });
-  const video = makeVideo({ seconds: 12, frameRate: 5, audio: audio && wavPath });
+  const video = makeVideo({ width: 72, height: 128, seconds, frameRate: 2, audio: audio && wavPath });
   const google = await startAsNewUser(page, { key });
   await google?.addClip(video, words);
   const projectId = await addVideo(page, video);
