@@ -8,14 +8,14 @@ import { centred, grown, union } from './geometry';
 import { measureLines, type WordPiece } from './pieces';
 import { sweepOf } from './reach';
 import type { Shaper } from './shaper';
-import { BACKGROUND, BASELINE, bleedOf, LINE_HEIGHT,  wordGap } from './spacing';
+import { BACKGROUND, BASELINE, bleedOf, LINE_HEIGHT, wordGap } from './spacing';
 import type { Arrangement, PlacedWord, Rect } from './types';
 
 const REFERENCE_SIDE = 1080;
 /** The most of the frame that a fitted caption's text takes. */
 const FIT_SHARE = { width: 0.86, height: 0.8 };
 const SMALLEST_BOX_SHARE = 0.03;
-const SOLO_SCALE = 1.6;
+const SOLO_SCALE = 1.5;
 /** A word is cut only if it would have to shrink below this to fit on a line. */
 const LEAST_WORD_SCALE = 0.45;
 /** How much wider a word may grow as it moves: as a share of the text size, and at most of its own width. */

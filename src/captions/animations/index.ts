@@ -55,16 +55,17 @@ const ANIMATIONS = {
     needsHighlight: true,
     travellingPill: true,
     pose: ({ current, progress }) => {
- 'worklet';
- // The letters change colour once the pill is under them.
- return { lit: current && progress > 0.3 ? 1 : 0 }; },
+      'worklet';
+      // The letters change colour once the pill is under them.
+      return { lit: current && progress > 0.3 ? 1 : 0 };
+    },
   },
   spotlight: {
     settleMs: 130,
     pose: ({ current, progress, room }) => {
       'worklet';
       const scale = 1 + 0.8 * room * easeOut(progress);
-      return current ? { scaleX: scale, scaleY: scale } : { alpha: 0.5, scaleX: 0.94, scaleY: 0.94 };
+      return current ? { scaleX: scale, scaleY: scale } : { alpha: 0.6, scaleX: 0.94, scaleY: 0.94 };
     },
   },
   wiggle: {

@@ -23,7 +23,8 @@ const preset = <Id extends string>(id: Id, name: string, style: Partial<Omit<Cap
 };
 
 const CLASSIC = preset('classic', 'Classic', {
-  outline: { color: INK, widthEm: 0.1 }, shadow: { ...HARD_SHADOW, yEm: 0.05 },
+  outline: { color: INK, widthEm: 0.1 },
+  shadow: { ...HARD_SHADOW, yEm: 0.05 },
   highlight: '#FFE11A',
 });
 
@@ -59,7 +60,7 @@ export const STYLE_PRESETS = [
     englishFontId: 'fredoka',
     sizePt: 76,
     outline: { color: '#6B0057', widthEm: 0.075 },
-    shadow: { color: '#FF2BD1', blurEm: 0.16, xEm: 0, yEm: 0 },
+    shadow: { color: '#FF2BD1', blurEm: 0.115, xEm: 0, yEm: 0 },
     highlight: '#6BFFF5',
   }),
   preset('comic', 'Comic', {
@@ -73,8 +74,10 @@ export const STYLE_PRESETS = [
   preset('cinema', 'Cinema', {
     sinhalaFontId: 'abhaya-libre',
     englishFontId: 'dm-serif-display',
-    sizePt: 72, color: '#FFF6E3', outline: { color: '#1F1505', widthEm: 0.055 },
-    shadow: { ...SOFT_SHADOW, blurEm: 0.12, yEm: 0.03 },
+    sizePt: 72,
+    color: '#FFF6E3',
+    outline: { color: '#1F1505', widthEm: 0.055 },
+    shadow: { ...SOFT_SHADOW, blurEm: 0.1, yEm: 0.03 },
     highlight: '#F5B83D',
     highlightShape: 'underline',
   }),
@@ -109,7 +112,8 @@ export const STYLE_PRESETS = [
     smart: 'loudness',
   }),
   preset('script', 'Two tongues', {
-    englishFontId: 'fredoka', sizePt: 72,
+    englishFontId: 'fredoka',
+    sizePt: 72,
     outline: { color: '#10123B', widthEm: 0.1 },
     shadow: { ...HARD_SHADOW, color: '#10123B' },
     smart: 'script',
