@@ -1,12 +1,10 @@
 import type { ReadAudio, Span, TimedWord } from '../model';
 import { lengthOf } from '../timing';
 import { evidenceFrom } from './evidence';
-import { alongSpeech } from './guides';
-import { guessTempo, listen } from './listen';
-import { locate } from './locate';
+import { listen } from './listen';
+import { matchWords } from './match';
 import { createPacer, type AlignOptions } from './pacer';
 import { alignRecording } from './recording';
-import { refine } from './refine';
 import { timedWords } from './results';
 import { FRAME_MS, SAMPLES_PER_MS, sliceSpectrum } from './spectrum';
 
@@ -33,8 +31,6 @@ const moved = <T extends Span>(span: T, byMs: number): T => ({
 
 /** A short span alone says little about the speaker's level or the room's noise, so what precedes it is heard too. */
 const LEAD_FRAMES = 150;
-/** The caller vouches for the words, so they are given up only where there is no sound at all. */
-const VOUCHED_SKIP_COST = 120;
 
 /** Times words that are known to be said inside a span, such as a subtitle's cue. */
 export async function alignInSpan(
@@ -58,15 +54,6 @@ export async function alignInSpan(
       .filter(({ endMs }) => endMs > leadMs)
       .map(({ startMs, endMs }) => moved({ startMs: Math.max(startMs, leadMs), endMs }, -leadMs)),
   };
-  const { words, evidence, speech } = hearing;
-  const habits = { tempo: guessTempo(hearing), skipCost: VOUCHED_SKIP_COST };
-  const placed = await locate(
-    words,
-    evidence,
-    alongSpeech(words, speech, habits.tempo),
-    habits,
-    pacer.part(0.4, 0.6),
-  );
-  const fitted = await refine({ words, placed, skipCost: habits.skipCost }, evidence, pacer.part(0.6, 0.99));
+  const fitted = await matchWords(hearing, 'vouchedFor', pacer.part(0.4, 0.99));
   return (await timedWords(hearing, fitted, pacer)).map((word) => moved(word, span.startMs));
 }

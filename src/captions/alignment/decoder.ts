@@ -1,9 +1,11 @@
 import { clamp } from '@/utils/numbers';
-import { UNIT } from './evidence';
 import {
   addHint,
   addSound,
+  DIRECT,
   IMPOSSIBLE,
+  SKIPPED,
+  weighGaps,
   lengthScores,
   offer,
   offerStretch,
@@ -15,6 +17,7 @@ import type { Scores } from './scores';
 import { SOUNDS } from './sounds';
 import { FRAME_MS } from './spectrum';
 import type { Pronunciation } from './spelling/pronounce';
+import { UNIT } from './statistics';
 
 /** A word to place. Times are in frames from the start of the scores. */
 export interface Target {
@@ -23,6 +26,8 @@ export interface Target {
   earliest: number;
   latest: number;
   hint?: Hint;
+  /** The gap before the word that its rough time suggests. */
+  gap?: number;
 }
 
 export interface Placement {
@@ -50,10 +55,6 @@ const OTHER_WORD_COST = 8;
 const SHORTEST_PAUSE_MS = 60;
 const SHORTEST_WORD_MS = 100;
 
-/** Origins that are not steps: the path came straight through, or it skipped the word. */
-const DIRECT = -1;
-const SKIPPED = -2;
-
 const units = (cost: number) => Math.round(cost * UNIT);
 
 /** The best scores with which the words so far end at each step, starting at the step `from`. */
@@ -70,7 +71,14 @@ function padded(values: Int32Array, length: number): Int32Array {
 }
 
 /** Carries a frontier to the steps `from` to `to`, through a pause or an aside where that is better. */
-function crossGap(frontier: Frontier, from: number, to: number, scores: Scores, pauseCost: number) {
+function crossGap(
+  frontier: Frontier,
+  from: number,
+  to: number,
+  scores: Scores,
+  pauseCost: number,
+  expected?: number,
+) {
   const base = frontier.from;
   const sources = padded(frontier.paths, to - base + 1);
   const paths = sources.slice();
@@ -78,6 +86,7 @@ function crossGap(frontier: Frontier, from: number, to: number, scores: Scores, 
   const shortest = pauseCost ? Math.ceil(SHORTEST_PAUSE_MS / FRAME_MS / scores.stride) : 1;
   offerStretch(paths, origins, sources, scores.pause.subarray(base), shortest, units(pauseCost));
   offerStretch(paths, origins, sources, scores.aside.subarray(base), shortest, units(ASIDE_COST));
+  if (expected !== undefined) weighGaps(paths, origins, sources, expected, scores.stride);
   return {
     paths: paths.subarray(from - base),
     skipping: padded(frontier.skipping.subarray(from - base), to - from + 1),
@@ -166,7 +175,7 @@ export async function decode(
     const reached = frontier.from + frontier.paths.length - 1;
     const from = clamp(Math.floor(target.earliest / stride), frontier.from, steps);
     const to = clamp(Math.ceil(target.latest / stride), Math.max(from, reached), steps);
-    const { skipping, startOf, paths: starts } = crossGap(frontier, from, to, scores, pauseCost);
+    const { skipping, startOf, paths: starts } = crossGap(frontier, from, to, scores, pauseCost, target.gap);
     const { paths, choices } = crossWord({ from, paths: starts, skipping }, target, scores, habits);
     trail.push({ ...choices, gapStart: startOf });
     frontier = { from, paths, skipping };

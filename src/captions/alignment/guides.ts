@@ -8,38 +8,46 @@ import { median } from './statistics';
 
 const DRIFT_REACH = 12_000 / FRAME_MS;
 const DRIFT_WORDS = 40;
+const ROUGH_BATCH_WORDS = 300;
 const PULL = 0.3;
 /** Rough times stray further in a longer recording: by about this share of its length. */
 const DRIFT_SHARE = 0.04;
 
 /** Looks around each rough start, moved by the drift so far, so that drift may grow without limit. */
 export const nearRoughStarts =
-  (rough: number[]): Guide =>
+  (rough: number[], gaps: (number | undefined)[]): Guide =>
   (placed, count) => {
     const spread = clamp(DRIFT_SHARE * rough.at(-1)!, DRIFT_REACH / 12, DRIFT_REACH / 2);
     const recent = Math.max(0, placed.length - DRIFT_WORDS);
     const drift = median(placed.slice(recent).map(({ start }, at) => start - rough[recent + at]!));
-    return rough.slice(placed.length, placed.length + count).map((start) => ({
-      earliest: start + drift - DRIFT_REACH,
-      latest: start + drift + DRIFT_REACH,
-      hint: { start: start + drift, spread, weight: PULL },
-    }));
+    return rough
+      .slice(placed.length, placed.length + Math.min(count, ROUGH_BATCH_WORDS))
+      .map((start, at) => ({
+        gap: gaps[placed.length + at],
+        earliest: start + drift - DRIFT_REACH,
+        latest: start + drift + DRIFT_REACH,
+        hint: { start: start + drift, spread, weight: PULL },
+      }));
   };
 
 /** A function from an amount of speech after `fromMs` to the time by which that much has been said. */
-export function speechClock(speech: Span[], fromMs: number): (spokenMs: number) => number {
+function speechClock(speech: Span[], fromMs: number): (spokenMs: number) => number {
   let index = firstEndingAfter(speech, fromMs);
   let passedMs = -Math.max(0, fromMs - (speech[index]?.startMs ?? fromMs));
   return (spokenMs) => {
     while (index < speech.length && passedMs + lengthOf(speech[index]!) <= spokenMs)
       passedMs += lengthOf(speech[index++]!);
-    return index < speech.length ? speech[index]!.startMs + spokenMs - passedMs : Infinity;
+    return index < speech.length
+      ? speech[index]!.startMs + spokenMs - passedMs
+      : Math.max(fromMs, speech.at(-1)?.endMs ?? 0);
   };
 }
 
 /** The most speech that may be added to the text, and the most text that may be passed over, in one batch. */
 const ADDED_MS = 90_000;
 const PASSED_MS = 90_000;
+/** Room after the last speech found, in case some was too faint to find. */
+const UNHEARD_MS = 10_000;
 
 /** With no times to go by, counts speech from the last word placed. Pauses of any length cost no reach. */
 export const alongSpeech =
@@ -52,7 +60,7 @@ export const alongSpeech =
       spokenMs += word.ms * tempo;
       return {
         earliest: (spokenMs > PASSED_MS ? early(spokenMs - PASSED_MS) : fromMs) / FRAME_MS,
-        latest: late(spokenMs + ADDED_MS) / FRAME_MS,
+        latest: (late(spokenMs + ADDED_MS) + UNHEARD_MS) / FRAME_MS,
       };
     });
   };

@@ -1,4 +1,6 @@
 import type { Placement, Target } from './decoder';
+import { FRAME_MS } from './spectrum';
+import type { Pronunciation } from './spelling/pronounce';
 import { around, median, movingMean } from './statistics';
 
 const DRIFT_WORDS = 12;
@@ -29,3 +31,9 @@ export function hintsFrom(rough: number[], placed: Placement[]): Target['hint'][
     return { start: start + drift[at]!, spread, weight: HINT_WEIGHT };
   });
 }
+
+/** The pause before each word that the rough starts leave room for, in frames. */
+export const roughGaps = (words: Pronunciation[], rough: number[], tempo: number) =>
+  rough.map((start, at) =>
+    at ? Math.max(0, Math.round(start - rough[at - 1]! - (words[at - 1]!.ms * tempo) / FRAME_MS)) : undefined,
+  );

@@ -1,13 +1,15 @@
 import { clamp } from '@/utils/numbers';
-import { UNIT } from './evidence';
-import { forgivingBell } from './statistics';
+import { forgivingBell, UNIT } from './statistics';
 
 /** The steps of the search. Each works on `paths`: the best score of the text so far at each step of time. */
 
 export const IMPOSSIBLE = -(2 ** 29);
 
+/** Origins that are not steps: the path came straight through, or it skipped the word. */
+export const DIRECT = -1;
+export const SKIPPED = -2;
+
 const LENGTH_SPREAD = 0.42;
-const LENGTH_WEIGHT = 1;
 const LONGEST_STRETCH = 3.2;
 const FINAL_STRETCH = 1.25;
 const DROPPED_SOUND_COST = 5;
@@ -27,7 +29,7 @@ export function lengthScores(steps: number, mayLinger: boolean): Int32Array {
     table = new Int32Array(Math.ceil(usual * LONGEST_STRETCH * linger) + 1).map((_, length) => {
       if (length === 0) return -UNIT * DROPPED_SOUND_COST * Math.min(1.5, Math.sqrt(usual / 3));
       const deviations = Math.log(length / usual) / spread / (length > usual ? linger : 1);
-      return (-UNIT * LENGTH_WEIGHT * deviations * deviations) / 2;
+      return (-UNIT * deviations * deviations) / 2;
     });
     lengthTables.set(key, table);
   }
@@ -149,5 +151,39 @@ export function offer(paths: Int32Array, origins: Int32Array, others: Int32Array
       paths[at] = others[at]!;
       origins[at] = mark;
     }
+  }
+}
+
+const GAP_WEIGHT = 0.15;
+const GAP_SLACK_FRAMES = 20;
+const GAP_WORST_FRAMES = 100;
+const GAP_COSTS = Int32Array.from({ length: GAP_SLACK_FRAMES + GAP_WORST_FRAMES + 1 }, (_, off) =>
+  Math.round(UNIT * GAP_WEIGHT * Math.max(0, off - GAP_SLACK_FRAMES)),
+);
+
+/**
+ * Charges each gap, or the lack of one, for how far it is from the `expected` number of frames. Rough times
+ * that have drifted still know where the long pauses are, which counts most when music fills them.
+ */
+export function weighGaps(
+  paths: Int32Array,
+  origins: Int32Array,
+  sources: Int32Array,
+  expected: number,
+  stride: number,
+): void {
+  const costs = GAP_COSTS;
+  const last = costs.length - 1;
+  const direct = costs[Math.min(expected, last)]!;
+  for (let at = 0, count = paths.length; at < count; at++) {
+    const origin = origins[at]!;
+    const straight = sources[at]! - direct;
+    if (origin >= 0) {
+      const over = (at - origin) * stride - expected;
+      const off = over < 0 ? -over : over;
+      if ((paths[at]! -= costs[off < last ? off : last]!) > straight) continue;
+    }
+    paths[at] = straight;
+    origins[at] = DIRECT;
   }
 }

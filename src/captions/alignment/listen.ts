@@ -25,7 +25,7 @@ export async function listen(
 ): Promise<Hearing> {
   const spectrum = await readSpectrum(readAudio, durationMs, pacer.part(0, 0.6));
   const speech = await speechIn(spectrum, durationMs, pacer.part(0.6, 0.7));
-  const evidence = await gatherEvidence(spectrum, pacer.part(0.7, 1));
+  const evidence = await gatherEvidence(spectrum, speech, pacer.part(0.7, 1));
   const pronounce = createPronouncer(texts);
   const words: Pronunciation[] = [];
   for (let at = 0; at < texts.length; at++) {

@@ -5,12 +5,14 @@ import type { Pacer } from './pacer';
 import { totalScores } from './scores';
 import type { Pronunciation } from './spelling/pronounce';
 
-/** Where to look for the next `count` words, in frames, given the words placed so far. */
+/** Where to look for up to `count` further words, in frames, given the words placed so far. */
 export type Guide = (placed: readonly Placement[], count: number) => Omit<Target, 'word'>[];
 
-const BATCH_WORDS = 240;
+const BATCH_WORDS = 700;
 /** The last words of a batch have nothing after them to hold them in place, so the next batch takes them again. */
-const OVERLAP_WORDS = 50;
+const OVERLAP_SHARE = 0.3;
+/** Bounds a batch's memory: the frames searched, summed over its words. */
+const BATCH_FRAMES = 6_000_000;
 const STRIDE = 2;
 
 export const shifted = (placement: Placement, by: number): Placement => ({
@@ -19,6 +21,13 @@ export const shifted = (placement: Placement, by: number): Placement => ({
   end: placement.end + by,
   phoneEnds: placement.phoneEnds.map((end) => end + by),
 });
+
+function affordable(windows: ReturnType<Guide>): ReturnType<Guide> {
+  let frames = 0;
+  return windows.filter(
+    ({ earliest, latest }, at) => (frames += latest - earliest) <= BATCH_FRAMES || at === 0,
+  );
+}
 
 /** Places every word coarsely with a wide search, a batch at a time so that memory stays flat. */
 export async function locate(
@@ -30,9 +39,9 @@ export async function locate(
 ): Promise<Placement[]> {
   const placed: Placement[] = [];
   while (placed.length < words.length) {
-    const batch = words.slice(placed.length, placed.length + BATCH_WORDS);
+    const windows = affordable(guide(placed, Math.min(BATCH_WORDS, words.length - placed.length)));
+    const batch = words.slice(placed.length, placed.length + windows.length);
     const isLast = placed.length + batch.length === words.length;
-    const windows = guide(placed, batch.length);
     const from = clamp(
       Math.floor(windows[0]!.earliest),
       Math.min(evidence.frames, placed.at(-1)?.end ?? 0),
@@ -40,8 +49,9 @@ export async function locate(
     );
     const to = clamp(Math.ceil(windows.at(-1)!.latest), from, evidence.frames);
     const fits = evidence.fits.map((row) => row.subarray(from, to));
-    const targets = windows.map(({ earliest, latest, hint }, at) => ({
+    const targets = windows.map(({ earliest, latest, hint, gap }, at) => ({
       word: batch[at]!,
+      gap,
       earliest: earliest - from,
       latest: latest - from,
       hint: hint && { ...hint, start: hint.start - from },
@@ -52,9 +62,8 @@ export async function locate(
       habits,
       pacer,
     );
-    placed.push(
-      ...found.slice(0, isLast ? undefined : -OVERLAP_WORDS).map((placement) => shifted(placement, from)),
-    );
+    const kept = isLast ? found : found.slice(0, Math.ceil(found.length * (1 - OVERLAP_SHARE)));
+    for (const placement of kept) placed.push(shifted(placement, from));
     pacer.report(placed.length / words.length);
   }
   return placed;

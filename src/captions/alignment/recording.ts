@@ -1,20 +1,14 @@
 import { clamp } from '@/utils/numbers';
 import type { ReadAudio, TimedWord } from '../model';
 import { splitWords } from '../units';
-import { alongSpeech, nearRoughStarts } from './guides';
-import { guessTempo, listen } from './listen';
-import { locate } from './locate';
+import { listen } from './listen';
+import { matchWords } from './match';
 import { createPacer, type AlignOptions } from './pacer';
-import { refine } from './refine';
 import { timedWords } from './results';
 import { FRAME_MS } from './spectrum';
 import { compare, type Comparison } from './strays';
 
 export type { AlignOptions };
-
-/** The cost of a second of text that is never said: a transcript was heard, while a script was only planned. */
-const HEARD_SKIP_COST = 60;
-const PLANNED_SKIP_COST = 16;
 
 /** Refines the rough times of a recording's words. The same words come back, in order and never overlapping. */
 export async function alignRecording(
@@ -31,17 +25,10 @@ export async function alignRecording(
     roughWords.map((word) => word.text),
     pacer.part(0, 0.4),
   );
-  const { words, evidence } = hearing;
   const inside = (ms: number) => clamp(ms || 0, 0, durationMs);
   const given = roughWords.map(({ startMs, endMs }) => ({ startMs: inside(startMs), endMs: inside(endMs) }));
   const rough = given.map((span) => span.startMs / FRAME_MS).sort((a, b) => a - b);
-  const habits = { tempo: guessTempo(hearing), skipCost: HEARD_SKIP_COST };
-  const placed = await locate(words, evidence, nearRoughStarts(rough), habits, pacer.part(0.4, 0.6));
-  const fitted = await refine(
-    { words, placed, rough, skipCost: habits.skipCost },
-    evidence,
-    pacer.part(0.6, 0.99),
-  );
+  const fitted = await matchWords(hearing, 'heard', pacer.part(0.4, 0.99), rough);
   return timedWords(hearing, fitted, pacer, given);
 }
 
@@ -61,16 +48,7 @@ export async function timeText(
   if (!texts.length) return { words: [], matched: 0, strays: [], straying: true };
   const pacer = createPacer(options);
   const hearing = await listen(readAudio, durationMs, texts, pacer.part(0, 0.25));
-  const { words, evidence, speech } = hearing;
-  const habits = { tempo: guessTempo(hearing), skipCost: PLANNED_SKIP_COST };
-  const placed = await locate(
-    words,
-    evidence,
-    alongSpeech(words, speech, habits.tempo),
-    habits,
-    pacer.part(0.25, 0.75),
-  );
-  const fitted = await refine({ words, placed, skipCost: habits.skipCost }, evidence, pacer.part(0.75, 0.99));
+  const fitted = await matchWords(hearing, 'planned', pacer.part(0.25, 0.99));
   const timed = await timedWords(hearing, fitted, pacer);
   return { words: timed, ...(await compare(hearing, fitted, timed, pacer)) };
 }

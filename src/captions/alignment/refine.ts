@@ -1,7 +1,7 @@
 import { clamp } from '@/utils/numbers';
 import { decode, type Placement, type Target } from './decoder';
-import { UNIT, type Evidence } from './evidence';
-import { hintsFrom } from './hints';
+import type { Evidence } from './evidence';
+import { hintsFrom, roughGaps } from './hints';
 import { shifted } from './locate';
 import type { Pacer } from './pacer';
 import { totalScores, type Scores } from './scores';
@@ -9,7 +9,7 @@ import { BREATH, SILENCE } from './sounds';
 import { learnFits, UNLABELLED } from './speaker';
 import { FRAME_MS } from './spectrum';
 import type { Pronunciation } from './spelling/pronounce';
-import { median } from './statistics';
+import { median, UNIT } from './statistics';
 
 export interface Fitted extends Placement {
   /** From 0, where its sounds are the best for their frames, to 1, where they are no better than chance. */
@@ -27,13 +27,16 @@ export interface Passage {
 
 const SECTION_FRAMES = 2000;
 const SECTION_WORDS = 250;
+const PAUSE_EDGE_FRAMES = 75;
 const QUIET_MARGIN = 1.5;
 const LEARNING_ROUNDS = 2;
+/** How far, in frames, a round may move a word. */
 const FIRST_REACH = 60;
 const LATER_REACH = 40;
 const HINTED_REACH = 200;
 const UNHINTED_REACH = 120;
 const LOST_REACH = 750;
+/** Lengths lean long, so a typical sound is a little shorter than its word suggests. */
 const TEMPO_SCALE = 0.95;
 /** Less audio than this teaches nothing about the speaker. */
 const LEAST_LESSON_FRAMES = 300;
@@ -54,10 +57,13 @@ function labelFrames(
   { pause }: Scores,
 ): Uint8Array {
   const [silence, breath] = [fits[SILENCE]!, fits[BREATH]!];
-  const labels = new Uint8Array(silence.length);
+  const labels = new Uint8Array(silence.length).fill(UNLABELLED);
+  // Long pauses would drown the speech in the statistics, so only their edges teach.
+  for (const { start, end } of placed)
+    labels.fill(SILENCE, Math.max(0, start - PAUSE_EDGE_FRAMES), end + PAUSE_EDGE_FRAMES);
   for (let at = 0; at < labels.length; at++) {
-    const isQuiet = pause[at + 1]! - pause[at]! > -QUIET_MARGIN * UNIT;
-    labels[at] = !isQuiet ? UNLABELLED : breath[at]! > silence[at]! ? BREATH : SILENCE;
+    if (pause[at + 1]! - pause[at]! <= -QUIET_MARGIN * UNIT) labels[at] = UNLABELLED;
+    else if (labels[at] === SILENCE && breath[at]! > silence[at]!) labels[at] = BREATH;
   }
   placed.forEach(({ start, end, phoneEnds }, at) => {
     labels.fill(UNLABELLED, start, end);
@@ -130,13 +136,13 @@ async function refineSection(
         pacer,
       );
     }
-    const targets = targetsNear(words, placed, rough, round);
-    placed = await decode(
-      targets,
-      scores,
-      { tempo: tempoOf(words, placed), skipCost: section.skipCost },
-      pacer,
-    );
+    const tempo = tempoOf(words, placed);
+    const gaps = rough && roughGaps(words, rough, tempo);
+    const targets = targetsNear(words, placed, rough, round).map((target, at) => ({
+      ...target,
+      gap: gaps?.[at],
+    }));
+    placed = await decode(targets, scores, { tempo, skipCost: section.skipCost }, pacer);
     if (round === LEARNING_ROUNDS || to - from < LEAST_LESSON_FRAMES) {
       return placed.map((placement, at) => ({
         ...shifted(placement, from),
@@ -155,13 +161,16 @@ export async function refine(
   pacer: Pacer,
 ): Promise<Fitted[]> {
   const fitted: Fitted[] = [];
+  const followsOn = (at: number) => placed[at]!.start - placed[at - 1]!.end <= 2 * LOST_REACH;
   while (fitted.length < words.length) {
     const first = fitted.length;
     const left = placed.at(-1)!.start - placed[first]!.start;
     const limit = placed[first]!.start + left / Math.max(1, Math.round(left / SECTION_FRAMES));
     let next = first + 1;
     while (next < Math.min(words.length, first + SECTION_WORDS) && placed[next]!.start <= limit) next++;
-    const [low, high] = [Math.max(0, first - MARGIN_WORDS), Math.min(words.length, next + MARGIN_WORDS)];
+    let [low, high] = [first, next];
+    while (first - low < MARGIN_WORDS && low > 0 && followsOn(low)) low--;
+    while (high - next < MARGIN_WORDS && high < words.length && followsOn(high)) high++;
     const from = Math.max(placed[low - 1]?.end ?? 0, placed[low]!.start - LOST_REACH);
     const to = Math.min(placed[high]?.start ?? Infinity, placed[high - 1]!.end + LOST_REACH, evidence.frames);
     const section = {

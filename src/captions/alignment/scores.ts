@@ -1,6 +1,6 @@
-import { UNIT } from './evidence';
 import type { Pacer } from './pacer';
 import { BREATH, FIRST_SPOKEN, SILENCE, soundNamed } from './sounds';
+import { UNIT } from './statistics';
 
 /** Running totals of frame scores, so that any stretch is scored with one subtraction. */
 export interface Scores {

@@ -1,7 +1,7 @@
-import { SHAPE_COUNT, SHAPE_STEPS, UNIT } from './evidence';
+import { SHAPE_COUNT, SHAPE_STEPS } from './evidence';
 import type { Pacer } from './pacer';
 import { SOUNDS } from './sounds';
-import { solverFor } from './statistics';
+import { solverFor, UNIT } from './statistics';
 
 /** Marks a frame that teaches nothing, such as one of a misheard word. */
 export const UNLABELLED = 255;

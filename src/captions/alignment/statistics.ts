@@ -1,3 +1,6 @@
+/** Scores are log likelihoods in whole numbers, which an interpreter adds fastest: this many to one unit. */
+export const UNIT = 64;
+
 /** The values below which each of the given shares of the list lies. */
 export function quantiles<const T extends readonly number[]>(values: ArrayLike<number>, shares: T) {
   const sorted = new Float32Array(values).sort();
@@ -10,6 +13,8 @@ export const median = (values: ArrayLike<number>): number => quantiles(values, [
 /** The values within `reach` places of an index. */
 export const around = <T>(values: readonly T[], index: number, reach: number): T[] =>
   values.slice(Math.max(0, index - reach), index + reach + 1);
+
+export const minus = (a: Float32Array, b: Float32Array): Float32Array => a.map((value, at) => value - b[at]!);
 
 /** Each value's mean with its neighbours within `reach` places. */
 export function movingMean(values: ArrayLike<number>, reach: number): Float32Array {

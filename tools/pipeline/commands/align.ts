@@ -1,9 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { resolve } from 'node:path';
 import { z } from 'zod';
 import { alignWords } from '@/captions/alignment/align';
 import { SAMPLE_RATE } from '@/captions/model';
+import { programPath } from '../../ffmpeg/desktopRunner';
 
 const jobsSchema = z.array(
   z.object({
@@ -14,14 +15,10 @@ const jobsSchema = z.array(
 
 export function readSamples(path: string): Int16Array {
   const output = ['-f', 's16le', '-ac', '1', '-ar', String(SAMPLE_RATE), '-'];
-  const bytes = execFileSync(
-    join(process.env.FFMPEG_DIR ?? '', 'ffmpeg'),
-    ['-v', 'error', '-i', resolve(path), ...output],
-    {
-      maxBuffer: Infinity,
-      stdio: 'pipe',
-    },
-  );
+  const bytes = execFileSync(programPath('ffmpeg'), ['-v', 'error', '-i', resolve(path), ...output], {
+    maxBuffer: Infinity,
+    stdio: 'pipe',
+  });
   return new Int16Array(bytes.buffer, bytes.byteOffset, bytes.length / 2);
 }
 

@@ -50,17 +50,19 @@ export type Language = keyof typeof SPEAKERS;
 export function spellNumbers(text: string, language: Language): string {
   const { say, symbols } = SPEAKERS[language];
   const oneByOne = (digits: string) => [...digits].map((digit) => say(Number(digit))).join(' ');
-  const whole = (digits: string) => {
+  const whole = (written: string) => {
+    const digits = written.replace(/,/g, '');
     if (digits.startsWith('0') || digits.length > 9) return oneByOne(digits);
-    const isYear = language === 'en' && /^(1[1-9]|20)[1-9]\d$/.test(digits);
+    const isYear = language === 'en' && /^(1[1-9]|20)[1-9]\d$/.test(written);
     return isYear
       ? `${say(Number(digits.slice(0, 2)))} ${say(Number(digits.slice(2)))}`
       : say(Number(digits));
   };
   return text
-    .replace(/(\d),(?=\d{3})/g, '$1')
-    .replace(/(\d+)(?:\.(\d+)|st|nd|rd|th)?/g, (_, digits: string, decimals?: string) =>
-      decimals ? ` ${whole(digits)} ${symbols['.']} ${oneByOne(decimals)} ` : ` ${whole(digits)} `,
+    .replace(
+      /(\d+(?:,\d{2,3}(?=,\d{3})|,\d{3})*)(?:\.(\d+)|st|nd|rd|th)?/g,
+      (_, digits: string, decimals?: string) =>
+        decimals ? ` ${whole(digits)} ${symbols['.']} ${oneByOne(decimals)} ` : ` ${whole(digits)} `,
     )
     .replace(/[%$&+@]/g, (symbol) => ` ${symbols[symbol as keyof typeof symbols]} `);
 }

@@ -1,0 +1,40 @@
+import { firstEndingAfter, type Span } from '../model';
+import { alongSpeech, nearRoughStarts } from './guides';
+import { roughGaps } from './hints';
+import { guessTempo, type Hearing } from './listen';
+import { locate } from './locate';
+import type { Pacer } from './pacer';
+import { refine, type Fitted } from './refine';
+import { NEAR_SPEECH_MS } from './setting';
+import { FRAME_MS } from './spectrum';
+
+/** The cost of a second of text that is never said, by how far the text can be trusted. */
+const SKIP_COSTS = { planned: 16, heard: 60, vouchedFor: 120 };
+
+/** The search may put words where nobody speaks, for want of anywhere better. They were not really found. */
+function withoutUnheard(fitted: Fitted[], speech: Span[]): Fitted[] {
+  return fitted.map((placed) => {
+    const next = speech[firstEndingAfter(speech, placed.start * FRAME_MS - NEAR_SPEECH_MS)];
+    const isNearSpeech = next && next.startMs < placed.end * FRAME_MS + NEAR_SPEECH_MS;
+    return isNearSpeech ? placed : { ...placed, match: 'absent', misfit: 1 };
+  });
+}
+
+/** Places every word, first coarsely and then exactly. `rough` holds rough starts in frames, in order. */
+export async function matchWords(
+  hearing: Hearing,
+  trust: keyof typeof SKIP_COSTS,
+  pacer: Pacer,
+  rough?: number[],
+): Promise<Fitted[]> {
+  const { words, evidence, speech } = hearing;
+  const tempo = guessTempo(hearing);
+  const skipCost = SKIP_COSTS[trust];
+  const guide = rough
+    ? nearRoughStarts(rough, roughGaps(words, rough, tempo))
+    : alongSpeech(words, speech, tempo);
+  const locatingShare = rough ? 0.35 : 0.65;
+  const placed = await locate(words, evidence, guide, { tempo, skipCost }, pacer.part(0, locatingShare));
+  const fitted = await refine({ words, placed, rough, skipCost }, evidence, pacer.part(locatingShare, 1));
+  return withoutUnheard(fitted, speech);
+}
