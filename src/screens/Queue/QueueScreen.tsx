@@ -114,6 +114,7 @@ export function QueueScreen() {
     <Screen title={t('queue.title')} layout="fill">
       <ReorderableList
         data={waiting}
+        shouldUpdateActiveItem
         keyExtractor={({ id }) => id}
         onReorder={({ from, to }) => move(from, to)}
         renderItem={({ item, index }) =>

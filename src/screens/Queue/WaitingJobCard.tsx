@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
-import { useReorderableDrag } from 'react-native-reorderable-list';
+import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import { Icon, IconButton } from '@/components';
 import { sizes } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
@@ -13,6 +13,7 @@ import { JobCard } from './JobCard';
 export function WaitingJobCard({ job, onMoveUp }: { job: Job; onMoveUp?: () => void }) {
   const { t } = useTranslation();
   const drag = useReorderableDrag();
+  const lifted = useIsActive();
   const name = projectsOf(useWorkspace()).records.get().items.get(job.projectId)?.name;
   const lift = () => {
     haptic('light');
@@ -24,8 +25,14 @@ export function WaitingJobCard({ job, onMoveUp }: { job: Job; onMoveUp?: () => v
       {onMoveUp && (
         <IconButton icon="arrow-up" color="textSoft" label={t('queue.moveUp', { name })} onPress={onMoveUp} />
       )}
-      <Pressable aria-hidden tabIndex={-1} testID="drag-handle" onPressIn={lift} style={styles.handle}>
-        <Icon name="reorder-three" size={26} color="textSoft" />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        testID={lifted ? 'lifted' : 'drag-handle'}
+        onPressIn={lift}
+        style={styles.handle}
+      >
+        <Icon name="reorder-three" size={26} color={lifted ? 'accentBright' : 'textSoft'} />
       </Pressable>
     </>
   );

@@ -56,9 +56,9 @@ const audioPart = ({ bytes, mimeType }: EncodedAudio) => ({
 export const suitsDedicatedModel = ({ languageMode, glossary, spellingHint }: Guide): boolean =>
   languageMode === 'en' && !glossary?.length && !spellingHint?.trim();
 
-export const dedicatedRequest = (audio: EncodedAudio): GenerateRequest => ({
+export const dedicatedRequest = (audio: EncodedAudio, language = 'en-US'): GenerateRequest => ({
   contents: [{ parts: [audioPart(audio)] }],
-  generationConfig: { audioTranscriptionConfig: { languageCodes: ['en-US'], wordTimestamp: true } },
+  generationConfig: { audioTranscriptionConfig: { languageCodes: [language], wordTimestamp: true } },
 });
 
 export function promptedRequest(audio: EncodedAudio, durationMs: number, guide: Guide): GenerateRequest {

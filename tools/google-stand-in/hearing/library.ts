@@ -1,12 +1,10 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readFileSync } from 'node:fs';
 import type { TimedWord } from '@/captions/model';
+import { SAMPLE_VIDEO, sampleWords } from '../../check-google/sample';
 import { decode } from './decode';
 import { fingerprint } from './fingerprint';
 import { type Clip, wordsIn } from './match';
-
-const SAMPLE = join(__dirname, '../../../src/assets/sample/sample');
 
 /** The recordings whose words the stand-in knows. It cannot transcribe, only recognise. */
 export class ClipLibrary {
@@ -25,8 +23,6 @@ export class ClipLibrary {
   }
 
   private async addSample(): Promise<void> {
-    if (!existsSync(`${SAMPLE}.mp4`)) return;
-    const words = JSON.parse(readFileSync(`${SAMPLE}.words.json`, 'utf8')) as TimedWord[];
-    await this.add(readFileSync(`${SAMPLE}.mp4`), words);
+    await this.add(readFileSync(SAMPLE_VIDEO), sampleWords());
   }
 }
