@@ -60,7 +60,7 @@ export async function burnSprites(
       inputArgs: [
         // When a recording changes size midway, rebuilding the graph would lose the sprite on show. Only
         // `scale` can adapt instead, and FFmpeg puts its rotation ahead of that.
-        ...(rotationOf(video) === undefined ? ['-reinit_filter', '0'] : []),
+        ...(rotationOf(video) === undefined ? ['-reinit_filter:v', '0'] : []),
         ...timelineInputArgs(source.file, source),
         ...(hasSprites ? SPRITE_INPUT_ARGS : []),
       ],
