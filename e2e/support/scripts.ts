@@ -1,4 +1,4 @@
-import { button, choice, expect, openTab, startAsNewUser } from './app';
+import { button, choice, expect, startAsNewUser } from './app';
 
 export const TOPIC = 'What is the video about?';
 
@@ -13,7 +13,7 @@ export const spokenTexts = (page) =>
 /** Signs in and opens an empty brief. Gives the stand-in's controls when there is a key. */
 export async function openBrief(page, { key = true } = {}) {
   const google = await startAsNewUser(page, { key });
-  await openTab(page, 'Tools');
+  await page.getByRole('tab', { name: 'Tools' }).click();
   await button(page, 'Script writer').click();
   await button(page, 'New script').click();
   return google;

@@ -43,6 +43,10 @@ function BriefForm({ form }: { form: KeptForm<Brief> }) {
     style: growingStyle,
   });
 
+  const writeMyself = (
+      <Button variant={hasKey ? 'plain' : 'secondary'} icon="create-outline" label={t('scripts.brief.writeMyself')} onPress={writing.startEmpty} />
+  );
+
   function write() {
     setTried(true);
     writing.write();
@@ -54,6 +58,7 @@ function BriefForm({ form }: { form: KeptForm<Brief> }) {
       footer={
         <>
           {writing.error ? <Notice tone="danger" text={describeError(writing.error)} /> : null}
+          {!hasKey && writeMyself}
           <Button variant="ai" icon="sparkles" label={t('scripts.brief.write')} disabled={!hasKey} onPress={write} />
         </>
       }
@@ -85,7 +90,7 @@ function BriefForm({ form }: { form: KeptForm<Brief> }) {
       <AppText variant="caption" color="textMuted">
         {t('scripts.brief.sent')}
       </AppText>
-      <Button variant="plain" icon="create-outline" label={t('scripts.brief.writeMyself')} onPress={writing.startEmpty} />
+      {hasKey && writeMyself}
       {writing.stage && <WorkingModal stage={writing.stage} topic={brief.topic} onStop={writing.stop} />}
     </Screen>
   );

@@ -52,7 +52,7 @@ function ScriptEditor({ session }: { session: ScriptSession }) {
     </>
   );
   const footer = (
-    <Row>
+    <Row wrap>
       <Button
         variant="secondary"
         icon="sparkles"
@@ -63,7 +63,7 @@ function ScriptEditor({ session }: { session: ScriptSession }) {
       />
       <Button
         icon="play"
-        label={t('scripts.prompter.title')}
+        label={t('scripts.prompter.open')}
         disabled={isEmpty}
         onPress={() => navigation.navigate('Teleprompter', { scriptId: session.id })}
         style={styles.footerButton}
@@ -83,7 +83,7 @@ function ScriptEditor({ session }: { session: ScriptSession }) {
         <DraftNotices session={session} draft={draft} pace={pace} rewriting={rewriting} />
         <PartList session={session} draft={draft} pace={pace} work={rewriting.work} onOpen={setSheet} />
         <PostCard session={session} draft={draft} />
-        <CaptionRow onPress={captioning.start} />
+        <CaptionRow onPress={() => captioning.start()} />
       </KeyboardAwareScrollView>
 
       {sheet?.name === 'rewrite' && <RewriteSheet {...sheet} language={draft.language} rewriting={rewriting} onClose={close} />}
@@ -91,7 +91,8 @@ function ScriptEditor({ session }: { session: ScriptSession }) {
       {sheet?.name === 'target' && <TargetSheet session={session} draft={draft} pace={pace} rewriting={rewriting} onClose={close} />}
       {sheet?.name === 'versions' && <VersionsSheet session={session} draft={draft} pace={pace} onClose={close} />}
       {sheet?.name === 'actions' && (
-        <ActionsSheet session={session} pace={pace} onVersions={() => setSheet({ name: 'versions' })} onClose={close} />
+        <ActionsSheet session={session} pace={pace} onCaption={() => captioning.start(close)}
+ onVersions={() => setSheet({ name: 'versions' })} onClose={close} />
       )}
       <CaptioningModal captioning={captioning} />
     </Screen>

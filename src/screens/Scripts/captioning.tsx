@@ -40,13 +40,14 @@ export function useCaptioning(session: ScriptSession) {
     });
   }
 
-  const { run } = useAction(async () => {
+  const { run } = useAction(async (onPicked?: () => void) => {
     const { draft } = session.get();
     const text = spokenText(draft);
     const problem = text ? lengthProblem(text, SCRIPT_LIMITS.spoken) : new AppError('scripts.errors.emptyScript');
     if (problem) throw problem;
     const [file] = await pickVideos({ multiple: false });
     if (!file) return;
+    onPicked?.();
     const blanks = blanksIn(text).join(' ');
     const question = {
       title: t('scripts.captioning.blanksTitle'),
@@ -69,7 +70,7 @@ export function useCaptioning(session: ScriptSession) {
     }
   });
 
-  return { progress, start: () => run(), cancel: () => abort.current?.abort() };
+  return { progress, start: run, cancel: () => abort.current?.abort() };
 }
 
 export function CaptioningModal({ captioning }: { captioning: ReturnType<typeof useCaptioning> }) {

@@ -117,7 +117,7 @@ export function PrompterText({ cues, prompter, settings: { size, mirror }, sinha
         <Icon name="caret-forward" size={20} color="accent" />
       </View>
       {count ? (
-        <View style={styles.countdown}>
+        <View style={[styles.countdown, { height: readingY }]}>
           <AppText testID="countdown" aria-live="assertive" variant="display" color="accentBright" allowFontScaling={false} style={styles.count}>
             {count}
           </AppText>
@@ -136,11 +136,12 @@ const styles = StyleSheet.create({
   marker: { position: 'absolute', left: space.xs, justifyContent: 'center', pointerEvents: 'none' },
   countdown: {
     position: 'absolute',
-    inset: 0,
+    left: 0,
+    right: 0,
+    top: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.scrim,
     pointerEvents: 'none',
   },
-  count: { fontSize: 140, lineHeight: 170 },
+  count: { fontSize: 80, lineHeight: 92 },
 });

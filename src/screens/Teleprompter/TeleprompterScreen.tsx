@@ -77,7 +77,7 @@ function Teleprompter({ session, settings }: { session: ScriptSession; settings:
       <View style={styles.bottom}>
         <PrompterControls prompter={prompter} settings={settings} onAdjust={adjust} />
         {prompter.finished && (
-          <Button icon="film-outline" label={t('scripts.prompter.finished')} onPress={captioning.start} style={styles.onward} />
+          <Button icon="film-outline" label={t('scripts.prompter.finished')} onPress={() => captioning.start()} style={styles.onward} />
         )}
       </View>
       {adjusting && <PrompterSettingsSheet settings={settings} onClose={() => setAdjusting(false)} />}

@@ -18,11 +18,12 @@ import { useCopy } from './useCopy';
 interface ActionsSheetProps {
   session: ScriptSession;
   pace: Pace;
+  onCaption: () => void;
   onVersions: () => void;
   onClose: () => void;
 }
 
-export function ActionsSheet({ session, pace, onVersions, onClose }: ActionsSheetProps) {
+export function ActionsSheet({ session, pace, onCaption, onVersions, onClose }: ActionsSheetProps) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const navigation = useNavigation();
@@ -60,6 +61,7 @@ export function ActionsSheet({ session, pace, onVersions, onClose }: ActionsShee
 
   return (
     <Sheet title={t('scripts.editor.more')} onClose={onClose}>
+      <ListRow icon="film-outline" label={t('scripts.onward.caption')} onPress={onCaption} />
       <ListRow icon="time-outline" label={t('scripts.versions.title')} onPress={onVersions} />
       <ListRow icon="mic-outline" tone="ai" label={t('scripts.onward.voiceover')} onPress={andClose(() => navigation.navigate('Voiceover', { text: spokenText(draft) }))} />
       <ListRow icon="copy-outline" trailing={false} label={t('scripts.onward.copy')} onPress={andClose(() => copy(spokenText(draft)))} />

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, Chip, Field, NoKeyBanner, Row, Sheet } from '@/components';
+import { AppText, Chip, Field, IconButton, NoKeyBanner, Row, Sheet } from '@/components';
 import { useHasKey } from '@/hooks/useHasKey';
 import { describeError } from '@/i18n/i18n';
 import { lengthProblem } from '@/services/scripts/brief';
 import { SCRIPT_LANGUAGES, SCRIPT_LIMITS, type ScriptLanguage } from '@/services/scripts/model';
 import type { Change } from '@/services/scripts/writing/requests';
-import { GROWING, growingStyle } from '../growing';
+import { growingStyle } from '../growing';
 import type { RewritingControls } from './useRewriting';
 
 const QUICK_CHANGES = [
@@ -40,28 +40,32 @@ export function RewriteSheet({ partId, title, language, rewriting, onClose }: Re
     rewriting.start(partId, change);
   }
 
-  const send = instruction.trim() !== '' && (
-    <Button
-      variant="ai"
-      icon="sparkles"
-      label={t('scripts.rewrite.send')}
-      disabled={disabled || Boolean(problem)}
-      onPress={() => start({ kind: 'own', instruction })}
+  // The sheet's footer is what stays in view above the keyboard.
+  const ownInstruction = (
+    <Field
+      label={t('scripts.rewrite.own')}
+      placeholder={t('scripts.rewrite.ownExample')}
+      defaultValue={initial}
+      onChangeText={setInstruction}
+      error={problem && describeError(problem)}
+      hint={t('scripts.rewrite.kept')}
+      multiline
+      style={[growingStyle, { maxHeight: 120 }]}
+      trailing={
+        <IconButton
+          icon="send"
+          color="violetText"
+          label={t('scripts.rewrite.send')}
+          disabled={disabled || !instruction.trim() || Boolean(problem)}
+          onPress={() => start({ kind: 'own', instruction })}
+        />
+      }
     />
   );
 
   return (
-    <Sheet title={title} onClose={onClose} footer={send}>
+    <Sheet title={title} onClose={onClose} footer={ownInstruction}>
       <NoKeyBanner />
-      <Field
-        label={t('scripts.rewrite.own')}
-        placeholder={t('scripts.rewrite.ownExample')}
-        defaultValue={initial}
-        onChangeText={setInstruction}
-        error={problem && describeError(problem)}
-        {...GROWING}
-        style={growingStyle}
-      />
       <Row wrap>
         {QUICK_CHANGES.map(({ kind, icon }) => (
           <Chip key={kind} tone="ai" icon={icon} label={t(`scripts.rewrite.${kind}`)} disabled={disabled} onPress={() => start({ kind })} />
@@ -75,9 +79,6 @@ export function RewriteSheet({ partId, title, language, rewriting, onClose }: Re
           <Chip key={other} label={t(`scripts.languages.${other}`)} disabled={disabled} onPress={() => start({ kind: 'language', language: other })} />
         ))}
       </Row>
-      <AppText variant="caption" color="textMuted">
-        {t('scripts.rewrite.kept')}
-      </AppText>
     </Sheet>
   );
 }
