@@ -1,7 +1,18 @@
 import { readFileSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
 import { button, choice, download, expect, test } from './support/app';
-import { chooseAction, field, meter, openBrief, rewrite, spoken, spokenTexts, TOPIC, writeScript } from './support/scripts';
+import {
+  chooseAction,
+  field,
+  meter,
+  openBrief,
+  rewrite,
+  sent,
+  spoken,
+  spokenTexts,
+  TOPIC,
+  writeScript,
+} from './support/scripts';
 
 const MINE = 'මේක මගේම වචන ටිකක්.';
 
@@ -38,7 +49,7 @@ test('a Sinhala keyboard’s composition survives an autosave and another beat�
   await writeScript(page);
   await google.fail({ fault: 'hold' });
   await rewrite(page, 'Beat 2', 'Simpler');
-  await google.received(2);
+  await expect.poll(() => sent(google)).toHaveLength(2);
 
   const input = spoken(page, 'Beat 1');
   await input.fill('මම ');
@@ -48,7 +59,11 @@ test('a Sinhala keyboard’s composition survives an autosave and another beat�
   });
   const keyboard = await page.context().newCDPSession(page);
   const compose = (text) =>
-    keyboard.send('Input.imeSetComposition', { text, selectionStart: text.length, selectionEnd: text.length });
+    keyboard.send('Input.imeSetComposition', {
+      text,
+      selectionStart: text.length,
+      selectionEnd: text.length,
+    });
   await compose('ශ');
   await compose('ශ්');
   await google.release();
@@ -68,20 +83,25 @@ test('a rewrite keeps the user’s edit as a version, and a late one replaces no
   await expect(spoken(page, 'Hook')).toHaveValue('Why do your videos look so dark?');
 
   await chooseAction(page, 'Versions');
-  await page.getByTestId('script-version').filter({ hasText: 'Before a rewrite' }).getByRole('button', { name: 'Restore' }).click();
+  await page
+    .getByTestId('script-version')
+    .filter({ hasText: 'Before a rewrite' })
+    .getByRole('button', { name: 'Restore' })
+    .click();
   await expect(spoken(page, 'Beat 1')).toHaveValue(MINE);
 
   await google.fail({ fault: 'hold' });
-  const sent = (await google.generations()).length;
   await rewrite(page, 'Beat 1', 'Funnier');
-  await google.received(sent + 1);
+  await expect.poll(() => sent(google)).toHaveLength(3);
   await spoken(page, 'Beat 1').fill('අලුත්ම වචන.');
   await google.release();
   await expect(page.getByText('You edited that text meanwhile')).toBeVisible();
   await expect(spoken(page, 'Beat 1')).toHaveValue('අලුත්ම වචන.');
 });
 
-test('the voice and choices are remembered, and the library is searched, saved from and deleted', async ({ page }) => {
+test('the voice and choices are remembered, and the library is searched, saved from and deleted', async ({
+  page,
+}) => {
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   const google = await openBrief(page);
   await button(page, 'More options').click();
@@ -91,7 +111,7 @@ test('the voice and choices are remembered, and the library is searched, saved f
   await field(page, 'Catchphrases').fill('එහෙනම් යමු!');
   await button(page, 'Done').click();
   await writeScript(page, 'Kottu in Kandy', ['English']);
-  expect((await google.generations())[0].prompt).toMatch(/a review:.*Open on Poya days.*එහෙනම් යමු!/s);
+  expect((await sent(google))[0].prompt).toMatch(/a review:.*Open on Poya days.*එහෙනම් යමු!/s);
 
   await button(page, 'Back').click();
   await button(page, 'New script').click();

@@ -1,5 +1,15 @@
 import { button, expect, test } from './support/app';
-import { askForScript, field, meter, openBrief, spoken, spokenTexts, TOPIC, writeScript } from './support/scripts';
+import {
+  askForScript,
+  field,
+  meter,
+  openBrief,
+  sent,
+  spoken,
+  spokenTexts,
+  TOPIC,
+  writeScript,
+} from './support/scripts';
 
 test('each failure is explained, and the brief is kept', async ({ page }) => {
   const google = await openBrief(page);
@@ -9,7 +19,7 @@ test('each failure is explained, and the brief is kept', async ({ page }) => {
   await says('Write what the video is about.');
   await askForScript(page, 'a'.repeat(2001));
   await says('That is 2001 characters, and the limit is 2000.');
-  expect((await google.generations()).filter(({ config }) => config.responseJsonSchema)).toEqual([]);
+  expect(await sent(google)).toEqual([]);
 
   await page.context().setOffline(true);
   await askForScript(page, 'ශ්‍රී පාදය');

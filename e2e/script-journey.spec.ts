@@ -2,10 +2,21 @@ import { execFileSync } from 'node:child_process';
 import { makeSpeech } from '../tests/support/speech';
 import { makeVideo } from '../tests/support/videos';
 import { button, choice, expect, pickFiles, storedCaptions, test } from './support/app';
-import { field, meter, openBrief, spoken, spokenTexts, TOPIC, typeScript, writeScript } from './support/scripts';
+import {
+  field,
+  meter,
+  openBrief,
+  sent,
+  spoken,
+  spokenTexts,
+  TOPIC,
+  typeScript,
+  writeScript,
+} from './support/scripts';
 
 const CAPTION = 'Caption a video with this script';
-const videoOf = ({ wavPath, words }) => makeVideo({ audio: wavPath, seconds: Math.ceil(words.at(-1).endMs / 1000) + 1 });
+const videoOf = ({ wavPath, words }) =>
+  makeVideo({ audio: wavPath, seconds: Math.ceil(words.at(-1).endMs / 1000) + 1 });
 const textOf = ({ words }) => words.map((word) => word.text).join(' ');
 const scrolled = (page) => page.getByTestId('prompter-text').evaluate((view) => view.scrollTop);
 
@@ -35,7 +46,7 @@ test('a topic becomes an edited script, a teleprompter and a captioned video', a
   await pickFiles(page, button(page, 'Caption your recording'), makeVideo({ audio, seconds: 25 }));
   expect(textOf({ words: await captionedWords(page) })).toBe(script.join(' '));
   await expect(button(page, 'Continue to editor')).toBeVisible();
-  expect(await google.generations()).toHaveLength(1);
+  expect(await sent(google)).toHaveLength(1);
 });
 
 test('the teleprompter counts down, scrolls, pauses, seeks and keeps its settings', async ({ page }) => {
@@ -77,13 +88,15 @@ test('a recording that strays is transcribed with the script as a spelling hint'
 
   await pickFiles(page, button(page, CAPTION), videoOf(speech));
   await expect(page.getByText('The recording strays from the script')).toBeVisible();
-  expect(await google.generations()).toHaveLength(1);
+  expect(await sent(google)).toHaveLength(1);
   await button(page, 'Transcribe it').click();
   await button(page, 'Agree and continue').click();
-  await expect.poll(async () => (await google.generations()).find(({ audio }) => audio)?.prompt).toContain(hook);
+  await expect.poll(async () => (await sent(google)).find(({ audio }) => audio)?.prompt).toContain(hook);
 });
 
-test('without a key, a typed script captions a video and teaches the app the speaker’s pace', async ({ page }) => {
+test('without a key, a typed script captions a video and teaches the app the speaker’s pace', async ({
+  page,
+}) => {
   await openBrief(page, { key: false });
   await expect(button(page, 'Write script')).toBeDisabled();
   await expect(page.getByText('AI features are off').last()).toBeVisible();
@@ -120,5 +133,5 @@ test('a script starts from a transcript only after the user agrees to send it', 
   await expect(field(page, TOPIC)).toBeEmpty();
   await button(page, 'Write script').click();
   await expect(meter(page)).toBeVisible();
-  expect((await google.generations())[0].prompt).toContain(textOf(speech));
+  expect((await sent(google))[0].prompt).toContain(textOf(speech));
 });

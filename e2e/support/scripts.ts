@@ -10,6 +10,9 @@ export const spokenTexts = (page) =>
     .getByRole('textbox', { name: /: spoken words$/ })
     .evaluateAll((fields) => fields.map(({ value }) => value));
 
+/** The requests made since the key was tested. */
+export const sent = async (google) => (await google.generations()).slice(1);
+
 /** Signs in and opens an empty brief. Gives the stand-in's controls when there is a key. */
 export async function openBrief(page, { key = true } = {}) {
   const google = await startAsNewUser(page, { key });

@@ -6,7 +6,11 @@ import { countSyllables } from './syllables';
 const spoken = (text, { wordMs, gapMs = 0, times = 20 }) =>
   Array.from({ length: times }, () => text.split(' '))
     .flat()
-    .map((word, at) => ({ text: word, startMs: at * (wordMs + gapMs), endMs: at * (wordMs + gapMs) + wordMs }));
+    .map((word, at) => ({
+      text: word,
+      startMs: at * (wordMs + gapMs),
+      endMs: at * (wordMs + gapMs) + wordMs,
+    }));
 
 describe('syllables', () => {
   test.each([
@@ -32,7 +36,9 @@ describe('syllables', () => {
     ['0771234567', 'latin', 14],
     ['25', 'sinhala', 4],
     ['200,000', 'sinhala', 4],
-  ])('%s in %s has %i', (numeral, language, count) => expect(numeralSyllables(numeral, language)).toBe(count));
+  ])('%s in %s has %i', (numeral, language, count) =>
+    expect(numeralSyllables(numeral, language)).toBe(count),
+  );
 
   test('a heavy English syllable outlasts a light one, and initials are spelt out', () => {
     const weight = (word) => countSyllables(word).latin;
@@ -47,7 +53,10 @@ describe('syllables', () => {
   });
 
   test('any text has a finite length, and more text is never shorter', () => {
-    const text = fc.oneof(fc.string({ unit: 'binary' }), fc.stringMatching(/^[0-9,.%a-z ක-ෆ්ා]{0,60}$/));
+    const text = fc.oneof(
+      fc.string({ unit: 'binary' }),
+      fc.stringMatching(/^[0-9,.%a-z \u0D80-\u0DFF]{0,60}$/),
+    );
     fc.assert(
       fc.property(text, (some) => {
         const ms = speakingMs(some, USUAL_PACE);
@@ -82,6 +91,8 @@ describe('pace', () => {
     const words = spoken('මම ගෙදර යනවා', { wordMs: 500, times: 40 });
     const late = (word) => ({ ...word, startMs: word.startMs + 60_000, endMs: word.endMs + 60_000 });
     const parted = [...words.slice(0, 60), ...words.slice(60).map(late)];
-    expect(learnPace([samplePace(parted)]).sinhala / learnPace([samplePace(words)]).sinhala).toBeGreaterThan(0.97);
+    expect(learnPace([samplePace(parted)]).sinhala / learnPace([samplePace(words)]).sinhala).toBeGreaterThan(
+      0.97,
+    );
   });
 });

@@ -13,8 +13,8 @@ import { type Captioned, captionFromScript } from '@/services/scripts/captioning
 import { blanksIn, spokenText } from '@/services/scripts/draft';
 import { SCRIPT_LIMITS } from '@/services/scripts/model';
 import type { ScriptSession } from '@/services/scripts/session';
+import { spanLabel } from '@/services/scripts/wording';
 import { AppError } from '@/utils/errors';
-import { formatDuration } from '@/utils/format';
 
 const PLACES_NAMED = 3;
 
@@ -30,11 +30,15 @@ export function useCaptioning(session: ScriptSession) {
   const abort = useRef<AbortController>(null);
   useEffect(() => () => abort.current?.abort(), []);
 
-  function wantsTranscription({ strays }: Captioned) {
-    const places = strays.slice(0, PLACES_NAMED).map(({ startMs }) => formatDuration(startMs)).join(', ');
+  function placesOf({ strays }: Captioned): string {
+    const places = strays.slice(0, PLACES_NAMED).map(spanLabel).join(', ');
+    return places && t('scripts.captioning.straysAt', { places });
+  }
+
+  function wantsTranscription(captioned: Captioned) {
     return confirm({
       title: t('scripts.captioning.straysTitle'),
-      text: `${places && t('scripts.captioning.straysAt', { places })} ${t('scripts.captioning.straysText')}`.trim(),
+      text: `${placesOf(captioned)} ${t('scripts.captioning.straysText')}`.trim(),
       confirmLabel: t('scripts.captioning.transcribe'),
       cancelLabel: t('scripts.captioning.keep'),
     });
@@ -43,7 +47,9 @@ export function useCaptioning(session: ScriptSession) {
   const { run } = useAction(async (onPicked?: () => void) => {
     const { draft } = session.get();
     const text = spokenText(draft);
-    const problem = text ? lengthProblem(text, SCRIPT_LIMITS.spoken) : new AppError('scripts.errors.emptyScript');
+    const problem = text
+      ? lengthProblem(text, SCRIPT_LIMITS.spoken)
+      : new AppError('scripts.errors.emptyScript');
     if (problem) throw problem;
     const [file] = await pickVideos({ multiple: false });
     if (!file) return;
@@ -58,11 +64,15 @@ export function useCaptioning(session: ScriptSession) {
 
     abort.current = new AbortController();
     setProgress(0);
-    const watch = { signal: abort.current.signal, onProgress: (share: number) => setProgress(Math.round(share * 50) / 50) };
+    const watch = {
+      signal: abort.current.signal,
+      onProgress: (share: number) => setProgress(Math.round(share * 50) / 50),
+    };
     try {
       const captioned = await captionFromScript(workspace, file, draft, watch);
       const transcribe = captioned.straying && (await wantsTranscription(captioned));
       setProgress(null);
+      if (!captioned.straying && captioned.strays.length) toast.info(placesOf(captioned));
       if (!transcribe) navigation.navigate('Transcript', { projectId: captioned.project.id });
       else if (!(await startTranscription([captioned.project]))) toast.info(t('scripts.captioning.onHome'));
     } finally {
@@ -95,7 +105,12 @@ export function CaptionRow({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
   return (
     <Card>
-      <ListRow icon="film-outline" label={t('scripts.onward.caption')} description={t('scripts.onward.captionText')} onPress={onPress} />
+      <ListRow
+        icon="film-outline"
+        label={t('scripts.onward.caption')}
+        description={t('scripts.onward.captionText')}
+        onPress={onPress}
+      />
     </Card>
   );
 }

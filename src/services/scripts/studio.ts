@@ -64,7 +64,7 @@ export const studioOf = perWorkspace((workspace) => {
     return {
       sent,
       apply: (now: Draft) => changePart(findPart(now, part.id) ? now : sent, part.id, fields),
-      isCurrent(now: Draft) {
+      isCurrent: (now: Draft) => {
         const current = findPart(now, part.id);
         return current?.spoken === part.spoken && current.shot === part.shot;
       },

@@ -1,7 +1,8 @@
+import type { Span } from '@/captions/model';
 import type { Pace } from '@/captions/speaking/pace';
 import { i18n } from '@/i18n/i18n';
 import { formatDuration } from '@/utils/format';
-import { type Fit, postText, timeParts, type TimedPart } from './draft';
+import { type Fit, postText, timeParts } from './draft';
 import type { Draft } from './model';
 
 /** An estimate on a clock, to the nearest second. */
@@ -15,7 +16,9 @@ export function lengthLabel(seconds: number): string {
 
 export function fitLabel({ fits, offMs }: Fit): string {
   const time = lengthLabel(Math.round(Math.abs(offMs) / 1000));
-  return fits ? i18n.t('scripts.fit.fits') : i18n.t(offMs > 0 ? 'scripts.fit.over' : 'scripts.fit.under', { time });
+  return fits
+    ? i18n.t('scripts.fit.fits')
+    : i18n.t(offMs > 0 ? 'scripts.fit.over' : 'scripts.fit.under', { time });
 }
 
 /** The name of the part at `index` among the `count` that are spoken. */
@@ -24,14 +27,16 @@ export function partName(index: number, count: number): string {
   return index === count - 1 ? i18n.t('scripts.editor.ending') : i18n.t('scripts.editor.beat', { n: index });
 }
 
-export const spanLabel = ({ startMs, endMs }: TimedPart): string => `${clock(startMs)}–${clock(endMs)}`;
+export const spanLabel = ({ startMs, endMs }: Span): string => `${clock(startMs)}–${clock(endMs)}`;
 
 /** The whole script as plain text, with its times and shots, for a crew or a client. */
 export function scriptSheet(draft: Draft, pace: Pace): string {
   const sections = timeParts(draft, pace).map((timed, index, all) => {
     const { spoken, shot } = timed.part;
     const heading = `${partName(index, all.length)} (${spanLabel(timed)})`;
-    return [heading, spoken.trim(), shot.trim() && i18n.t('scripts.file.shot', { shot })].filter(Boolean).join('\n');
+    return [heading, spoken.trim(), shot.trim() && i18n.t('scripts.file.shot', { shot })]
+      .filter(Boolean)
+      .join('\n');
   });
   return `${[draft.title, ...sections, postText({ ...draft, title: '' })].filter(Boolean).join('\n\n')}\n`;
 }

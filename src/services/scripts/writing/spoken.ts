@@ -10,7 +10,7 @@ const LABEL =
   /^(?:host|narrator|presenter|speaker|voice[- ]?over|v\.?o\.?|hook|intro|outro|ending|cta|(?:beat|scene|part) ?\d*|කථකයා|නිවේදක(?:යා)?|දර්ශනය ?\d*)\s*(?:\([^)]*\))?\s*:\s*/gim;
 const TIMESTAMP = /[[(]\s*\d+:\d\d(?:\s*[-–]\s*\d+:\d\d)?\s*[\])]:?|^\d+:\d\d\s*[-–]\s*\d+:\d\d:?/gm;
 const EMOJI =
-  /\p{Extended_Pictographic}(?:[\uFE0F\u{1F3FB}-\u{1F3FF}]|\u200D(?=\p{Extended_Pictographic}))*|[\u{1F1E6}-\u{1F1FF}]/gu;
+  /\p{Extended_Pictographic}(?:\uFE0F|[\u{1F3FB}-\u{1F3FF}]|\u200D(?=\p{Extended_Pictographic}))*|[\u{1F1E6}-\u{1F1FF}]/gu;
 const ASIDE =
   /(?:\[\[|\{\{)([^[\]{}\n]{1,60})(?:\]\]|\}\})|\[([^[\]\n]{1,200})\](?!\()|\(([^()\n]{1,200})\)|(?<!\*)\*([^*\n]{1,60})\*(?!\*)/g;
 
