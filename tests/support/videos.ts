@@ -3,6 +3,8 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+declare const afterAll: ((cleanUp: () => void) => void) | undefined;
+
 let root: string | undefined;
 
 /** Removes every folder that `scratchFolder` made. */

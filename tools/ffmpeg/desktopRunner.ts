@@ -12,10 +12,11 @@ import type { FFmpegRunner, Outcome, Program, Run } from '@/services/media/ffmpe
 const LOG_CHARACTERS = 4000;
 
 /** `FFMPEG_DIR` chooses a build; without it the programs come from the PATH. */
-export const programPath = (program: Program): string => join(process.env.FFMPEG_DIR ?? '', program);
+export const programPath = (program: Program, folder = process.env.FFMPEG_DIR ?? ''): string =>
+  join(folder, program);
 
-function start(program: Program, args: string[], onProgress: (writtenMs: number) => void): Run {
-  const child = spawn(programPath(program), program === 'ffmpeg' ? ['-progress', 'pipe:1', ...args] : args);
+function start(path: string, program: Program, args: string[], onProgress: (writtenMs: number) => void): Run {
+  const child = spawn(path, program === 'ffmpeg' ? ['-progress', 'pipe:1', ...args] : args);
   let log = '';
   child.stderr.setEncoding('utf8').on('data', (text: string) => (log = (log + text).slice(-LOG_CHARACTERS)));
   createInterface(child.stdout).on('line', (line) => {
@@ -29,9 +30,7 @@ function start(program: Program, args: string[], onProgress: (writtenMs: number)
     finished: new Promise<Outcome>((resolve, reject) => {
       child.on('close', (code) => resolve({ exitCode: code ?? 1, log }));
       child.on('error', (cause) =>
-        reject(
-          new Error(`Cannot run ${programPath(program)}. Install FFmpeg, or set FFMPEG_DIR.`, { cause }),
-        ),
+        reject(new Error(`Cannot run ${path}. Install FFmpeg, or set FFMPEG_DIR.`, { cause })),
       );
     }),
     // A write that fits the pipe calls back without a turn of the event loop, which would starve progress.
@@ -42,9 +41,9 @@ function start(program: Program, args: string[], onProgress: (writtenMs: number)
   };
 }
 
-export const desktopRunner = (scratchFolder = tmpdir()): FFmpegRunner => ({
+export const desktopRunner = (scratchFolder = tmpdir(), programFolder?: string): FFmpegRunner => ({
   encoders: ENCODERS.desktop,
-  start,
+  start: (program, args, onProgress) => start(programPath(program, programFolder), program, args, onProgress),
   scratch(extension) {
     const path = join(scratchFolder, `.captions-${randomUUID()}.${extension}`);
     return {

@@ -8,7 +8,7 @@ import type { Stream, Streams } from './streams';
 
 /** Decoders and resamplers need some sound on each side of the samples that count. */
 const MARGIN_MS = 250;
-const SPEECH_BITS_PER_SECOND = 48_000;
+const SPEECH_BITS_PER_SECOND = 24_000;
 
 /** Fills gaps with silence and drops overlaps, so that counting samples from 0 tells the time. */
 const FOLLOW_TIMESTAMPS = 'aresample=async=1:min_comp=0.00001:min_hard_comp=0.02:first_pts=0';
@@ -53,7 +53,7 @@ export async function encodeSpeech(runner: FFmpegRunner, samples: Int16Array, si
   const bytes = await ffmpegBytes(runner, 'm4a', {
     args: [
       ...['-f', 's16le', '-ar', String(SAMPLE_RATE), '-ac', '1', '-i', INPUT_PIPE],
-      ...['-c:a', 'aac', '-aac_coder', 'fast', '-b:a', String(SPEECH_BITS_PER_SECOND)],
+      ...['-c:a', 'aac', '-b:a', String(SPEECH_BITS_PER_SECOND)],
       ...['-movflags', '+faststart', '-f', 'ipod'],
     ],
     input: [new Uint8Array(samples.buffer, samples.byteOffset, samples.byteLength)],
