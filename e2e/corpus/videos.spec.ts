@@ -48,7 +48,6 @@ for (const { file, codec, displayWidth: width, displayHeight: height, transfer, 
     const hdr = ['smpte2084', 'arib-std-b67'].includes(transfer);
     exported.forEach((frame, i) => {
       const { mean, worst } = frameDifference(frame, preview(originals[i], Math.floor(frame.timeMs)));
-      console.log(file, mean, worst) //TMP
       // FFmpeg's reading of HDR is not tone-mapped, so an export must differ from it.
       if (hdr) return expect(mean).toBeGreaterThan(10);
       expect(mean).toBeLessThan(5);

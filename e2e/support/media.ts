@@ -30,7 +30,6 @@ export const test = base.extend({
       burnIn: (path, captions = A_CAPTION, options = {}) => onFile('burnIn')(path, captions, options),
       decodeAudio: async (path, span) => samplesOf(readFileSync(await onFile('decodeAudio')(path, span))),
       encodeFrames: (...args) => callMedia(page, 'encodeFrames', ...args),
-      scratchFiles: () => callMedia(page, 'scratchFiles'),
     });
   },
 });

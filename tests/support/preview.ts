@@ -45,7 +45,7 @@ export async function previewOf(captions) {
   };
 }
 
-/** How far two frames' colours lie apart, from 0 to 255, over squares large enough to average out compression. */
+/** How far two frames lie apart in Y, Cb or Cr, from 0 to 255, over squares that average out compression. */
 export function frameDifference(a, b, side = 8) {
   const across = Math.floor(Math.min(a.width, b.width) / side);
   const down = Math.floor(Math.min(a.height, b.height) / side);
@@ -58,7 +58,12 @@ export function frameDifference(a, b, side = 8) {
       for (let i = 0; i < 3; i++) sums[square + i] += a.rgba[inA + i] - b.rgba[inB + i];
     }
   }
-  const gaps = Float32Array.from(sums, (total) => Math.abs(total) / side ** 2);
+  const gaps = new Float32Array(sums.length);
+  for (let at = 0; at < sums.length; at += 3) {
+    const [red, green, blue] = [sums[at], sums[at + 1], sums[at + 2]];
+    const luma = 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+    gaps.set([luma, (blue - luma) / 1.8556, (red - luma) / 1.5748].map((gap) => Math.abs(gap) / side ** 2), at);
+  }
   return {
     worst: gaps.reduce((most, gap) => Math.max(most, gap)),
     mean: gaps.reduce((total, gap) => total + gap) / gaps.length,

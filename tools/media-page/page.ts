@@ -8,7 +8,6 @@ import type { SkiaApi } from '@/rendering/types';
 import { media } from '@/services/media/engine.web';
 import type { BurnJob } from '@/services/media/types';
 import { fileOfBlob } from '@/services/media/web/blobs';
-import { discardScratch } from '@/services/media/web/scratch';
 import { isCancelled } from '@/utils/errors';
 
 const open = async (url: string) => fileOfBlob(await (await fetch(url)).blob());
@@ -72,14 +71,9 @@ const calls = {
     /** The time to finish, or to stop once cancelled. */
     const elapsedMs = performance.now() - sinceMs;
     const path = video && (await save(video.file.blob!));
-    if (video) await discardScratch(video.file);
+    if (video) URL.revokeObjectURL(video.file.uri);
     renderer.dispose();
     return { path, shares, elapsedMs };
-  },
-
-  async scratchFiles() {
-    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('scratch', { create: true });
-    return Array.fromAsync(folder.keys());
   },
 };
 export type MediaCalls = typeof calls;

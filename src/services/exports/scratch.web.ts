@@ -1,4 +1,6 @@
-export { discardScratch } from '../media/web/scratch';
+import type { LocalFile } from '@/types/files';
 
-/** A scratch file is copied into IndexedDB. */
+/** A finished Blob is copied into IndexedDB. */
 export const copiesWhileStoring: number = 2;
+
+export const discardScratch = async ({ uri }: LocalFile): Promise<void> => URL.revokeObjectURL(uri);

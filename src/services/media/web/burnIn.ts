@@ -1,4 +1,4 @@
-import { EncodedPacketSink, type InputVideoTrack, VideoSampleSink } from 'mediabunny';
+import { EncodedPacketSink, type Input,  VideoSampleSink } from 'mediabunny';
 import { planSprites } from '@/rendering/sprites';
 import { AppError, throwIfCancelled } from '@/utils/errors';
 import { AUDIO_BITS_PER_SECOND, type OutputPlan, planOutput } from '../outputPlan';
@@ -7,7 +7,7 @@ import { type Encoded, encoderFailure, openEncoder } from './h264';
 import { withInput } from './input';
 import { inLanes } from './lanes';
 import { readSource, type Source } from './probe';
-import { diskScratch } from './scratch';
+
 import { copiedSound, encodedSound } from './soundTrack';
 import { planStretches, SHORTEST_SECONDS, type Stretch } from './stretches';
 import { uprightInto } from './upright';
@@ -22,20 +22,22 @@ const SKIPPABLE_SECONDS = 0.5;
 const SLACK_SECONDS = 1e-7;
 
 /** How many frames the track shows, and when its key frames come. */
-async function indexFrames(track: InputVideoTrack, start: number) {
+async function indexFrames(source: Source) {
   const keyTimes: number[] = [];
   let packets = 0;
   let shown = 0;
-  for await (const packet of new EncodedPacketSink(track).packets(undefined, undefined, { metadataOnly: true })) {
+  for await (const packet of new EncodedPacketSink(source.video).packets(undefined, undefined, { metadataOnly: true })) {
     if (packet.type === 'key') keyTimes.push(packet.timestamp);
-    if (isShown(packet, start)) shown++;
+    if (isShown(packet, source)) shown++;
     packets++;
   }
   return { keyTimes, packets, shown };
 }
 
-const isShown = (frame: { timestamp: number; duration: number }, from: number) =>
-  frame.timestamp >= from || frame.timestamp + frame.duration > from + 0.001;
+/** Whether the edit list leaves any of a frame in view. One of no length can lie at the very end. */
+const isShown = ({ timestamp, duration }: { timestamp: number; duration: number }, source: Source) =>
+  (timestamp >= source.start || timestamp + duration > source.start + 0.001) &&
+  (timestamp < source.videoEnd - 0.001 || timestamp + duration <= source.videoEnd);
 
 /** One decoder, caption painter and encoder, which turn stretches of the source into packets. */
 function openLane(job: BurnJob, source: Source, plan: OutputPlan, config: VideoEncoderConfig, signal: AbortSignal) {
@@ -57,7 +59,7 @@ function openLane(job: BurnJob, source: Source, plan: OutputPlan, config: VideoE
       for await (const sample of new VideoSampleSink(source.video).samples(from, to)) {
         try {
           throwIfCancelled(signal);
-          if (!isShown(sample, source.start) || (from > source.start && sample.timestamp < from)) continue;
+          if (!isShown(sample, source) || (from > source.start && sample.timestamp < from)) continue;
           await fill(sample);
         } finally {
           sample.close();
@@ -77,19 +79,27 @@ function openLane(job: BurnJob, source: Source, plan: OutputPlan, config: VideoE
   };
 }
 
-async function soundOf({ audio, start }: Source, { capped }: OutputPlan) {
+/** A file whose download or copy stopped early still states its whole length. */
+async function refuseCutShort(input: Input, { video, audio }: Source) {
+  const stated = (await input.getDurationFromMetadata(audio ? [video, audio] : [video])) ?? 0;
+  if (stated - (await input.computeDuration()) > SKIPPABLE_SECONDS) throw new AppError('media.errors.damaged');
+}
+
+async function soundOf({ audio, start, audioEnd }: Source, { capped }: OutputPlan) {
   if (!audio) return undefined;
   const { averageBitrate } = await audio.computePacketStats(500);
   const copyable = (await audio.getCodec()) === 'aac' && !(capped && averageBitrate > 1.1 * AUDIO_BITS_PER_SECOND);
-  return copyable ? copiedSound(audio, start) : encodedSound(audio, start, AUDIO_BITS_PER_SECOND);
+  const span = { from: start, to: audioEnd };
+  return copyable ? copiedSound(audio, span) : encodedSound(audio, span, AUDIO_BITS_PER_SECOND);
 }
 
 export const burnIn = (job: BurnJob): Promise<EncodedVideo> =>
-  withInput(job.source, job.signal, async (input) => {
-    const source = await readSource(input);
-    const { start, end, info } = source;
+  withInput(job.source, job.signal, async (input, blob) => {
+    const source = await readSource(input, blob);
+    const { start, videoEnd: end, info } = source;
     const plan = planOutput(info, job.shrink);
-    const { keyTimes, packets, shown } = await indexFrames(source.video, start);
+    const { keyTimes, packets, shown } = await indexFrames(source);
+    await refuseCutShort(input, source);
     const buffer = Math.ceil((LANE_BUFFER_BYTES * 8 * info.frameRate) / plan.bitsPerSecond);
 
     async function* encode(config: VideoEncoderConfig, laneCount: number, signal: AbortSignal) {
@@ -115,7 +125,7 @@ export const burnIn = (job: BurnJob): Promise<EncodedVideo> =>
       maxLanes: Math.min(keyTimes.length, Math.floor((end - start) / SHORTEST_SECONDS)),
       encode,
       addSound: await soundOf(source, plan),
-      openScratch: diskScratch,
+      
       signal: job.signal,
     });
   });

@@ -1,7 +1,7 @@
 import { planOutput } from '../outputPlan';
 import type { EncodedVideo, FramesJob } from '../types';
 import { openEncoder } from './h264';
-import { memoryScratch } from './scratch';
+
 import { writeVideo } from './writeVideo';
 import { blend, createPicture } from './yuv';
 
@@ -25,7 +25,7 @@ export function encodeFrames(job: FramesJob): Promise<EncodedVideo> {
     settings,
     maxFrames: job.frameCount,
     maxLanes: 1,
-    openScratch: memoryScratch,
+    
     signal: job.signal,
     async *encode(config, _laneCount, signal) {
       const encoder = openEncoder(config, signal);

@@ -9,17 +9,18 @@ const CODEC_NAMES: Record<string, string> = { avc: 'H.264', hevc: 'HEVC (H.265)'
 
 /** Opens a file for the length of `work`. Cancelling closes it, which stops every reader and decoder on it. */
 export async function withInput<T>(
-  file: LocalFile,
+  file: LocalFile | Blob,
   signal: AbortSignal | undefined,
-  work: (input: Input) => Promise<T>,
+  work: (input: Input, blob: Blob) => Promise<T>,
 ): Promise<T> {
   if (typeof VideoDecoder === 'undefined') throw new AppError('exports.errors.browserTooOld');
-  const input = new Input({ source: new BlobSource(await blobOf(file)), formats: FORMATS });
+  const blob = file instanceof Blob ? file : await blobOf(file);
+  const input = new Input({ source: new BlobSource(blob), formats: FORMATS });
   const close = () => input.dispose();
   signal?.addEventListener('abort', close);
   try {
     throwIfCancelled(signal);
-    return await work(input);
+    return await work(input, blob);
   } catch (cause) {
     throwIfCancelled(signal);
     throw cause instanceof AppError ? cause : new AppError('media.errors.unsupported', {}, { cause });

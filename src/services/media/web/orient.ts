@@ -28,6 +28,8 @@ export function orientPlane(plane: PlaneView, { rotation, flip }: Orientation, t
   const below = { 0: down, 90: right, 180: -down, 270: -right }[rotation];
   const corner = plane.offset + Math.max(0, -along) * (width - 1) + Math.max(0, -below) * (height - 1);
 
+  if (along === 1 && below === width) return target.set(data.subarray(corner, corner + width * height));
+
   const strip = turned ? STRIP : width;
   for (let left = 0; left < width; left += strip) {
     const count = Math.min(strip, width - left);

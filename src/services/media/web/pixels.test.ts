@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { orientPlane } from './orient';
+import { createScaler } from './scale';
 import { blend, convertToRec709, createPicture } from './yuv';
 
 const anyColour = fc.tuple(fc.nat(255), fc.nat(255), fc.nat(255));
@@ -71,4 +72,15 @@ test.each([
     target,
   );
   expect(target.join('')).toBe(expected);
+});
+
+test.each([
+  ['averages when shrinking', [0, 30, 60, 90, 120, 150], 1.5, [10, 50, 100, 140]],
+  ['interpolates when enlarging', [0, 100], 0.5, [0, 25, 75, 100]],
+  ['repeats the edge into padding', [10, 20, 30], 1, [10, 20, 30, 30]],
+])('scaling %s, across and down', (_, values, ratio, expected) => {
+  for (const shape of [(width) => ({ width, height: 1 }), (height) => ({ width: 1, height })]) {
+    const plane = { data: Uint8Array.from(values), offset: 0, pixelStride: 1, ...shape(values.length) };
+    expect([...createScaler(plane, shape(4), shape(ratio))(plane).data]).toEqual(expected);
+  }
 });

@@ -8,6 +8,7 @@ import {
   Quality,
 } from 'mediabunny';
 import { soundReader } from './readSound';
+import type { Stretch } from './stretches';
 
 /** Adds a track to the output. Each step of the result writes a little of it and gives the time reached. */
 export type AddSound = (output: Output) => Promise<AsyncGenerator<number, void>>;
@@ -17,13 +18,13 @@ const AAC_FRAME = 1024;
 const LEAD_IN_SECONDS = 0.1;
 const BLOCK_SECONDS = 5;
 
-/** The source's AAC packets, untouched. `start` is the source's time, in seconds, at which the output starts. */
+/** The source's AAC packets, untouched. The output starts where the stretch does. */
 export const copiedSound =
-  (track: InputAudioTrack, start: number): AddSound =>
+  (track: InputAudioTrack, { from: start, to: end }: Stretch): AddSound =>
   async (output) => {
     const source = new EncodedAudioPacketSource('aac');
     const { packetCount } = await track.computePacketStats();
-    const end = await track.computeDuration();
+    
     // The muxer may fill gaps with packets of silence.
     const room = Math.ceil(((end - start) * (await track.getSampleRate())) / AAC_FRAME);
     output.addAudioTrack(source, { maximumPacketCount: Math.max(packetCount, room) + 16 });
@@ -33,6 +34,7 @@ export const copiedSound =
       for await (const packet of new EncodedPacketSink(track).packets()) {
         const timestamp = packet.timestamp - start;
         if (timestamp < -LEAD_IN_SECONDS) continue;
+        if (packet.timestamp >= end) break;
         await source.add(packet.clone({ timestamp }), { decoderConfig });
         yield timestamp;
       }
@@ -42,7 +44,7 @@ export const copiedSound =
 
 /** Mono or stereo AAC, which plays wherever MP4 does. */
 export const encodedSound =
-  (track: InputAudioTrack, start: number, bitsPerSecond: number): AddSound =>
+  (track: InputAudioTrack, { from: start, to: end }: Stretch, bitsPerSecond: number): AddSound =>
   async (output) => {
     // Few browsers encode AAC, and those that do delay it by an amount that they don't report.
     const { registerAacEncoder } = await import('@mediabunny/aac-encoder');
@@ -51,7 +53,7 @@ export const encodedSound =
     const sampleRate = (await track.getSampleRate()) === 44_100 ? 44_100 : 48_000;
     const numberOfChannels = (await track.getNumberOfChannels()) === 1 ? 1 : 2;
     const first = Math.round(start * sampleRate);
-    const last = Math.round((await track.computeDuration()) * sampleRate);
+    const last = Math.round(end * sampleRate);
     const read = soundReader(track, sampleRate, numberOfChannels);
     const source = new AudioSampleSource({ codec: 'aac', quality: new Quality({ bitrate: bitsPerSecond }) });
     output.addAudioTrack(source, { maximumPacketCount: Math.ceil((last - first) / AAC_FRAME) + 16 });

@@ -1,4 +1,4 @@
-/** A run of frames that one encoder takes, in seconds on the source's clock. The end is exclusive. */
+/** A part of the source, in seconds on the source's clock. The end is exclusive. */
 export interface Stretch {
   from: number;
   to: number;

@@ -2,6 +2,9 @@ import { type AudioSample, AudioSampleSink, EncodedPacketSink, type InputAudioTr
 
 /** Containers round their times, so only a difference larger than this, and than a packet, is a real one. */
 const JITTER_SECONDS = 0.03;
+/** Android stretches a recording's first packet to line the sound up with the picture. */
+const START_JITTER_SECONDS = 0.003;
+const SILENT_BYTES = 32;
 const TIMES_ONLY = { metadataOnly: true };
 
 /**
@@ -17,22 +20,27 @@ export async function* timedSound(
 ): AsyncGenerator<AudioSample> {
   const packets = new EncodedPacketSink(track);
   const leadIn = (await track.getPreRollDuration()) ?? 0;
-  const first =
-    (await packets.getKeyPacket(from - leadIn, TIMES_ONLY)) ?? (await packets.getFirstPacket(TIMES_ONLY));
+  let first = (await packets.getKeyPacket(from - leadIn, TIMES_ONLY)) ?? (await packets.getFirstPacket(TIMES_ONLY));
+  // FAAC signs its files in a silent first packet, for which FFmpeg's decoder puts out nothing.
+  if (first && first.byteLength < SILENT_BYTES && (await track.getCodec()) === 'aac') {
+    if (first.timestamp === (await track.getFirstTimestamp())) first = await packets.getNextPacket(first, TIMES_ONLY);
+  }
   // The sink's own lead-in could cross a gap unseen, and the pairing would then start at the wrong packet.
   const unled = Object.assign(Object.create(track) as InputAudioTrack, { getPreRollDuration: async () => 0 });
 
   let packet = first;
-  let shift: number | undefined;
+  let shift = 0;
+  let count = 0;
   for await (const sample of new AudioSampleSink(unled).samples(first?.timestamp)) {
     try {
       // Vorbis puts out nothing for its first packet.
-      if (shift === undefined && (await track.getCodec()) === 'vorbis' && packet) {
+      if (count === 0 && (await track.getCodec()) === 'vorbis' && packet) {
         packet = await packets.getNextPacket(packet, TIMES_ONLY);
       }
-      shift ??= 0;
+      
       const drift = packet ? packet.timestamp - (sample.timestamp + shift) : 0;
-      if (Math.abs(drift) > Math.max(JITTER_SECONDS, 0.9 * sample.duration)) shift += drift;
+      const jitter = count++ === 1 ? START_JITTER_SECONDS : Math.max(JITTER_SECONDS, 0.9 * sample.duration);
+      if (Math.abs(drift) > jitter) shift += drift;
       sample.setTimestamp(sample.timestamp + shift);
       if (sample.timestamp >= to) return;
       yield sample;

@@ -4,10 +4,12 @@ import { AppError, throwIfCancelled } from '@/utils/errors';
 import { logFailure } from '@/utils/log';
 import { clamp } from '@/utils/numbers';
 import type { EncodedVideo } from '../types';
+import { fileOfBlob } from './blobs';
+import { blobTarget } from './blobTarget';
 import { type Encoded, encoderFailure, findEncoder, type VideoSettings } from './h264';
 import { videoTrackOf, withInput } from './input';
 import { frameAt } from './probe';
-import type { Scratch } from './scratch';
+
 import type { AddSound } from './soundTrack';
 import { REC_709 } from './yuv';
 
@@ -20,7 +22,7 @@ export interface VideoJob {
   /** Every frame's packet, in order. It stops when `signal` aborts. */
   encode: (config: VideoEncoderConfig, laneCount: number, signal: AbortSignal) => AsyncIterable<Encoded>;
   addSound?: AddSound;
-  openScratch: () => Scratch | Promise<Scratch>;
+  
   signal?: AbortSignal;
 }
 
@@ -33,8 +35,8 @@ const parametersOf = ({ description }: VideoDecoderConfig) =>
   String(ArrayBuffer.isView(description) ? description : new Uint8Array(description ?? new ArrayBuffer(0)));
 
 /** Reads the file back: its size, its frames and its sound, and that its two ends decode. */
-const checkOutput = (file: LocalFile, job: VideoJob, frames: number) =>
-  withInput(file, job.signal, async (input) => {
+const checkOutput = (blob: Blob, job: VideoJob, frames: number) =>
+  withInput(blob, job.signal, async (input) => {
     const video = await videoTrackOf(input);
     const whole =
       (await video.getDisplayWidth()) === job.settings.width &&
@@ -46,7 +48,7 @@ const checkOutput = (file: LocalFile, job: VideoJob, frames: number) =>
   }).catch((cause) => Promise.reject(encoderFailure(cause)));
 
 async function attempt(job: VideoJob, config: VideoEncoderConfig, laneCount: number): Promise<LocalFile> {
-  const scratch = await job.openScratch();
+  const scratch = blobTarget('video/mp4');
   const output = new Output({ format: new Mp4OutputFormat({ fastStart: 'reserve' }), target: scratch.target });
   const ended = new AbortController();
   const signal = job.signal ? AbortSignal.any([job.signal, ended.signal]) : ended.signal;
@@ -80,13 +82,13 @@ async function attempt(job: VideoJob, config: VideoEncoderConfig, laneCount: num
     }
     await writeSoundUntil(Infinity);
     await output.finalize();
-    const file = await scratch.take();
-    await checkOutput(file, job, frames);
-    return file;
+    const blob = await scratch.finish();
+    await checkOutput(blob, job, frames);
+    return fileOfBlob(blob);
   } catch (error) {
     ended.abort();
     await Promise.allSettled([sound?.return(), output.state !== 'finalized' && output.cancel()]);
-    await scratch.discard();
+    scratch.discard();
     throw error;
   }
 }
@@ -110,7 +112,7 @@ export async function writeVideo(job: VideoJob): Promise<EncodedVideo> {
       return { file: await attempt(job, config, laneCount), width, height, lastResortEncoder: false };
     } catch (error) {
       throwIfCancelled(job.signal);
-      if (error instanceof AppError && error.code === 'common.errors.storageFull') throw error;
+      if (error instanceof AppError && error.code === 'media.errors.noSpace') throw error;
       logFailure(`encode (${config.hardwareAcceleration}, ${laneCount})`, error);
       failure = error;
     }
