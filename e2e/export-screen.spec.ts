@@ -5,27 +5,37 @@ import { burnAndSave, holdEncoders, openExport } from './support/exportScreen';
 import { A_CAPTION } from './support/media';
 
 const clip = (name) => makeVideo({ width: 180, height: 320, seconds: 2, name });
-const shot = async (page, name) => { await page.waitForTimeout(500); await page.screenshot({ path: `/tmp/ex/s-${name}.png` }); } //TMP
 
 test.beforeEach(({ page }) => startAsNewUser(page));
 
-test('a smaller export with an awkward name and PCM sound is saved, counted, kept and deleted', async ({ page }) => {
+test('a smaller export with an awkward name and PCM sound is saved, counted, kept and deleted', async ({
+  page,
+}) => {
   const name = `-ශ්‍රී "it's": 100%.mov`;
-  const source = makeVideo({ width: 810, height: 1440, seconds: 1, frameRate: 15, name, args: ['-c:a', 'pcm_s16le'] });
+  const source = makeVideo({
+    width: 810,
+    height: 1440,
+    seconds: 1,
+    frameRate: 15,
+    name,
+    args: ['-c:a', 'pcm_s16le'],
+  });
   await openExport(page, source, A_CAPTION);
   await choice(page, /^WhatsApp, 720 × 1280, about \d+ KB/).click();
-  await shot(page, '1'); //TMP
-  const usage = page.waitForRequest((request) => request.url().endsWith('/usage') && request.method() === 'POST');
+  const usage = page.waitForRequest(
+    (request) => request.url().endsWith('/usage') && request.method() === 'POST',
+  );
   const saved = await burnAndSave(page);
   expect(saved.name).toBe("-ශ්‍රී it's 100 captioned.mp4");
-  expect(inspect(saved.path)).toMatchObject({ video: { width: 720, height: 1280 }, audio: { codec_name: 'aac' } });
+  expect(inspect(saved.path)).toMatchObject({
+    video: { width: 720, height: 1280 },
+    audio: { codec_name: 'aac' },
+  });
   expect((await usage).postDataJSON()).toMatchObject({ kind: 'export', seconds: 1 });
-  await shot(page, '2'); //TMP
 
   await page.reload();
   const again = await download(page, button(page, 'Save MP4 · 720 × 1280'));
   expect(inspect(again.path).format.size).toBe(inspect(saved.path).format.size);
-  await page.setViewportSize({width:360,height:640}); await shot(page, '3'); //TMP
   await button(page, 'Delete MP4 · 720 × 1280').click();
   await button(page, 'Delete').click();
   await expect(page.getByTestId('export-history')).toBeHidden();
@@ -36,7 +46,6 @@ test('an export can be cancelled, and the next carries on when the screen is lef
   const release = await holdEncoders(page);
   await button(page, 'Burn in captions').click();
   await expect(page.getByRole('progressbar', { name: 'Burning in captions' })).toBeVisible();
-  await shot(page, '4'); //TMP
   await button(page, 'Cancel export').click();
   await button(page, 'Burn in captions').click();
   await expect(button(page, 'Cancel export')).toBeVisible();
@@ -54,14 +63,15 @@ test('too little space is refused first, with the amounts', async ({ page }) => 
   await page.evaluate(() => (navigator.storage.estimate = async () => ({ quota: 3 * 2 ** 20, usage: 0 })));
   await button(page, 'Burn in captions').click();
   await expect(page.getByRole('alert')).toContainText(/needs about \d+ MB, and only 3 MB is free/);
-  await shot(page, '5'); //TMP
 });
 
 test('a Pro animation without Pro asks to switch or upgrade', async ({ page }) => {
   const { look } = A_CAPTION;
-  await openExport(page, clip(), { ...A_CAPTION, look: { ...look, style: { ...look.style, animation: 'pop' } } });
+  await openExport(page, clip(), {
+    ...A_CAPTION,
+    look: { ...look, style: { ...look.style, animation: 'pop' } },
+  });
   await button(page, 'Burn in captions').click();
-  await shot(page, '6'); //TMP
   await button(page, 'Upgrade to Pro').click();
   await expect(page.getByTestId('paywall')).toContainText('These captions use Pro');
   await page.goBack();
@@ -74,8 +84,8 @@ test('several projects burn in a row', async ({ page }) => {
   for (const name of ['One.mp4', 'Two.mp4', 'Three.mp4']) {
     await addVideo(page, clip(name));
     await button(page, 'Type captions').click();
-    await page.getByRole('dialog').getByRole('textbox').first().fill('ආයුබෝවන්');
-    await page.getByRole('dialog').getByRole('button', { name: /^Add/ }).click();
+    await page.getByLabel("New caption's text").fill('ආයුබෝවන්');
+    await button(page, 'Add caption').click();
     await button(page, 'Continue to editor').click();
     await page.waitForURL(/editor/);
     await page.goto('/');
@@ -83,11 +93,9 @@ test('several projects burn in a row', async ({ page }) => {
   await page.goto('/export');
   const release = await holdEncoders(page);
   await button(page, 'Select all').click();
-  await shot(page, '7'); //TMP
   await button(page, 'Burn in (3)').click();
   await expect(page.getByText('Waiting for its turn')).toHaveCount(2);
   await button(page, 'Cancel the export of Two').click();
-  await shot(page, '8'); //TMP
   await release();
   await expect(page.getByText(/^Done · /)).toHaveCount(2);
   await button(page, 'Open the export of One').click();

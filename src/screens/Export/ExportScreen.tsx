@@ -65,7 +65,12 @@ function ExportChoices(open: OpenProject) {
     isVideo && state.burning ? (
       <>
         <BurnProgress projectId={project.id} />
-        <Button variant="secondary" label={t('exports.cancel')} onPress={state.cancel} />
+        <Button
+          variant="secondary"
+          label={t('exports.cancel')}
+          disabled={state.justTapped}
+          onPress={state.cancel}
+        />
       </>
     ) : (
       <>
@@ -85,6 +90,7 @@ function ExportChoices(open: OpenProject) {
           <Button
             icon={locked ? 'lock-closed' : 'flame'}
             label={t('exports.burn')}
+            disabled={state.justTapped}
             onPress={unlessLocked(state.burn)}
           />
         )}

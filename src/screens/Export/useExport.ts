@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import type { OpenProject } from '@/hooks/useCaptionSession';
@@ -9,6 +9,8 @@ import { type ExportKind, exportName, type ExportRecord, exportsOfProject } from
 import { type PresetId, presetsFor } from '@/services/exports/presets';
 import { projectsOf } from '@/services/projects/projects';
 import type { Deliverable } from './useDelivery';
+
+const DOUBLE_TAP_MS = 500;
 
 /** The Export screen's choices, and what has been made from them. */
 export function useExport({ project: opened, session }: OpenProject) {
@@ -31,9 +33,18 @@ export function useExport({ project: opened, session }: OpenProject) {
     ({ revision, video }) => video?.preset === preset && revision === project.revision && session.isSaved(),
   );
 
+  // Burn and Cancel take each other's place, so the second of two quick taps would undo the first.
+  const [justTapped, setJustTapped] = useState(false);
+  useEffect(() => {
+    if (!justTapped) return;
+    const timer = setTimeout(() => setJustTapped(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [justTapped]);
+
   const burn = useAction(async () => {
     await session.flush();
     if (!session.isSaved()) throw session.get().saveError;
+    setJustTapped(true);
     burns.start(id, preset);
   });
 
@@ -55,10 +66,26 @@ export function useExport({ project: opened, session }: OpenProject) {
   });
 
   return {
-    ...{ project, captions, records, kind, setKind, presets, preset, setPreset, burning, finished, deliverable },
+    ...{
+      project,
+      captions,
+      records,
+      kind,
+      setKind,
+      presets,
+      preset,
+      setPreset,
+      burning,
+      finished,
+      deliverable,
+    },
     failure: failed?.state === 'failed' && failed.preset === preset ? failed.error : undefined,
     burn: burn.run,
-    cancel: () => burns.cancel(id),
+    justTapped,
+    cancel() {
+      setJustTapped(true);
+      burns.cancel(id);
+    },
     /** What Save and Share hand over. A video has to be burned first. */
     output: kind === 'mp4' ? finished && deliverable(finished) : subtitles(kind),
   };
