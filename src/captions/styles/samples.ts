@@ -36,7 +36,7 @@ export function sampleSegment(text: string): Segment {
 }
 
 export const FONT_SAMPLES = {
-  sinhala: { short: 'ආයුබෝවන්\nශ්‍රී ලංකා', long: 'ආයුබෝවන් ශ්‍රී ලංකාව' },
+  sinhala: { short: 'ආයුබෝවන්\nශ්‍රී ලංකා', long: 'අපේ ශ්‍රී ලංකාව' },
   latin: { short: 'Hello\nSri Lanka', long: 'Hello Sri Lanka' },
 };
 
