@@ -14,6 +14,8 @@ export interface Selection {
   segmentId: string | null;
 }
 
+const MAX_JUMPS = 6;
+
 /** Every caption, of which only those near the screen are mounted. */
 export function SegmentList({ review, selection }: { review: Review; selection: Selection }) {
   const { session, playback } = review;
@@ -22,10 +24,11 @@ export function SegmentList({ review, selection }: { review: Review; selection: 
   const list = useRef<FlashListRef<Segment>>(null);
   const height = useRef(0);
   const editing = useRef(false);
+  const wanted = useRef<string | null>(null);
 
   /** Where a caption lies, measured from the top of what the list shows. */
   function placeOf(segmentId: string | null) {
-    const index = segments.findIndex(({ id }) => id === segmentId);
+    const index = session.get().captions.segments.findIndex(({ id }) => id === segmentId);
     const view = list.current;
     const row = index < 0 ? undefined : view?.getLayout(index);
     if (!view || !row) return null;
@@ -34,15 +37,24 @@ export function SegmentList({ review, selection }: { review: Review; selection: 
   }
 
   /** Scrolls as little as shows the whole caption. One too tall for the list shows its top, where the fields are. */
-  function reveal(segmentId: string | null) {
-    const place = placeOf(segmentId);
-    if (!place || (place.top >= 0 && place.bottom <= height.current)) return;
-    const { index, top, bottom } = place;
-    const justBelow = top > 0 && top < 2 * height.current && bottom - top <= height.current;
-    void list.current?.scrollToIndex({ index, viewPosition: justBelow ? 1 : 0 });
+  async function reveal(segmentId: string | null) {
+    const busy = wanted.current !== null;
+    wanted.current = segmentId;
+    if (busy) return;
+    // A far jump goes by estimated heights and can land beside its mark, so it is checked and made again.
+    for (let jumps = 0; jumps < MAX_JUMPS; jumps++) {
+      const place = placeOf(wanted.current);
+      if (!place) break;
+      const { index, top, bottom } = place;
+      const fits = bottom - top <= height.current;
+      if (top > -1 && (fits ? bottom < height.current + 1 : top < 1)) break;
+      const justBelow = fits && top > 0 && top < 2 * height.current;
+      await list.current?.scrollToIndex({ index, animated: false, viewPosition: justBelow ? 1 : 0 });
+    }
+    wanted.current = null;
   }
 
-  const revealSelected = useEffectEvent(() => reveal(selection.segmentId));
+  const revealSelected = useEffectEvent(() => void reveal(selection.segmentId));
   const [shrinks, setShrinks] = useState(0);
   useEffect(() => {
     const frame = requestAnimationFrame(() => revealSelected());
@@ -59,7 +71,7 @@ export function SegmentList({ review, selection }: { review: Review; selection: 
   /** The list keeps up with the video, unless the user is typing or has scrolled away from it. */
   const follow = useEffectEvent((lastId: string | null, id: string) => {
     const last = placeOf(lastId);
-    if (!editing.current && (!last || (last.bottom > 0 && last.top < height.current))) reveal(id);
+    if (!editing.current && (!last || (last.bottom > 0 && last.top < height.current))) void reveal(id);
   });
   useEffect(() => {
     let lastId: string | null = null;
