@@ -35,8 +35,8 @@ const RANGE_DB = 34;
 /** Rises over the floor that make a frame surely speech, and that carry speech on. Steady noise makes neither. */
 const SURE_DB = 5.5;
 const MAYBE_DB = 4;
-/** Syllables swing the level by more than this a few times a second; most music swings it less. */
-const LEAST_SWING_DB = 1.3;
+/** Syllables swing the level by more than this a few times a second; hum and held notes swing it less. */
+const LEAST_SWING_DB = 1;
 const SWING_REACH_FRAMES = 100;
 const SHORTEST_PAUSE_MS = 200;
 const SHORTEST_SPEECH_FRAMES = 4;

@@ -52,7 +52,7 @@ test('punctuation is silent, and an unknown script is spoken but has no known so
 test('every run of Latin or Sinhala letters has sounds of known kinds and real lengths', () => {
   const letters = fc.oneof(
     fc.stringMatching(/^[a-zA-Z0-9]{1,80}$/),
-    fc.stringMatching(/^[ක-න][ක-නා-ු්]{0,9}$/),
+    fc.stringMatching(/^[ක-න][\u0dcf-\u0dd4\u0d9a-\u0db1]{0,9}$/),
   );
   fc.assert(
     fc.property(letters, (text) => {
