@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { colourDistance, decodeFrames, inspect, pixelAt } from '../../../../tests/support/frames';
@@ -37,7 +37,7 @@ const ended = (exitCode, log = '') => ({
 const editGraph = (args, filter) =>
   args.map((arg) => arg.replace(/\[out\]$/, (end) => (arg === end ? end : `,${filter}${end}`)));
 
-const hasX264 = execFileSync(programPath('ffmpeg'), ['-v', 'error', '-encoders']).includes('libx264');
+const hasX264 = spawnSync(programPath('ffmpeg'), ['-v', 'error', '-encoders']).stdout.includes('libx264');
 
 /** The phone's table with the chip swapped for software, so that everything else about its arguments runs. */
 const asSoftware = (args) => {

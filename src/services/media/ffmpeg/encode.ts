@@ -38,8 +38,8 @@ const argsFor = (encoder: Encoder, job: Encoding): string[] => [
   ...encoderArgs(encoder, job.plan),
   ...colourTagArgs(job.colour),
   ...job.soundArgs,
-  // The source's tags can say where it was filmed.
-  ...['-map_metadata', '-1', '-map_chapters', '-1'],
+  // The source's tags can say where it was filmed. The phone's FFmpeg must be told of streams separately.
+  ...['-map_metadata', '-1', '-map_metadata:s', '-1', '-map_chapters', '-1'],
   ...['-max_muxing_queue_size', '4096', '-stats_period', '0.25', '-movflags', '+faststart', '-f', 'mp4'],
 ];
 

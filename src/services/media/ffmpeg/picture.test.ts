@@ -187,6 +187,6 @@ test('an export starts fast and says nothing of where it was filmed', async () =
   const source = clip({ audio: undefined, args: [...tags, '-movflags', 'use_metadata_tags'] });
   expect(readFileSync(source, 'latin1')).toMatch(/079\.8612/);
   const { path } = await burn(source);
-  expect(readFileSync(path, 'latin1')).not.toMatch(/079\.8612|loci|Colombo/);
+  expect(readFileSync(path, 'latin1').match(/079\.8612|loci|Colombo/)?.[0]).toBeUndefined();
   expect(isFastStart(path)).toBe(true);
 });
