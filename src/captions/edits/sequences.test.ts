@@ -102,9 +102,8 @@ test('random edits keep every timing rule, change no earlier version and leave o
         expect(
           before.segments.filter((each) => !captions.segments.includes(each)).length,
         ).toBeLessThanOrEqual(mayTouch);
-        expect(
-          wordsOf(captions).filter((word) => !VOCABULARY.includes(word.text) && word.text.includes('්ර')),
-        ).toEqual([]);
+        // No edit alters a word's letters, so no joiner is lost.
+        expect(wordsOf(captions).filter((word) => !VOCABULARY.includes(word.text))).toEqual([]);
       }
     }),
     { numRuns: 400 },
