@@ -87,3 +87,21 @@ test('stopping a repair keeps the first draft, whose invented price is a blank t
   await expect(spoken(page, 'Beat 2')).toHaveValue(/Rs\. 750\. \[phone number\]\.$/);
   expect((await spokenTexts(page)).join()).not.toMatch(/2,500|077|\[price\]/);
 });
+
+test('a failed rewrite keeps the text and the user’s instruction', async ({ page }) => {
+  const google = await openBrief(page);
+  await writeScript(page);
+  const script = await spokenTexts(page);
+  await google.fail({ fault: 'safety', times: 1 });
+  await button(page, 'Hook: rewrite').click();
+  await field(page, 'Or say how').fill('Make it rhyme');
+  await button(page, 'Rewrite this way').click();
+  await expect(page.getByText('Google declined this content')).toBeVisible();
+  expect(await spokenTexts(page)).toEqual(script);
+
+  await button(page, 'Hook: rewrite').click();
+  await expect(field(page, 'Or say how')).toHaveValue('Make it rhyme');
+  await button(page, 'Rewrite this way').click();
+  await expect(spoken(page, 'Hook')).not.toHaveValue(script[0]);
+  expect((await spokenTexts(page)).slice(1)).toEqual(script.slice(1));
+});
