@@ -21,29 +21,41 @@ export function BatchCard(props: { project: Project; selected: boolean; onToggle
   const burn = useStore(burns, (all) => all.get(id));
   const underWay = isUnderWay(burn);
 
+  const words = (
+    <View style={styles.words}>
+      <AppText variant="bodyStrong" numberOfLines={2}>
+        {name}
+      </AppText>
+      <AppText variant="caption" color="textMuted">
+        {`${formatDuration(video.durationMs)} · ${video.width} × ${video.height}`}
+      </AppText>
+    </View>
+  );
+
   return (
     <Card selected={selected} style={styles.card} testID="batch-project">
       <Row>
-        <Tappable
-          role="checkbox"
-          aria-checked={selected}
-          label={name}
-          disabled={underWay}
-          onPress={onToggle}
-          style={styles.choice}
-        >
-          <Icon name={selected ? 'checkbox' : 'square-outline'} color={selected ? 'accent' : 'textMuted'} />
-          <View style={styles.words}>
-            <AppText variant="bodyStrong" numberOfLines={2}>
-              {name}
-            </AppText>
-            <AppText variant="caption" color="textMuted">
-              {`${formatDuration(video.durationMs)} · ${video.width} × ${video.height}`}
-            </AppText>
-          </View>
-        </Tappable>
         {underWay ? (
-          <IconButton icon="close" label={t('exports.cancelNamed', { name })} onPress={() => burns.cancel(id)} />
+          words
+        ) : (
+          <Tappable
+            role="checkbox"
+            aria-checked={selected}
+            label={name}
+
+            onPress={onToggle}
+            style={styles.choice}
+          >
+            <Icon name={selected ? 'checkbox' : 'square-outline'} color={selected ? 'accent' : 'textMuted'} />
+            {words}
+          </Tappable>
+        )}
+        {underWay ? (
+          <IconButton
+            icon="close"
+            label={t('exports.cancelNamed', { name })}
+            onPress={() => burns.cancel(id)}
+          />
         ) : (
           burn && (
             <IconButton

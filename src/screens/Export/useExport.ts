@@ -82,7 +82,7 @@ export function useExport({ project: opened, session }: OpenProject) {
     failure: failed?.state === 'failed' && failed.preset === preset ? failed.error : undefined,
     burn: burn.run,
     justTapped,
-    cancel() {
+    cancel: () => {
       setJustTapped(true);
       burns.cancel(id);
     },

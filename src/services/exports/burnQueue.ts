@@ -16,9 +16,9 @@ export const isUnderWay = (burn: Burn | undefined): burn is Extract<Burn, { stat
   burn?.state === 'waiting' || burn?.state === 'running';
 
 interface Steps {
-  burn(projectId: string, preset: PresetId, watch: Required<Watch>): Promise<ExportRecord>;
+  burn: (projectId: string, preset: PresetId, watch: Required<Watch>) => Promise<ExportRecord>;
   /** Wraps a whole run of burns: Android lets a foreground service start only while the app is in view. */
-  keepRunning(work: () => Promise<void>): Promise<void>;
+  keepRunning: (work: () => Promise<void>) => Promise<void>;
   closed: AbortSignal;
 }
 

@@ -10,8 +10,9 @@ export const canShare: boolean = 'canShare' in navigator;
 /** Time for the browser to start reading a download; it gives no signal. */
 const DOWNLOAD_START_MS = 60_000;
 
+/** Chromium turns a joiner in a file's name into an underscore. Sinhala reads better without it. */
 const named = async (file: LocalFile, name: string, type: string) =>
-  new File([await blobOf(file)], safeFileName(name), { type });
+  new File([await blobOf(file)], safeFileName(name.replaceAll('\u200d', '')), { type });
 
 export const saveToFiles: Deliver = async (file, name, mimeType) => {
   const download = await named(file, name, mimeType);

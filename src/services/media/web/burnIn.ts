@@ -1,4 +1,4 @@
-import { EncodedPacketSink, type Input,  VideoSampleSink } from 'mediabunny';
+import { EncodedPacketSink, type Input, IsobmffInputFormat, VideoSampleSink } from 'mediabunny';
 import { planSprites } from '@/rendering/sprites';
 import { AppError, throwIfCancelled } from '@/utils/errors';
 import { AUDIO_BITS_PER_SECOND, type OutputPlan, planOutput } from '../outputPlan';
@@ -6,6 +6,7 @@ import type { BurnJob, EncodedVideo } from '../types';
 import { type Encoded, encoderFailure, openEncoder } from './h264';
 import { withInput } from './input';
 import { inLanes } from './lanes';
+import { holdsEveryBox } from './mp4Boxes';
 import { readSource, type Source } from './probe';
 
 import { copiedSound, encodedSound } from './soundTrack';
@@ -26,7 +27,9 @@ async function indexFrames(source: Source) {
   const keyTimes: number[] = [];
   let packets = 0;
   let shown = 0;
-  for await (const packet of new EncodedPacketSink(source.video).packets(undefined, undefined, { metadataOnly: true })) {
+  for await (const packet of new EncodedPacketSink(source.video).packets(undefined, undefined, {
+    metadataOnly: true,
+  })) {
     if (packet.type === 'key') keyTimes.push(packet.timestamp);
     if (isShown(packet, source)) shown++;
     packets++;
@@ -40,7 +43,13 @@ const isShown = ({ timestamp, duration }: { timestamp: number; duration: number 
   (timestamp < source.videoEnd - 0.001 || timestamp + duration <= source.videoEnd);
 
 /** One decoder, caption painter and encoder, which turn stretches of the source into packets. */
-function openLane(job: BurnJob, source: Source, plan: OutputPlan, config: VideoEncoderConfig, signal: AbortSignal) {
+function openLane(
+  job: BurnJob,
+  source: Source,
+  plan: OutputPlan,
+  config: VideoEncoderConfig,
+  signal: AbortSignal,
+) {
   const sprites = planSprites(job.renderer, job.captions, plan.picture);
   const encoder = openEncoder(config, signal);
   const picture = createPicture(plan);
@@ -80,15 +89,19 @@ function openLane(job: BurnJob, source: Source, plan: OutputPlan, config: VideoE
 }
 
 /** A file whose download or copy stopped early still states its whole length. */
-async function refuseCutShort(input: Input, { video, audio }: Source) {
+async function refuseCutShort(input: Input, blob: Blob, { video, audio }: Source) {
+  // Some recorders misstate the length of a whole file.
+  if ((await input.getFormat()) instanceof IsobmffInputFormat && (await holdsEveryBox(blob))) return;
   const stated = (await input.getDurationFromMetadata(audio ? [video, audio] : [video])) ?? 0;
-  if (stated - (await input.computeDuration()) > SKIPPABLE_SECONDS) throw new AppError('media.errors.damaged');
+  if (stated - (await input.computeDuration()) > SKIPPABLE_SECONDS)
+    throw new AppError('media.errors.damaged');
 }
 
 async function soundOf({ audio, start, audioEnd }: Source, { capped }: OutputPlan) {
   if (!audio) return undefined;
   const { averageBitrate } = await audio.computePacketStats(500);
-  const copyable = (await audio.getCodec()) === 'aac' && !(capped && averageBitrate > 1.1 * AUDIO_BITS_PER_SECOND);
+  const copyable =
+    (await audio.getCodec()) === 'aac' && !(capped && averageBitrate > 1.1 * AUDIO_BITS_PER_SECOND);
   const span = { from: start, to: audioEnd };
   return copyable ? copiedSound(audio, span) : encodedSound(audio, span, AUDIO_BITS_PER_SECOND);
 }
@@ -99,7 +112,7 @@ export const burnIn = (job: BurnJob): Promise<EncodedVideo> =>
     const { start, videoEnd: end, info } = source;
     const plan = planOutput(info, job.shrink);
     const { keyTimes, packets, shown } = await indexFrames(source);
-    await refuseCutShort(input, source);
+    await refuseCutShort(input, blob, source);
     const buffer = Math.ceil((LANE_BUFFER_BYTES * 8 * info.frameRate) / plan.bitsPerSecond);
 
     async function* encode(config: VideoEncoderConfig, laneCount: number, signal: AbortSignal) {
@@ -108,7 +121,9 @@ export const burnIn = (job: BurnJob): Promise<EncodedVideo> =>
       const onFrame = () => job.onProgress?.(Math.min(1, ++frames / shown));
       try {
         const stretches = planStretches(keyTimes, { from: start, to: end }, laneCount);
-        yield* inLanes(stretches, { laneCount, buffer }, (stretch, lane) => lanes[lane]!.burn(stretch, onFrame));
+        yield* inLanes(stretches, { laneCount, buffer }, (stretch, lane) =>
+          lanes[lane]!.burn(stretch, onFrame),
+        );
       } catch (cause) {
         throw cause instanceof AppError ? cause : new AppError('media.errors.damaged', {}, { cause });
       } finally {
@@ -116,7 +131,8 @@ export const burnIn = (job: BurnJob): Promise<EncodedVideo> =>
       }
       // Frames lost at a cut would not be lost by a single lane, which is tried next.
       if (laneCount > 1 && frames !== shown) throw encoderFailure();
-      if (!frames || shown - frames > SKIPPABLE_SECONDS * info.frameRate) throw new AppError('media.errors.damaged');
+      if (!frames || shown - frames > SKIPPABLE_SECONDS * info.frameRate)
+        throw new AppError('media.errors.damaged');
     }
 
     return writeVideo({
@@ -125,7 +141,7 @@ export const burnIn = (job: BurnJob): Promise<EncodedVideo> =>
       maxLanes: Math.min(keyTimes.length, Math.floor((end - start) / SHORTEST_SECONDS)),
       encode,
       addSound: await soundOf(source, plan),
-      
+
       signal: job.signal,
     });
   });

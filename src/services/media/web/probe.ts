@@ -1,10 +1,16 @@
-import { type Input, type InputTrack, type InputVideoTrack, IsobmffInputFormat, VideoSampleSink } from 'mediabunny';
+import {
+  type Input,
+  type InputTrack,
+  type InputVideoTrack,
+  IsobmffInputFormat,
+  VideoSampleSink,
+} from 'mediabunny';
 import type { LocalFile } from '@/types/files';
 import { type VideoInfo, videoInfoSchema } from '@/types/video';
 import { AppError } from '@/utils/errors';
 import { thumbnailSize, thumbnailTimeMs } from '../outputPlan';
 import { createCanvas, toneMaps } from './canvas';
-import { readEditList } from './editList';
+import { readEditList } from './mp4Boxes';
 import { audioTrackOf, startOf, videoTrackOf, withInput } from './input';
 
 const FRAME_RATE_PACKETS = 600;
@@ -36,7 +42,7 @@ export async function readSource(input: Input, blob: Blob) {
   const video = await videoTrackOf(input);
   const audio = await audioTrackOf(input);
   if ((await video.hasHighDynamicRange()) && !toneMaps()) throw new AppError('exports.errors.hdr');
-  
+
   const start = await startOf(input);
   const videoEnd = await endOf(video, blob);
   const audioEnd = audio ? await endOf(audio, blob) : 0;

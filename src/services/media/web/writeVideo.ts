@@ -22,7 +22,7 @@ export interface VideoJob {
   /** Every frame's packet, in order. It stops when `signal` aborts. */
   encode: (config: VideoEncoderConfig, laneCount: number, signal: AbortSignal) => AsyncIterable<Encoded>;
   addSound?: AddSound;
-  
+
   signal?: AbortSignal;
 }
 
@@ -32,7 +32,7 @@ const softwareLanes = ({ width, height }: VideoSettings) =>
 
 /** One track has one set of parameters, so packets of different encoders join only where those are equal. */
 const parametersOf = ({ description }: VideoDecoderConfig) =>
-  String(ArrayBuffer.isView(description) ? description : new Uint8Array(description ?? new ArrayBuffer(0)));
+  new Uint8Array(description as ArrayBuffer).join();
 
 /** Reads the file back: its size, its frames and its sound, and that its two ends decode. */
 const checkOutput = (blob: Blob, job: VideoJob, frames: number) =>
@@ -49,7 +49,10 @@ const checkOutput = (blob: Blob, job: VideoJob, frames: number) =>
 
 async function attempt(job: VideoJob, config: VideoEncoderConfig, laneCount: number): Promise<LocalFile> {
   const scratch = blobTarget('video/mp4');
-  const output = new Output({ format: new Mp4OutputFormat({ fastStart: 'reserve' }), target: scratch.target });
+  const output = new Output({
+    format: new Mp4OutputFormat({ fastStart: 'reserve' }),
+    target: scratch.target,
+  });
   const ended = new AbortController();
   const signal = job.signal ? AbortSignal.any([job.signal, ended.signal]) : ended.signal;
   let sound: Awaited<ReturnType<AddSound>> | undefined;

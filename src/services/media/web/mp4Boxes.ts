@@ -2,10 +2,11 @@ type Box = { type: string; from: number; to: number };
 
 const view = async (blob: Blob, from: number, length: number) =>
   new DataView(await blob.slice(from, from + length).arrayBuffer());
-const fourLetters = (data: DataView, at: number) => String.fromCharCode(...new Uint8Array(data.buffer, at, 4));
+const fourLetters = (data: DataView, at: number) =>
+  String.fromCharCode(...new Uint8Array(data.buffer, at, 4));
 
 async function* boxesIn(blob: Blob, parent: Omit<Box, 'type'>): AsyncGenerator<Box> {
-  for (let at = parent.from; at + 8 <= parent.to; ) {
+  for (let at = parent.from; at + 8 <= parent.to;) {
     const head = await view(blob, at, 16);
     const long = head.getUint32(0) === 1;
     const size = long ? Number(head.getBigUint64(8)) : head.getUint32(0);
@@ -15,7 +16,12 @@ async function* boxesIn(blob: Blob, parent: Omit<Box, 'type'>): AsyncGenerator<B
   }
 }
 
-async function find(blob: Blob, parent: Omit<Box, 'type'>, type: string, ...deeper: string[]): Promise<Box | undefined> {
+async function find(
+  blob: Blob,
+  parent: Omit<Box, 'type'>,
+  type: string,
+  ...deeper: string[]
+): Promise<Box | undefined> {
   for await (const box of boxesIn(blob, parent)) {
     if (box.type === type) return deeper[0] ? find(blob, box, deeper[0], ...deeper.slice(1)) : box;
   }
@@ -51,4 +57,10 @@ export async function readEditList(blob: Blob, handler: 'vide' | 'soun') {
     return end > 0 ? { end, pieces } : undefined;
   }
   return undefined;
+}
+
+/** Whether an MP4 holds all the bytes that its boxes announce. */
+export async function holdsEveryBox(blob: Blob): Promise<boolean> {
+  for await (const box of boxesIn(blob, { from: 0, to: blob.size })) if (box.to > blob.size) return false;
+  return true;
 }
