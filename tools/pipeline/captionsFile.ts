@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { extname } from 'node:path';
 import { z } from 'zod';
 import { ANIMATION_IDS } from '@/captions/animations';
@@ -7,6 +8,10 @@ import type { Captions, Look, TimedWord } from '@/captions/model';
 import { DEFAULT_LOOK, STYLE_PRESETS } from '@/captions/styles/presets';
 import { INPUT_LIMITS } from '@/config/limits';
 import { localFile } from '../ffmpeg/desktopMedia';
+
+/** Loaded on use: burning in a words file needs none of it, and start-up is part of an export's time. */
+export const loadSubtitles = () =>
+  createRequire(__filename)('@/captions/subtitles') as typeof import('@/captions/subtitles');
 
 const time = z.number().nonnegative();
 
@@ -34,13 +39,13 @@ function readWords(path: string, bytes: Uint8Array): TimedWord[] {
 }
 
 /** Reads a words file or a subtitle file. What is said after the video ends is left out, with a note. */
-export async function readCaptionsFile(path: string, durationMs = Infinity): Promise<Captions> {
+export function readCaptionsFile(path: string, durationMs = Infinity): Captions {
   if (localFile(path).sizeBytes > INPUT_LIMITS.subtitleBytes) {
     throw new Error(`${path} is larger than the limit of ${INPUT_LIMITS.subtitleBytes / 2 ** 20} MB.`);
   }
   const bytes = readFileSync(path);
   if (extname(path).toLowerCase() !== '.json') {
-    const { readSubtitles } = await import('@/captions/subtitles');
+    const { readSubtitles } = loadSubtitles();
     const { segments, look = DEFAULT_LOOK, skipped, pastEnd } = readSubtitles(bytes, { durationMs });
     if (skipped > 0) console.error(`Cues skipped as empty or invalid: ${skipped}`);
     if (pastEnd > 0) console.error(`Cues after the end of the video: ${pastEnd}`);

@@ -14,7 +14,7 @@ import { isCancelled } from '@/utils/errors';
 import { localFile } from '../../ffmpeg/desktopMedia';
 import { desktopRunner } from '../../ffmpeg/desktopRunner';
 import { loadNodeGraphics, loadNodeRenderer } from '../../skia/nodeRenderer';
-import { readCaptionsFile, restyler } from '../captionsFile';
+import { loadSubtitles, readCaptionsFile, restyler } from '../captionsFile';
 
 const USAGE =
   'Usage: pipeline export --captions WORDS.json|F.srt|F.vtt|F.ass [--video VIDEO] [--style ID] [--animation ID] --out OUT.mp4|.srt|.vtt|.ass';
@@ -50,8 +50,8 @@ async function probeWithinLimits(media: MediaEngine, file: LocalFile) {
   return video;
 }
 
-async function subtitleText(captions: Captions, format: SubtitleFormat, frame: Size) {
-  const { writeSubtitles } = await import('@/captions/subtitles');
+function subtitleText(captions: Captions, format: SubtitleFormat, frame: Size) {
+  const { writeSubtitles } = loadSubtitles();
   return writeSubtitles(captions, format, { frame, fontFamily: (id) => bundledFont(id)?.family ?? id });
 }
 
@@ -96,12 +96,12 @@ export async function run(args: string[]): Promise<void> {
     source && probeWithinLimits(media, source),
     format === 'mp4' && loadNodeGraphics(),
   ]);
-  const read = await readCaptionsFile(values.captions, video?.durationMs);
+  const read = readCaptionsFile(values.captions, video?.durationMs);
   const captions = { ...read, look: restyle(read.look) };
 
   if (format !== 'mp4') {
     await withScratch(runner, format, async (draft) => {
-      draft.write(await subtitleText(captions, format, video ?? PORTRAIT));
+      draft.write(subtitleText(captions, format, video ?? PORTRAIT));
       renameSync(pathOf(draft), out);
     });
   } else if (source) renameSync(pathOf(await burn(media, source, captions)), out);

@@ -8,7 +8,7 @@ import { encode } from './encode';
 import { ffprobeText } from './execute';
 import { withPicture } from './picture';
 import type { FFmpegRunner } from './runner';
-import { type FrameList, listFrames, rotationOf, type Source, timelineInputArgs } from './source';
+import { type FrameList, rotationOf, type Source, timelineInputArgs } from './source';
 import { SPRITE_INPUT_ARGS, type Sprites, spriteStream } from './spriteStream';
 
 export type PlacedSprites = Sprites & { rect: { x: number; y: number } };
@@ -35,12 +35,12 @@ async function countDecodable(runner: FFmpegRunner, { file, video }: Source, sig
 export async function burnSprites(
   runner: FFmpegRunner,
   source: Source,
+  frames: FrameList,
   plan: OutputPlan,
   sprites: PlacedSprites,
   watch: Watch,
 ): Promise<EncodedVideo> {
   const { video, audio } = source;
-  const frames = await listFrames(runner, source, watch.signal);
   if (isCutShort(source, frames)) throw new AppError('media.errors.damaged');
   const { x, y, width, height } = sprites.rect;
   const hasSprites = width > 0 && height > 0;

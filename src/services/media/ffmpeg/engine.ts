@@ -1,4 +1,4 @@
-import { planSprites } from '@/rendering/sprites';
+import { planSprites, type SpritePlan } from '@/rendering/sprites';
 import type { LocalFile } from '@/types/files';
 import { planOutput } from '../outputPlan';
 import type { MediaEngine } from '../types';
@@ -6,7 +6,7 @@ import { decodeAudio, encodeSpeech } from './audio';
 import { burnSprites } from './burnIn';
 import { encodeFrames } from './frames';
 import type { FFmpegRunner } from './runner';
-import { sourceOf } from './source';
+import { listFrames, sourceOf } from './source';
 import { readStreams, type Streams } from './streams';
 import { thumbnail } from './thumbnail';
 
@@ -35,11 +35,14 @@ export function createFFmpegEngine(runner: FFmpegRunner): MediaEngine {
     async burnIn({ source: file, captions, renderer, shrink, signal, onProgress }) {
       const source = await open(file, signal);
       const plan = planOutput(source.info, shrink);
-      const sprites = planSprites(renderer, captions, plan.picture);
+      let sprites: SpritePlan | undefined;
       try {
-        return await burnSprites(runner, source, plan, sprites, { signal, onProgress });
+        // Captions are measured while FFprobe reads the file: both take seconds for a long video.
+        const measure = async () => (sprites = planSprites(renderer, captions, plan.picture));
+        const [frames, measured] = await Promise.all([listFrames(runner, source, signal), measure()]);
+        return await burnSprites(runner, source, frames, plan, measured, { signal, onProgress });
       } finally {
-        sprites.dispose();
+        sprites?.dispose();
       }
     },
   };

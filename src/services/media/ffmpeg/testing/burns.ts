@@ -6,7 +6,7 @@ import { ffmpeg, scratchFolder } from '../../../../../tests/support/videos';
 import { planOutput } from '../../outputPlan';
 import { pathOf } from '../args';
 import { burnSprites } from '../burnIn';
-import { sourceOf } from '../source';
+import { listFrames, sourceOf } from '../source';
 import { readStreams } from '../streams';
 
 /** Sprites of one flat colour. */
@@ -56,7 +56,14 @@ export async function burn(path, sprites = flatSprites([255, 255, 255, 255]), op
   const { runner = desktopRunner(scratchFolder()), shrink, ...watch } = options;
   const file = localFile(path);
   const source = await sourceOf(runner, file, await readStreams(runner, file));
-  const result = await burnSprites(runner, source, planOutput(source.info, shrink), sprites, watch);
+  const result = await burnSprites(
+    runner,
+    source,
+    await listFrames(runner, source),
+    planOutput(source.info, shrink),
+    sprites,
+    watch,
+  );
   return { ...result, path: pathOf(result.file), info: source.info };
 }
 
