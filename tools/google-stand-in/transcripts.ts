@@ -100,6 +100,10 @@ const SPOILERS: Record<string, Spoil> = {
   truncate: firstHalf,
   stopEarly: firstHalf,
   loop: (phrases) => [...firstHalf(phrases), ...repeated(firstHalf(phrases).at(-1)!, 300, 1500)],
+  passageLoop: (phrases) => {
+    const passage = firstHalf(phrases);
+    return [0, 1, 2].flatMap((round) => retime(passage, (at) => at + round * passage.at(-1)!.endMs));
+  },
   wordLoop: (phrases) =>
     phrases.map((phrase, i) =>
       i === 1 ? { ...phrase, text: phrase.text + ` ${phrase.text.split(' ').at(-1)}`.repeat(2500) } : phrase,
@@ -139,7 +143,7 @@ export function writeTranscript(phrases: TimedWord[], fault = '') {
       end: notation(endMs, i),
     })),
   );
-  if (fault === 'truncate' || fault === 'loop') {
+  if (['truncate', 'loop', 'passageLoop'].includes(fault)) {
     return { text: `${json.slice(0, -1)},{"text":"ඊළ`, finishReason: 'MAX_TOKENS' };
   }
   if (fault === 'prose') return { text: 'I am sorry, but I cannot listen to audio.', finishReason: 'STOP' };

@@ -89,7 +89,8 @@ export function createGoogleClient(options: ClientOptions) {
       return preferred.length ? preferred : (MODEL_ALIASES[use] ?? []);
     } catch (error) {
       // The list only saves requests, so the models are still worth trying without it.
-      if (failedAs(error, [...MODEL_FAILURES, 'rateLimited', 'badReply', 'badRequest'])) return MODELS[use];
+      if (failedAs(error, [...MODEL_FAILURES, 'rateLimited', 'badReply', 'badRequest', 'unreachable']))
+        return MODELS[use];
       throw error;
     }
   }

@@ -8,7 +8,9 @@ const wording = ({ title, text }: WorkLabel) => ({ taskTitle: title, taskDesc: t
 
 /** Resolves once the service is in the foreground: Android ends an app that stops one before then. */
 const startService = (label: WorkLabel) =>
-  new Promise<void>((started, failed) => {
+  new Promise<void>((resolve, failed) => {
+    const timer = setTimeout(resolve, START_WAIT_MS);
+    const started = () => resolve(clearTimeout(timer));
     // The task only keeps JavaScript's timers alive, so it lasts until the service is stopped.
     const task = () => new Promise<void>(() => started());
     BackgroundService.start(task, {
@@ -16,7 +18,7 @@ const startService = (label: WorkLabel) =>
       taskName: 'work',
       taskIcon: { name: 'notification_icon', type: 'drawable' },
       foregroundServiceType: ['dataSync'],
-    }).then(() => setTimeout(started, START_WAIT_MS), failed);
+    }).catch(failed);
   });
 
 /** Runs work under a foreground service, so that it goes on when the app leaves the screen. */

@@ -21,6 +21,8 @@ const base = z.object({
   progress: z.number().min(0).max(1),
   /** The revision of the project's captions that the job may replace. */
   revision: z.int(),
+  /** Set just before the job saves captions: after a kill, newer ones are then its own, not the user's. */
+  saving: z.boolean().optional(),
 });
 
 const jobSchema = z.discriminatedUnion('state', [

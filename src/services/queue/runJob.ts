@@ -28,11 +28,9 @@ export async function runJob(context: QueueContext, { id, projectId }: ActiveJob
   const note = (fields: Partial<JobIn<'running'>>) =>
     void change((job) => ({ ...job, ...fields })).catch((error) => logFailure('note progress', error));
 
-  const started = await changeJob(workspace, id, (job) => {
-    if (!isActive(job)) return undefined;
-    const wasSaving = job.state === 'running' && job.stage === 'saving';
-    return { ...job, state: 'running', stage: wasSaving ? 'saving' : 'preparing', runId };
-  });
+  const started = await changeJob(workspace, id, (job) =>
+    isActive(job) ? { ...job, state: 'running', stage: 'preparing', runId } : undefined,
+  );
   const project = projects.records.get().items.get(projectId);
   if (!isThisRun(started) || !project) return;
   const notebook = projectNotebook(workspace, projectId, project.languageMode);
@@ -54,10 +52,9 @@ export async function runJob(context: QueueContext, { id, projectId }: ActiveJob
     change(async (job) => {
       await projects.records.reload();
       if (projects.records.get().items.get(projectId)?.revision === job.revision) {
-        // If the app is killed from here on, the next run knows that the newer captions are its own.
-        await records.put({ ...job, stage: 'saving' });
+        await records.put({ ...job, stage: 'saving', saving: true });
         await saveCaptions(transcript, project);
-      } else if (started.stage !== 'saving') {
+      } else if (!job.saving) {
         throw new AppError('queue.errors.editedMeanwhile');
       }
       await plan.recordUsage('transcribe', project.video.durationMs / 1000, id);

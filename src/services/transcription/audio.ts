@@ -24,6 +24,8 @@ export interface Audio {
   samples: Int16Array;
   bounds: Span;
   speech: Span[];
+  /** The speech, and any other sound loud enough to hide some. */
+  sound: Span[];
 }
 
 const samplesIn = (samples: Int16Array, { startMs, endMs }: Span) =>
@@ -43,7 +45,7 @@ function loudSpans(levels: Float32Array, speech: Span[]): Span[] {
   return joined(loud).filter((span) => lengthOf(span) > CLICK_MS);
 }
 
-/** Finds the speech, and what is worth sending: the speech, and any other sound loud enough to hide some. */
+/** Finds the speech, and the `audible` stretches that are worth sending. */
 export async function surveyAudio(
   samples: Int16Array,
   signal?: AbortSignal,
@@ -57,8 +59,9 @@ export async function surveyAudio(
     levels.set(frameLevels(step), startMs / LEVEL_FRAME_MS);
     await pacer.breathe();
   }
-  const sound = joined([...speech, ...loudSpans(levels, speech)], SKIPPED_SILENCE_MS);
-  return { samples, bounds, speech, audible: within(padded(sound, MARGIN_MS), bounds) };
+  const sound = joined([...speech, ...loudSpans(levels, speech)]);
+  const audible = within(padded(joined(sound, SKIPPED_SILENCE_MS), MARGIN_MS), bounds);
+  return { samples, bounds, speech, sound, audible };
 }
 
 /** The middle of the longest pause in the range. Undefined where the speech never stops. */
@@ -86,10 +89,14 @@ export function splice(source: Audio, pieces: readonly Span[]): Splice {
     return { piece, shiftMs: piece.startMs - atMs, untilMs: (atMs += lengthOf(piece)) };
   });
 
+  const carried = (spans: Span[]) =>
+    placed.flatMap(({ piece, shiftMs }) => shifted(within(spans, piece), -shiftMs));
+
   return {
     samples,
     bounds,
-    speech: placed.flatMap(({ piece, shiftMs }) => shifted(within(source.speech, piece), -shiftMs)),
+    speech: carried(source.speech),
+    sound: carried(source.sound),
     restore(word) {
       const { piece, shiftMs } =
         placed.find(({ untilMs }) => middleOf(word) < untilMs) ?? placed[placed.length - 1]!;

@@ -43,7 +43,7 @@ test.each([
   expect(calls).toHaveLength(1);
 });
 
-test.each(['loop', 'truncate', 'stopEarly', 'skip', 'loseFirstLine', 'wrongScript'])(
+test.each(['loop', 'passageLoop', 'truncate', 'stopEarly', 'skip', 'loseFirstLine', 'wrongScript'])(
   'after %s, only that stretch is asked for again',
   async (fault) => {
     const { result, calls } = await run({ fault, times: 1 });

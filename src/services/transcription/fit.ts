@@ -7,27 +7,37 @@ import type { HeardWord } from './hear';
 import { gapsIn, totalLength, within } from './spans';
 
 const LEAST_UNSURE_SHARE = 0.6;
-/** An invented line finds less than this share of the speech that real lines of its length take. */
-const MOST_SPEECH_SHARE = 0.5;
+/** A hurried phrase can take half the usual time for its letters, but not under a third. */
+const MOST_SOUND_SHARE = 0.3;
 const USUAL_MS_PER_LETTER = 65;
 
-/** Lines that the audio does not bear out: they match no sound, and there is no speech left over for them. */
-function inventedLines(words: readonly HeardWord[], { speech }: Audio): Set<object> {
-  const lines = new Map<object, HeardWord[]>();
-  for (const word of words) lines.set(word.line, [...(lines.get(word.line) ?? []), word]);
-  const speechPerLetter = (some: readonly HeardWord[]) =>
-    sum(some.map((word) => totalLength(within(speech, word)))) / sum(some.map(({ text }) => text.length));
-  const usual = speechPerLetter(words.filter(({ unsure }) => !unsure)) || USUAL_MS_PER_LETTER;
+/**
+ * Lines that the audio does not bear out: they are unsure, and there is no sound for them, either where Google
+ * put them or after aligning. Losing a true line is worse than keeping a doubtful one, so all three must hold.
+ */
+function inventedLines(
+  rough: readonly HeardWord[],
+  aligned: readonly HeardWord[],
+  { sound }: Audio,
+): Set<object> {
+  const soundPerLetter = (some: readonly HeardWord[]) =>
+    sum(some.map((word) => totalLength(within(sound, word)))) / sum(some.map(({ text }) => text.length));
+  const usual = soundPerLetter(aligned.filter(({ unsure }) => !unsure)) || USUAL_MS_PER_LETTER;
 
-  const invented = new Set<object>();
-  for (const [line, own] of lines) {
-    const unsure = own.filter((word) => word.unsure).length / own.length;
-    // One short word, such as "a", is often squeezed and unsure though it was said.
-    const isJudged = own.length > 1;
-    if (isJudged && unsure >= LEAST_UNSURE_SHARE && speechPerLetter(own) < usual * MOST_SPEECH_SHARE)
-      invented.add(line);
-  }
-  return invented;
+  const doubted = new Set(aligned.filter(({ unsure }) => unsure).map(({ line }) => line));
+  return new Set(
+    [...doubted].filter((line) => {
+      const [claimed = [], found = []] = [rough, aligned].map((words) =>
+        words.filter((word) => word.line === line),
+      );
+      // One short word, such as "a", is often squeezed and unsure though it was said.
+      const mostSound = found.length > 1 ? usual * MOST_SOUND_SHARE : 0;
+      return (
+        found.filter(({ unsure }) => unsure).length >= found.length * LEAST_UNSURE_SHARE &&
+        Math.max(soundPerLetter(claimed), soundPerLetter(found)) <= mostSound
+      );
+    }),
+  );
 }
 
 /**
@@ -55,6 +65,6 @@ export async function fitToAudio(
   }
 
   const words = await align(rough);
-  const invented = inventedLines(words, audio);
+  const invented = inventedLines(rough, words, audio);
   return invented.size ? align(rough.filter(({ line }) => !invented.has(line))) : words;
 }

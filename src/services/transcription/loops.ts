@@ -1,10 +1,12 @@
 import type { TimedWord } from '@/captions/model';
 import { splitWords } from '@/captions/units';
 
-const LONGEST_UNIT = 60;
+const LONGEST_UNIT = 300;
 /** People do repeat themselves, but rarely this much. */
 const LEAST_REPEATS = 4;
 const LEAST_WORDS = 12;
+/** A passage of this many words is suspect when it comes twice. */
+const PASSAGE_WORDS = 20;
 const FASTEST_WORDS_PER_SECOND = 7;
 
 export const plain = (word: string): string => word.toLowerCase().replace(/[.,!?;:"“”…]/g, '');
@@ -20,7 +22,8 @@ function repeatAt(tokens: readonly Token[], from: number): { unit: number; to: n
   for (let unit = 1; unit <= LONGEST_UNIT; unit++) {
     let to = from + unit;
     while (to < tokens.length && tokens[to]!.key === tokens[to - unit]!.key) to++;
-    if (to - from >= Math.max(LEAST_WORDS, unit * LEAST_REPEATS)) return { unit, to };
+    if (to - from >= Math.max(LEAST_WORDS, unit * (unit < PASSAGE_WORDS ? LEAST_REPEATS : 2)))
+      return { unit, to };
   }
   return undefined;
 }

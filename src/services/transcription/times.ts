@@ -84,7 +84,9 @@ function share(phrases: readonly TimedWord[], fromMs: number, toMs: number): Tim
 function intoRange(phrases: TimedWord[], durationMs: number): TimedWord[] {
   const firstMs = phrases[0]!.startMs;
   const offsetMs = firstMs >= durationMs ? firstMs : 0;
-  const lastMs = phrases[phrases.length - 1]!.endMs - offsetMs;
+  // A last line that lies wholly past the end may be invented, so it alone shrinks nothing.
+  const [before, last = before!] = phrases.slice(-2);
+  const lastMs = (last.startMs - offsetMs >= durationMs ? before! : last).endMs - offsetMs;
   const scale = lastMs > durationMs + OVERSHOOT_MS ? durationMs / lastMs : 1;
   const move = (timeMs: number) => Math.round(Math.min(durationMs, (timeMs - offsetMs) * scale));
   return phrases.map(({ text, startMs, endMs }) => ({ text, startMs: move(startMs), endMs: move(endMs) }));
