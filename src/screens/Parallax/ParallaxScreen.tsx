@@ -1,3 +1,46 @@
-import { Pending } from '@/components';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, Badge } from '@/components';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { graphics } from '@/rendering/graphics';
+import { toolJobsOf } from '@/services/assets/jobs';
+import type { Photo } from '@/services/images/photo';
+import { media } from '@/services/media/engine';
+import { clipOf } from '@/services/parallax/clip';
+import { clipSize } from '@/services/parallax/film';
+import { PhotoField } from '../Assets/PhotoField';
+import { ToolScreen } from '../Assets/ToolScreen';
+import { useTool } from '../Assets/useTool';
 
-export const ParallaxScreen = () => <Pending />;
+export function ParallaxScreen() {
+  const { t } = useTranslation();
+  const jobs = toolJobsOf(useWorkspace());
+  const tool = useTool('parallax');
+  const [photo, setPhoto] = useState<Photo>();
+
+  function choose(picked: Photo) {
+    // A photo that could make no clip is refused as it is picked.
+    clipSize(picked);
+    setPhoto(picked);
+    tool.clearError();
+  }
+
+  return (
+    <ToolScreen
+      tool={tool}
+      title={t('home.tools.parallax.title')}
+      badge={<Badge tone="ai" label={t('common.beta')} />}
+      sends={t('tools.parallax.sends')}
+      make={{
+        label: t('tools.parallax.make'),
+        disabled: !photo,
+        onPress: () => photo && tool.run(() => jobs.run('parallax', clipOf(photo, graphics, media))),
+      }}
+    >
+      <AppText variant="small" color="textSoft">
+        {t('tools.parallax.intro')}
+      </AppText>
+      <PhotoField photo={photo} onChange={choose} />
+    </ToolScreen>
+  );
+}

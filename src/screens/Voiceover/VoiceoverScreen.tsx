@@ -1,3 +1,87 @@
-import { Pending } from '@/components';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { languageModeSchema } from '@/captions/model';
+import { ChipGroup, Pending, Segmented } from '@/components';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useLoaded } from '@/hooks/useLoaded';
+import type { ScreenProps } from '@/navigation/routes';
+import { lengthError } from '@/services/assets/checkText';
+import { splitText } from '@/services/voiceover/pieces';
+import { VOICES } from '@/services/voiceover/speak';
+import { makeVoiceover, receiveText, voiceoverFormOf } from '@/services/voiceover/voiceover';
+import { TextField } from '../Assets/TextField';
+import { ToolScreen } from '../Assets/ToolScreen';
+import { useTool } from '../Assets/useTool';
+import { useKeptForm } from '../Scripts/useKeptForm';
 
-export const VoiceoverScreen = () => <Pending />;
+/** A script sent here goes into the stored form before the form is shown. */
+export function VoiceoverScreen({ route }: ScreenProps<'Voiceover'>) {
+  const { i18n } = useTranslation();
+  const workspace = useWorkspace();
+  const confirm = useConfirm();
+  const text = route.params?.text;
+
+  const { value: received, error } = useLoaded(
+    useCallback(async () => {
+      const mayReplace = () =>
+        confirm({
+          title: i18n.t('tools.voiceover.replace.title'),
+          text: i18n.t('tools.voiceover.replace.text'),
+          confirmLabel: i18n.t('tools.voiceover.replace.confirm'),
+          cancelLabel: i18n.t('tools.voiceover.replace.cancel'),
+        });
+      if (text) await receiveText(workspace, text, mayReplace);
+      return true;
+    }, [workspace, text, confirm, i18n]),
+  );
+  return received ? <VoiceoverForm /> : <Pending error={error} />;
+}
+
+function VoiceoverForm() {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const form = useKeptForm(voiceoverFormOf(workspace));
+  const tool = useTool('voiceover');
+  if (!form) return <Pending />;
+  const { value: reading, initial, change } = form;
+  const requests = lengthError(reading.text) ? 0 : splitText(reading.text).length;
+
+  return (
+    <ToolScreen
+      tool={tool}
+      title={t('home.tools.voiceover.title')}
+      sends={t('tools.voiceover.sends')}
+      make={{
+        label: t('tools.voiceover.make'),
+        onPress: () => tool.run(() => makeVoiceover(workspace, reading)),
+      }}
+      remedy={requests > 1 ? { text: t('tools.voiceover.resumes') } : undefined}
+    >
+      <TextField
+        label={t('tools.voiceover.text')}
+        placeholder={t('tools.voiceover.placeholder')}
+        hint={requests ? t('tools.voiceover.requests', { n: requests }) : undefined}
+        text={reading.text}
+        defaultValue={initial.text}
+        onChangeText={(text) => {
+          change({ text });
+          tool.clearError();
+        }}
+      />
+      <Segmented
+        label={t('tools.voiceover.language')}
+        options={languageModeSchema.options.map((value) => ({ value, label: t(`common.languages.${value}`) }))}
+        value={reading.language}
+        onChange={(language) => change({ language })}
+      />
+      <ChipGroup
+        tone="ai"
+        label={t('tools.voiceover.voice')}
+        options={VOICES.map((value) => ({ value, label: t(`tools.voiceover.voices.${value}`) }))}
+        value={reading.voice}
+        onChange={(voice) => change({ voice })}
+      />
+    </ToolScreen>
+  );
+}

@@ -1,21 +1,26 @@
+import { imageOf } from '@/services/images/generate';
+import type { Photo } from '@/services/images/photo';
+import { loadNodeGraphics } from '../../skia/nodeRenderer';
 import { eachModel } from '../eachModel';
+import { samplePhoto } from '../samplePhoto';
 import type { Check } from '../types';
 
 export const check: Check = {
-  name: 'Images (a free key is expected to need billing; a paid one pays for a picture a model)',
-  run: (client) =>
-    eachModel(
+  name: 'Images (a free key is expected to need billing; a paid one pays for two pictures a model)',
+  async run(client) {
+    const graphics = await loadNodeGraphics();
+    return eachModel(
       client,
       'image',
-      async ({ generate }) => {
-        const { parts } = await generate('image', {
-          contents: [{ role: 'user', parts: [{ text: 'A cup of tea on a white table.' }] }],
-          generationConfig: { responseModalities: ['IMAGE'], imageConfig: { aspectRatio: '1:1' } },
-        });
-        const image = parts.find((part) => part.inlineData)?.inlineData;
-        if (!image) throw new Error('answered without a picture');
-        return `${Buffer.byteLength(image.data, 'base64')} bytes of ${image.mimeType}`;
+      async (pinned) => {
+        async function make(prompt: string, photo?: Photo) {
+          const { size, extension } = await imageOf({ prompt, shape: '9:16' }, graphics.Skia, photo)(pinned, {});
+          return `${size!.width}×${size!.height} ${extension}`;
+        }
+        const made = await make('A cup of tea on a white table.');
+        return `made ${made}, edited ${await make('Make it night.', samplePhoto(graphics))}`;
       },
       { required: false },
-    ),
+    );
+  },
 };

@@ -1,21 +1,14 @@
+import { speak } from '@/services/voiceover/speak';
+import { durationMsOf } from '@/services/voiceover/wav';
 import { eachModel } from '../eachModel';
 import type { Check } from '../types';
 
 export const check: Check = {
-  name: 'Sinhala speech',
+  name: 'Sinhala voiceover',
   run: (client) =>
-    eachModel(client, 'speech', async ({ generate }) => {
-      const { parts } = await generate('speech', {
-        contents: [{ role: 'user', parts: [{ text: 'ආයුබෝවන්, කොහොමද?' }] }],
-        generationConfig: {
-          responseModalities: ['AUDIO'],
-          speechConfig: { voiceConfig: { prebuiltVoiceConfig: { voiceName: 'Kore' } } },
-        },
-      });
-      const audio = parts.find((part) => part.inlineData)?.inlineData;
-      if (!audio) throw new Error('answered without audio');
-      const bytes = Buffer.from(audio.data, 'base64');
-      const header = bytes.toString('latin1', 0, 4) === 'RIFF' ? 'with' : 'without';
-      return `${bytes.length} bytes of ${audio.mimeType}, ${header} a WAV header`;
+    eachModel(client, 'speech', async (pinned) => {
+      const take = await speak(pinned, { text: 'ආයුබෝවන්, කොහොමද?', voice: 'Kore', language: 'si' });
+      if (!take) throw new Error('stopped before the end of two words');
+      return `${durationMsOf(take.sound)} ms of speech at ${take.sound.sampleRate} Hz`;
     }),
 };

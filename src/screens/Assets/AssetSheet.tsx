@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { AppText, Button, Notice, Pending, Sheet } from '@/components';
+import { type Asset, fileNameOf, MIME_TYPES } from '@/services/assets/model';
+import { DeliveryButtons } from '../Export/DeliveryButtons';
+import { type Deliverable, useDelivery } from '../Export/useDelivery';
+import { AudioPreview } from './AudioPreview';
+import { ClipPreview, PicturePreview } from './PicturePreview';
+import { useAssetFile, useRemoval } from './useAsset';
+
+export function AssetSheet({ asset, onClose }: { asset: Asset; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { value: file, error } = useAssetFile(asset);
+  const delivery = useDelivery();
+  const remove = useRemoval();
+  const { kind, extension, size, durationMs = 0 } = asset;
+  const name = fileNameOf(asset);
+  const item: Deliverable | undefined = file && {
+    kind: extension,
+    name,
+    send: (deliver) => deliver(file, name, MIME_TYPES[extension]),
+  };
+
+  function preview() {
+    if (!file) return <Pending error={error} />;
+    if (!size) return <AudioPreview file={file} durationMs={durationMs} />;
+    if (kind === 'image') return <PicturePreview uri={file.uri} size={size} label={asset.input} />;
+    return <ClipPreview file={file} size={size} durationMs={durationMs} />;
+  }
+
+  const footer = (
+    <>
+      {item && (
+        <DeliveryButtons
+          busy={delivery.busy}
+          onSave={() => delivery.save(item)}
+          onShare={() => delivery.share(item)}
+        />
+      )}
+      <Button compact variant="plain" icon="trash" label={t('common.delete')} onPress={() => remove([asset.id])} />
+    </>
+  );
+
+  return (
+    <Sheet title={t(`tools.kinds.${kind}`)} onClose={onClose} footer={footer}>
+      {preview()}
+      <AppText variant="small" color="textSoft" numberOfLines={3}>
+        {asset.input}
+      </AppText>
+      {asset.notes.map((note) => (
+        <Notice key={note} tone="ai" text={t(`tools.notes.${note}`)} />
+      ))}
+      {delivery.sheet}
+    </Sheet>
+  );
+}

@@ -1,0 +1,12 @@
+import { StyleSheet } from 'react-native';
+import { Field, type FieldProps } from '@/components/Field';
+import { describeError } from '@/i18n/i18n';
+import { lengthError } from '@/services/assets/checkText';
+
+/** Text past the limit is named, not cut off, so that a long paste loses nothing. */
+export function TextField({ text, ...field }: FieldProps & { text: string }) {
+  const error = lengthError(text);
+  return <Field multiline error={error && describeError(error)} style={styles.input} {...field} />;
+}
+
+const styles = StyleSheet.create({ input: { height: 132 } });

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { GoogleError } from '@/api/google/errors';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useStore } from '@/hooks/useStore';
+import { useToast } from '@/hooks/useToast';
+import type { Asset, AssetKind } from '@/services/assets/model';
+import { toolJobsOf } from '@/services/assets/jobs';
+import { keepRunning } from '@/services/background/keepRunning';
+import { haptic } from '@/services/haptics';
+
+/** A tool's job and the asset on show. A result opens by itself, or is announced if the user has left. */
+export function useTool(kind: AssetKind) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const navigation = useNavigation();
+  const jobs = toolJobsOf(useWorkspace());
+  const share = useStore(jobs.progress, (shares) => shares[kind]);
+  const [openId, open] = useState<string>();
+
+  const { run, error, clearError } = useAttempt(async (make: () => Promise<Asset>) => {
+    Keyboard.dismiss();
+    try {
+      const { id } = await keepRunning({ title: t('common.appName'), text: t(`tools.working.${kind}`) }, make);
+      if (!navigation.isFocused()) return toast.success(t(`tools.ready.${kind}`));
+      haptic('success');
+      open(id);
+    } catch (failure) {
+      const isPause = failure instanceof GoogleError && failure.kind === 'rateLimited';
+      if (isPause || !navigation.isFocused()) toast.failure(failure);
+      throw failure;
+    }
+  });
+
+  return { kind, share, error, clearError, openId, open, run, cancel: () => jobs.cancel(kind) };
+}
+export type Tool = ReturnType<typeof useTool>;

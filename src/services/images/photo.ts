@@ -1,0 +1,77 @@
+import type { FilterMode, ImageFormat, MipmapMode, SkCanvas, SkImage } from '@shopify/react-native-skia';
+import { fromByteArray } from 'base64-js';
+import type { RequestPart } from '@/api/google/wire';
+import type { Size } from '@/captions/model';
+import { RGBA_8888, STRAIGHT_ALPHA } from '@/rendering/skiaEnums';
+import type { Graphics, SkiaApi } from '@/rendering/types';
+import { AppError } from '@/utils/errors';
+import { checkPhoto } from '../sharing/pickRules';
+
+export const SMOOTH: FilterMode.Linear = 1;
+const NEAREST_MIPMAP: MipmapMode.Nearest = 1;
+const FORMATS: { jpeg: ImageFormat.JPEG; png: ImageFormat.PNG } = { jpeg: 3, png: 4 };
+const QUALITY = 90;
+const LONG_SIDE = 1536;
+
+/** A picked photo, redrawn upright and small. None of the original's metadata is in it. */
+export interface Photo extends Size {
+  name: string;
+  /** Base64. */
+  jpeg: string;
+}
+
+export const photoPart = ({ jpeg }: Photo): RequestPart => ({
+  inlineData: { mimeType: 'image/jpeg', data: jpeg },
+});
+
+export const sizeOf = (image: SkImage): Size => ({ width: image.width(), height: image.height() });
+
+/** Skia turns the image as its EXIF orientation says. Null when the bytes are no image. */
+export function decodeImage(Skia: SkiaApi, bytes: Uint8Array): SkImage | null {
+  const data = Skia.Data.fromBytes(bytes);
+  const image = Skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
+  return image;
+}
+
+/** Paints on white paper, and gives the image file. */
+export function paintImage(
+  { Skia, createRaster }: Graphics,
+  size: Size,
+  format: keyof typeof FORMATS,
+  paint: (canvas: SkCanvas) => void,
+): Uint8Array {
+  const raster = createRaster(size);
+  let image: SkImage | null = null;
+  try {
+    raster.repaint({ x: 0, y: 0, ...size }, (canvas) => {
+      canvas.drawColor(Skia.Color('white'));
+      paint(canvas);
+    });
+    const info = { ...size, colorType: RGBA_8888, alphaType: STRAIGHT_ALPHA };
+    image = Skia.Image.MakeImage(info, Skia.Data.fromBytes(raster.pixels), size.width * 4);
+    return image!.encodeToBytes(FORMATS[format], QUALITY);
+  } finally {
+    image?.dispose();
+    raster.dispose();
+  }
+}
+
+export function preparePhoto(graphics: Graphics, { name, bytes }: { name: string; bytes: Uint8Array }): Photo {
+  const image = decodeImage(graphics.Skia, bytes);
+  if (!image) throw new AppError('exports.errors.unreadablePhoto');
+  try {
+    const full = sizeOf(image);
+    checkPhoto(full);
+    const scale = Math.min(1, LONG_SIDE / Math.max(full.width, full.height));
+    const scaled = (side: number) => Math.max(1, Math.round(side * scale));
+    const size = { width: scaled(full.width), height: scaled(full.height) };
+    const jpeg = paintImage(graphics, size, 'jpeg', (canvas) => {
+      canvas.scale(size.width / full.width, size.height / full.height);
+      canvas.drawImageOptions(image, 0, 0, SMOOTH, NEAREST_MIPMAP);
+    });
+    return { ...size, name, jpeg: fromByteArray(jpeg) };
+  } finally {
+    image.dispose();
+  }
+}
