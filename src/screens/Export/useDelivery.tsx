@@ -5,21 +5,22 @@ import { Button, Sheet } from '@/components';
 import { useAction } from '@/hooks/useAction';
 import { useToast } from '@/hooks/useToast';
 import { describeError } from '@/i18n/i18n';
-import type { ExportKind } from '@/services/exports/history';
 import { hasGallery, saveToFiles, saveToGallery, shareFile } from '@/services/sharing/sharing';
 import type { Deliver } from '@/services/sharing/types';
 import { AppError } from '@/utils/errors';
 
 /** A file that can be saved or shared. `send` gives false when the user backs out. */
 export interface Deliverable {
-  kind: ExportKind;
+  /** The file's extension. */
+  kind: string;
   name: string;
   send: (deliver: Deliver) => Promise<boolean>;
 }
 
+const GALLERY_KINDS = ['mp4', 'png', 'jpg'];
 const PLACES = { gallery: saveToGallery, files: saveToFiles, share: shareFile };
 
-/** Save and Share, with their toasts. Render `sheet`: on a phone it asks where a video goes. */
+/** Save and Share, with their toasts. Render `sheet`: on a phone it asks where a video or picture goes. */
 export function useDelivery() {
   const { t } = useTranslation();
   const toast = useToast();
@@ -40,7 +41,8 @@ export function useDelivery() {
 
   return {
     busy,
-    save: (item: Deliverable) => (hasGallery && item.kind === 'mp4' ? setAsking(item) : run(item, 'files')),
+    save: (item: Deliverable) =>
+      hasGallery && GALLERY_KINDS.includes(item.kind) ? setAsking(item) : run(item, 'files'),
     share: (item: Deliverable) => run(item, 'share'),
     sheet: asking && (
       <Sheet title={t('exports.saveTo.title')} onClose={() => setAsking(undefined)}>
