@@ -1,7 +1,7 @@
 import type { Span, TimedWord } from '@/captions/model';
 import { spanOf } from '@/captions/timing';
 import type { Watch } from '../media/types';
-import { type Audio, pauseIn, splice } from './audio';
+import { type Audio, pauseIn, type Splice, splice } from './audio';
 import {
   holesInAligned,
   holesInRough,
@@ -19,8 +19,6 @@ import { holds, middleOf, padded, totalLength, within } from './spans';
 const SHORTEST_HALVED_MS = 16_000;
 /** Problems that lie in the audio or its length, so that the same request would meet them again. */
 const HALVED_FOR: Heard['problem'][] = ['cutShort', 'refused', 'recitation'];
-/** The edges of a hole in rough times are not exact, so this much of it stays in reach of its neighbours. */
-const HOLE_EDGE_MS = 400;
 
 export interface Attempt {
   pieces: Span[];
@@ -46,6 +44,14 @@ function halves(audio: Audio, pieces: Span[]): Attempt[] {
     .map((half) => ({ pieces: half, isRepair: true }));
 }
 
+/** A repair is aligned by itself first, which tells exactly which piece each of its words belongs to. */
+async function withRepair(words: HeardWord[], heard: Heard, sent: Splice, pieces: Span[], watch: Watch) {
+  const holes = holesInRough(sent, heard.words, heard.problem === 'cutShort');
+  const fresh = (await fitToAudio(sent, heard.words, holes, watch)).map(sent.restore);
+  const heardIn = (piece: Span) => fresh.filter((word) => holds(piece, word));
+  return pieces.reduce((merged, piece) => mergeRepair(merged, heardIn(piece)), words);
+}
+
 /** Transcribes one chunk, then asks again for only the stretches that came back without words. */
 export async function transcribeChunk(
   audio: Audio,
@@ -65,36 +71,20 @@ export async function transcribeChunk(
     const sent = splice(audio, pieces);
     const heard = await listen(sent, { pieces, isRepair, isLastTry });
     const before = rough.length;
-    if (isRepair) {
-      const fresh = (
-        await fitToAudio(
-          sent,
-          heard.words,
-          holesInRough(sent, heard.words, heard.problem === 'cutShort'),
-          watch,
-        )
-      ).map(sent.restore);
-      for (const piece of pieces)
-        rough = mergeRepair(
-          rough,
-          fresh.filter((word) => holds(piece, word)),
-        );
-    } else {
-      rough = heard.words;
-    }
+    rough = isRepair ? await withRepair(rough, heard, sent, pieces, watch) : heard.words;
     problem = heard.problem ?? problem;
     const gained = rough.length > before;
     if (!gained && !heard.problem && isRepair) wordless.push(...pieces);
 
-    const holes = within(roughHoles().filter(isOpen), spanOf(pieces)).filter(
-      (hole) => !gained || isWorthAsking(audio, hole),
-    );
-    if (!holes.length || (!gained && (isLastTry || (isRepair && !heard.problem)))) return [];
-    if (!gained && HALVED_FOR.includes(heard.problem) && totalLength(pieces) >= SHORTEST_HALVED_MS) {
-      return halves(audio, pieces);
+    const asked = spanOf(pieces);
+    const holes = within(roughHoles().filter(isOpen), asked);
+    if (gained) {
+      const left = holes.filter((hole) => isWorthAsking(audio, hole));
+      return left.length ? [{ pieces: within(piecesToRepair(audio, left), asked), isRepair: true }] : [];
     }
-    const again = gained ? within(piecesToRepair(audio, holes), spanOf(pieces)) : pieces;
-    return again.length ? [{ pieces: again, isRepair: true, isLastTry: !gained }] : [];
+    if (!holes.length || isLastTry || (isRepair && !heard.problem)) return [];
+    const halvingHelps = HALVED_FOR.includes(heard.problem) && totalLength(pieces) >= SHORTEST_HALVED_MS;
+    return halvingHelps ? halves(audio, pieces) : [{ pieces, isRepair: true, isLastTry: true }];
   }
 
   async function follow(first: Attempt) {
@@ -105,10 +95,7 @@ export async function transcribeChunk(
     }
   }
 
-  const fit = () => {
-    const unanswered = padded(roughHoles().filter(isOpen), -HOLE_EDGE_MS);
-    return fitToAudio(audio, rough, unanswered, watch);
-  };
+  const fit = () => fitToAudio(audio, rough, roughHoles().filter(isOpen), watch);
 
   await follow({ pieces: [audio.bounds], isRepair: false });
   let words = await fit();
