@@ -17,6 +17,43 @@ export interface Orientation {
 /** A quarter turn reads down columns. Strips this wide keep the rows that it touches in the cache. */
 const STRIP = 128;
 
+/** A quarter turn of a packed plane, which most portrait footage needs: 4×4 pixels at a time, as four words. */
+function turnInBlocks(
+  data: Uint8Array,
+  walk: Size & Record<'corner' | 'along' | 'below', number>,
+  target: Uint8Array,
+) {
+  const { corner, along, below, width, height } = walk;
+  const source = new DataView(data.buffer, data.byteOffset);
+  const turned = new DataView(target.buffer, target.byteOffset);
+  // Where the walk runs backwards, a word starts three bytes earlier and is read from its other end.
+  const forwards = below > 0;
+  for (let strip = 0; strip < width; strip += STRIP) {
+    const stripEnd = Math.min(width, strip + STRIP);
+    for (let top = 0; top < height; top += 4) {
+      // The last block of a side overlaps the one before it.
+      const row = Math.min(top, height - 4);
+      for (let left = strip; left < stripEnd; left += 4) {
+        const column = Math.min(left, width - 4);
+        const from = corner + column * along + row * below - (forwards ? 0 : 3);
+        const a = source.getInt32(from, forwards);
+        const b = source.getInt32(from + along, forwards);
+        const c = source.getInt32(from + 2 * along, forwards);
+        const d = source.getInt32(from + 3 * along, forwards);
+        const evenAB = (a & 0xff00ff) | ((b & 0xff00ff) << 8);
+        const oddAB = ((a >> 8) & 0xff00ff) | (b & ~0xff00ff);
+        const evenCD = (c & 0xff00ff) | ((d & 0xff00ff) << 8);
+        const oddCD = ((c >> 8) & 0xff00ff) | (d & ~0xff00ff);
+        const to = row * width + column;
+        turned.setInt32(to, (evenAB & 0xffff) | (evenCD << 16), true);
+        turned.setInt32(to + width, (oddAB & 0xffff) | (oddCD << 16), true);
+        turned.setInt32(to + 2 * width, (evenAB >>> 16) | (evenCD & ~0xffff), true);
+        turned.setInt32(to + 3 * width, (oddAB >>> 16) | (oddCD & ~0xffff), true);
+      }
+    }
+  }
+}
+
 /** Writes the plane upright and packed. */
 export function orientPlane(plane: PlaneView, { rotation, flip }: Orientation, target: Uint8Array) {
   const { data, pixelStride: right } = plane;
@@ -29,6 +66,10 @@ export function orientPlane(plane: PlaneView, { rotation, flip }: Orientation, t
   const corner = plane.offset + Math.max(0, -along) * (width - 1) + Math.max(0, -below) * (height - 1);
 
   if (along === 1 && below === width) return target.set(data.subarray(corner, corner + width * height));
+
+  if (turned && right === 1 && Math.min(width, height) >= 4) {
+    return turnInBlocks(data, { corner, along, below, width, height }, target);
+  }
 
   const strip = turned ? STRIP : width;
   for (let left = 0; left < width; left += strip) {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { orientPlane } from './orient';
-import { createScaler } from './scale';
+import { createScaler, SPARE_BYTES } from './scale';
 import { blend, convertToRec709, createPicture } from './yuv';
 
 const anyColour = fc.tuple(fc.nat(255), fc.nat(255), fc.nat(255));
@@ -80,7 +80,33 @@ test.each([
   ['repeats the edge into padding', [10, 20, 30], 1, [10, 20, 30, 30]],
 ])('scaling %s, across and down', (_, values, ratio, expected) => {
   for (const shape of [(width) => ({ width, height: 1 }), (height) => ({ width: 1, height })]) {
-    const plane = { data: Uint8Array.from(values), offset: 0, pixelStride: 1, ...shape(values.length) };
+    const plane = {
+      data: Uint8Array.of(...values, ...Array(SPARE_BYTES).fill(255)),
+      offset: 0,
+      pixelStride: 1,
+      ...shape(values.length),
+    };
     expect([...createScaler(plane, shape(4), shape(ratio))(plane).data]).toEqual(expected);
   }
+});
+
+test('a packed plane, which takes the fast paths, comes out as an interleaved one does', () => {
+  const side = fc.integer({ min: 2, max: 21 });
+  const anyTurn = fc.record({ rotation: fc.constantFrom(0, 90, 180, 270), flip: fc.boolean() });
+  fc.assert(
+    fc.property(side, side, anyTurn, (width, height, turn) => {
+      const [packed, interleaved] = [1, 2].map((pixelStride) => {
+        const length = width * height * pixelStride + SPARE_BYTES;
+        const data = Uint8Array.from({ length }, (_, at) => Math.floor(at / pixelStride) * 37);
+        const plane = { data, offset: 0, pixelStride, width, height };
+        const turned = new Uint8Array(width * height);
+        orientPlane(plane, turn, turned);
+        return [
+          turned,
+          createScaler(plane, { width: 5, height: 3 }, { width: width / 5, height: height / 3 })(plane).data,
+        ];
+      });
+      expect(packed).toEqual(interleaved);
+    }),
+  );
 });

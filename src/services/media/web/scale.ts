@@ -2,6 +2,8 @@ import type { Size } from '@/captions/model';
 import type { PlaneView } from './orient';
 
 const ONE = 256;
+/** A scaler reads whole words, so a plane's buffer must go on for this many bytes after it. */
+export const SPARE_BYTES = 4;
 
 /**
  * For each target pixel along one side, the source pixels under it and their shares of ONE. This averages
@@ -17,11 +19,13 @@ function coverage(sourceLength: number, targetLength: number, ratio: number) {
     for (let tap = 0; upTo(tap) < ONE; tap++) weights.push(upTo(tap + 1) - upTo(tap));
     return { first, weights };
   });
-  const taps = Math.max(...shares.map(({ weights }) => weights.length));
+  const taps = Math.max(2, ...shares.map(({ weights }) => weights.length));
   return {
     taps,
     firsts: Int32Array.from(shares, ({ first }) => first),
-    weights: Int32Array.from(shares.flatMap(({ weights }) => Array.from({ length: taps }, (_, i) => weights[i] ?? 0))),
+    weights: Int32Array.from(
+      shares.flatMap(({ weights }) => Array.from({ length: taps }, (_, i) => weights[i] ?? 0)),
+    ),
   };
 }
 
@@ -29,38 +33,46 @@ function coverage(sourceLength: number, targetLength: number, ratio: number) {
 export function createScaler(source: Size, target: Size, ratio: Size): (plane: PlaneView) => PlaneView {
   const across = coverage(source.width, target.width, ratio.width);
   const down = coverage(source.height, target.height, ratio.height);
-  const line = new Int32Array(source.width + across.taps);
+  // One source row's bytes, with room for a plane whose pixels are two bytes apart.
+  const lineWords = new Int32Array(Math.ceil((source.width + across.taps) / 2) + 1);
+  const line = new Uint8Array(lineWords.buffer);
   const { width, height } = target;
   const scaled = new Uint8Array(width * height);
 
-  function mixRows({ data, offset, pixelStride, width: length }: PlaneView, row: number) {
-    line.fill(0);
-    // Two rows at a time.
-    for (let tap = 0; tap < down.taps; tap += 2) {
-      const upper = down.weights[row * down.taps + tap]!;
-      const lower = tap + 1 < down.taps ? down.weights[row * down.taps + tap + 1]! : 0;
-      if (!upper && !lower) continue;
-      const next = lower ? length * pixelStride : 0;
-      let from = offset + (down.firsts[row]! + tap) * length * pixelStride;
-      for (let x = 0; x < length; x++, from += pixelStride) {
-        line[x]! += data[from]! * upper + data[from + next]! * lower;
+  /** Four bytes at a time: every other byte of a word has room to be multiplied by a share. */
+  function mixRows(bytes: DataView, offset: number, stride: number, row: number) {
+    const weights = down.weights.subarray(row * down.taps, (row + 1) * down.taps);
+    const taps = weights.findLastIndex(Boolean) + 1;
+    const start = offset + down.firsts[row]! * stride;
+    for (let at = 0; at < stride; at += 4) {
+      let even = 0x800080;
+      let odd = 0x800080;
+      for (let tap = 0, from = start + at; tap < taps; tap++, from += stride) {
+        const word = bytes.getInt32(from, true);
+        even = (even + Math.imul(word & 0xff00ff, weights[tap]!)) | 0;
+        odd = (odd + Math.imul((word >> 8) & 0xff00ff, weights[tap]!)) | 0;
       }
+      lineWords[at >> 2] = ((even >> 8) & 0xff00ff) | (odd & ~0xff00ff);
     }
   }
 
-  function mixColumns(row: number) {
+  function mixColumns(row: number, step: number) {
     const { taps, firsts, weights } = across;
-    for (let x = 0, at = 0; x < width; x++) {
-      let total = 0x8000;
-      for (let from = firsts[x]!, end = from + taps; from < end; from++) total += line[from]! * weights[at++]!;
-      scaled[row * width + x] = total >> 16;
+    const [pixels, target, count] = [line, scaled.subarray(row * width), width];
+    for (let x = 0, at = 0; x < count; x++, at += taps) {
+      const from = firsts[x]! * step;
+      let total =
+        128 + Math.imul(pixels[from]!, weights[at]!) + Math.imul(pixels[from + step]!, weights[at + 1]!);
+      for (let tap = 2; tap < taps; tap++) total += Math.imul(pixels[from + tap * step]!, weights[at + tap]!);
+      target[x] = total >> 8;
     }
   }
 
-  return (plane) => {
+  return ({ data, offset, pixelStride }) => {
+    const bytes = new DataView(data.buffer, data.byteOffset);
     for (let row = 0; row < height; row++) {
-      mixRows(plane, row);
-      mixColumns(row);
+      mixRows(bytes, offset, source.width * pixelStride, row);
+      mixColumns(row, pixelStride);
     }
     return { data: scaled, offset: 0, pixelStride: 1, width, height };
   };

@@ -2,7 +2,7 @@ import type { VideoSample } from 'mediabunny';
 import type { Size } from '@/captions/model';
 import { createCanvas } from './canvas';
 import { orientPlane, type PlaneView } from './orient';
-import { createScaler } from './scale';
+import { createScaler, SPARE_BYTES } from './scale';
 import { blend, convertToRec709, type Picture } from './yuv';
 
 const BT_601_MATRICES = ['smpte170m', 'bt470bg'];
@@ -10,14 +10,16 @@ const ORDINARY = [null, 'bt709', 'iec61966-2-1', ...BT_601_MATRICES];
 
 /** True when the decoder's planes need no tone-mapping or change of gamut. */
 const isOrdinaryYuv = ({ format, colorSpace: { matrix, primaries, transfer } }: VideoSample) =>
-  (format === 'I420' || format === 'NV12') && [matrix, primaries, transfer].every((name) => ORDINARY.includes(name));
+  (format === 'I420' || format === 'NV12') &&
+  [matrix, primaries, transfer].every((name) => ORDINARY.includes(name));
 
 const isSameSize = (a: Size, b: Size) => a.width === b.width && a.height === b.height;
 const halved = ({ width, height }: Size) => ({ width: Math.ceil(width / 2), height: Math.ceil(height / 2) });
 
 /** Fills `picture` from the planes of frames that are shaped like `first`. */
 function planeCopier(first: VideoSample, picture: Picture, content: Size) {
-  const unturned = ({ width, height }: Size) => (first.rotation % 180 ? { width: height, height: width } : { width, height });
+  const unturned = ({ width, height }: Size) =>
+    first.rotation % 180 ? { width: height, height: width } : { width, height };
   const source = { width: first.visibleRect.width, height: first.visibleRect.height };
   const [target, filled] = [unturned(picture), unturned(content)];
   const scaled = !isSameSize(source, target) || !isSameSize(source, filled);
@@ -29,7 +31,7 @@ function planeCopier(first: VideoSample, picture: Picture, content: Size) {
   const asItIs = (plane: PlaneView) => plane;
   const scaleLuma = scaled ? createScaler(source, target, ratio) : asItIs;
   const scaleColour = scaled ? createScaler(halved(source), halved(target), ratio) : asItIs;
-  const data = new Uint8Array(first.allocationSize());
+  const data = new Uint8Array(first.allocationSize() + SPARE_BYTES);
   return async (sample: VideoSample) => {
     const [y, u, v] = await sample.copyTo(data);
     // NV12 keeps both colours in one plane, turn about.
@@ -67,6 +69,8 @@ export function uprightInto(picture: Picture, content: Size): (sample: VideoSamp
   }
 
   // Planes are padded before they are turned, which would put the padding on the wrong side.
-  const turnsPadding = (sample: VideoSample) => !isSameSize(picture, content) && (sample.rotation !== 0 || sample.flip);
-  return async (sample) => (isOrdinaryYuv(sample) && !turnsPadding(sample) ? copyPlanes(sample) : draw(sample));
+  const turnsPadding = (sample: VideoSample) =>
+    !isSameSize(picture, content) && (sample.rotation !== 0 || sample.flip);
+  return async (sample) =>
+    isOrdinaryYuv(sample) && !turnsPadding(sample) ? copyPlanes(sample) : draw(sample);
 }
