@@ -19,11 +19,17 @@ export function UndoButtons({ session }: { session: AnySession }) {
   );
 }
 
-/** Shows only while autosave is failing. */
+/** Shows only while autosave is failing, or after a damaged document has been recovered. */
 export function SaveNotice({ session }: { session: AnySession }) {
   const { t } = useTranslation();
   const error = useStore(session, (state) => state.saveError);
-  if (!error) return null;
+  const recovered = useStore(session, (state) => state.recovered);
+  if (!error) {
+    const dismiss = { label: t('common.dismiss'), onPress: session.dismissRecovery };
+    return recovered ? (
+      <Notice tone="warning" text={t(`common.recovered.${recovered}`)} action={dismiss} />
+    ) : null;
+  }
   const retry = { label: t('common.retry'), onPress: () => void session.flush() };
   return <Notice tone="danger" text={describeError(error)} action={retry} />;
 }

@@ -1,6 +1,8 @@
+import { useId } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { motion } from '@/constants/theme';
 import { haptic } from '@/services/haptics';
+import { isStrayTap } from './strayTap';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress' | 'disabled'> {
   /** What a screen reader says. */
@@ -13,12 +15,14 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress' 
 
 /** The base of everything that can be tapped: labelled, dimmed while pressed, and felt. */
 export function Tappable({ label, onPress, disabled, feel = 'light', style, ...props }: TappableProps) {
+  const id = useId();
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => {
+      onPress={(event) => {
+        if (isStrayTap(id + label, event)) return;
         haptic(feel);
         onPress();
       }}

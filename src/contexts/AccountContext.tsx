@@ -5,6 +5,7 @@ import type { Accounts, AccountState } from '@/services/account/accounts';
 import { deviceAccounts } from '@/services/account/currentWorkspace';
 import { planOf } from '@/services/plan/plan';
 import type { Workspace } from '@/services/workspace/workspace';
+import { clearOverlays } from './overlays';
 
 export type AccountValue = AccountState & Pick<Accounts, 'signIn' | 'signOut' | 'deleteAccount'>;
 
@@ -36,6 +37,7 @@ export function AccountProvider({ children }: { children: ReactNode }) {
   const state = useSyncExternalStore(subscribe, get);
   const { workspace } = state;
   useEffect(() => (workspace ? keepPlanFresh(workspace) : undefined), [workspace]);
+  useEffect(() => workspace?.closed.addEventListener('abort', clearOverlays), [workspace]);
 
   const value = useMemo(
     () => ({ ...state, signIn, signOut, deleteAccount }),

@@ -46,3 +46,9 @@ export function showDialog(dialog: RootDialog | null): void {
   rootDialog.set(dialog);
   if (open?.kind === 'question') open.answer(false);
 }
+
+/** A question or a toast's action that outlived its account would act on the next one. */
+export function clearOverlays(): void {
+  showDialog(null);
+  toasts.set([]);
+}

@@ -19,19 +19,20 @@ export interface OpenProject {
 export function useCaptionSession(projectId: string): { value?: OpenProject; error?: unknown } {
   const workspace = useWorkspace();
   const projects = projectsOf(workspace);
-  const deleted = useStore(projects.records, ({ loaded, items }) => loaded && !items.has(projectId));
+  // It changes when the project is deleted or given its video again.
+  const videoPath = useStore(projects.records, ({ items }) => items.get(projectId)?.videoPath);
 
   const opened = useLoaded(
     useCallback(async () => {
       await projects.records.ready;
       const project = projects.records.get().items.get(projectId);
-      if (!project || deleted) throw new AppError('common.errors.projectMissing');
+      if (!project) throw new AppError('common.errors.projectMissing');
       const [video, session] = await Promise.all([
-        projects.openVideo(project),
+        projects.openVideo({ videoPath: videoPath ?? project.videoPath }),
         captionSessionsOf(workspace).open(projectId),
       ]);
       return { project, video, session };
-    }, [workspace, projects, projectId, deleted]),
+    }, [workspace, projects, projectId, videoPath]),
   );
 
   const session = opened.value?.session;

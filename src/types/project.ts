@@ -12,6 +12,7 @@ export const projectSchema = z.object({
   status: z.enum(['queued', 'uploading', 'transcribing', 'ready', 'failed']),
   /** The key of the message that explains a failure. */
   error: z.string().optional(),
+  errorParams: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
   /** Text that the speaker meant to say, which guides Google's spelling. */
   spellingHint: z.string().optional(),
   /** Our own sample, whose voice says nothing about the user's pace. */

@@ -76,6 +76,7 @@ export function memoryWorkspace(disk = memoryDisk()) {
       get: async (name) => disk.secrets.get(name) ?? null,
       set: async (name, value) => put(disk.secrets, name, value),
       remove: async (name) => void disk.secrets.delete(name),
+      watch: () => undefined,
     },
   };
 }

@@ -9,6 +9,7 @@ import { colors, motion, radii, space } from '@/constants/theme';
 import { useWide } from '@/hooks/useWide';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { isStrayTap } from '../strayTap';
 
 export interface SurfaceProps {
   title: string;
@@ -36,7 +37,12 @@ export function Surface(props: SurfaceProps & { shape: 'sheet' | 'dialog'; above
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={(event) => isStrayTap('scrim', event) || onClose()}
+          style={StyleSheet.absoluteFill}
+        />
         <KeyboardAvoidingView behavior="padding" style={[styles.stage, docked ? styles.low : styles.middle]}>
           <Animated.View
             entering={ENTERING}

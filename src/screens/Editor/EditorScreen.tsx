@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Button, Pending, Screen } from '@/components';
+import { Button, Screen } from '@/components';
 import { SaveNotice, UndoButtons } from '@/components/SessionControls';
 import { colors, radii, space } from '@/constants/theme';
 import { type OpenProject, useCaptionSession } from '@/hooks/useCaptionSession';
@@ -10,6 +10,7 @@ import { usePlayback } from '@/hooks/usePlayback';
 import { useStore } from '@/hooks/useStore';
 import { useWide } from '@/hooks/useWide';
 import type { ScreenProps } from '@/navigation/routes';
+import { UnopenedProject } from '@/screens/Home/UnopenedProject';
 import { clamp } from '@/utils/numbers';
 import { createEditor, EditorContext, useEditor } from './editor';
 import { ToolBar, ToolPanel } from './panels/ToolPanel';
@@ -75,11 +76,7 @@ export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>) {
   const { t } = useTranslation();
   const { value, error } = useCaptionSession(route.params.projectId);
   if (!value) {
-    return (
-      <Screen title={t('editor.title')}>
-        <Pending error={error} />
-      </Screen>
-    );
+    return <UnopenedProject title={t('editor.title')} projectId={route.params.projectId} error={error} />;
   }
   const onExport = () => navigation.navigate('Export', { projectId: value.project.id });
   return <Workbench key={value.project.id} opened={value} onExport={onExport} />;

@@ -9,15 +9,16 @@ import {
   IconButton,
   type IconName,
   Notice,
-  Pending,
   Screen,
   Segmented,
 } from '@/components';
 import { MissingFontNotice } from '@/components/captions/MissingFontNotice';
+import { SaveNotice } from '@/components/SessionControls';
 import { type OpenProject, useCaptionSession } from '@/hooks/useCaptionSession';
 import { usePlan } from '@/hooks/usePlan';
 import { describeError } from '@/i18n/i18n';
 import type { ScreenProps } from '@/navigation/routes';
+import { UnopenedProject } from '@/screens/Home/UnopenedProject';
 import { exportNeedsPro } from '@/services/exports/exporter';
 import { EXPORT_KINDS, type ExportKind } from '@/services/exports/history';
 import { formatBytes } from '@/utils/format';
@@ -111,6 +112,7 @@ function ExportChoices(open: OpenProject) {
       {isVideo && finished?.video?.lastResortEncoder && (
         <Notice tone="warning" text={t('exports.lastResort')} />
       )}
+      <SaveNotice session={open.session} />
       <MissingFontNotice captions={captions} />
       <Segmented
         label={t('exports.formats.label')}
@@ -146,9 +148,5 @@ export function ExportScreen({ route }: ScreenProps<'Export'>) {
   const { t } = useTranslation();
   const { value, error } = useCaptionSession(route.params.projectId);
   if (value) return <ExportChoices key={value.project.id} {...value} />;
-  return (
-    <Screen title={t('exports.title')}>
-      <Pending error={error} />
-    </Screen>
-  );
+  return <UnopenedProject title={t('exports.title')} projectId={route.params.projectId} error={error} />;
 }

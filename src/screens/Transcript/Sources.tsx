@@ -8,6 +8,7 @@ import { useAction } from '@/hooks/useAction';
 import { useHasKey } from '@/hooks/useHasKey';
 import { useStartTranscription } from '@/hooks/useStartTranscription';
 import { useStore } from '@/hooks/useStore';
+import { messageFor } from '@/i18n/i18n';
 import { projectsOf } from '@/services/projects/projects';
 import { spanToOffer } from './AddSheet';
 import type { Review } from './review';
@@ -69,7 +70,8 @@ export function NoCaptions({ review, onImport }: SourcesProps) {
   const hasKey = useHasKey();
   const startTranscription = useStartTranscription();
   const transcribe = useAction(() => startTranscription([project]));
-  const status = useStore(projectsOf(useWorkspace()).records, ({ items }) => items.get(project.id)?.status);
+  const { status, error, errorParams } =
+    useStore(projectsOf(useWorkspace()).records, ({ items }) => items.get(project.id)) ?? project;
 
   if (status === 'queued' || status === 'uploading' || status === 'transcribing') {
     return (
@@ -94,6 +96,7 @@ export function NoCaptions({ review, onImport }: SourcesProps) {
       <AppText role="heading" variant="heading">
         {t('transcript.noCaptions')}
       </AppText>
+      {error && <Notice tone="warning" text={messageFor(error, errorParams)} />}
       {!recording.readAudio && <Notice icon="volume-mute" tone="warning" text={t('transcript.noAudio')} />}
       {recording.readAudio && hasKey && <Source name="google" onPress={transcribe.run} />}
       <Source name="type" onPress={() => open({ kind: 'add', span: spanToOffer(review, 0) })} />

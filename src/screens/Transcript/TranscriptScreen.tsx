@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { AppText, Button, IconButton, Pending, ProgressBar, Row, Screen } from '@/components';
+import { AppText, Button, IconButton, ProgressBar, Row, Screen } from '@/components';
 import { SaveNotice, UndoButtons } from '@/components/SessionControls';
 import { space } from '@/constants/theme';
 import { type OpenProject, useCaptionSession } from '@/hooks/useCaptionSession';
@@ -10,6 +10,7 @@ import { usePlayback } from '@/hooks/usePlayback';
 import { useStore } from '@/hooks/useStore';
 import { useWide } from '@/hooks/useWide';
 import type { ScreenProps } from '@/navigation/routes';
+import { UnopenedProject } from '@/screens/Home/UnopenedProject';
 import { AddSheet } from './AddSheet';
 import { FindSheet } from './FindSheet';
 import { PassageSheet } from './PassageSheet';
@@ -122,11 +123,7 @@ export function TranscriptScreen({ route }: ScreenProps<'Transcript'>) {
   const { t } = useTranslation();
   const { value, error } = useCaptionSession(route.params.projectId);
   if (value) return <OpenTranscript key={value.project.id} {...value} />;
-  return (
-    <Screen title={t('transcript.title')}>
-      <Pending error={error} />
-    </Screen>
-  );
+  return <UnopenedProject title={t('transcript.title')} projectId={route.params.projectId} error={error} />;
 }
 
 const styles = StyleSheet.create({

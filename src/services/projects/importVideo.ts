@@ -38,6 +38,24 @@ export function newProject(
   return { ...fields, status: 'ready', revision: 0, createdAt: now, updatedAt: now };
 }
 
+const EXTENSION = /\.\w{2,4}$/;
+
+/** iOS chooses how to read a video by its extension. */
+const videoPathFor = (projectId: string, { name }: PickedFile, stem = 'video') =>
+  `${projectFolder(projectId)}/${stem}${EXTENSION.exec(name)?.[0].toLowerCase() ?? '.mp4'}`;
+
+async function storeVideo(
+  { files }: Workspace,
+  project: Pick<Project, 'id' | 'videoPath'>,
+  file: PickedFile,
+) {
+  if (file.sizeBytes > (await files.freeBytes()))
+    throw new AppError('home.errors.noSpace', { size: formatBytes(file.sizeBytes) });
+  const thumbnail = await media.thumbnail(file).catch((error) => logFailure('thumbnail', error));
+  if (thumbnail) await files.write(thumbnailPath(project.id), thumbnail);
+  await files.adopt(project.videoPath, file, file.temporary ? 'move' : 'copy');
+}
+
 interface ImportOptions extends Pick<Project, 'languageMode' | 'spellingHint' | 'sample'> {
   /** From `inspectVideo`, where that has run already. */
   video?: VideoInfo;
@@ -49,32 +67,42 @@ export async function importVideo(
   file: PickedFile,
   options: ImportOptions,
 ): Promise<Project> {
-  const { files } = workspace;
   const video = options.video ?? (await inspectVideo(file));
-  if (file.sizeBytes > (await files.freeBytes()))
-    throw new AppError('home.errors.noSpace', { size: formatBytes(file.sizeBytes) });
-
   const id = workspace.newId();
-  // iOS chooses how to read a video by its extension.
-  const extension = /\.\w{2,4}$/.exec(file.name)?.[0] ?? '';
   const project = newProject({
     ...options,
     id,
-    name: file.name.slice(0, file.name.length - extension.length) || file.name,
-    videoPath: `${projectFolder(id)}/video${extension.toLowerCase() || '.mp4'}`,
+    name: file.name.replace(EXTENSION, '') || file.name,
+    videoPath: videoPathFor(id, file),
     video,
   });
 
   await workspace.withLock(IMPORT_LOCK, async () => {
     try {
-      const thumbnail = await media.thumbnail(file).catch((error) => logFailure('thumbnail', error));
-      if (thumbnail) await files.write(thumbnailPath(id), thumbnail);
-      await files.adopt(project.videoPath, file, file.temporary ? 'move' : 'copy');
+      await storeVideo(workspace, project, file);
       await projectsOf(workspace).records.put(project);
     } catch (error) {
-      await files.remove(projectFolder(id));
+      await workspace.files.remove(projectFolder(id));
       throw error;
     }
   });
   return project;
+}
+
+/** Gives a project whose video is lost a new copy. It must be long enough to hold the captions. */
+export async function replaceVideo(workspace: Workspace, id: string, file: PickedFile): Promise<void> {
+  const projects = projectsOf(workspace);
+  const video = await inspectVideo(file);
+  await workspace.withLock(`project:${id}`, async () => {
+    if (!projects.records.get().items.has(id)) throw new AppError('common.errors.projectMissing');
+    const endMs = (await projects.readCaptions(id).catch(() => null))?.segments.at(-1)?.endMs ?? 0;
+    if (endMs > video.durationMs) {
+      const lengths = { length: formatDuration(video.durationMs), end: formatDuration(endMs) };
+      throw new AppError('home.errors.shorterThanCaptions', lengths);
+    }
+    // A new path tells open screens to load again.
+    const videoPath = videoPathFor(id, file, `video.${Date.now()}`);
+    await storeVideo(workspace, { id, videoPath }, file);
+    await projects.update(id, { videoPath, video });
+  });
 }

@@ -3,7 +3,7 @@ import type { LocalFile } from '@/types/files';
 import { type Project, projectSchema } from '@/types/project';
 import { AppError } from '@/utils/errors';
 import { createCollection } from '../storage/collection';
-import { readDocument, writeDocument } from '../storage/documents';
+import { guardedDocuments, readDocument } from '../storage/documents';
 import { perWorkspace } from '../workspace/workspace';
 
 const CAPTIONS_FORMAT = { schema: captionsSchema };
@@ -16,6 +16,7 @@ const captionsPath = (projectId: string) => `${projectFolder(projectId)}/caption
 export const projectsOf = perWorkspace((workspace) => {
   const { files, withLock } = workspace;
   const records = createCollection(workspace, 'projects', { schema: projectSchema });
+  const documents = guardedDocuments(files, CAPTIONS_FORMAT);
 
   const change = (id: string, fields: (project: Project) => Partial<Project>) =>
     records.update(id, (project) => ({
@@ -39,12 +40,15 @@ export const projectsOf = perWorkspace((workspace) => {
     /** Null until the project has captions. */
     readCaptions: (id: string) => readDocument(files, captionsPath(id), CAPTIONS_FORMAT),
 
+    /** The spare copy of captions that are damaged or lost, or null. */
+    recoverCaptions: (id: string) => documents.recover(captionsPath(id)),
+
     /** Stores the captions and makes the project ready. Gives undefined when it has been deleted. */
     saveCaptions: (id: string, captions: Captions) =>
       withLock(`project:${id}`, async () => {
         await records.ready;
         if (!records.get().items.has(id)) return undefined;
-        await writeDocument(files, captionsPath(id), CAPTIONS_FORMAT, captions);
+        await documents.write(captionsPath(id), captions);
         return change(id, ({ revision }) => ({ revision: revision + 1, status: 'ready', error: undefined }));
       }),
 

@@ -20,9 +20,9 @@ export async function showOnProject(workspace: Workspace, job: Job): Promise<voi
   const project = projects.records.get().items.get(job.projectId);
   if (!project) return;
   const status = statusOf(job, project);
-  const error = status === 'failed' && job.state === 'failed' ? job.failure.code : undefined;
-  if (status !== project.status || error !== project.error)
-    await projects.update(project.id, { status, error });
+  const failure = status === 'failed' && job.state === 'failed' ? job.failure : undefined;
+  if (status !== project.status || failure?.code !== project.error)
+    await projects.update(project.id, { status, error: failure?.code, errorParams: failure?.params });
 }
 
 /** Stores what `change` makes of a job. Gives undefined where the job is gone, or `change` gave undefined. */

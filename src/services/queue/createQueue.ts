@@ -87,8 +87,21 @@ export function createQueue(context: QueueContext) {
     }
   }
 
+  /** A project whose job was damaged or lost would say that it is queued for ever. Its saved chunks stay. */
+  const releaseStranded = () =>
+    locked(async () => {
+      for (const id of records.get().damaged) await records.remove(id);
+      const queued = new Set(jobs.get().map(({ projectId }) => projectId));
+      for (const { id, status, revision } of projects.get().items.values()) {
+        if (queued.has(id) || status === 'ready' || status === 'failed') continue;
+        const failed = { status: 'failed', error: 'queue.errors.jobLost' } as const;
+        await projectsOf(workspace).update(id, revision === 0 ? failed : { status: 'ready' });
+      }
+    });
+
   const start = (): Promise<void> =>
-    (started ??= ready.then(() => {
+    (started ??= ready.then(async () => {
+      await releaseStranded().catch((error) => logFailure('release projects', error));
       aiKey.subscribe(() => void resumeWithNewKey());
       scheduler.start();
     }));

@@ -44,7 +44,11 @@ describe('running jobs', () => {
     expect(app.queue.jobs.get()).toMatchObject([{ state: 'done', progress: 1 }]);
     expect(await app.captionWords(id)).toEqual(textsOf(speech.words));
     expect([await app.sent(), app.used(), app.announced, results]).toEqual([1, 1, ['a done'], ['done']]);
-    expect((await app.workspace.files.list(`projects/${id}`)).sort()).toEqual(['captions.json', 'video.mp4']);
+    expect((await app.workspace.files.list(`projects/${id}`)).sort()).toEqual([
+      'captions.json',
+      'captions.json.spare',
+      'video.mp4',
+    ]);
   });
 
   test('one runs at a time, in the order that the user gave', async () => {

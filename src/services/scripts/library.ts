@@ -1,15 +1,17 @@
 import { z } from 'zod';
 import { AppError } from '@/utils/errors';
 import { createCollection } from '../storage/collection';
-import { readDocument, writeDocument } from '../storage/documents';
-import type { Format } from '../storage/format';
+import { guardedDocuments, readDocument, readIfWhole, writeDocument } from '../storage/documents';
+import type { Recovery } from '../storage/editSession';
 import { perWorkspace } from '../workspace/workspace';
 import { draftSyllables, spokenText } from './draft';
+import { emptyDraft } from './edits';
 import {
   type Brief,
   briefSchema,
   type Draft,
   draftSchema,
+  FIRST_BRIEF,
   summarySchema,
   type Version,
   versionSchema,
@@ -39,9 +41,10 @@ export type NewVersion = Pick<Version, 'reason' | 'draft'>;
 export const libraryOf = perWorkspace((workspace) => {
   const { files, newId } = workspace;
   const summaries = createCollection(workspace, 'scripts', { schema: summarySchema });
+  const drafts = guardedDocuments(files, DRAFT);
 
   async function writeDraft(id: string, draft: Draft, revision: number) {
-    await writeDocument(files, path(id, 'draft'), DRAFT, draft);
+    await drafts.write(path(id, 'draft'), draft);
     await summaries.put({
       id,
       title: excerpt(draft.title),
@@ -54,15 +57,24 @@ export const libraryOf = perWorkspace((workspace) => {
     return revision;
   }
 
-  async function required<T>(id: string, name: 'brief' | 'draft', format: Format<T>): Promise<T> {
-    const value = await readDocument(files, path(id, name), format);
-    if (!value) throw new AppError('scripts.errors.missing');
-    return value;
+  async function readDraft(id: string): Promise<Draft> {
+    const draft = await readDocument(files, path(id, 'draft'), DRAFT);
+    if (draft) return draft;
+    throw new AppError(
+      summaries.get().items.has(id) ? 'common.errors.damagedRecord' : 'scripts.errors.missing',
+    );
   }
 
-  const readDraft = (id: string) => required(id, 'draft', DRAFT);
-  const readVersions = async (id: string) =>
-    (await readDocument(files, path(id, 'versions'), VERSIONS)) ?? [];
+  // Neither is worth locking the user out of their text for.
+  const readBrief = async (id: string) => (await readIfWhole(files, path(id, 'brief'), BRIEF)) ?? FIRST_BRIEF;
+  const readVersions = async (id: string) => (await readIfWhole(files, path(id, 'versions'), VERSIONS)) ?? [];
+
+  async function recoverDraft(id: string): Promise<Recovery<Draft>> {
+    const copy = (await drafts.recover(path(id, 'draft'))) ?? (await readVersions(id)).at(-1)?.draft;
+    if (copy) return { value: copy, from: 'copy' };
+    const { language, seconds, topic } = await readBrief(id);
+    return { value: emptyDraft({ language, seconds, title: topic }, newId), from: 'nothing' };
+  }
 
   async function appendVersions(id: string, added: NewVersion[]) {
     const at = new Date().toISOString();
@@ -82,7 +94,8 @@ export const libraryOf = perWorkspace((workspace) => {
   return {
     summaries,
     readDraft,
-    readBrief: (id: string) => required(id, 'brief', BRIEF),
+    recoverDraft,
+    readBrief,
     /** Oldest first. */
     readVersions,
 
@@ -102,10 +115,20 @@ export const libraryOf = perWorkspace((workspace) => {
     /** Gives the new revision. Text that another tab has saved since `basedOn` is kept as a version. */
     save: (id: string, draft: Draft, basedOn: number | undefined) =>
       withScript(id, async (revision) => {
-        const theirs = revision === basedOn ? null : await readDraft(id);
+        const theirs = revision === basedOn ? null : await readIfWhole(files, path(id, 'draft'), DRAFT);
         if (theirs) await appendVersions(id, [{ reason: 'otherTab', draft: theirs }]);
         return writeDraft(id, draft, revision + 1);
       }),
+
+    /** Lists again the scripts whose records are damaged. A record holds nothing that the text does not. */
+    async relist(): Promise<void> {
+      for (const id of summaries.get().damaged) {
+        await workspace.withLock(`script:${id}`, async () => {
+          const draft = await readIfWhole(files, path(id, 'draft'), DRAFT);
+          await writeDraft(id, draft ?? (await recoverDraft(id)).value, 1);
+        });
+      }
+    },
 
     addVersion: (id: string, version: NewVersion) => withScript(id, () => appendVersions(id, [version])),
 

@@ -14,7 +14,13 @@ export interface ScriptSession extends EditSession<'draft', Draft> {
 export const scriptSessionsOf = perWorkspace((workspace) => {
   const library = libraryOf(workspace);
   const sessions = createEditSessions(
-    { key: 'draft', records: library.summaries, read: library.readDraft, save: library.save },
+    {
+      key: 'draft',
+      records: library.summaries,
+      read: library.readDraft,
+      recover: library.recoverDraft,
+      save: library.save,
+    },
     workspace.closed,
   );
 

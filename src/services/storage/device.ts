@@ -31,6 +31,7 @@ const phoneSecrets = (scope: string): Secrets => ({
   set: (name, value) =>
     explainingFailure(() => SecureStore.setItemAsync(`${scope}.${name}`, value, KEYCHAIN)),
   remove: (name) => SecureStore.deleteItemAsync(`${scope}.${name}`, KEYCHAIN),
+  watch: () => undefined,
 });
 
 /** The storage of one account, by its id, or of the device itself. */

@@ -117,6 +117,7 @@ function browserSecrets(scope: string): Secrets {
       (remember ? sessionStorage : localStorage).removeItem(keyOf(name));
     },
     remove,
+    watch: (name, listener) => addEventListener('storage', ({ key }) => key === keyOf(name) && listener()),
   };
 }
 

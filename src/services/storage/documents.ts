@@ -1,4 +1,5 @@
-import { decodeStored, encodeStored, type Format } from './format';
+import { logFailure } from '@/utils/log';
+import { decodeStored, encodeStored, type Format, isDamage } from './format';
 import type { FileStore } from './types';
 
 /** Reads a versioned value that is too large for a record. Null when there is none. */
@@ -7,9 +8,43 @@ export async function readDocument<T>(files: FileStore, path: string, format: Fo
   return text === null ? null : decodeStored(format, text);
 }
 
+/** As `readDocument`, for a value that can be done without: a damaged one reads as none. */
+export const readIfWhole = <T>(files: FileStore, path: string, format: Format<T>): Promise<T | null> =>
+  readDocument(files, path, format).catch((error: unknown) => {
+    if (!isDamage(error)) throw error;
+    logFailure('read document', error);
+    return null;
+  });
+
 export const writeDocument = <T>(
   files: FileStore,
   path: string,
   format: Format<T>,
   value: T,
 ): Promise<void> => files.write(path, encodeStored(format, value));
+
+const SPARE_EVERY_MS = 60_000;
+
+/** Documents that hold the user's own work. Each has a spare copy, which lacks at most a minute of edits. */
+export function guardedDocuments<T>(files: FileStore, format: Format<T>) {
+  const sparedAtMs = new Map<string, number>();
+  return {
+    async write(path: string, value: T): Promise<void> {
+      const text = encodeStored(format, value);
+      await files.write(path, text);
+      if (Math.abs(Date.now() - (sparedAtMs.get(path) ?? 0)) < SPARE_EVERY_MS) return;
+      await files.write(`${path}.spare`, text).then(
+        () => sparedAtMs.set(path, Date.now()),
+        (error) => logFailure('write spare copy', error),
+      );
+    },
+
+    /** Sets a damaged document aside, since the next save replaces it, and gives the spare copy if that is whole. */
+    async recover(path: string): Promise<T | null> {
+      const damaged = await files.readBytes(path);
+      if (damaged)
+        await files.write(`${path}.damaged`, damaged).catch((error) => logFailure('set aside', error));
+      return readIfWhole(files, `${path}.spare`, format);
+    },
+  };
+}

@@ -2,12 +2,20 @@ import { type History, record, redo, startHistory, undo } from '@/captions/histo
 import { logFailure } from '@/utils/log';
 import { createMutex } from '@/utils/mutex';
 import { createStore, type Store } from '@/utils/store';
+import { isDamage } from './format';
 
 export interface EditStatus {
   canUndo: boolean;
   canRedo: boolean;
   /** Why the last autosave failed. The edits are still here, and saving is tried again. */
   saveError?: unknown;
+  /** The stored document was damaged: what it began again from, until the user has read the notice. */
+  recovered?: Recovery<unknown>['from'];
+}
+
+export interface Recovery<T> {
+  value: T;
+  from: 'copy' | 'nothing';
 }
 
 /** A stored document while screens edit it, with undo and autosave. The document is at `Key` in the state. */
@@ -23,6 +31,7 @@ export interface EditSession<Key extends string, T> extends Store<EditStatus & R
   /** Saves now. A failure shows in `saveError`. */
   flush: () => Promise<void>;
   isSaved: () => boolean;
+  dismissRecovery: () => void;
 }
 
 export interface DocumentSource<Key extends string, T> {
@@ -30,6 +39,8 @@ export interface DocumentSource<Key extends string, T> {
   /** The small records that count each document's saves. */
   records: Store<{ items: ReadonlyMap<string, { revision: number }> }> & { ready: Promise<void> };
   read(id: string): Promise<T>;
+  /** The best that is left of a document that `read` found damaged. */
+  recover(id: string): Promise<Recovery<T>>;
   /** Gives the new revision, or undefined when the document has been deleted. */
   save(id: string, value: T, basedOn: number | undefined): Promise<number | undefined>;
 }
@@ -44,18 +55,29 @@ async function openSession<Key extends string, T>(
   closed: AbortSignal,
 ) {
   const storedRevision = () => source.records.get().items.get(id)?.revision;
+  let recovered: EditStatus['recovered'];
   const stateOf = ({ past, present, future }: History<T>, saveError?: unknown) =>
     ({
       [source.key]: present,
       canUndo: past.length > 0,
       canRedo: future.length > 0,
       saveError,
+      recovered,
     }) as EditStatus & Record<Key, T>;
 
   await source.records.ready;
   let revision = storedRevision();
-  let saved: T = await source.read(id);
-  let history = startHistory(saved);
+  /** Undefined while storage holds nothing readable. */
+  let saved: T | undefined;
+  let history: History<T>;
+  try {
+    history = startHistory((saved = await source.read(id)));
+  } catch (error) {
+    if (!isDamage(error)) throw error;
+    const recovery = await source.recover(id);
+    history = startHistory(recovery.value);
+    recovered = recovery.from;
+  }
   let timer: ReturnType<typeof setTimeout> | undefined;
   let watchers = 0;
   const state = createStore(stateOf(history));
@@ -95,9 +117,17 @@ async function openSession<Key extends string, T>(
     inTurn('storage', async () => {
       const stored = storedRevision();
       if (stored === revision || stored === undefined) return;
-      saved = await source.read(id);
+      try {
+        const theirs = await source.read(id);
+        saved = theirs;
+        move(record(history, theirs));
+      } catch (error) {
+        if (!isDamage(error)) throw error;
+        // What is here is the best copy left.
+        saved = undefined;
+        saveIn(AUTOSAVE_MS);
+      }
       revision = stored;
-      move(record(history, saved));
     });
   const close = source.records.subscribe(() => void follow().catch((error) => logFailure('follow', error)));
 
@@ -121,7 +151,12 @@ async function openSession<Key extends string, T>(
     redo: () => move(redo(history)),
     flush,
     isSaved,
+    dismissRecovery() {
+      recovered = undefined;
+      state.set({ ...state.get(), recovered });
+    },
   };
+  if (recovered) await flush();
   return { session, follow, close, isIdle: () => watchers === 0 && isSaved() };
 }
 

@@ -22,3 +22,7 @@ export function decodeStored<T>({ schema, migrations = [] }: Format<T>, text: st
     throw cause instanceof AppError ? cause : new AppError('common.errors.damagedRecord', {}, { cause });
   }
 }
+
+/** Data from a newer version is not damage: it must be left as it is. */
+export const isDamage = (error: unknown): boolean =>
+  error instanceof AppError && error.code === 'common.errors.damagedRecord';

@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { AppError } from '@/utils/errors';
 import { projectFolder, projectsOf } from '../projects/projects';
-import { readDocument, writeDocument } from '../storage/documents';
+import { readIfWhole, writeDocument } from '../storage/documents';
 import type { Workspace } from '../workspace/workspace';
 import { replySchema } from './reply';
 
@@ -43,12 +42,8 @@ export function projectNotebook(workspace: Workspace, projectId: string, languag
   const folder = `${projectFolder(projectId)}/transcription`;
   const pathOf = (startMs: number) => `${folder}/${languageMode}-${startMs}.json`;
   return {
-    read: (startMs) =>
-      readDocument(files, pathOf(startMs), { schema: pageSchema }).catch((error: unknown) => {
-        // A damaged page costs one request to replace.
-        if (error instanceof AppError && error.code === 'common.errors.damagedRecord') return null;
-        throw error;
-      }),
+    // A damaged page costs one request to replace.
+    read: (startMs) => readIfWhole(files, pathOf(startMs), { schema: pageSchema }),
     write: (startMs, page) =>
       withLock(`project:${projectId}`, async () => {
         if (workspace.closed.aborted || !projectsOf(workspace).records.get().items.has(projectId)) return;

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, Pending, Screen } from '@/components';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useAction } from '@/hooks/useAction';
+import { describeError } from '@/i18n/i18n';
+import { pickVideos, replaceVideo } from '@/services/projects/importVideo';
+import { AppError } from '@/utils/errors';
+
+interface UnopenedProjectProps {
+  title: string;
+  projectId: string;
+  error?: unknown;
+}
+
+/** A project's screen while it loads, or when it can't. A lost video can be picked again. */
+export function UnopenedProject({ title, projectId, error }: UnopenedProjectProps) {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const pickAgain = useAction(async () => {
+    const [file] = await pickVideos({ multiple: false });
+    if (file) await replaceVideo(workspace, projectId, file);
+  });
+  return (
+    <Screen title={title}>
+      {error instanceof AppError && error.code === 'common.errors.videoMissing' ? (
+        <EmptyState
+          icon="videocam-off"
+          tone="warning"
+          title={describeError(error)}
+          text={t('home.lostVideo.text')}
+        >
+          <Button label={t('home.lostVideo.pick')} busy={pickAgain.busy} onPress={pickAgain.run} />
+        </EmptyState>
+      ) : (
+        <Pending error={error} />
+      )}
+    </Screen>
+  );
+}
