@@ -1,8 +1,10 @@
+import { clamp } from '@/utils/numbers';
 import { GoogleError, type GoogleErrorKind } from './errors';
 import { nextQuotaReset } from './quotaReset';
 import { errorReplySchema } from './wire';
 
 const RATE_LIMIT_PAUSE_MS = 60_000;
+const LONGEST_PAUSE_MS = 3_600_000;
 
 type Problem = NonNullable<ReturnType<typeof problemIn>>;
 const problemIn = (body: unknown) => errorReplySchema.safeParse(body).data?.error;
@@ -15,7 +17,10 @@ function readQuota({ message, details }: Problem, nowMs: number): GoogleError {
     return new GoogleError('dailyQuota', nextQuotaReset(nowMs));
   }
   const advisedMs = details.map(({ retryDelay = '' }) => Math.ceil(parseFloat(retryDelay) * 1000) || 0);
-  return new GoogleError('rateLimited', nowMs + Math.max(RATE_LIMIT_PAUSE_MS, ...advisedMs));
+  return new GoogleError(
+    'rateLimited',
+    nowMs + clamp(Math.max(...advisedMs), RATE_LIMIT_PAUSE_MS, LONGEST_PAUSE_MS),
+  );
 }
 
 function kindOf(status: number, { message, status: name, details }: Problem): GoogleErrorKind {

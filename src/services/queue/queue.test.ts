@@ -219,6 +219,25 @@ describe('setbacks', () => {
     expect(app.announced.slice(2)).toEqual(['a done', 'b done']);
   });
 
+  test('a request rides out a short gap in the network, and is given up in a long one', async () => {
+    const app = await setUp([{ fault: 'hold', times: 1 }]);
+    const id = await app.add('a', speech);
+    await app.google.received(1);
+    app.online.set(false);
+    app.clock.advance(5000);
+    app.online.set(true);
+    app.clock.advance(60_000);
+    await new Promise(setImmediate);
+    expect([app.job(id).state, await app.sent()]).toEqual(['running', 1]);
+
+    app.online.set(false);
+    await app.after(10_000);
+    expect([app.queue.hold.get(), app.job(id)]).toMatchObject(['network', { state: 'waiting', attempts: 0 }]);
+    app.online.set(true);
+    await until(app.queue.jobs, ([job]) => job.state === 'done');
+    expect(await app.sent()).toBe(2);
+  });
+
   test('offline, a job waits for the network and spends no attempt', async () => {
     const app = await setUp([{ fault: 'drop' }]);
     const id = await app.add('a', speech);

@@ -58,6 +58,24 @@ test('killed after any write, a job resumes with nothing lost, sent twice or cou
   expect(new Set(resent)).toEqual(new Set([2, 1, 0]));
 });
 
+test('a project whose job is damaged says so, and can be queued again', async () => {
+  const google = newKey();
+  const app = await openApp(google);
+  app.online.set(false);
+  const [damaged, whole] = [await app.add('a', short), await app.add('b', short)];
+  const disk = snapshot(app.workspace.disk);
+  disk.records.set(`jobs/${app.job(damaged).id}`, '{"vers');
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+
+  const next = await openApp(google, { disk });
+  await next.queue.drain();
+  expect(next.project(damaged)).toMatchObject({ status: 'failed', error: 'queue.errors.jobLost' });
+  expect(next.job(whole).state).toBe('done');
+  await next.queue.enqueue(damaged);
+  await next.queue.drain();
+  expect(await next.captionWords(damaged)).toEqual(textsOf(short.words));
+});
+
 test('a pause in the middle of a repair does not cost the first reply', async () => {
   const google = newKey();
   await google.fail({ fault: 'truncate', times: 1 }, { fault: 'perMinute', times: 1 });

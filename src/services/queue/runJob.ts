@@ -15,6 +15,8 @@ import { afterSetback } from './setback';
 
 /** Progress is stored, for other tabs and restarts, in steps of at least this much. */
 const PROGRESS_STEP = 0.03;
+/** A request can outlive a shorter gap. After a longer one it would only hang until its time limit. */
+const OFFLINE_GRACE_MS = 10_000;
 
 /** Runs one job until it finishes, fails or has to wait. The caller holds the lock that keeps other tabs out. */
 export async function runJob(context: QueueContext, { id, projectId }: ActiveJob): Promise<void> {
@@ -64,7 +66,12 @@ export async function runJob(context: QueueContext, { id, projectId }: ActiveJob
 
   const run = new AbortController();
   const follow = () => isThisRun(records.get().items.get(id)) || run.abort();
-  const unsubscribe = records.subscribe(follow);
+  let cancelGrace: (() => void) | undefined;
+  function followNetwork() {
+    cancelGrace?.();
+    if (!context.online.get()) cancelGrace = clock.at(clock.now() + OFFLINE_GRACE_MS, () => run.abort());
+  }
+  const stops = [records.subscribe(follow), context.online.subscribe(followNetwork), () => cancelGrace?.()];
   follow();
   let ended: Job | undefined;
   try {
@@ -80,7 +87,7 @@ export async function runJob(context: QueueContext, { id, projectId }: ActiveJob
   } catch (error) {
     ended = await change((job) => afterSetback(job, error, clock.now(), context.online.get()));
   } finally {
-    unsubscribe();
+    stops.forEach((stop) => stop());
   }
 
   if (ended?.state === 'done') await notebook.clear();

@@ -1,7 +1,11 @@
 type Box = { type: string; from: number; to: number };
 
-const view = async (blob: Blob, from: number, length: number) =>
-  new DataView(await blob.slice(from, from + length).arrayBuffer());
+/** Zeros stand for what lies past the end of the file. */
+async function view(blob: Blob, from: number, length: number) {
+  const bytes = new Uint8Array(length);
+  bytes.set(new Uint8Array(await blob.slice(from, from + length).arrayBuffer()));
+  return new DataView(bytes.buffer);
+}
 const fourLetters = (data: DataView, at: number) =>
   String.fromCharCode(...new Uint8Array(data.buffer, at, 4));
 
@@ -44,7 +48,7 @@ export async function readEditList(blob: Blob, handler: 'vide' | 'soun') {
     const hdlr = trak.type === 'trak' && (await find(blob, trak, 'mdia', 'hdlr'));
     if (!hdlr || fourLetters(await view(blob, hdlr.from, 12), 8) !== handler) continue;
     const elst = await find(blob, trak, 'edts', 'elst');
-    if (!elst) return undefined;
+    if (!elst || !timescale || elst.to > blob.size || elst.to <= elst.from) return undefined;
     const list = await view(blob, elst.from, elst.to - elst.from);
     const field = list.getUint8(0) ? 8 : 4;
     let end = 0;
