@@ -1,6 +1,16 @@
 import AxeBuilder from '@axe-core/playwright';
 import { button, choice, expect, openSample, openTab, test } from './support/app';
-import { answerIssuer, apiUrlOf, buyPro, keyField, newEmail, saveKey, signIn, skipKey, storedSecrets } from './support/signIn';
+import {
+  answerIssuer,
+  apiUrlOf,
+  buyPro,
+  keyField,
+  newEmail,
+  saveKey,
+  signIn,
+  skipKey,
+  storedSecrets,
+} from './support/signIn';
 import { standInFor } from './support/standIn';
 
 const LOCAL_SIGN_IN = 'Sign in with a local test account';
@@ -12,15 +22,24 @@ const storedKeys = (page) =>
     const keys = [];
     for (const { name } of await indexedDB.databases()) {
       const store = /^studio-(records|files)-(?!device)/.exec(name)?.[1];
-      if (store) keys.push(...(await done((await done(indexedDB.open(name))).transaction(store).objectStore(store).getAllKeys())));
+      if (store)
+        keys.push(
+          ...(await done(
+            (await done(indexedDB.open(name))).transaction(store).objectStore(store).getAllKeys(),
+          )),
+        );
     }
     return keys;
   });
 
-const sessionToken = (page) => page.evaluate(() => Object.entries(localStorage).find(([key]) => key.endsWith('/session'))[1]);
+const sessionToken = (page) =>
+  page.evaluate(() => Object.entries(localStorage).find(([key]) => key.endsWith('/session'))[1]);
 
 const asDevice = async (page, method, path, token) =>
-  page.request.fetch((await apiUrlOf(page)) + path, { method, headers: { authorization: `Bearer ${token}` } });
+  page.request.fetch((await apiUrlOf(page)) + path, {
+    method,
+    headers: { authorization: `Bearer ${token}` },
+  });
 
 async function signOut(page) {
   await openTab(page, 'Settings');
@@ -53,9 +72,9 @@ test('the interface language is chosen before signing in, and kept', async ({ pa
   await page.goto('/');
   await choice(page, 'සිංහල').click();
   await signIn(page, newEmail());
-  await expect(page.getByRole('heading', { name: 'AI යතුර සැකසීම' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'AI key එක දාන්න' })).toBeVisible();
   await page.reload();
-  await expect(page.getByRole('heading', { name: 'AI යතුර සැකසීම' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'AI key එක දාන්න' })).toBeVisible();
 });
 
 test('projects and the key wait for their account, and no other sees them', async ({ page }) => {

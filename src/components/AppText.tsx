@@ -1,7 +1,7 @@
 import { Children } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { type ColorName, colors } from '@/constants/theme';
-import { textStyle, type TextVariant } from '@/constants/typography';
+import { mostScaleOf, textStyle, type TextVariant } from '@/constants/typography';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -17,11 +17,12 @@ export function AppText({ variant = 'body', color = 'text', center, style, ...pr
   );
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={mostScaleOf(variant)}
       {...props}
       style={[
         textStyle(variant, sinhala),
-        { color: colors[color] },
+        // Without a least width, a browser lets one long word push its neighbours off the screen.
+        { color: colors[color], minWidth: 0 },
         center && { textAlign: 'center' },
         style,
       ]}

@@ -59,7 +59,13 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={compact ? 18 : 22} color={text} />
       )}
-      <AppText variant={compact ? 'smallStrong' : 'button'} color={text} center style={styles.label}>
+      <AppText
+        variant={compact ? 'smallStrong' : 'button'}
+        color={text}
+        center
+        maxFontSizeMultiplier={1.4}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Tappable>

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, space, type Tone } from '@/constants/theme';
 import { describeError } from '@/i18n/i18n';
 import { AppText } from './AppText';
 import { type IconName, IconTile } from './Icon';
+
+const TALL_WINDOW = 700;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -16,9 +18,11 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, text, tone, children }: EmptyStateProps) {
+  // On a short screen the picture would push what to do next out of sight.
+  const roomy = useWindowDimensions().height >= TALL_WINDOW;
   return (
     <View style={styles.state}>
-      <IconTile name={icon} tone={tone} size={72} />
+      {(roomy || !children) && <IconTile name={icon} tone={tone} size={72} />}
       <AppText variant="subheading" center>
         {title}
       </AppText>

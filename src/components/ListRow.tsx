@@ -21,7 +21,7 @@ export function ListRow({ icon, label, description, tone, onPress, trailing }: L
     <>
       <IconTile name={icon} tone={tone} />
       <View style={styles.words}>
-        <AppText variant="bodyStrong" color={tone === 'danger' ? 'dangerText' : 'text'}>
+        <AppText variant="bodyStrong" numberOfLines={3} color={tone === 'danger' ? 'dangerText' : 'text'}>
           {label}
         </AppText>
         {description ? (

@@ -40,6 +40,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     borderWidth: 1,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
   text: { flex: 1 },
 });

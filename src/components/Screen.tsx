@@ -49,9 +49,12 @@ export function Screen({ title, actions, footer, layout = 'scroll', wide, childr
           )}
           <AppText
             role="heading"
+            aria-level={1}
             variant={hasBack ? 'subheading' : 'title'}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
+            adjustsFontSizeToFit
+            minimumFontScale={0.8}
+            maxFontSizeMultiplier={1.2}
             style={styles.fill}
           >
             {title}
@@ -73,7 +76,11 @@ export function Screen({ title, actions, footer, layout = 'scroll', wide, childr
           {children}
         </KeyboardAvoidingView>
       )}
-      {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+      {footer ? (
+        <View style={title !== undefined && styles.ruled}>
+          <View style={[styles.column, styles.footer]}>{footer}</View>
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -101,6 +108,7 @@ const styles = StyleSheet.create({
   },
   headerWithBack: { paddingLeft: space.xs },
   content: screenContent,
+  ruled: { borderTopWidth: 1, borderColor: colors.cardBorder },
   footer: {
     maxWidth: sizes.column,
     gap: space.sm,

@@ -5,13 +5,19 @@ import type { ChoiceProps } from './Chip';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
-/** A few choices that share one bar. An option's icon sits above its label. */
-export function Segmented<T>({ label, options, value, onChange }: ChoiceProps<T>) {
+/** A few choices that share one bar. An option's icon sits above its label. A `quiet` bar is tinted, not filled. */
+export function Segmented<T>({
+  label,
+  options,
+  value,
+  onChange,
+  quiet,
+}: ChoiceProps<T> & { quiet?: boolean }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.bar}>
       {options.map((option) => {
         const selected = option.value === value;
-        const color = selected ? 'ground' : 'textSoft';
+        const color = !selected ? 'textSoft' : quiet ? 'text' : 'ground';
         return (
           <Tappable
             key={String(option.value)}
@@ -19,7 +25,7 @@ export function Segmented<T>({ label, options, value, onChange }: ChoiceProps<T>
             aria-checked={selected}
             label={option.label}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, selected && styles.selected]}
+            style={[styles.segment, selected && (quiet ? styles.tinted : styles.filled)]}
           >
             {option.icon && <Icon name={option.icon} size={18} color={color} />}
             <AppText
@@ -27,6 +33,7 @@ export function Segmented<T>({ label, options, value, onChange }: ChoiceProps<T>
               color={color}
               center
               maxFontSizeMultiplier={1.3}
+              style={styles.label}
             >
               {option.label}
             </AppText>
@@ -48,5 +55,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  selected: { backgroundColor: colors.accent },
+  filled: { backgroundColor: colors.accent },
+  tinted: { backgroundColor: colors.selected, borderWidth: 1.5, borderColor: colors.fieldBorder },
+  label: { maxWidth: '100%' },
 });

@@ -1,5 +1,6 @@
 import { useEffect, useId } from 'react';
-import { openLayers } from '@/contexts/overlays';
+import { openLayers, rootDialog } from '@/contexts/overlays';
+import { useStore } from '@/hooks/useStore';
 import { Floating } from './overlays/Floating';
 import { Surface, type SurfaceProps } from './overlays/Surface';
 
@@ -9,7 +10,9 @@ function Layer(props: SurfaceProps & { shape: 'sheet' | 'dialog' }) {
     openLayers.set([...openLayers.get(), id]);
     return () => openLayers.set(openLayers.get().filter((other) => other !== id));
   }, [id]);
-  return <Surface {...props} above={<Floating layerId={id} />} />;
+  const underLayer = useStore(openLayers, (ids) => ids.includes(id) && ids.at(-1) !== id);
+  const underDialog = useStore(rootDialog, Boolean);
+  return <Surface {...props} covered={underLayer || underDialog} above={<Floating layerId={id} />} />;
 }
 
 type LayerProps = SurfaceProps & { visible?: boolean };

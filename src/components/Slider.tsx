@@ -56,7 +56,7 @@ export function Slider(props: SliderProps) {
   return (
     <Row gap={0}>
       <View accessible aria-live="polite" style={styles.words}>
-        <AppText variant="caption" color="textSoft">
+        <AppText variant="caption" color="textSoft" maxFontSizeMultiplier={1.3}>
           {label}
         </AppText>
         <AppText variant="smallStrong">{`${value}${unit}`}</AppText>

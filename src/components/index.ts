@@ -15,6 +15,7 @@ export { Notice } from './Notice';
 export { ProgressBar } from './ProgressBar';
 export { Row } from './Row';
 export { Screen, screenContent } from './Screen';
+export { SectionTitle } from './SectionTitle';
 export { Segmented } from './Segmented';
 export { Dialog, Sheet } from './Sheet';
 export { Stepper } from './Stepper';

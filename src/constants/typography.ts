@@ -35,6 +35,17 @@ const VARIANTS = {
 } as const;
 export type TextVariant = keyof typeof VARIANTS;
 
+/** How far the system's text size may enlarge each variant. What is large already grows least. */
+const MOST_SCALE: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  title: 1.3,
+  heading: 1.3,
+  subheading: 1.4,
+  button: 1.4,
+  tiny: 1.4,
+};
+export const mostScaleOf = (variant: TextVariant): number => MOST_SCALE[variant] ?? 2;
+
 /** Sinhala's vowel signs reach above and below Latin's lines. */
 const SINHALA_LINE_EM = 1.5;
 

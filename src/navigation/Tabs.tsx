@@ -1,6 +1,8 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText, Icon, Logo, Row, Tappable } from '@/components';
 import { colors, radii, sizes, space } from '@/constants/theme';
 import { useWide } from '@/hooks/useWide';
@@ -11,6 +13,9 @@ import { ToolsScreen } from '@/screens/Tools/ToolsScreen';
 import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
+
+/** Unlike `display: none`, this keeps a list's place. Only a browser has it. */
+const HIDDEN: object = { visibility: 'hidden' };
 
 const TABS = {
   Home: { icon: 'home', title: 'common.tabs.home', screen: HomeScreen },
@@ -60,12 +65,19 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
+/** A browser keeps the other tabs in the page, where the Tab key would still reach their controls. */
+function TabPage({ children }: { children: ReactNode }) {
+  const covered = !useIsFocused() && Platform.OS === 'web';
+  return <View style={[styles.page, covered && HIDDEN]}>{children}</View>;
+}
+
 export function Tabs() {
   const tabBarPosition = useWide() ? 'left' : 'bottom';
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition }}
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
     >
       {Object.entries(TABS).map(([name, { screen }]) => (
         <Tab.Screen key={name} name={name as keyof TabRoutes} component={screen} />
@@ -75,6 +87,7 @@ export function Tabs() {
 }
 
 const styles = StyleSheet.create({
+  page: { flex: 1 },
   bar: {
     paddingTop: space.sm,
     borderTopWidth: 1,

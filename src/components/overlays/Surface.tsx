@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,30 +10,41 @@ import { useWide } from '@/hooks/useWide';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { isStrayTap } from '../strayTap';
+import { useDragToClose } from './useDragToClose';
 
 export interface SurfaceProps {
   title: string;
-  /** Called for the close button, the scrim, Escape and Android's Back. */
+  /** Called for the close button, the scrim, a pull downwards, Escape and Android's Back. */
   onClose: () => void;
   /** Pinned below the scrolling content. */
   footer?: ReactNode;
   children?: ReactNode;
 }
 
+interface Placing {
+  shape: 'sheet' | 'dialog';
+  /** Drawn over the panel. */
+  above?: ReactNode;
+  /** Another sheet or dialog is open over this one. */
+  covered?: boolean;
+}
+
 const ENTERING = FadeInDown.duration(motion.tapMs);
 
 /** The panel of a sheet or dialog, over a scrim. On a wide window a sheet is centred like a dialog. */
-export function Surface(props: SurfaceProps & { shape: 'sheet' | 'dialog'; above?: ReactNode }) {
-  const { title, onClose, footer, children, shape, above } = props;
+export function Surface(props: SurfaceProps & Placing) {
+  const { title, onClose, footer, children, shape, above, covered } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const docked = !useWide() && shape === 'sheet';
+  const drag = useDragToClose(onClose, docked);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={covered}
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.scrim}>
@@ -50,15 +61,26 @@ export function Surface(props: SurfaceProps & { shape: 'sheet' | 'dialog'; above
               styles.panel,
               styles[shape],
               docked && [styles.docked, { paddingBottom: insets.bottom + space.lg }],
+              drag.style,
             ]}
           >
-            {docked && <View style={styles.handle} />}
-            <View style={styles.header}>
-              <AppText role="heading" variant="heading" style={styles.title}>
-                {title}
-              </AppText>
-              <IconButton icon="close" color="textMuted" label={t('common.close')} onPress={onClose} />
-            </View>
+            <GestureDetector gesture={drag.gesture}>
+              <View collapsable={false} style={styles.top}>
+                {docked && <View style={styles.handle} />}
+                <View style={styles.header}>
+                  <AppText
+                    role="heading"
+                    aria-level={2}
+                    variant="heading"
+                    numberOfLines={3}
+                    style={styles.title}
+                  >
+                    {title}
+                  </AppText>
+                  <IconButton icon="close" color="textMuted" label={t('common.close')} onPress={onClose} />
+                </View>
+              </View>
+            </GestureDetector>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
@@ -79,7 +101,6 @@ const styles = StyleSheet.create({
   panel: {
     width: '100%',
     maxHeight: '90%',
-    paddingTop: space.md,
     paddingBottom: space.gutter,
     borderRadius: radii.sheet,
     borderWidth: 1,
@@ -89,9 +110,15 @@ const styles = StyleSheet.create({
   sheet: { maxWidth: 560 },
   dialog: { maxWidth: 400 },
   docked: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, borderBottomWidth: 0 },
+  top: { paddingTop: space.md },
   handle: { width: 40, height: 4, borderRadius: 2, alignSelf: 'center', backgroundColor: colors.fieldBorder },
-  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.gutter, paddingRight: space.sm },
-  title: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingLeft: space.gutter,
+    paddingRight: space.sm,
+  },
+  title: { flex: 1, marginVertical: space.sm },
   content: { paddingHorizontal: space.gutter, paddingVertical: space.sm, gap: space.md },
   footer: { paddingHorizontal: space.gutter, paddingTop: space.md, gap: space.sm },
 });

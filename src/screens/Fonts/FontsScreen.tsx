@@ -7,7 +7,7 @@ import {
   isBundledFontId,
   type BundledFontId,
 } from '@/captions/styles/fonts';
-import { AppText, Button, Card, IconButton, Screen, Sheet } from '@/components';
+import { AppText, Button, Card, IconButton, Screen, SectionTitle, Sheet } from '@/components';
 import { AddFontButton } from '@/components/captions/AddFontButton';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
@@ -64,16 +64,12 @@ export function FontsScreen() {
       )}
     </FontRow>
   );
-  const heading = (text: string) => (
-    <AppText role="heading" aria-level={2} variant="bodyStrong" color="textSoft">
-      {text}
-    </AppText>
-  );
+
   const own = fonts.filter((font) => font.userAdded);
 
   return (
     <Screen title={t('fonts.title')} footer={<AddFontButton />}>
-      {heading(t('fonts.yours'))}
+      <SectionTitle>{t('fonts.yours')}</SectionTitle>
       <Card>
         {own.map(row)}
         {own.length === 0 && (
@@ -82,9 +78,9 @@ export function FontsScreen() {
           </AppText>
         )}
       </Card>
-      {heading(t('fonts.scripts.sinhala'))}
+      <SectionTitle>{t('fonts.scripts.sinhala')}</SectionTitle>
       <Card>{fonts.filter((font) => font.script === 'sinhala').map(row)}</Card>
-      {heading(t('fonts.scripts.latin'))}
+      <SectionTitle>{t('fonts.scripts.latin')}</SectionTitle>
       <Card>{fonts.filter((font) => font.script === 'latin' && !font.userAdded).map(row)}</Card>
       <AppText variant="small" color="textMuted">
         {t('fonts.credits')}

@@ -25,6 +25,7 @@ import { projectsOf } from '@/services/projects/projects';
 import { createSampleProject } from '@/services/projects/sample';
 import type { Project } from '@/types/project';
 import { DamagedNotice } from './DamagedNotice';
+import { NewProjectCard } from './NewProjectCard';
 import { NewProjectSheet } from './NewProjectSheet';
 import { ProjectCard } from './ProjectCard';
 import { ProjectMenu } from './ProjectMenu';
@@ -85,10 +86,11 @@ export function HomeScreen() {
 
   const header = (
     <View style={styles.header}>
+      <NewProjectCard busy={pick.busy} onPress={pick.run} />
       <SessionBanner />
       <NoKeyBanner />
       <DamagedNotice />
-      <Button icon="add-circle" label={t('home.new.title')} busy={pick.busy} onPress={pick.run} />
+
       {searchable && (
         <Field
           compact
@@ -160,7 +162,7 @@ const HALF_GAP = space.md / 2;
 
 const styles = StyleSheet.create({
   list: { ...screenContent, gap: 0, paddingHorizontal: space.gutter - HALF_GAP },
-  header: { gap: space.md, paddingHorizontal: HALF_GAP, paddingBottom: space.md },
+  header: { gap: space.lg, paddingHorizontal: HALF_GAP, paddingBottom: space.md },
   cell: { padding: HALF_GAP },
   plan: {
     minHeight: sizes.touch,

@@ -104,10 +104,19 @@ export function NewProjectSheet({ candidates, onChange }: NewProjectSheetProps) 
   });
 
   const busy = transcribe.busy || captionByHand.busy;
+  const rows = candidates.map((candidate) => (
+    <CandidateRow
+      key={candidate.file.uri}
+      candidate={candidate}
+      onRemove={candidates.length > 1 && !busy ? () => drop(candidate.file) : undefined}
+    />
+  ));
+
   const footer = usable.length > 0 && (
     <>
       {spoken.length > 0 && (
         <Button
+          variant="ai"
           icon="sparkles"
           label={t('home.new.transcribe')}
           disabled={!hasKey || busy}
@@ -127,13 +136,7 @@ export function NewProjectSheet({ candidates, onChange }: NewProjectSheetProps) 
 
   return (
     <Sheet visible={useIsFocused()} title={t('home.new.title')} onClose={close} footer={footer}>
-      {candidates.map((candidate) => (
-        <CandidateRow
-          key={candidate.file.uri}
-          candidate={candidate}
-          onRemove={candidates.length > 1 && !busy ? () => drop(candidate.file) : undefined}
-        />
-      ))}
+      {candidates.length === 1 && rows}
       {spoken.length > 0 && (
         <>
           <AppText variant="label" color="textSoft" aria-hidden>
@@ -154,6 +157,8 @@ export function NewProjectSheet({ candidates, onChange }: NewProjectSheetProps) 
           <NoKeyBanner />
         </>
       )}
+      {/* A long list would push the question out of sight. */}
+      {candidates.length > 1 && rows}
     </Sheet>
   );
 }

@@ -39,9 +39,9 @@ export function ProjectMenu({ project, onClose }: { project: Project; onClose: (
     <Sheet title={project.name} onClose={onClose}>
       <ListRow icon="document-text" label={t('home.menu.transcript')} onPress={open('Transcript')} />
       <ListRow icon="color-wand" label={t('home.menu.editor')} onPress={open('Editor')} />
-      <ListRow icon="share-outline" label={t('home.menu.export')} onPress={open('Export')} />
-      <ListRow icon="pencil" label={t('common.rename')} onPress={() => setRenaming(true)} />
-      <ListRow icon="trash" tone="danger" label={t('common.delete')} onPress={remove.run} />
+      <ListRow icon="share" label={t('home.menu.export')} onPress={open('Export')} />
+      <ListRow icon="pencil" trailing={false} label={t('common.rename')} onPress={() => setRenaming(true)} />
+      <ListRow icon="trash" trailing={false} tone="danger" label={t('common.delete')} onPress={remove.run} />
       {renaming && (
         <NameModal
           title={t('common.rename')}

@@ -20,13 +20,14 @@ export function PlanChoice({ products, chosen, onChoose }: PlanChoiceProps) {
   return (
     <View style={styles.choice}>
       <Segmented
+        quiet
         label={t('account.paywall.period')}
         options={products.map(({ plan }) => ({ value: plan, label: t(`account.plans.${plan}`) }))}
         value={chosen.plan}
         onChange={onChoose}
       />
       <Row wrap style={styles.price}>
-        <AppText variant="title" color="gold">
+        <AppText variant="display" color="gold">
           {`${chosen.currency} ${(chosen.priceCents / 100).toLocaleString('en')}`}
         </AppText>
         <AppText variant="small" color="textSoft">

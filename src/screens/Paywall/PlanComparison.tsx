@@ -10,7 +10,7 @@ function Cell({ value, color }: { value: Allowance; color: ColorName }) {
   return (
     <View style={styles.cell}>
       {typeof value === 'string' ? (
-        <AppText variant="label" color={color} center>
+        <AppText variant="label" color={color} center maxFontSizeMultiplier={1.3}>
           {value}
         </AppText>
       ) : (
@@ -38,7 +38,7 @@ export function PlanComparison() {
   ] as const;
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row aria-hidden style={styles.heading}>
         <View style={styles.feature} />
         <Cell value={t('common.free')} color="textSoft" />
@@ -67,8 +67,9 @@ export function PlanComparison() {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: 0, paddingBottom: space.xs },
   heading: { paddingBottom: space.sm },
-  row: { paddingVertical: space.sm, borderTopWidth: 1, borderTopColor: colors.cardBorder },
+  row: { paddingVertical: space.md, borderTopWidth: 1, borderTopColor: colors.cardBorder },
   feature: { flex: 1 },
   cell: { width: '20%', alignItems: 'center' },
 });

@@ -48,7 +48,11 @@ function ScriptEditor({ session }: { session: ScriptSession }) {
   const actions = (
     <>
       <UndoButtons session={session} />
-      <IconButton icon="ellipsis-horizontal" label={t('scripts.editor.more')} onPress={() => setSheet({ name: 'actions' })} />
+      <IconButton
+        icon="ellipsis-vertical"
+        label={t('scripts.editor.more')}
+        onPress={() => setSheet({ name: 'actions' })}
+      />
     </>
   );
   const footer = (
@@ -78,7 +82,11 @@ function ScriptEditor({ session }: { session: ScriptSession }) {
         <SaveNotice session={session} />
         {rewriting.work && <RewritingNotice onCancel={rewriting.work.cancel} />}
       </View>
-      <KeyboardAwareScrollView bottomOffset={space.xxl} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <KeyboardAwareScrollView
+        bottomOffset={space.xxl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         <TitleField session={session} title={draft.title} />
         <DraftNotices session={session} draft={draft} pace={pace} rewriting={rewriting} />
         <PartList session={session} draft={draft} pace={pace} work={rewriting.work} onOpen={setSheet} />
@@ -86,13 +94,24 @@ function ScriptEditor({ session }: { session: ScriptSession }) {
         <CaptionRow onPress={() => captioning.start()} />
       </KeyboardAwareScrollView>
 
-      {sheet?.name === 'rewrite' && <RewriteSheet {...sheet} language={draft.language} rewriting={rewriting} onClose={close} />}
+      {sheet?.name === 'rewrite' && (
+        <RewriteSheet {...sheet} language={draft.language} rewriting={rewriting} onClose={close} />
+      )}
       {sheet?.name === 'beat' && <BeatSheet {...sheet} session={session} onClose={close} />}
-      {sheet?.name === 'target' && <TargetSheet session={session} draft={draft} pace={pace} rewriting={rewriting} onClose={close} />}
-      {sheet?.name === 'versions' && <VersionsSheet session={session} draft={draft} pace={pace} onClose={close} />}
+      {sheet?.name === 'target' && (
+        <TargetSheet session={session} draft={draft} pace={pace} rewriting={rewriting} onClose={close} />
+      )}
+      {sheet?.name === 'versions' && (
+        <VersionsSheet session={session} draft={draft} pace={pace} onClose={close} />
+      )}
       {sheet?.name === 'actions' && (
-        <ActionsSheet session={session} pace={pace} onCaption={() => captioning.start(close)}
- onVersions={() => setSheet({ name: 'versions' })} onClose={close} />
+        <ActionsSheet
+          session={session}
+          pace={pace}
+          onCaption={() => captioning.start(close)}
+          onVersions={() => setSheet({ name: 'versions' })}
+          onClose={close}
+        />
       )}
       <CaptioningModal captioning={captioning} />
     </Screen>

@@ -1,16 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card } from '@/components';
+import { Card, SectionTitle } from '@/components';
 import { space } from '@/constants/theme';
 
 export function Section({ title, children }: { title?: string; children: ReactNode }) {
   return (
     <View style={styles.section}>
-      {title && (
-        <AppText role="heading" aria-level={2} variant="label" color="accentBright">
-          {title}
-        </AppText>
-      )}
+      {title && <SectionTitle>{title}</SectionTitle>}
       <Card style={styles.card}>{children}</Card>
     </View>
   );
@@ -18,5 +14,5 @@ export function Section({ title, children }: { title?: string; children: ReactNo
 
 const styles = StyleSheet.create({
   section: { gap: space.sm },
-  card: { paddingVertical: space.sm },
+  card: { paddingVertical: space.md, gap: space.lg },
 });

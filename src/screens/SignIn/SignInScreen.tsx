@@ -47,7 +47,7 @@ export function SignInScreen() {
         <AppText variant="label" color="accentBright">
           {t('common.appName')}
         </AppText>
-        <AppText role="heading" variant="display" center>
+        <AppText role="heading" aria-level={1} variant="display" center>
           {t('account.signIn.headline')}
         </AppText>
         <Row wrap style={styles.benefits}>

@@ -42,7 +42,13 @@ function FullScreen() {
   return <StatusBar hidden style="light" />;
 }
 
-function Teleprompter({ session, settings }: { session: ScriptSession; settings: KeptForm<PrompterSettings> }) {
+function Teleprompter({
+  session,
+  settings,
+}: {
+  session: ScriptSession;
+  settings: KeptForm<PrompterSettings>;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -54,7 +60,12 @@ function Teleprompter({ session, settings }: { session: ScriptSession; settings:
   const prompter = usePrompter(totalMs, settings.value);
   const captioning = useCaptioning(session);
   const [adjusting, setAdjusting] = useState(false);
-  const edges = { paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
+  const edges = {
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
 
   function adjust() {
     prompter.pause();
@@ -67,17 +78,38 @@ function Teleprompter({ session, settings }: { session: ScriptSession; settings:
       <Row style={styles.top}>
         <IconButton icon="close" label={t('common.close')} onPress={() => navigation.goBack()} />
         <View style={styles.grow}>
+          <AppText
+            role="heading"
+            aria-level={1}
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
+            {draft.title.trim() || t('scripts.prompter.title')}
+          </AppText>
           <ProgressBar share={prompter.shownMs / totalMs} label={t('scripts.prompter.progress')} />
         </View>
         <AppText role="timer" variant="smallStrong" color="textSoft" style={styles.left}>
           {t('scripts.prompter.left', { time: clock((totalMs - prompter.shownMs) / settings.value.speed) })}
         </AppText>
       </Row>
-      <PrompterText cues={cues} prompter={prompter} settings={settings.value} sinhala={draft.language !== 'english'} held={adjusting} />
+      <PrompterText
+        cues={cues}
+        prompter={prompter}
+        settings={settings.value}
+        sinhala={draft.language !== 'english'}
+        held={adjusting}
+      />
       <View style={styles.bottom}>
         <PrompterControls prompter={prompter} settings={settings} onAdjust={adjust} />
         {prompter.finished && (
-          <Button icon="film-outline" label={t('scripts.prompter.finished')} onPress={() => captioning.start()} style={styles.onward} />
+          <Button
+            icon="film"
+            label={t('scripts.prompter.finished')}
+            onPress={() => captioning.start()}
+            style={styles.onward}
+          />
         )}
       </View>
       {adjusting && <PrompterSettingsSheet settings={settings} onClose={() => setAdjusting(false)} />}
@@ -89,8 +121,14 @@ function Teleprompter({ session, settings }: { session: ScriptSession; settings:
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.black },
   top: { paddingLeft: space.xs, paddingRight: space.gutter, paddingVertical: space.xs },
-  grow: { flex: 1 },
+  grow: { flex: 1, gap: space.xs },
   left: { minWidth: 72, textAlign: 'right', fontVariant: ['tabular-nums'] },
   bottom: { width: '100%', maxWidth: sizes.column, alignSelf: 'center', paddingVertical: space.md },
-  onward: { position: 'absolute', left: space.gutter, right: space.gutter, bottom: '100%', marginBottom: space.lg },
+  onward: {
+    position: 'absolute',
+    left: space.gutter,
+    right: space.gutter,
+    bottom: '100%',
+    marginBottom: space.lg,
+  },
 });

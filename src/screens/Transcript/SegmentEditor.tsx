@@ -29,7 +29,7 @@ function Action({ icon, name, color = 'accentBright', ...props }: ActionProps) {
   return (
     <Tappable label={t(`transcript.actions.${name}.label`)} style={styles.action} {...props}>
       <Icon name={icon} size={20} color={color} />
-      <AppText variant="tiny" color={color} center maxFontSizeMultiplier={1.3}>
+      <AppText variant="tiny" color={color} center maxFontSizeMultiplier={1.15}>
         {t(`transcript.actions.${name}.short`)}
       </AppText>
     </Tappable>

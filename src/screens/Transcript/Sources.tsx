@@ -93,7 +93,7 @@ export function NoCaptions({ review, onImport }: SourcesProps) {
 
   return (
     <ScrollView contentContainerStyle={[screenContent, styles.choices]}>
-      <AppText role="heading" variant="heading">
+      <AppText role="heading" aria-level={2} variant="heading">
         {t('transcript.noCaptions')}
       </AppText>
       {error && <Notice tone="warning" text={messageFor(error, errorParams)} />}

@@ -60,6 +60,7 @@ export function SpanFields({ value, onChange, onDone, error, hideLabels, leading
             returnKeyType="done"
             autoCorrect={false}
             maxLength={12}
+            maxFontSizeMultiplier={1.15}
             containerStyle={styles.field}
           />
         ))}

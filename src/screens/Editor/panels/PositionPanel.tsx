@@ -38,7 +38,7 @@ export function PositionPanel() {
           />
         ))}
       </Strip>
-      <ScopeSwitch />
+
       {(['y', 'x'] as const).map((axis) => (
         <LookSlider
           key={axis}
@@ -52,6 +52,7 @@ export function PositionPanel() {
           }
         />
       ))}
+      <ScopeSwitch />
     </>
   );
 }

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '@/components';
+import { StyleSheet } from 'react-native';
+import { AppText, Tappable } from '@/components';
+import { colors, sizes, space } from '@/constants/theme';
 import { ColourSection } from './ColourSection';
 import { ScopeSwitch, Strip } from './controls';
 import { AnimationSection, FontSection, PresetSection, SmartSection } from './pickerSections';
@@ -26,12 +28,18 @@ export function StylePanel() {
     <>
       <Strip label={t('editor.style.sections')}>
         {(Object.keys(SECTIONS) as SectionName[]).map((name) => (
-          <Chip
+          <Tappable
             key={name}
+            role="radio"
+            aria-checked={name === open}
             label={t(`editor.style.${name}`)}
-            selected={name === open}
             onPress={() => setOpen(name)}
-          />
+            style={[styles.tab, name === open && styles.openTab]}
+          >
+            <AppText variant="smallStrong" color={name === open ? 'text' : 'textMuted'}>
+              {t(`editor.style.${name}`)}
+            </AppText>
+          </Tappable>
         ))}
       </Strip>
       <Section />
@@ -39,3 +47,16 @@ export function StylePanel() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  tab: {
+    minWidth: sizes.touch,
+    minHeight: sizes.touch,
+    paddingHorizontal: space.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderBottomWidth: 2,
+    borderColor: 'transparent',
+  },
+  openTab: { borderColor: colors.accent },
+});

@@ -28,10 +28,10 @@ function EdgeNudger({ edge }: { edge: 'start' | 'end' }) {
         onPress={nudge(-NUDGE_MS)}
       />
       <View style={styles.fill}>
-        <AppText variant="tiny" color="textMuted" center>
+        <AppText variant="tiny" color="textMuted" center maxFontSizeMultiplier={1.1}>
           {name}
         </AppText>
-        <AppText testID={`word-${edge}`} variant="label" center>
+        <AppText testID={`word-${edge}`} variant="label" center maxFontSizeMultiplier={1.1}>
           {formatTime(atMs)}
         </AppText>
       </View>

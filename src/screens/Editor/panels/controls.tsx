@@ -58,7 +58,13 @@ export function ScopeSwitch() {
     <>
       <Row>
         <View style={styles.fill}>
-          <Segmented label={t('editor.scope.label')} options={options} value={chosen} onChange={scope.set} />
+          <Segmented
+            quiet
+            label={t('editor.scope.label')}
+            options={options}
+            value={chosen}
+            onChange={scope.set}
+          />
         </View>
         {ownLookId && (
           <IconButton

@@ -61,13 +61,41 @@ export function ActionsSheet({ session, pace, onCaption, onVersions, onClose }: 
 
   return (
     <Sheet title={t('scripts.editor.more')} onClose={onClose}>
-      <ListRow icon="film-outline" label={t('scripts.onward.caption')} onPress={onCaption} />
-      <ListRow icon="time-outline" label={t('scripts.versions.title')} onPress={onVersions} />
-      <ListRow icon="mic-outline" tone="ai" label={t('scripts.onward.voiceover')} onPress={andClose(() => navigation.navigate('Voiceover', { text: spokenText(draft) }))} />
-      <ListRow icon="copy-outline" trailing={false} label={t('scripts.onward.copy')} onPress={andClose(() => copy(spokenText(draft)))} />
-      {canShare && <ListRow icon="share-outline" trailing={false} label={t('common.share')} onPress={() => deliver.run(shareFile)} />}
-      <ListRow icon="download-outline" trailing={false} label={t('scripts.onward.saveText')} onPress={() => deliver.run(saveToFiles)} />
-      <ListRow icon="trash-outline" tone="danger" trailing={false} label={t('scripts.onward.delete')} onPress={() => remove.run()} />
+      <ListRow icon="film" label={t('scripts.onward.caption')} onPress={onCaption} />
+      <ListRow icon="time" label={t('scripts.versions.title')} onPress={onVersions} />
+      <ListRow
+        icon="mic"
+        tone="ai"
+        label={t('scripts.onward.voiceover')}
+        onPress={andClose(() => navigation.navigate('Voiceover', { text: spokenText(draft) }))}
+      />
+      <ListRow
+        icon="copy"
+        trailing={false}
+        label={t('scripts.onward.copy')}
+        onPress={andClose(() => copy(spokenText(draft)))}
+      />
+      {canShare && (
+        <ListRow
+          icon="share"
+          trailing={false}
+          label={t('common.share')}
+          onPress={() => deliver.run(shareFile)}
+        />
+      )}
+      <ListRow
+        icon="download"
+        trailing={false}
+        label={t('scripts.onward.saveText')}
+        onPress={() => deliver.run(saveToFiles)}
+      />
+      <ListRow
+        icon="trash"
+        tone="danger"
+        trailing={false}
+        label={t('scripts.onward.delete')}
+        onPress={() => remove.run()}
+      />
     </Sheet>
   );
 }

@@ -36,10 +36,31 @@ export function BeatSheet({ session, partId, title, onClose }: BeatSheetProps) {
 
   return (
     <Sheet title={title} onClose={onClose}>
-      {beats[0]?.id !== partId && <ListRow icon="arrow-up" label={t('scripts.editor.moveUp')} {...row((draft) => moveBeat(draft, partId, -1))} />}
-      {beats.at(-1)?.id !== partId && <ListRow icon="arrow-down" label={t('scripts.editor.moveDown')} {...row((draft) => moveBeat(draft, partId, 1))} />}
-      <ListRow icon="add" label={t('scripts.editor.addBelow')} {...row((draft) => addBeat(draft, newId(), partId))} />
-      <ListRow icon="trash-outline" tone="danger" label={t('scripts.editor.deleteBeat')} {...row((draft) => deleteBeat(draft, partId), offerUndo)} />
+      {beats[0]?.id !== partId && (
+        <ListRow
+          icon="arrow-up"
+          label={t('scripts.editor.moveUp')}
+          {...row((draft) => moveBeat(draft, partId, -1))}
+        />
+      )}
+      {beats.at(-1)?.id !== partId && (
+        <ListRow
+          icon="arrow-down"
+          label={t('scripts.editor.moveDown')}
+          {...row((draft) => moveBeat(draft, partId, 1))}
+        />
+      )}
+      <ListRow
+        icon="add"
+        label={t('scripts.editor.addBelow')}
+        {...row((draft) => addBeat(draft, newId(), partId))}
+      />
+      <ListRow
+        icon="trash"
+        tone="danger"
+        label={t('scripts.editor.deleteBeat')}
+        {...row((draft) => deleteBeat(draft, partId), offerUndo)}
+      />
     </Sheet>
   );
 }

@@ -41,12 +41,19 @@ export function PostCard(props: PostProps) {
   const text = postText(props.draft);
   return (
     <Card>
-      <AppText role="heading" variant="bodyStrong">
+      <AppText role="heading" aria-level={2} variant="bodyStrong">
         {t('scripts.editor.post')}
       </AppText>
       <PostField {...props} name="description" />
       <PostField {...props} name="hashtags" />
-      <Button compact variant="secondary" icon="copy-outline" label={t('scripts.editor.copyPost')} disabled={!text} onPress={() => copy(text)} />
+      <Button
+        compact
+        variant="secondary"
+        icon="copy-outline"
+        label={t('scripts.editor.copyPost')}
+        disabled={!text}
+        onPress={() => copy(text)}
+      />
     </Card>
   );
 }

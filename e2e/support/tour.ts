@@ -1,0 +1,161 @@
+import { makeVideo } from '../../tests/support/videos';
+import { addVideo, button, choice, expect, openSample, openTab, pickFiles, startAsNewUser } from './app';
+import { jobCard, spokenVideos } from './queue';
+import { askForScript, meter } from './scripts';
+import { buyPro, keyField, newEmail, signIn, skipKey } from './signIn';
+import { rows } from './transcript';
+
+const LONG_NAME = 'ඇල්ල සහ නුවරඑළිය දුම්රිය ගමන Ella_to_NuwaraEliya_final_v3_(copy)';
+
+const back = (page) => button(page, 'Back').click();
+const tool = async (page, name) => {
+  await openTab(page, 'Tools');
+  await button(page, name).click();
+};
+
+/** Opens a sheet or dialog, looks at it and closes it. */
+async function peek(page, see, name, control) {
+  const dialogs = page.getByRole('dialog');
+  await expect(dialogs).toHaveCount(0);
+  await control.click();
+  await expect(dialogs).toBeVisible();
+  await see(name);
+  await button(dialogs, 'Close').click();
+}
+
+/** Walks that together reach every screen. Each calls `see(name)` wherever there is something new to look at. */
+export const TOURS = {
+  async account(page, see) {
+    await page.goto('/');
+    await expect(page.getByTestId('sign-in')).toBeVisible();
+    await see('Sign-in');
+    await signIn(page, newEmail());
+    await button(page, 'Test').click();
+    await expect(keyField(page)).toBeVisible();
+    await see('Key setup');
+    await skipKey(page);
+    await see('Home, empty');
+    for (const tab of ['Queue', 'Tools', 'Settings']) {
+      await openTab(page, tab);
+      await see(tab);
+    }
+    await peek(page, see, 'Glossary', button(page, 'Glossary'));
+    await peek(page, see, 'Delete account', button(page, 'Delete account'));
+    await button(page, 'Fonts').click();
+    await see('Fonts');
+    await back(page);
+    await tool(page, /^Image tools/);
+    await expect(button(page, /^Get Pro/)).toBeVisible();
+    await see('Paywall');
+  },
+
+  async projects(page, see) {
+    const google = await startAsNewUser(page, { key: true });
+    await buyPro(page);
+    const { paths } = await spokenVideos(google, ['Done', 'Refused', LONG_NAME, 'Next', 'Last'], 3);
+    await google.fail({ fault: 'safety', after: 1, times: 1 }, { fault: 'hold', after: 1 });
+    await pickFiles(page, button(page, 'New project'), paths);
+    await expect(button(page, 'Transcribe')).toBeVisible();
+    await see('New project');
+    await button(page, 'Transcribe').click();
+    await expect(button(page, 'Agree and continue')).toBeVisible();
+    await see('Consent');
+    await button(page, 'Agree and continue').click();
+    await expect(jobCard(page, 'Done')).toContainText('Ready');
+    await expect(page.getByTestId('job').filter({ hasText: 'Transcribing' })).toBeVisible();
+    await see('Queue, busy');
+    await openTab(page, 'Home');
+    await see('Home, full');
+    await peek(page, see, 'Project menu', button(page, `Options for ${LONG_NAME}`));
+    await button(page, 'Export several projects').click();
+    await see('Export several');
+    await back(page);
+    await addVideo(page, makeVideo({ width: 320, height: 180, frameRate: 2 }));
+    await expect(button(page, 'Type captions')).toBeVisible();
+    await see('Transcript, empty');
+    await peek(page, see, 'New caption', button(page, 'Type captions'));
+    await peek(page, see, 'Paste a transcript', button(page, 'Paste a transcript'));
+  },
+
+  async editing(page, see) {
+    await startAsNewUser(page, { key: true });
+    await openSample(page);
+    for (const name of ['Timing', 'Position', 'Box', 'Style']) {
+      await choice(page, name).click();
+      await see(`Editor, ${name}`);
+    }
+    for (const name of ['Animation', 'Fonts', 'Size', 'Colours', 'My styles']) {
+      await choice(page, name).click();
+      await see(`Editor, ${name}`);
+    }
+    await choice(page, 'Text').click();
+    await see('Editor, Text');
+    await button(page, 'Whole transcript').click();
+    await rows(page).nth(1).click();
+    await see('Transcript');
+    await peek(page, see, 'Find and replace', button(page, 'Find and replace'));
+    await peek(page, see, 'Transcribe again', button(page, 'Transcribe again'));
+    await button(page, 'Continue to editor').click();
+    await button(page, 'Export').click();
+    await expect(button(page, 'Burn in captions')).toBeVisible();
+    await see('Export');
+    await choice(page, 'SRT').click();
+    await button(page, 'Save').click();
+    await expect(page.getByText('Exports of this project')).toBeVisible();
+    await see('Export, subtitles');
+  },
+
+  async scripts(page, see) {
+    await startAsNewUser(page, { key: true });
+    await tool(page, 'Script writer');
+    await see('Scripts, empty');
+    await button(page, 'Your voice').click();
+    await see('Your voice');
+    await back(page);
+    await button(page, 'New script').click();
+    await button(page, 'More options').click();
+    await see('Brief');
+    await askForScript(page, 'Phone එකෙන් video හදන හැටි');
+    await expect(meter(page)).toBeVisible();
+    await see('Script');
+    await peek(page, see, 'Rewrite', button(page, 'Rewrite'));
+    await peek(page, see, 'Target length', meter(page));
+    await button(page, 'More actions').click();
+    await see('Script actions');
+    await button(page, 'Versions').click();
+    await see('Versions');
+    await button(page, 'Close').click();
+    await button(page, 'Teleprompter').click();
+    await expect(button(page, 'Start')).toBeVisible();
+    await see('Teleprompter');
+    await peek(page, see, 'Teleprompter settings', button(page, 'Teleprompter settings'));
+    await button(page, 'Close').click();
+    await back(page);
+    await see('Scripts');
+  },
+
+  async tools(page, see) {
+    const google = await startAsNewUser(page, { key: true });
+    await buyPro(page);
+    await tool(page, 'Voiceover');
+    await page.getByLabel('Text to read').fill(LONG_NAME);
+    await see('Voiceover');
+    await button(page, 'Make voiceover').click();
+    await expect(page.getByRole('dialog')).toContainText('Save');
+    await see('Voiceover, made');
+    await button(page, 'Close').click();
+    await back(page);
+    await button(page, 'Image tools').click();
+    await google.fail({ fault: 'zeroQuota' });
+    await page.getByLabel('Describe the image').fill('A tuk-tuk');
+    await button(page, 'Make image').click();
+    await expect(button(page, 'Draw an illustration')).toBeVisible();
+    await see('Images, refused');
+    await back(page);
+    await button(page, '3D clip').click();
+    await see('3D clip');
+    await back(page);
+    await button(page, 'Invoice maker').click();
+    await see('Invoices, empty');
+  },
+};
