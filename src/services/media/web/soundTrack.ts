@@ -7,6 +7,7 @@ import {
   type Output,
   Quality,
 } from 'mediabunny';
+import { AppError } from '@/utils/errors';
 import { soundReader } from './readSound';
 import type { Stretch } from './stretches';
 
@@ -24,7 +25,7 @@ export const copiedSound =
   async (output) => {
     const source = new EncodedAudioPacketSource('aac');
     const { packetCount } = await track.computePacketStats();
-    
+
     // The muxer may fill gaps with packets of silence.
     const room = Math.ceil(((end - start) * (await track.getSampleRate())) / AAC_FRAME);
     output.addAudioTrack(source, { maximumPacketCount: Math.max(packetCount, room) + 16 });
@@ -47,7 +48,9 @@ export const encodedSound =
   (track: InputAudioTrack, { from: start, to: end }: Stretch, bitsPerSecond: number): AddSound =>
   async (output) => {
     // Few browsers encode AAC, and those that do delay it by an amount that they don't report.
-    const { registerAacEncoder } = await import('@mediabunny/aac-encoder');
+    const { registerAacEncoder } = await import('@mediabunny/aac-encoder').catch((cause) =>
+      Promise.reject(new AppError('exports.errors.soundEncoderMissing', {}, { cause })),
+    );
     registerAacEncoder();
 
     const sampleRate = (await track.getSampleRate()) === 44_100 ? 44_100 : 48_000;
@@ -68,7 +71,13 @@ export const encodedSound =
           const data = new Float32Array(pieces[0]!.length * numberOfChannels);
           pieces.forEach((piece, channel) => data.set(piece, channel * piece.length));
           const timestamp = (from + at - first) / sampleRate;
-          const sample = new AudioSample({ data, format: 'f32-planar', numberOfChannels, sampleRate, timestamp });
+          const sample = new AudioSample({
+            data,
+            format: 'f32-planar',
+            numberOfChannels,
+            sampleRate,
+            timestamp,
+          });
           await source.add(sample).finally(() => sample.close());
           yield timestamp;
         }
