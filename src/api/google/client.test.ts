@@ -84,6 +84,13 @@ describe('choosing a model', () => {
     expect(await asked()).toEqual([HYDROGEN, FLASH, OLDER, LITE, HYDROGEN, HYDROGEN]);
   });
 
+  test('a free key spends one request on learning that images need billing', async () => {
+    const { google, ask, asked } = await setUp({ fault: 'zeroQuota' });
+    await google.offerModels(['gemini-nano-banana-2.1', 'gemini-nano-banana-3']);
+    expect((await ask({}, 'image')).kind).toBe('needsBilling');
+    expect(await asked()).toHaveLength(1);
+  });
+
   test('reports the failure that passes soonest', async () => {
     const { ask } = await setUp({ fault: 'overloaded', model: OLDER }, { fault: 'dailyQuota' });
     expect((await ask()).kind).toBe('overloaded');

@@ -132,6 +132,8 @@ export function createGoogleClient(options: ClientOptions) {
         return generated;
       } catch (error) {
         if (!failedAs(error, MODEL_FAILURES)) throw error;
+        // No image model is free, so the photo is not uploaded again to hear the same answer.
+        if (use === 'image' && error.kind === 'needsBilling') throw error;
         failures.push(error);
         if (error.retryAtMs) await quotas.markSpent(model, error.retryAtMs);
         else setBackUntilMs.set(model, now() + SET_BACK_MS);

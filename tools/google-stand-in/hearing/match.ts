@@ -105,14 +105,25 @@ export function wordsIn(audio: Fingerprint, clips: Clip[]): TimedWord[] | null {
   const leads = findLeads(audio, clips);
   if (!leads.length) return null;
   const owners = assign(audio, leads);
-  const heard = leads.flatMap(({ clip, shift }, index) =>
-    clip.words.flatMap(({ text, startMs, endMs }) => {
-      const from = Math.floor(startMs / FRAME_MS) - shift;
-      const to = Math.max(from + 1, Math.ceil(endMs / FRAME_MS) - shift);
-      const owned = owners.subarray(Math.max(0, from), Math.max(0, to)).filter((owner) => owner === index);
-      if (owned.length < (to - from) * HEARD_SHARE) return [];
-      return { text, startMs: Math.max(0, startMs - shift * FRAME_MS), endMs: endMs - shift * FRAME_MS };
-    }),
+  const heard = new Map<TimedWord, number[]>();
+  for (const { clip, shift } of leads) {
+    // Audio that falls between two frames is shared by two leads, one frame apart.
+    const isAkin = leads.map((lead) => lead.clip === clip && Math.abs(lead.shift - shift) <= 1);
+    for (const word of clip.words) {
+      const from = Math.floor(word.startMs / FRAME_MS) - shift;
+      const to = Math.max(from + 1, Math.ceil(word.endMs / FRAME_MS) - shift);
+      const owned = owners.subarray(Math.max(0, from), Math.max(0, to)).filter((owner) => isAkin[owner]);
+      const shifts = heard.get(word) ?? [];
+      const isNew = shifts.every((other) => Math.abs(other - shift) > 2);
+      if (isNew && owned.length >= (to - from) * HEARD_SHARE) heard.set(word, [...shifts, shift]);
+    }
+  }
+  const timed = [...heard].flatMap(([{ text, startMs, endMs }, shifts]) =>
+    shifts.map((shift) => ({
+      text,
+      startMs: Math.max(0, startMs - shift * FRAME_MS),
+      endMs: endMs - shift * FRAME_MS,
+    })),
   );
-  return heard.sort((a, b) => a.startMs - b.startMs);
+  return timed.sort((a, b) => a.startMs - b.startMs);
 }
