@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AppState, Platform } from 'react-native';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { invoicesOf } from '@/services/invoices/invoices';
 import { captionSessionsOf } from '@/services/projects/captionSession';
 import { sweepProjects } from '@/services/projects/upkeep';
 import { scriptSessionsOf } from '@/services/scripts/session';
@@ -12,7 +13,11 @@ export function ProjectsHost() {
 
   useEffect(() => {
     sweepProjects(workspace).catch((error) => logFailure('sweep projects', error));
-    const editing = [captionSessionsOf(workspace), scriptSessionsOf(workspace)];
+    const editing = [
+      captionSessionsOf(workspace),
+      scriptSessionsOf(workspace),
+      invoicesOf(workspace).sessions,
+    ];
     const flush = () => editing.forEach((sessions) => void sessions.flush());
     const leaving = AppState.addEventListener('change', (state) => state !== 'active' && flush());
     if (Platform.OS !== 'web') return () => leaving.remove();

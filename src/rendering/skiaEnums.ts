@@ -3,6 +3,7 @@ import type {
   BlurStyle,
   ClipOp,
   ColorType,
+  ImageFormat,
   PaintStyle,
   StrokeJoin,
 } from '@shopify/react-native-skia';
@@ -14,3 +15,5 @@ export const NORMAL_BLUR: BlurStyle.Normal = 0;
 export const INTERSECT: ClipOp.Intersect = 1;
 export const RGBA_8888: ColorType.RGBA_8888 = 4;
 export const STRAIGHT_ALPHA: AlphaType.Unpremul = 3;
+export const JPEG: ImageFormat.JPEG = 3;
+export const PNG: ImageFormat.PNG = 4;

@@ -1,5 +1,5 @@
 /**
- * Puts every caption font into `src/assets/fonts/generated` as `ID.ttf`, with their licences in `licences.json`.
+ * Puts every caption and invoice font into `src/assets/fonts/generated` as `ID.ttf`, with their licences in `licences.json`.
  * Several families are published only as WOFF2, which Skia on Android cannot read. Quick when nothing changed.
  */
 import { createHash } from 'node:crypto';
@@ -17,9 +17,9 @@ const expo = (name, weight, file) => ({
   font: `${weight}/${file}_${weight}.ttf`,
   licence: 'LICENSE_FONT',
 });
-const fontsource = (name, weight) => ({
+const fontsource = (name, weight, script = 'sinhala') => ({
   package: `@fontsource/${name}`,
-  font: `files/${name}-sinhala-${weight}-normal.woff2`,
+  font: `files/${name}-${script}-${weight}-normal.woff2`,
   licence: 'LICENSE',
 });
 
@@ -38,6 +38,8 @@ const SOURCES = {
   bangers: expo('bangers', '400Regular', 'Bangers'),
   'dm-serif-display': expo('dm-serif-display', '400Regular', 'DMSerifDisplay'),
   'courier-prime': expo('courier-prime', '700Bold', 'CourierPrime'),
+  'invoice-regular': fontsource('inter', 400, 'latin'),
+  'invoice-strong': fontsource('inter', 600, 'latin'),
   twemoji: { package: 'twemoji-colr-font', font: 'twemoji.woff2', licence: 'LICENSE' },
 };
 
@@ -51,7 +53,9 @@ function write(name, content) {
 }
 
 const versions = Object.values(SOURCES).map((source) => require(inPackage(source, 'package.json')).version);
-const stamp = createHash('sha256').update(JSON.stringify([SOURCES, versions])).digest('hex');
+const stamp = createHash('sha256')
+  .update(JSON.stringify([SOURCES, versions]))
+  .digest('hex');
 const stampFile = join(folder, 'stamp');
 
 if (!existsSync(stampFile) || readFileSync(stampFile, 'utf8') !== stamp) {

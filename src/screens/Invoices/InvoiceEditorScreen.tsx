@@ -1,3 +1,100 @@
-import { Pending } from '@/components';
+import { type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { AppText, Button, IconButton, Pending, Row, Screen } from '@/components';
+import { SaveNotice, UndoButtons } from '@/components/SessionControls';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useAction } from '@/hooks/useAction';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useLoaded } from '@/hooks/useLoaded';
+import { useStore } from '@/hooks/useStore';
+import { useToast } from '@/hooks/useToast';
+import type { ScreenProps } from '@/navigation/routes';
+import { checkDraft } from '@/services/invoices/check';
+import { type InvoiceSession, invoicesOf } from '@/services/invoices/invoices';
+import type { Invoice } from '@/services/invoices/model';
+import { formatMoney } from '@/services/invoices/money';
+import { AppError } from '@/utils/errors';
+import { InvoiceForm, type Refusal } from './InvoiceForm';
+import { PreviewSheet } from './PreviewSheet';
 
-export const InvoiceEditorScreen = () => <Pending />;
+function Editor({ session, deleteButton }: { session: InvoiceSession; deleteButton: ReactNode }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const draft = useStore(session, (state) => state.draft);
+  const { problems, totals, invoice } = useMemo(() => checkDraft(draft), [draft]);
+  const [refusal, setRefusal] = useState<Refusal>({ count: 0 });
+  const [previewed, setPreviewed] = useState<Invoice>();
+  useEffect(() => () => void session.flush(), [session]);
+
+  function preview() {
+    if (invoice) {
+      Keyboard.dismiss();
+      return setPreviewed(invoice);
+    }
+    setRefusal({ count: refusal.count + 1, field: [...problems.keys()][0] });
+    toast.error(t('invoices.errors.incomplete'));
+  }
+
+  return (
+    <Screen
+      title={draft.number}
+      actions={
+        <>
+          <UndoButtons session={session} />
+          {deleteButton}
+        </>
+      }
+      footer={
+        <>
+          <SaveNotice session={session} />
+          <Row wrap style={styles.total}>
+            <AppText color="textSoft">{t('invoices.total')}</AppText>
+            <AppText variant="subheading" testID="invoice-total">
+              {totals ? formatMoney(totals.totalCents, draft.currency) : '—'}
+            </AppText>
+          </Row>
+          <Button icon="document-text" label={t('invoices.preview')} onPress={preview} />
+        </>
+      }
+    >
+      <InvoiceForm session={session} draft={draft} problems={problems} refusal={refusal} />
+      {previewed && <PreviewSheet invoice={previewed} onClose={() => setPreviewed(undefined)} />}
+    </Screen>
+  );
+}
+
+export function InvoiceEditorScreen({ navigation, route }: ScreenProps<'InvoiceEditor'>) {
+  const { invoiceId } = route.params;
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const invoices = invoicesOf(useWorkspace());
+  const gone = useStore(invoices.summaries, ({ loaded, items }) => loaded && !items.has(invoiceId));
+  const { value: session, error } = useLoaded(
+    useCallback(async () => {
+      if (gone) throw new AppError('invoices.errors.missing');
+      return invoices.sessions.open(invoiceId);
+    }, [invoices, invoiceId, gone]),
+  );
+
+  const remove = useAction(async () => {
+    const question = {
+      title: t('invoices.deleteTitle'),
+      text: t('invoices.deleteText'),
+      confirmLabel: t('common.delete'),
+    };
+    if (!(await confirm({ ...question, destructive: true }))) return;
+    await invoices.remove(invoiceId);
+    navigation.popTo('Invoices');
+  });
+  const deleteButton = <IconButton icon="trash-outline" label={t('invoices.delete')} onPress={remove.run} />;
+
+  if (session) return <Editor session={session} deleteButton={deleteButton} />;
+  return (
+    <Screen title={t('invoices.paper.title')} actions={error && !gone ? deleteButton : undefined}>
+      <Pending error={remove.busy && gone ? undefined : error} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ total: { justifyContent: 'space-between' } });

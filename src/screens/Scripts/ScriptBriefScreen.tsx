@@ -11,7 +11,7 @@ import { MoreOptions } from './brief/MoreOptions';
 import { SourceChoice } from './brief/SourceChoice';
 import { useWriting } from './brief/useWriting';
 import { WorkingModal } from './brief/WorkingModal';
-import { GROWING, growingStyle } from './growing';
+import { GROWING, growingStyle } from '@/components/growing';
 import { LengthPicker } from './LengthPicker';
 import { type KeptForm, useKeptForm } from './useKeptForm';
 
@@ -44,7 +44,12 @@ function BriefForm({ form }: { form: KeptForm<Brief> }) {
   });
 
   const writeMyself = (
-      <Button variant={hasKey ? 'plain' : 'secondary'} icon="create-outline" label={t('scripts.brief.writeMyself')} onPress={writing.startEmpty} />
+    <Button
+      variant={hasKey ? 'plain' : 'secondary'}
+      icon="create-outline"
+      label={t('scripts.brief.writeMyself')}
+      onPress={writing.startEmpty}
+    />
   );
 
   function write() {
@@ -59,7 +64,13 @@ function BriefForm({ form }: { form: KeptForm<Brief> }) {
         <>
           {writing.error ? <Notice tone="danger" text={describeError(writing.error)} /> : null}
           {!hasKey && writeMyself}
-          <Button variant="ai" icon="sparkles" label={t('scripts.brief.write')} disabled={!hasKey} onPress={write} />
+          <Button
+            variant="ai"
+            icon="sparkles"
+            label={t('scripts.brief.write')}
+            disabled={!hasKey}
+            onPress={write}
+          />
         </>
       }
     >

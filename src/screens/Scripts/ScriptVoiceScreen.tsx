@@ -6,7 +6,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { voiceProblems } from '@/services/scripts/brief';
 import type { Voice } from '@/services/scripts/model';
 import { voiceOf } from '@/services/scripts/preferences';
-import { GROWING, growingStyle } from './growing';
+import { GROWING, growingStyle } from '@/components/growing';
 import { type KeptForm, useKeptForm } from './useKeptForm';
 
 const LIST_STYLE = [growingStyle, { minHeight: 96 }];
@@ -39,7 +39,10 @@ export function ScriptVoiceScreen({ navigation }: ScreenProps<'ScriptVoice'>) {
   const { t } = useTranslation();
   const form = useKeptForm(voiceOf(useWorkspace()));
   return (
-    <Screen title={t('scripts.voice.title')} footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}>
+    <Screen
+      title={t('scripts.voice.title')}
+      footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
+    >
       {form ? <VoiceFields form={form} /> : <Pending />}
     </Screen>
   );

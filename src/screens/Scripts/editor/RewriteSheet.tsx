@@ -7,7 +7,7 @@ import { describeError } from '@/i18n/i18n';
 import { lengthProblem } from '@/services/scripts/brief';
 import { SCRIPT_LANGUAGES, SCRIPT_LIMITS, type ScriptLanguage } from '@/services/scripts/model';
 import type { Change } from '@/services/scripts/writing/requests';
-import { growingStyle } from '../growing';
+import { growingStyle } from '@/components/growing';
 import type { RewritingControls } from './useRewriting';
 
 const QUICK_CHANGES = [
@@ -68,7 +68,14 @@ export function RewriteSheet({ partId, title, language, rewriting, onClose }: Re
       <NoKeyBanner />
       <Row wrap>
         {QUICK_CHANGES.map(({ kind, icon }) => (
-          <Chip key={kind} tone="ai" icon={icon} label={t(`scripts.rewrite.${kind}`)} disabled={disabled} onPress={() => start({ kind })} />
+          <Chip
+            key={kind}
+            tone="ai"
+            icon={icon}
+            label={t(`scripts.rewrite.${kind}`)}
+            disabled={disabled}
+            onPress={() => start({ kind })}
+          />
         ))}
       </Row>
       <AppText variant="label" color="textSoft">
@@ -76,7 +83,12 @@ export function RewriteSheet({ partId, title, language, rewriting, onClose }: Re
       </AppText>
       <Row wrap>
         {SCRIPT_LANGUAGES.filter((other) => partId !== null || other !== language).map((other) => (
-          <Chip key={other} label={t(`scripts.languages.${other}`)} disabled={disabled} onPress={() => start({ kind: 'language', language: other })} />
+          <Chip
+            key={other}
+            label={t(`scripts.languages.${other}`)}
+            disabled={disabled}
+            onPress={() => start({ kind: 'language', language: other })}
+          />
         ))}
       </Row>
     </Sheet>

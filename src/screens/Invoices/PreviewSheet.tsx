@@ -1,0 +1,121 @@
+import { fromByteArray } from 'base64-js';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import { AppText, Button, IconButton, Notice, Pending, Row, Sheet } from '@/components';
+import { radii } from '@/constants/theme';
+import { useAction } from '@/hooks/useAction';
+import { useLoaded } from '@/hooks/useLoaded';
+import { useToast } from '@/hooks/useToast';
+import type { Invoice } from '@/services/invoices/model';
+import { PAGE } from '@/services/invoices/paper/page';
+import { FILE_TYPES, type FileKind, type Paper } from '@/services/invoices/paper/press';
+import { paperOf } from '@/services/invoices/paperOf';
+import { canShare, saveToFiles, saveToGallery, shareFile, textFile } from '@/services/sharing/sharing';
+import type { Deliver } from '@/services/sharing/types';
+
+const LACKING_SHOWN = 8;
+
+function Pages({ paper }: { paper: Paper }) {
+  const { t } = useTranslation();
+  const [page, setPage] = useState(0);
+  const { value: uri, error } = useLoaded(
+    useCallback(
+      async () => `data:${FILE_TYPES.png};base64,${fromByteArray(await paper.preview(page))}`,
+      [paper, page],
+    ),
+  );
+  const place = t('invoices.page', { n: page + 1, of: paper.pageCount });
+  const characters = paper.lacking.slice(0, LACKING_SHOWN).join(' ');
+  return (
+    <>
+      {characters ? <Notice tone="warning" text={t('invoices.lacking', { characters })} /> : null}
+      {paper.pageCount > 1 && (
+        <Row style={styles.pager}>
+          <IconButton
+            icon="chevron-back"
+            label={t('invoices.previousPage')}
+            disabled={page === 0}
+            onPress={() => setPage(page - 1)}
+          />
+          <AppText variant="small">{place}</AppText>
+          <IconButton
+            icon="chevron-forward"
+            label={t('invoices.nextPage')}
+            disabled={page === paper.pageCount - 1}
+            onPress={() => setPage(page + 1)}
+          />
+        </Row>
+      )}
+      <View style={styles.page}>
+        {uri ? (
+          <Image accessible role="img" aria-label={place} source={{ uri }} style={styles.fill} />
+        ) : (
+          <Pending error={error} />
+        )}
+      </View>
+    </>
+  );
+}
+
+function FileButtons({ paper, kind, number }: { paper: Paper; kind: FileKind; number: string }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const name = `${number}.${kind}`;
+  const format = kind.toUpperCase();
+  const send = async (deliver: Deliver) =>
+    deliver(await textFile(await paper.file(kind), name), name, FILE_TYPES[kind]);
+  const save = useAction(async () => {
+    if (await send(kind === 'png' ? saveToGallery : saveToFiles))
+      toast.success(t('invoices.saved', { name }));
+  });
+  const share = useAction(() => send(shareFile));
+  return (
+    <Row>
+      <Button
+        compact
+        variant={kind === 'pdf' ? 'primary' : 'secondary'}
+        icon="download-outline"
+        label={t('invoices.saveAs', { format })}
+        busy={save.busy}
+        onPress={save.run}
+        style={styles.fill}
+      />
+      {canShare && (
+        <IconButton
+          filled
+          icon="share-social"
+          label={t('invoices.shareAs', { format })}
+          disabled={share.busy}
+          onPress={share.run}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function PreviewSheet({ invoice, onClose }: { invoice: Invoice; onClose: () => void }) {
+  const { value: paper, error } = useLoaded(useCallback(() => paperOf(invoice), [invoice]));
+  const footer = paper && (
+    <>
+      <FileButtons paper={paper} kind="pdf" number={invoice.number} />
+      <FileButtons paper={paper} kind="png" number={invoice.number} />
+    </>
+  );
+  return (
+    <Sheet title={invoice.number} onClose={onClose} footer={footer}>
+      {paper ? <Pages paper={paper} /> : <Pending error={error} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { justifyContent: 'center' },
+  page: {
+    width: '100%',
+    aspectRatio: PAGE.width / PAGE.height,
+    borderRadius: radii.small,
+    overflow: 'hidden',
+  },
+  fill: { flex: 1 },
+});

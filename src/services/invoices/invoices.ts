@@ -1,0 +1,111 @@
+import { z } from 'zod';
+import { dayOf } from '@/utils/days';
+import { AppError } from '@/utils/errors';
+import { createCollection } from '../storage/collection';
+import { readDocument, writeDocument } from '../storage/documents';
+import { createEditSessions, type EditSession } from '../storage/editSession';
+import { createSingleRecord } from '../storage/singleRecord';
+import { perWorkspace } from '../workspace/workspace';
+import { checkDraft } from './check';
+import {
+  type Draft,
+  type DraftItem,
+  draftSchema,
+  INVOICE_LIMITS,
+  invoiceNumber,
+  senderSchema,
+  summarySchema,
+} from './model';
+
+export type InvoiceSession = EditSession<'draft', Draft>;
+
+const DRAFT = { schema: draftSchema };
+const pathOf = (id: string) => `invoices/${id}.json`;
+
+/** Each invoice is a small record for the list, and a file that holds what was typed. */
+export const invoicesOf = perWorkspace((workspace) => {
+  const { files, newId } = workspace;
+  const summaries = createCollection(workspace, 'invoices', { schema: summarySchema });
+  const lastSequence = createSingleRecord(workspace, 'invoice-sequence', { schema: z.int() }, 0);
+  const lastSender = createSingleRecord(
+    workspace,
+    'invoice-sender',
+    { schema: senderSchema },
+    { sender: '', senderDetails: '' },
+  );
+  const locked = <T>(work: () => Promise<T>) => workspace.withLock('invoices', work);
+  const newItem = (): DraftItem => ({ id: newId(), desc: '', qty: '1', unitPrice: '' });
+
+  async function read(id: string): Promise<Draft> {
+    const draft = await readDocument(files, pathOf(id), DRAFT);
+    if (!draft) throw new AppError('invoices.errors.missing');
+    return draft;
+  }
+
+  async function write(record: { id: string; sequence: number; revision: number }, draft: Draft) {
+    const { invoice, totals } = checkDraft(draft);
+    await writeDocument(files, pathOf(record.id), DRAFT, draft);
+    await summaries.put({
+      ...record,
+      date: draft.date,
+      client: draft.client.slice(0, INVOICE_LIMITS.nameCharacters),
+      currency: draft.currency,
+      totalCents: invoice && totals ? totals.totalCents : null,
+    });
+    return record.revision;
+  }
+
+  const save = (id: string, draft: Draft) =>
+    locked(async () => {
+      const summary = summaries.get().items.get(id);
+      if (!summary) return undefined;
+      const before = await read(id);
+      if (before.sender !== draft.sender || before.senderDetails !== draft.senderDetails) {
+        await lastSender.update(() => draft);
+      }
+      return write({ ...summary, revision: summary.revision + 1 }, draft);
+    });
+
+  const sessions = createEditSessions({ key: 'draft', records: summaries, read, save }, workspace.closed);
+
+  return {
+    summaries,
+    sessions,
+    newItem,
+
+    /** The number is used up before the invoice is stored, so no failure or deletion can give it out again. */
+    async create(): Promise<string> {
+      await Promise.all([summaries.ready, lastSender.ready, sessions.flush()]);
+      return locked(async () => {
+        const listed = [...summaries.get().items.values()].reduce(
+          (most, each) => Math.max(most, each.sequence),
+          0,
+        );
+        let sequence = 0;
+        await lastSequence.update((last) => (sequence = Math.max(last, listed) + 1));
+        const id = newId();
+        await write(
+          { id, sequence, revision: 1 },
+          {
+            ...lastSender.get(),
+            number: invoiceNumber(sequence),
+            date: dayOf(new Date()),
+            client: '',
+            clientDetails: '',
+            currency: 'LKR',
+            items: [newItem()],
+            taxPct: '',
+            notes: '',
+          },
+        );
+        return id;
+      });
+    },
+
+    remove: (id: string) =>
+      locked(async () => {
+        await summaries.remove(id);
+        await files.remove(pathOf(id));
+      }),
+  };
+});
