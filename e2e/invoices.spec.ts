@@ -1,9 +1,11 @@
 import AxeBuilder from '@axe-core/playwright';
+import common from '../src/locales/si/common.json';
+import si from '../src/locales/si/invoices.json';
 import { pageDifference, pdfPages, pdfPicture, pngSize } from '../tests/support/documents';
 import { button, choice, expect, openTab, storedFile, test } from './support/app';
 import { field, fillItem, item, savedFile, startInvoice } from './support/invoices';
 
-const draftPath = (page) => `invoices/${page.url().split('/').at(-1)}.json`;
+const draftPath = (page) => `invoices/${page.url().split('/').at(-1)}/draft.json`;
 
 test('bad input is named beside its field, blocks saving, and survives a reload', async ({ page }) => {
   await startInvoice(page);
@@ -88,14 +90,14 @@ test('a long Sinhala invoice runs over pages, alike in the PDF and the PNG, and 
   await page.goto('/');
   await openTab(page, 'Settings');
   await choice(page, 'සිංහල').first().click();
-  await expect(page.getByRole('heading', { name: 'සැකසුම්' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: common.tabs.settings })).toBeVisible();
   await page.goto(editor);
 
-  await button(page, 'බලලා සුරකින්න').click();
-  await button(page, 'ඊළඟ පිටුව').click();
+  await button(page, si.preview).click();
+  await button(page, si.nextPage).click();
   await expect(page.getByRole('img', { name: 'පිටුව 2 / 2' }).first()).toBeVisible();
-  const pdf = await savedFile(page, 'PDF ලෙස සුරකින්න');
-  const png = await savedFile(page, 'PNG ලෙස සුරකින්න');
+  const pdf = await savedFile(page, si.saveAs.replace('{{format}}', 'PDF'));
+  const png = await savedFile(page, si.saveAs.replace('{{format}}', 'PNG'));
   const pages = pdfPages(pdf.bytes);
   expect(pages).toHaveLength(2);
   expect(pages[0]).toContain('ශ්‍රී ලංකා චිත්‍රාගාරය');
@@ -104,7 +106,7 @@ test('a long Sinhala invoice runs over pages, alike in the PDF and the PNG, and 
   expect([png.name, ...pngSize(png.bytes)]).toEqual(['INV-0001.png', 1785, 2 * 2526]);
   expect(pageDifference(pdfPicture(pdf.bytes, 432), png.bytes)).toBeLessThan(40);
 
-  await button(page, 'PDF ලෙස බෙදාගන්න').click();
+  await button(page, si.shareAs.replace('{{format}}', 'PDF')).click();
   await expect
     .poll(() => page.evaluate(() => window.shared))
     .toEqual(['INV-0001.pdf', 'application/pdf', '%PDF-']);

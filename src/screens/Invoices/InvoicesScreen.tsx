@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import {
@@ -23,6 +23,7 @@ import { invoicesOf } from '@/services/invoices/invoices';
 import { invoiceNumber, type InvoiceSummary } from '@/services/invoices/model';
 import { formatMoney } from '@/services/invoices/money';
 import { noonOf } from '@/utils/days';
+import { logFailure } from '@/utils/log';
 
 function InvoiceCard({ invoice, onPress }: { invoice: InvoiceSummary; onPress: () => void }) {
   const { t } = useTranslation();
@@ -60,6 +61,9 @@ export function InvoicesScreen({ navigation }: ScreenProps<'Invoices'>) {
   const invoices = invoicesOf(useWorkspace());
   const { loaded, items, damaged } = useStore(invoices.summaries);
   const newestFirst = useMemo(() => [...items.values()].sort((a, b) => b.sequence - a.sequence), [items]);
+  useEffect(() => {
+    if (damaged.length) invoices.relist().catch((error) => logFailure('relist invoices', error));
+  }, [invoices, damaged.length]);
   const open = (invoiceId: string) => navigation.navigate('InvoiceEditor', { invoiceId });
   // A second tap can land while the editor is still sliding in.
   const create = useAction(async () => navigation.isFocused() && open(await invoices.create()));

@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { AppText, Button, IconButton, Notice, Pending, Row, Sheet } from '@/components';
 import { radii } from '@/constants/theme';
-import { useAction } from '@/hooks/useAction';
 import { useLoaded } from '@/hooks/useLoaded';
-import { useToast } from '@/hooks/useToast';
+import { useDelivery } from '@/screens/Export/useDelivery';
 import type { Invoice } from '@/services/invoices/model';
 import { PAGE } from '@/services/invoices/paper/page';
 import { FILE_TYPES, type FileKind, type Paper } from '@/services/invoices/paper/press';
 import { paperOf } from '@/services/invoices/paperOf';
-import { canShare, saveToFiles, saveToGallery, shareFile, textFile } from '@/services/sharing/sharing';
+import { canShare, textFile } from '@/services/sharing/sharing';
 import type { Deliver } from '@/services/sharing/types';
 
 const LACKING_SHOWN = 8;
@@ -60,16 +59,12 @@ function Pages({ paper }: { paper: Paper }) {
 
 function FileButtons({ paper, kind, number }: { paper: Paper; kind: FileKind; number: string }) {
   const { t } = useTranslation();
-  const toast = useToast();
+  const delivery = useDelivery();
   const name = `${number}.${kind}`;
   const format = kind.toUpperCase();
   const send = async (deliver: Deliver) =>
     deliver(await textFile(await paper.file(kind), name), name, FILE_TYPES[kind]);
-  const save = useAction(async () => {
-    if (await send(kind === 'png' ? saveToGallery : saveToFiles))
-      toast.success(t('invoices.saved', { name }));
-  });
-  const share = useAction(() => send(shareFile));
+  const file = { kind, name, send };
   return (
     <Row>
       <Button
@@ -77,8 +72,8 @@ function FileButtons({ paper, kind, number }: { paper: Paper; kind: FileKind; nu
         variant={kind === 'pdf' ? 'primary' : 'secondary'}
         icon="download-outline"
         label={t('invoices.saveAs', { format })}
-        busy={save.busy}
-        onPress={save.run}
+        busy={delivery.busy}
+        onPress={() => delivery.save(file)}
         style={styles.fill}
       />
       {canShare && (
@@ -86,10 +81,11 @@ function FileButtons({ paper, kind, number }: { paper: Paper; kind: FileKind; nu
           filled
           icon="share-social"
           label={t('invoices.shareAs', { format })}
-          disabled={share.busy}
-          onPress={share.run}
+          disabled={delivery.busy}
+          onPress={() => delivery.share(file)}
         />
       )}
+      {delivery.sheet}
     </Row>
   );
 }

@@ -84,3 +84,28 @@ it('does not bring back a deleted invoice with a late autosave', async () => {
   await session.flush();
   expect([invoices.summaries.get().items.size, disk.files.size]).toEqual([0, 0]);
 });
+
+it('opens a damaged invoice from its spare copy, or else under its own number and client', async () => {
+  const invoices = start();
+  const id = await invoices.create();
+  await type(invoices, id, { client: 'Listed' });
+  const path = `invoices/${id}/draft.json`;
+  disk.files.set(path, Buffer.from('{'));
+  expect((await start().sessions.open(id)).get().recovered).toBe('copy');
+
+  for (const name of [path, `${path}.spare`]) disk.files.set(name, Buffer.from('{'));
+  const { client } = invoices.summaries.get().items.get(id);
+  expect((await start().sessions.open(id)).get()).toMatchObject({
+    recovered: 'nothing',
+    draft: { number: 'INV-0001', client },
+  });
+});
+
+it('lists an invoice again when its record is damaged', async () => {
+  const id = await start().create();
+  disk.records.set(`invoices/${id}`, '{');
+  const invoices = start();
+  await invoices.summaries.ready;
+  await invoices.relist();
+  expect(invoices.summaries.get().items.get(id).sequence).toBe(1);
+});

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { dayOf } from '@/utils/days';
 import { AppError } from '@/utils/errors';
 import { createCollection } from '../storage/collection';
-import { readDocument, writeDocument } from '../storage/documents';
-import { createEditSessions, type EditSession } from '../storage/editSession';
+import { guardedDocuments, readDocument, readIfWhole } from '../storage/documents';
+import { createEditSessions, type EditSession, type Recovery } from '../storage/editSession';
 import { createSingleRecord } from '../storage/singleRecord';
 import { perWorkspace } from '../workspace/workspace';
 import { checkDraft } from './check';
@@ -13,6 +13,7 @@ import {
   draftSchema,
   INVOICE_LIMITS,
   invoiceNumber,
+  sequenceOf,
   senderSchema,
   summarySchema,
 } from './model';
@@ -20,11 +21,13 @@ import {
 export type InvoiceSession = EditSession<'draft', Draft>;
 
 const DRAFT = { schema: draftSchema };
-const pathOf = (id: string) => `invoices/${id}.json`;
+const folderOf = (id: string) => `invoices/${id}`;
+const pathOf = (id: string) => `${folderOf(id)}/draft.json`;
 
 /** Each invoice is a small record for the list, and a file that holds what was typed. */
 export const invoicesOf = perWorkspace((workspace) => {
   const { files, newId } = workspace;
+  const drafts = guardedDocuments(files, DRAFT);
   const summaries = createCollection(workspace, 'invoices', { schema: summarySchema });
   const lastSequence = createSingleRecord(workspace, 'invoice-sequence', { schema: z.int() }, 0);
   const lastSender = createSingleRecord(
@@ -36,6 +39,27 @@ export const invoicesOf = perWorkspace((workspace) => {
   const locked = <T>(work: () => Promise<T>) => workspace.withLock('invoices', work);
   const newItem = (): DraftItem => ({ id: newId(), desc: '', qty: '1', unitPrice: '' });
 
+  const blankDraft = (sequence: number): Draft => ({
+    ...lastSender.get(),
+    number: invoiceNumber(sequence),
+    date: dayOf(new Date()),
+    client: '',
+    clientDetails: '',
+    currency: 'LKR',
+    items: [newItem()],
+    taxPct: '',
+    notes: '',
+  });
+
+  async function recover(id: string): Promise<Recovery<Draft>> {
+    const copy = await drafts.recover(pathOf(id));
+    if (copy) return { value: copy, from: 'copy' };
+    const summary = summaries.get().items.get(id);
+    if (!summary) throw new AppError('invoices.errors.missing');
+    const { sequence, date, client, currency } = summary;
+    return { value: { ...blankDraft(sequence), date, client, currency }, from: 'nothing' };
+  }
+
   async function read(id: string): Promise<Draft> {
     const draft = await readDocument(files, pathOf(id), DRAFT);
     if (!draft) throw new AppError('invoices.errors.missing');
@@ -44,7 +68,7 @@ export const invoicesOf = perWorkspace((workspace) => {
 
   async function write(record: { id: string; sequence: number; revision: number }, draft: Draft) {
     const { invoice, totals } = checkDraft(draft);
-    await writeDocument(files, pathOf(record.id), DRAFT, draft);
+    await drafts.write(pathOf(record.id), draft);
     await summaries.put({
       ...record,
       date: draft.date,
@@ -59,14 +83,17 @@ export const invoicesOf = perWorkspace((workspace) => {
     locked(async () => {
       const summary = summaries.get().items.get(id);
       if (!summary) return undefined;
-      const before = await read(id);
-      if (before.sender !== draft.sender || before.senderDetails !== draft.senderDetails) {
+      const before = await readIfWhole(files, pathOf(id), DRAFT);
+      if (before?.sender !== draft.sender || before.senderDetails !== draft.senderDetails) {
         await lastSender.update(() => draft);
       }
       return write({ ...summary, revision: summary.revision + 1 }, draft);
     });
 
-  const sessions = createEditSessions({ key: 'draft', records: summaries, read, save }, workspace.closed);
+  const sessions = createEditSessions(
+    { key: 'draft', records: summaries, read, recover, save },
+    workspace.closed,
+  );
 
   return {
     summaries,
@@ -84,28 +111,24 @@ export const invoicesOf = perWorkspace((workspace) => {
         let sequence = 0;
         await lastSequence.update((last) => (sequence = Math.max(last, listed) + 1));
         const id = newId();
-        await write(
-          { id, sequence, revision: 1 },
-          {
-            ...lastSender.get(),
-            number: invoiceNumber(sequence),
-            date: dayOf(new Date()),
-            client: '',
-            clientDetails: '',
-            currency: 'LKR',
-            items: [newItem()],
-            taxPct: '',
-            notes: '',
-          },
-        );
+        await write({ id, sequence, revision: 1 }, blankDraft(sequence));
         return id;
       });
     },
 
+    /** Lists again the invoices whose records are damaged. A record holds nothing that the file does not. */
+    relist: () =>
+      locked(async () => {
+        for (const id of summaries.get().damaged) {
+          const draft = await readIfWhole(files, pathOf(id), DRAFT);
+          if (draft) await write({ id, sequence: sequenceOf(draft.number), revision: 1 }, draft);
+        }
+      }),
+
     remove: (id: string) =>
       locked(async () => {
         await summaries.remove(id);
-        await files.remove(pathOf(id));
+        await files.remove(folderOf(id));
       }),
   };
 });

@@ -56,3 +56,5 @@ export interface Invoice extends Omit<Draft, 'items' | 'taxPct'> {
 }
 
 export const invoiceNumber = (sequence: number): string => `INV-${String(sequence).padStart(4, '0')}`;
+
+export const sequenceOf = (number: string): number => Number(number.replace(/\D/g, ''));
