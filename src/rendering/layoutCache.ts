@@ -13,13 +13,17 @@ export function createLayoutCache() {
   let madeBy: CaptionRenderer | undefined;
 
   return {
-    /** The caller disposes of `retired` once it has stopped drawing them. */
-    keep(renderer: CaptionRenderer, requests: readonly LayoutRequest[]) {
+    /**
+     * Past the first `urgent` requests, only layouts that already exist are given.
+     * The caller disposes of `retired` once it has stopped drawing them.
+     */
+    keep(renderer: CaptionRenderer, requests: readonly LayoutRequest[], urgent = Infinity) {
       const before = held;
       const kept = new Map<string, CaptionLayout>();
-      const layouts = requests.map(({ segment, look, frame }) => {
+      const layouts = requests.flatMap(({ segment, look, frame }, index) => {
         const key = JSON.stringify([segment, look, frame.width, frame.height]);
         const known = kept.get(key) ?? (renderer === madeBy ? before.get(key) : undefined);
+        if (!known && index >= urgent) return [];
         const layout = known ?? renderer.layout(segment, look, frame);
         kept.set(key, layout);
         return layout;

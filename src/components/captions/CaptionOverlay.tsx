@@ -8,11 +8,11 @@ import type { Captions, Size, Span } from '@/captions/model';
 import { useCaptionRenderer } from '@/hooks/useCaptionRenderer';
 import { drawCaption } from '@/rendering/draw';
 import { fontsNeededBy } from '@/rendering/fontNeeds';
-import { boxInShares } from '@/rendering/geometry';
+import { boxInShares, centreOf, grown, moved } from '@/rendering/geometry';
 import { layoutAt, previewWindow } from '@/rendering/previewWindow';
 import type { Point, Rect } from '@/rendering/types';
-import { PictureCanvas, record, usePicture } from './PictureCanvas';
 import { useLayouts } from './useLayouts';
+import { usePainting } from './usePainting';
 
 interface CaptionOverlayProps extends Size {
   captions: Captions;
@@ -25,6 +25,9 @@ interface CaptionOverlayProps extends Size {
   offset?: SharedValue<Point>;
 }
 
+const NOWHERE: Rect = { x: 0, y: 0, width: 0, height: 0 };
+/** After an edit, the captions to come are laid out only once the one on show has been drawn. */
+const LOOK_AHEAD_AFTER_MS = 250;
 const ALWAYS: Span = { startMs: -Infinity, endMs: Infinity };
 
 /** The captions over a playing video. Playback renders nothing in React, and draws only when the picture changes. */
@@ -39,7 +42,7 @@ export function CaptionOverlay({
 }: CaptionOverlayProps) {
   const renderer = useCaptionRenderer(useMemo(() => fontsNeededBy(captions), [captions]));
   const { staged, stage } = useLayouts();
-  const picture = usePicture();
+  const { canvas, paint } = usePainting(width, height);
   /** While the time stays in here, the JavaScript thread has nothing to do. */
   const steady = useSharedValue(ALWAYS);
   const latest = useRef<{
@@ -50,18 +53,21 @@ export function CaptionOverlay({
   }>(null);
   const reported = useRef<string>(undefined);
 
-  const refresh = useCallback(() => {
-    if (!latest.current?.renderer) return;
-    const { renderer, captions, frame, onBounds } = latest.current;
-    const now = Math.floor(timeMs.get());
-    const window = previewWindow(captions, frame, now);
-    const showing = layoutAt(stage(renderer, window.requests), now);
-    steady.set(window.steady);
-    const bounds = showing ? boxInShares(showing) : null;
-    const report = onBounds && JSON.stringify(bounds);
-    if (report !== reported.current) onBounds?.(bounds);
-    reported.current = report;
-  }, [timeMs, stage, steady]);
+  const refresh = useCallback(
+    (urgent?: number) => {
+      if (!latest.current?.renderer) return;
+      const { renderer, captions, frame, onBounds } = latest.current;
+      const now = Math.floor(timeMs.get());
+      const window = previewWindow(captions, frame, now);
+      const showing = layoutAt(stage(renderer, window.requests, urgent), now);
+      steady.set(window.steady);
+      const bounds = showing ? boxInShares(showing) : null;
+      const report = onBounds && JSON.stringify(bounds);
+      if (report !== reported.current) onBounds?.(bounds);
+      reported.current = report;
+    },
+    [timeMs, stage, steady],
+  );
 
   useLayoutEffect(() => {
     latest.current = { captions, frame, renderer, onBounds };
@@ -70,7 +76,11 @@ export function CaptionOverlay({
     };
   });
   const wantsBounds = onBounds !== undefined;
-  useEffect(refresh, [refresh, renderer, captions, frame.width, frame.height, wantsBounds]);
+  useEffect(() => {
+    refresh(1);
+    const timer = setTimeout(() => refresh(), LOOK_AHEAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [refresh, renderer, captions, frame.width, frame.height, wantsBounds]);
 
   useAnimatedReaction(
     () => {
@@ -98,19 +108,27 @@ export function CaptionOverlay({
       if (key === before) return;
       const now = Math.floor(timeMs.get());
       const layout = layoutAt(staged.get().layouts, now);
-      picture.set(
-        record((canvas) => {
-          canvas.scale(scaleX, scaleY);
-          if (layout) drawCaption(Skia, canvas, layout, now, offset?.get());
-        }),
+      if (!layout) return paint(() => {}, NOWHERE);
+      const reach = moved(layout.reach, centreOf(layout, offset?.get()));
+      paint(
+        (surface) => {
+          surface.scale(scaleX, scaleY);
+          drawCaption(Skia, surface, layout, now, offset?.get());
+        },
+        grown(
+          {
+            x: reach.x * scaleX,
+            y: reach.y * scaleY,
+            width: reach.width * scaleX,
+            height: reach.height * scaleY,
+          },
+          1,
+          1,
+        ),
       );
     },
-    [timeMs, offset, scaleX, scaleY],
+    [timeMs, offset, scaleX, scaleY, paint],
   );
 
-  return (
-    <View testID="caption-overlay">
-      <PictureCanvas picture={picture} width={width} height={height} />
-    </View>
-  );
+  return <View testID="caption-overlay">{canvas}</View>;
 }

@@ -17,8 +17,8 @@ import { useCaptionRenderer } from '@/hooks/useCaptionRenderer';
 import { drawCaption } from '@/rendering/draw';
 import { fontsNeededBy } from '@/rendering/fontNeeds';
 import type { CaptionLayout } from '@/rendering/types';
-import { PictureCanvas, record, usePicture } from './PictureCanvas';
 import { useLayouts } from './useLayouts';
+import { usePainting } from './usePainting';
 
 export const TILE = { width: 124, height: 68 };
 export const TILE_PITCH = TILE.width + space.sm;
@@ -57,7 +57,8 @@ export function StylePreviews({ styles, sample, width, scrollX }: StylePreviewsP
     fontsNeededBy(...requests.map(({ look, segment }) => ({ look, segments: [segment] }))),
   );
   const { staged, stage } = useLayouts();
-  const picture = usePicture();
+  const painting = usePainting(width, TILE.height);
+  const { paint } = painting;
   useEffect(() => {
     if (renderer) stage(renderer, requests);
   }, [renderer, requests, stage]);
@@ -82,20 +83,18 @@ export function StylePreviews({ styles, sample, width, scrollX }: StylePreviewsP
     },
     (key, before) => {
       if (key === before) return;
-      picture.set(
-        record((canvas) => {
-          for (const { layout, x } of inView()) {
-            canvas.save();
-            canvas.translate(x, 0);
-            canvas.scale(1 / DETAIL, 1 / DETAIL);
-            drawCaption(Skia, canvas, layout, timeIn(layout, clockMs.get()));
-            canvas.restore();
-          }
-        }),
-      );
+      paint((canvas) => {
+        for (const { layout, x } of inView()) {
+          canvas.save();
+          canvas.translate(x, 0);
+          canvas.scale(1 / DETAIL, 1 / DETAIL);
+          drawCaption(Skia, canvas, layout, timeIn(layout, clockMs.get()));
+          canvas.restore();
+        }
+      });
     },
-    [width],
+    [width, paint],
   );
 
-  return <PictureCanvas picture={picture} width={width} height={TILE.height} />;
+  return painting.canvas;
 }

@@ -23,8 +23,8 @@ export function useLayouts() {
   );
 
   const stage = useCallback(
-    (renderer: CaptionRenderer, requests: LayoutRequest[]) => {
-      const { layouts, retired } = cache.keep(renderer, requests);
+    (renderer: CaptionRenderer, requests: LayoutRequest[], urgent?: number) => {
+      const { layouts, retired } = cache.keep(renderer, requests, urgent);
       swap(layouts, retired);
       return layouts;
     },

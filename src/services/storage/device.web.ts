@@ -82,7 +82,7 @@ function browserFiles(scope: string): FileStore {
       // Without this the browser may clear the projects when the disk runs low.
       void navigator.storage.persist();
       const blob = source.blob ?? (await (await fetch(source.uri)).blob());
-      await put(path, await explainingFailure(() => detached(blob)));
+      await put(path, how === 'move' ? blob : await explainingFailure(() => detached(blob)));
       if (how === 'move') URL.revokeObjectURL(source.uri);
     },
     async list(folder) {
