@@ -11,7 +11,7 @@ const ATTRIBUTES = new Set(
   gradientUnits gradientTransform spreadMethod`.split(/\s+/),
 );
 /** No quote, bracket, ampersand or backslash: a value can neither end its attribute nor hide a `url(`. */
-const PLAIN_VALUE = /^[\w\s#.,%()+-]*$/;
+const PLAIN_VALUE = /^[\w \t\r\n#.,%()+-]*$/;
 const OWN_GRADIENT = /^url\(#[\w-]+\)$/;
 const MAX_ELEMENTS = 3000;
 const MAX_DEPTH = 16;
@@ -44,33 +44,34 @@ export function cleanSvg(reply: string, size: Size): string {
   let body = '';
   let elements = 0;
   let shapes = 0;
-  /** For each open element, whether it was kept. Empty before the drawing and after it. */
-  const open: boolean[] = [];
+  /** For each open element, its closing tag if it was kept. Empty before the drawing and after it. */
+  const open: (string | null)[] = [];
 
   const parser = new Parser(
     {
       onopentag(name, attributes) {
         if (!open.length) {
-          if (name === 'svg' && !root) open.push(Boolean((root = attributes)));
+          if (name !== 'svg' || root) return;
+          root = attributes;
+          open.push('');
           return;
         }
         const isShape = SVG_SHAPES.includes(name);
         const fits = open.length < MAX_DEPTH && elements < MAX_ELEMENTS;
-        const kept = open[open.length - 1]! && fits && (isShape || SVG_HELPERS.includes(name));
-        open.push(kept);
+        const kept = open[open.length - 1] !== null && fits && (isShape || SVG_HELPERS.includes(name));
+        open.push(kept ? `</${name}>` : null);
         if (!kept) return;
         elements++;
         shapes += Number(isShape);
         body += `<${name}${writeAttributes(attributes)}>`;
       },
-      onclosetag(name) {
-        if (open.pop() && open.length) body += `</${name}>`;
+      onclosetag() {
+        body += open.pop() ?? '';
       },
     },
     { xmlMode: true },
   );
-  // A tag that the reply breaks off in would be closed without having been opened.
-  parser.end(reply.slice(0, reply.lastIndexOf('>') + 1));
+  parser.end(reply);
   if (!root || !shapes) throw new AppError('tools.errors.noDrawing');
 
   const frame = `width="${size.width}" height="${size.height}" viewBox="${viewBoxOf(root, size)}"`;

@@ -8,6 +8,8 @@ const CELLS_ON_SHORT_SIDE = 24;
 const SLIDE = 0.026;
 /** How much the nearest things shrink at the start, and grow at the end, as the camera closes in. */
 const PUSH = 0.028;
+/** With no subject there is no background to bend around one, so the camera can go further. */
+const OPEN_VIEW_STRENGTH = 1.7;
 /** The camera turns a little as it slides, so things of this nearness stay put and the distance drifts back. */
 const PIVOT = 0.15;
 /** A slow zoom on everything, which keeps the distance alive. */
@@ -39,9 +41,10 @@ export function planMesh(scene: Scene, frame: Size): Mesh {
   const nearness = corners.map(nearnessIn(scene, frame));
   const box = boxAround(scene.outline.length ? scene.outline : [{ x: 0.5, y: scene.horizon }]);
   const aim = { x: (box.left + box.right) / 2, y: (box.top + box.bottom) / 2 };
-  const slide = (SLIDE * shortSide) / frame.width;
+  const strength = scene.outline.length ? 1 : OPEN_VIEW_STRENGTH;
+  const slide = (strength * SLIDE * shortSide) / frame.width;
   // Growth moves far-flung corners most, so a long frame gets less of it.
-  const push = PUSH * Math.min(1, (1.8 * shortSide) / Math.max(frame.width, frame.height));
+  const push = strength * PUSH * Math.min(1, (1.8 * shortSide) / Math.max(frame.width, frame.height));
 
   /** `phase` runs from -1 to 1. At 0 the photo is as it was taken. */
   const moved = (phase: number) =>

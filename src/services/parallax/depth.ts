@@ -6,7 +6,7 @@ import { boxAround, type Scene } from './scene';
 /** In shorter sides: the rim that moves with the subject, in case its outline is a little tight. */
 const RIM = 0.02;
 /** In shorter sides: the band of background that stretches between the subject and the distance. */
-const FEATHER = 0.2;
+const FEATHER = 0.34;
 /** A subject at the horizon is still brought forward, or it would not stand out. */
 const LEAST_SUBJECT_NEARNESS = 0.55;
 
@@ -39,7 +39,8 @@ export function nearnessIn({ horizon, outline }: Scene, { width, height }: Size)
   return (point) => {
     const ground = groundAt(point.y);
     const closeness = 1 - clamp((distanceFrom(polygon, squared(point)) - RIM) / FEATHER, 0, 1);
-    const weight = closeness * closeness * (3 - 2 * closeness);
+    // Easing out far from the subject leaves no crease there, and the subject's own edge hides the other.
+    const weight = closeness ** 1.5;
     return ground + Math.max(0, subject - ground) * weight;
   };
 }

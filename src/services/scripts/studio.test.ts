@@ -1,4 +1,4 @@
-import './testing/development';
+import '../../../tests/support/development';
 import { createCaptions } from '@/captions/create';
 import { USUAL_PACE } from '@/captions/speaking/pace';
 import { check } from '../../../tools/check-google/checks/script';
