@@ -15,7 +15,7 @@ interface ToolScreenProps {
   tool: Tool;
   title: string;
   /** What goes to Google. */
-  sends: string;
+  sends: 'text' | 'photo' | 'both';
   make: { label: string; onPress: () => void; disabled?: boolean };
   /** What to do about the failure, if there is one. */
   remedy?: { text: string; action?: { label: string; onPress: () => void } };
@@ -41,6 +41,9 @@ export function ToolScreen({ tool, title, sends, make, remedy, badge, children }
             action={remedy?.action}
           />
         )}
+        <AppText variant="caption" color="textSoft" center>
+          {t(`tools.sends.${sends}`)}
+        </AppText>
         <Button {...make} variant="ai" icon="sparkles" disabled={make.disabled || !hasKey} />
       </View>
     ) : (
@@ -61,7 +64,7 @@ export function ToolScreen({ tool, title, sends, make, remedy, badge, children }
         <>
           <NoKeyBanner />
           {children}
-          <AppText variant="caption" color="textMuted">{`${sends} ${t('tools.freeKeyTerms')}`}</AppText>
+          <AppText variant="caption" color="textMuted">{sends !== 'text' && `${t('tools.photo.copy')} `}{t('tools.freeKeyTerms')}</AppText>
         </>
       )}
       <AssetList tool={tool} hideIfEmpty={locked} />

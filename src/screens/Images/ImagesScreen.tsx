@@ -28,7 +28,7 @@ export function ImagesScreen() {
   const [photo, setPhoto] = useState<Photo>();
   const [illustrating, setIllustrating] = useState(false);
   if (!form) return <Pending />;
-  const { value: request, initial, change } = form;
+  const { value: request, change } = form;
   const editing = mode === 'edit';
 
   function start(illustration: boolean, make: Maker) {
@@ -47,7 +47,7 @@ export function ImagesScreen() {
     <ToolScreen
       tool={tool}
       title={t('home.tools.images.title')}
-      sends={t(`tools.images.sends.${mode}`)}
+      sends={editing ? 'both' : 'text'}
       make={{
         label: t(`tools.images.make.${mode}`),
         disabled: editing && !photo,
@@ -75,7 +75,6 @@ export function ImagesScreen() {
         label={t(`tools.images.prompt.${mode}`)}
         placeholder={t(`tools.images.placeholder.${mode}`)}
         text={request.prompt}
-        defaultValue={initial.prompt}
         onChangeText={(prompt) => {
           change({ prompt });
           tool.clearError();

@@ -30,7 +30,7 @@ export function ParallaxScreen() {
       tool={tool}
       title={t('home.tools.parallax.title')}
       badge={<Badge tone="ai" label={t('common.beta')} />}
-      sends={t('tools.parallax.sends')}
+      sends="photo"
       make={{
         label: t('tools.parallax.make'),
         disabled: !photo,

@@ -44,14 +44,14 @@ function VoiceoverForm() {
   const form = useKeptForm(voiceoverFormOf(workspace));
   const tool = useTool('voiceover');
   if (!form) return <Pending />;
-  const { value: reading, initial, change } = form;
+  const { value: reading, change } = form;
   const requests = lengthError(reading.text) ? 0 : splitText(reading.text).length;
 
   return (
     <ToolScreen
       tool={tool}
       title={t('home.tools.voiceover.title')}
-      sends={t('tools.voiceover.sends')}
+      sends="text"
       make={{
         label: t('tools.voiceover.make'),
         onPress: () => tool.run(() => makeVoiceover(workspace, reading)),
@@ -63,7 +63,6 @@ function VoiceoverForm() {
         placeholder={t('tools.voiceover.placeholder')}
         hint={requests ? t('tools.voiceover.requests', { n: requests }) : undefined}
         text={reading.text}
-        defaultValue={initial.text}
         onChangeText={(text) => {
           change({ text });
           tool.clearError();

@@ -20,6 +20,10 @@ export const takesOf = perWorkspace((workspace) => {
   const all = async () => entries.ready.then(() => [...entries.get().items.values()]);
   const same = (a: Reading, b: Reading) => a.text === b.text && a.voice === b.voice && a.language === b.language;
 
+  /** A missing or damaged file counts as not kept. */
+  const soundOf = (id: string) =>
+    workspace.files.readBytes(pathOf(id)).then((bytes) => bytes && readWav(bytes)).catch(() => null);
+
   /** Forgets these, and whatever was abandoned a week ago. */
   async function forget(readings: Reading[]) {
     for (const entry of await all()) {
@@ -36,8 +40,8 @@ export const takesOf = perWorkspace((workspace) => {
     async recall(reading: Reading, ask: () => Promise<Take | null>): Promise<Take | null> {
       const kept = (await all()).find((entry) => same(entry, reading));
       if (kept?.outcome === 'cutShort') return null;
-      const bytes = kept && (await workspace.files.readBytes(pathOf(kept.id)));
-      if (bytes) return { sound: readWav(bytes), lighter: kept.outcome === 'spokenByLighter' };
+      const sound = kept && (await soundOf(kept.id));
+      if (sound) return { sound, lighter: kept.outcome === 'spokenByLighter' };
 
       const take = await ask();
       const id = kept?.id ?? workspace.newId();

@@ -35,6 +35,15 @@ test('after a failure and a restart, sends only what is missing', async () => {
   expect(await sent()).toEqual([...PIECES, PIECES[2]]);
 });
 
+test('a kept piece that was damaged is sent again', async () => {
+  await google.fail({ fault: 'perMinute', after: 1, times: 1 });
+  await expect(makeVoiceover(workspace, reading(LONG))).rejects.toThrow('rateLimited');
+  const [name] = await workspace.files.list('voiceover-takes');
+  await workspace.files.write(`voiceover-takes/${name}`, 'RIFF');
+  await makeVoiceover(workspace, reading(LONG));
+  expect((await sent()).slice(2)).toEqual(PIECES);
+});
+
 test('a cancel keeps finished pieces, but not for another voice', async () => {
   await google.fail({ fault: 'hold', after: 1, times: 1 });
   const job = makeVoiceover(workspace, reading(LONG));
