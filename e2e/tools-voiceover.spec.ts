@@ -1,5 +1,6 @@
 import { inspect } from '../tests/support/frames';
 import { button, choice, expect, startAsNewUser, test } from './support/app';
+import { chooseAction, openBrief, typeScript } from './support/scripts';
 import { openTool, saveResult, watchTraffic } from './support/tools';
 
 const TEXT = 'ආයුබෝවන්, අද අපි අලුත් phone එකක් ගැන කතා කරමු.';
@@ -19,9 +20,14 @@ test('reads text into a file that plays, saves, lasts and deletes', async ({ pag
   expect(audio).toMatchObject({ codec_name: 'pcm_s16le', channels: 1, sample_rate: '24000' });
   expect(Number(format.duration)).toBeGreaterThan(2);
   expect(await google.calls()).toMatchObject([
-    { prompt: TEXT, config: { speechConfig: { voiceConfig: { prebuiltVoiceConfig: { voiceName: 'Puck' } } } } },
+    {
+      prompt: TEXT,
+      config: { speechConfig: { voiceConfig: { prebuiltVoiceConfig: { voiceName: 'Puck' } } } },
+    },
   ]);
-  await expect.poll(() => sent.usage).toMatchObject([{ kind: 'voiceover', seconds: Math.round(format.duration) }]);
+  await expect
+    .poll(() => sent.usage)
+    .toMatchObject([{ kind: 'voiceover', seconds: Math.round(format.duration) }]);
 
   for (let time = 0; time < 2; time++) {
     await button(page, 'Play').click();
@@ -69,5 +75,24 @@ test('without a key or Pro, no address opens a working tool', async ({ page }) =
     await expect(button(page, /^Make/)).toHaveCount(0);
     await button(page, 'See Pro').click();
     await expect(page.getByTestId('paywall')).toBeVisible();
+  }
+});
+
+test('takes a script from the script writer, and asks before it replaces typed text', async ({ page }) => {
+  await openBrief(page);
+  await typeScript(page, TEXT);
+  await chooseAction(page, 'Make a voiceover');
+  await expect(field(page)).toHaveValue(TEXT);
+  await expect(choice(page, 'Mixed')).toBeChecked();
+  await field(page).fill('My own words');
+
+  for (const [answer, kept] of [
+    ['Keep my text', 'My own words'],
+    ['Use the script', TEXT],
+  ]) {
+    await page.goBack();
+    await chooseAction(page, 'Make a voiceover');
+    await button(page, answer).click();
+    await expect(field(page)).toHaveValue(kept);
   }
 });
