@@ -101,12 +101,7 @@ export function drawCaption(
 }
 
 /** Call it on the thread that draws the layout, once nothing will draw it again. */
-export function disposeLayout({ faces }: CaptionLayout) {
+export function disposeLayout({ pictures }: CaptionLayout) {
   'worklet';
-  for (const { resting, lit } of faces) {
-    for (const face of [resting, ...lit]) {
-      face.back.dispose();
-      face.front.dispose();
-    }
-  }
+  for (const entry of pictures) entry[1].dispose();
 }

@@ -13,6 +13,8 @@ export interface Pen {
   fonts: FontChoice;
   /** How far the baseline lies under a word's centre, as a share of the text size. */
   baseline: number;
+  /** Gives the picture with this key, recording it only if there is none yet. */
+  once: (key: string, record: () => SkPicture) => SkPicture;
 }
 
 interface Brush {
@@ -41,14 +43,19 @@ function withPaint(Skia: SkiaApi, { color, spreadEm, blurEm }: Brush, draw: (pai
  * the word is drawn, in its final place and followed by a caret.
  */
 export function recordFace(
-  { Skia, shaper, fonts, baseline }: Pen,
+  { Skia, shaper, fonts, baseline, once }: Pen,
   word: PlacedWord,
   ink: Ink,
   typed?: string,
 ): Face {
   const unit = EM / word.em;
   const { ink: bounds } = word;
- const limit = { x: bounds.x * unit, y: bounds.y * unit, width: bounds.width * unit, height: bounds.height * unit };
+  const limit = {
+    x: bounds.x * unit,
+    y: bounds.y * unit,
+    width: bounds.width * unit,
+    height: bounds.height * unit,
+  };
   const text = typed ?? word.text;
   const fullWidth = shaper.measure(word.text, fonts).width * EM;
   const height = word.height * unit;
@@ -68,9 +75,9 @@ export function recordFace(
   function record(draw: (canvas: SkCanvas) => void): SkPicture {
     const recorder = Skia.PictureRecorder();
     const canvas = recorder.beginRecording(limit);
- // A tower of stacked accents must not leave the area that an export repaints.
- canvas.clipRect(limit, INTERSECT, false);
- draw(canvas);
+    // A tower of stacked accents must not leave the area that an export repaints.
+    canvas.clipRect(limit, INTERSECT, false);
+    draw(canvas);
     const picture = recorder.finishRecordingAsPicture();
     recorder.dispose();
     return picture;
@@ -84,8 +91,19 @@ export function recordFace(
     canvas.restore();
   }
 
+  const shape = JSON.stringify([
+    word.text,
+    typed,
+    fonts.sinhalaFontId,
+    fonts.englishFontId,
+    baseline,
+    limit,
+    height,
+  ]);
+  const backInk = JSON.stringify([ink.pill, ink.shadow, ink.outline, shadowSpread(ink), bars]);
+  const side = (key: string, draw: (canvas: SkCanvas) => void) => once(shape + key, () => record(draw));
   return {
-    back: record((canvas) => {
+    back: side(backInk, (canvas) => {
       const { pill, shadow, outline } = ink;
       if (pill) rounded(canvas, grown(shown, PILL.paddingX * EM, 0), PILL.radius * EM, pill);
       if (shadow) letters(canvas, { ...shadow, spreadEm: shadowSpread(ink) }, shadow);
@@ -96,6 +114,6 @@ export function recordFace(
       }
       if (outline) letters(canvas, { color: outline.color, spreadEm: outlineEm });
     }),
-    front: record((canvas) => letters(canvas, { color: ink.color }, { emoji: true })),
+    front: side(ink.color, (canvas) => letters(canvas, { color: ink.color }, { emoji: true })),
   };
 }

@@ -1,3 +1,4 @@
+import type { SkPicture } from '@shopify/react-native-skia';
 import type { Look, Segment, Size } from '@/captions/model';
 import type { CaptionLayout, CaptionRenderer } from './types';
 
@@ -7,10 +8,15 @@ export interface LayoutRequest {
   frame: Size;
 }
 
-/** Holds only the layouts that were last asked for, so its size never depends on a project's length. */
+/**
+ * Holds only the layouts that were last asked for, so its size never depends on a project's length. They
+ * share their words' pictures, so an edit shapes only what it changed.
+ */
 export function createLayoutCache() {
   let held = new Map<string, CaptionLayout>();
   let madeBy: CaptionRenderer | undefined;
+
+  const picturesHeld = () => new Map([...held.values()].flatMap((layout) => layout.pictures));
 
   return {
     /**
@@ -18,23 +24,30 @@ export function createLayoutCache() {
      * The caller disposes of `retired` once it has stopped drawing them.
      */
     keep(renderer: CaptionRenderer, requests: readonly LayoutRequest[], urgent = Infinity) {
-      const before = held;
+      const before = picturesHeld();
+      const reusable = renderer === madeBy ? held : undefined;
+      const recorded = new Map(reusable && before);
       const kept = new Map<string, CaptionLayout>();
       const layouts = requests.flatMap(({ segment, look, frame }, index) => {
         const key = JSON.stringify([segment, look, frame.width, frame.height]);
-        const known = kept.get(key) ?? (renderer === madeBy ? before.get(key) : undefined);
+        const known = kept.get(key) ?? reusable?.get(key);
         if (!known && index >= urgent) return [];
-        const layout = known ?? renderer.layout(segment, look, frame);
+        const layout = known ?? renderer.layout(segment, look, frame, recorded);
+        for (const [name, picture] of layout.pictures) recorded.set(name, picture);
         kept.set(key, layout);
         return layout;
       });
       held = kept;
       madeBy = renderer;
-      return { layouts, retired: [...before.values()].filter((layout) => !layouts.includes(layout)) };
+      const after = picturesHeld();
+      return {
+        layouts,
+        retired: [...before].flatMap(([key, picture]) => (after.get(key) === picture ? [] : [picture])),
+      };
     },
     /** Retires everything. */
-    clear(): CaptionLayout[] {
-      const retired = [...held.values()];
+    clear(): SkPicture[] {
+      const retired = [...picturesHeld().values()];
       held = new Map();
       return retired;
     },

@@ -1,4 +1,4 @@
-import type { SkTypeface } from '@shopify/react-native-skia';
+import type { SkPicture, SkTypeface } from '@shopify/react-native-skia';
 import { animationOf } from '@/captions/animations';
 import { timelineOf, typingSteps } from '@/captions/animations/timeline';
 import type { Look, Segment, Size } from '@/captions/model';
@@ -35,7 +35,13 @@ export function createCaptionRenderer(
 ): CaptionRenderer {
   const shaper = createShaper(graphics.Skia, typefaces);
 
-  function layout(segment: Segment, look: Look, frame: Size): CaptionLayout {
+  function layout(
+    segment: Segment,
+    look: Look,
+    frame: Size,
+    recorded?: ReadonlyMap<string, SkPicture>,
+  ): CaptionLayout {
+    const pictures = new Map<string, SkPicture>();
     const { style } = look;
     const arrangement = arrange(shaper, segment, look, frame);
     const palette = paletteOf(style);
@@ -45,6 +51,10 @@ export function createCaptionRenderer(
       shaper,
       fonts: style,
       baseline: lineMetricsOf(segment, look).baseline,
+      once(key: string, record: () => SkPicture) {
+        if (!pictures.has(key)) pictures.set(key, recorded?.get(key) ?? record());
+        return pictures.get(key)!;
+      },
     };
     const faces = arrangement.words.map((word) => {
       const emphasis = emphases[word.index] ?? {};
@@ -58,6 +68,7 @@ export function createCaptionRenderer(
     return {
       ...arrangement,
       faces,
+      pictures: [...pictures],
       timeline: timelineOf(segment, style),
       animation: style.animation,
       backgroundColor: style.background,

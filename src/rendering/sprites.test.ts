@@ -168,6 +168,9 @@ it('plans a blank sprite for no captions', () => {
 describe('over a long project', () => {
   const captions = hourOfCaptions(600);
   const living = (layouts) => layouts.filter(({ faces }) => !faces[0].resting.front.ref.isDeleted()).length;
+  const picturesOf = (layouts) => [
+    ...new Set(layouts.flatMap(({ pictures }) => pictures.map(([, picture]) => picture))),
+  ];
   function watched() {
     const made = [];
     return { made, spy: { ...renderer, layout: (...args) => made[made.push(renderer.layout(...args)) - 1] } };
@@ -189,11 +192,28 @@ describe('over a long project', () => {
       const { requests, steady } = previewWindow(captions, PORTRAIT, timeMs);
       const before = made.length;
       const { layouts, retired } = cache.keep(spy, requests);
-      retired.forEach(disposeLayout);
+      retired.forEach((picture) => picture.dispose());
       if (timeMs > 0) expect(made.slice(before)).not.toContain(layouts[0]);
-      expect(living(made)).toBeLessThanOrEqual(3);
+      expect(layouts.length).toBeLessThanOrEqual(3);
+      expect(picturesOf(made).filter((picture) => !picture.ref.isDeleted()).length).toBe(
+        picturesOf(layouts).length,
+      );
       timeMs = steady.endMs;
     }
     expect([made.length, living(made)]).toEqual([captions.segments.length, 0]);
+  });
+
+  test('an edit records only the pictures that it changes', () => {
+    const cache = createLayoutCache();
+    const segment = caption('ශ්‍රී ලංකා today');
+    const retiredBy = (changed, style = {}) =>
+      cache.keep(renderer, [{ segment: changed, look: lookWith('classic', style), frame: PORTRAIT }]).retired;
+    retiredBy(segment);
+    const [first, ...rest] = segment.words;
+    expect(retiredBy({ ...segment, words: [{ ...first, endMs: first.endMs - 20 }, ...rest] })).toHaveLength(
+      0,
+    );
+    expect(retiredBy(segment, { color: '#FF0000' })).toHaveLength(3);
+    cache.clear().forEach((picture) => picture.dispose());
   });
 });

@@ -69,6 +69,8 @@ export interface CaptionLayout extends Arrangement {
   animation: string | null;
   /** For each placed word. `lit` has a face for each typing step, else one, or none without a highlight. */
   faces: { resting: Face; lit: Face[] }[];
+  /** Every picture of those faces, once, under a key that says what it shows. */
+  pictures: [key: string, picture: SkPicture][];
   backgroundColor: string | null;
   travellingPillColor: string | null;
 }
@@ -77,7 +79,10 @@ export interface CaptionLayout extends Arrangement {
 export interface CaptionRenderer extends Graphics {
   /** Measures without drawing. */
   arrange(segment: Segment, look: Look, frame: Size): Arrangement;
-  /** The caller owns the result, and frees it with `disposeLayout`. It outlives the renderer. */
-  layout(segment: Segment, look: Look, frame: Size): CaptionLayout;
+  /**
+   * The caller owns the result, and frees it with `disposeLayout`. It outlives the renderer. Given pictures
+   * that are `recorded` already, it shares them, and the caller frees each picture instead.
+   */
+  layout(segment: Segment, look: Look, frame: Size, recorded?: ReadonlyMap<string, SkPicture>): CaptionLayout;
   dispose(): void;
 }

@@ -1,7 +1,7 @@
+import type { SkPicture } from '@shopify/react-native-skia';
 import { useCallback, useEffect, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
-import { disposeLayout } from '@/rendering/draw';
 import { createLayoutCache, type LayoutRequest } from '@/rendering/layoutCache';
 import type { CaptionLayout, CaptionRenderer } from '@/rendering/types';
 
@@ -13,11 +13,11 @@ export function useLayouts() {
 
   // The swap and the disposal are one step on the drawing thread, so a freed picture is never drawn.
   const swap = useCallback(
-    (layouts: CaptionLayout[], retired: CaptionLayout[]) =>
+    (layouts: CaptionLayout[], retired: SkPicture[]) =>
       scheduleOnUI(() => {
         'worklet';
         staged.set({ version: staged.get().version + 1, layouts });
-        for (const layout of retired) disposeLayout(layout);
+        for (const picture of retired) picture.dispose();
       }),
     [staged],
   );
