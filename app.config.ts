@@ -21,7 +21,10 @@ const config: ExpoConfig = {
     // Projects hold private footage.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './src/assets/images/adaptive-icon.png', backgroundColor: GROUND },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // Libraries ask for these, but the system's picker shows the gallery without them.
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_MEDIA_VISUAL_USER_SELECTED'].map(
+      (name) => `android.permission.${name}`,
+    ),
   },
   web: { output: 'single', favicon: './src/assets/images/mark.png' },
   plugins: [
@@ -62,6 +65,7 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './src/assets/images/adaptive-icon.png', color: '#14B8A6' }],
     ['expo-localization', { supportedLocales: ['en', 'si'] }],
     './plugins/withForegroundService',
+    './plugins/withLargerStorage',
     'expo-background-task',
     'expo-video',
     'expo-web-browser',

@@ -24,6 +24,8 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,tests}/**/*.test.tsx'],
+  transform: { '\\.(ttf|mp4)$': '<rootDir>/tests/phones/support/assetPath.js' },
+  sandboxInjectedGlobals: ['Math'],
   transformIgnorePatterns: [
     '/node_modules/(?!((jest-)?react-native|@react-native|@react-navigation|expo|@expo|@shopify|@exodus|standard-navigation))',
   ],

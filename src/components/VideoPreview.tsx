@@ -1,9 +1,12 @@
+import { useEvent } from 'expo';
 import { VideoView } from 'expo-video';
 import { type ComponentProps, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Captions, Size } from '@/captions/model';
-import { colors, radii } from '@/constants/theme';
+import { colors, radii, space } from '@/constants/theme';
 import type { Playback } from '@/hooks/usePlayback';
+import { AppText } from './AppText';
 import { CaptionOverlay } from './captions/CaptionOverlay';
 
 interface VideoPreviewProps extends Pick<ComponentProps<typeof CaptionOverlay>, 'onBounds' | 'offset'> {
@@ -20,6 +23,9 @@ interface VideoPreviewProps extends Pick<ComponentProps<typeof CaptionOverlay>, 
 
 /** The video in its own shape, with its captions as they will be burned in. */
 export function VideoPreview({ playback, frame, captions, style, children, ...overlay }: VideoPreviewProps) {
+  const { t } = useTranslation();
+  // FFmpeg reads more than a phone plays, such as WebM on an iPhone.
+  const unplayable = useEvent(playback.player, 'statusChange')?.status === 'error';
   const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
   const scale = Math.min(room.width / frame.width, room.height / frame.height);
   const shown = { width: Math.round(frame.width * scale), height: Math.round(frame.height * scale) };
@@ -40,6 +46,11 @@ export function VideoPreview({ playback, frame, captions, style, children, ...ov
           surfaceType="textureView"
           style={shown}
         />
+        {unplayable && (
+          <AppText role="alert" variant="caption" color="textSoft" center style={styles.unplayable}>
+            {t('editor.unplayable')}
+          </AppText>
+        )}
         {captions && scale > 0 && (
           <View style={styles.overlay}>
             <CaptionOverlay
@@ -65,5 +76,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.black,
   },
+  unplayable: { position: 'absolute', top: space.md, left: space.sm, right: space.sm },
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

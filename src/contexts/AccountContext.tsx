@@ -1,9 +1,9 @@
-import NetInfo from '@react-native-community/netinfo';
 import { createContext, type ReactNode, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import type { Accounts, AccountState } from '@/services/account/accounts';
 import { deviceAccounts } from '@/services/account/currentWorkspace';
 import { planOf } from '@/services/plan/plan';
+import { networkState } from '@/services/queue/network';
 import type { Workspace } from '@/services/workspace/workspace';
 import { clearOverlays } from './overlays';
 
@@ -20,10 +20,9 @@ function keepPlanFresh(workspace: Workspace) {
   const foreground = AppState.addEventListener('change', (state) => {
     if (state === 'active') void plan.refresh();
   });
-  let wasOffline = false;
-  const stopWatchingNetwork = NetInfo.addEventListener(({ isConnected }) => {
-    if (wasOffline && isConnected) void plan.refresh();
-    wasOffline = isConnected === false;
+  const online = networkState();
+  const stopWatchingNetwork = online.subscribe(() => {
+    if (online.get()) void plan.refresh();
   });
   return () => {
     clearInterval(timer);

@@ -1,8 +1,17 @@
+import { Linking } from 'react-native';
 import { showDialog, showToast, type Toast } from '@/contexts/overlays';
-import { describeError } from '@/i18n/i18n';
+import { describeError, i18n } from '@/i18n/i18n';
 import { haptic } from '@/services/haptics';
 import { AppError, isCancelled } from '@/utils/errors';
 import { logFailure } from '@/utils/log';
+
+const REFUSALS: AppError['code'][] = ['home.errors.permissionDenied', 'exports.errors.galleryDenied'];
+
+/** Once a permission is refused, the system asks no more, so the way to its settings is offered. */
+const remedyFor = (error: unknown): Toast['action'] =>
+  error instanceof AppError && REFUSALS.includes(error.code)
+    ? { label: i18n.t('home.permission.open'), onPress: () => void Linking.openSettings() }
+    : undefined;
 
 const toast = {
   info: (text: string, action?: Toast['action']) => showToast({ kind: 'info', text, action }),
@@ -24,7 +33,7 @@ const toast = {
     else if ('retryAtMs' in error && typeof error.retryAtMs === 'number') {
       return showDialog({ kind: 'countdown', text: describeError(error), untilMs: error.retryAtMs });
     }
-    toast.error(describeError(error));
+    toast.error(describeError(error), remedyFor(error));
   },
 };
 

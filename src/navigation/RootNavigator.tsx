@@ -45,6 +45,9 @@ const THEME = {
   colors: { ...DarkTheme.colors, background: colors.ground, primary: colors.accent },
 };
 
+/** iOS goes back at a swipe from the first 50 points, where the editor has handles and sliders. */
+const NARROW_SWIPE = { gestureResponseDistance: 12 };
+
 /** The headerless stack, with each screen's faults kept to itself. */
 function Screens({ children, hosts }: { children: React.ReactNode; hosts?: React.ReactNode }) {
   const { t } = useTranslation();
@@ -92,7 +95,7 @@ function SignedIn({ workspace }: { workspace: Workspace }) {
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="Transcript" component={TranscriptScreen} />
-            <Stack.Screen name="Editor" component={EditorScreen} />
+            <Stack.Screen name="Editor" component={EditorScreen} options={NARROW_SWIPE} />
             <Stack.Screen name="Export" component={ExportScreen} />
             <Stack.Screen name="ExportBatch" component={ExportBatchScreen} />
             <Stack.Screen name="Fonts" component={FontsScreen} />

@@ -15,6 +15,12 @@ import { isActive } from '@/services/queue/jobs';
 import { queueOf } from '@/services/queue/queue';
 import { describeResult, onResult } from '@/services/queue/results';
 import { stayAwake } from '@/services/queue/stayAwake';
+import { perWorkspace } from '@/services/workspace/workspace';
+
+/** It lasts until sign-out, not until unmounting: swiping the app away on Android unmounts every screen. */
+const keepAwake = perWorkspace((workspace) =>
+  workspace.closed.addEventListener('abort', stayAwake(queueOf(workspace), keepRunning, systemClock)),
+);
 
 /** Runs the queue while an account is signed in, toasts its results and opens the ones that are tapped. */
 export function QueueHost() {
@@ -43,7 +49,7 @@ function RunningQueue() {
     [navigation, projects, t, toast],
   );
 
-  useEffect(() => stayAwake(queue, keepRunning, systemClock), [queue]);
+  useEffect(() => keepAwake(workspace), [workspace]);
   useEffect(() => onNotificationTap(open), [open]);
 
   useEffect(() => {

@@ -8,7 +8,7 @@ import { disposeLayout } from './draw';
 import { createLayoutCache } from './layoutCache';
 import { previewWindow } from './previewWindow';
 import { createSkiaRaster } from './skiaRaster';
-import { planSprites } from './sprites';
+import { measureCaptions, planSprites } from './sprites';
 import { caption, differing, inkOf, lookWith, PORTRAIT, preview } from './testing/pictures';
 
 const TEXT = 'Why 3 ක්‍රීඩා ද්‍රෝහී wonderful දෙකක් 🔥?';
@@ -175,6 +175,23 @@ describe('over a long project', () => {
     const made = [];
     return { made, spy: { ...renderer, layout: (...args) => made[made.push(renderer.layout(...args)) - 1] } };
   }
+
+  it('measuring lets timers run, can be cancelled, and finds the same rectangle', async () => {
+    const hour = hourOfCaptions();
+    const stop = new AbortController();
+    setTimeout(() => stop.abort(), 0);
+    await expect(measureCaptions(renderer, hour, PORTRAIT, stop.signal)).rejects.toMatchObject({
+      name: 'AbortError',
+    });
+
+    const reaches = await measureCaptions(renderer, captions, PORTRAIT);
+    const plans = [
+      planSprites(renderer, captions, PORTRAIT, reaches),
+      planSprites(renderer, captions, PORTRAIT),
+    ];
+    expect(plans[0].rect).toEqual(plans[1].rect);
+    plans.forEach((plan) => plan.dispose());
+  });
 
   it('an export holds one layout at a time', () => {
     const { made, spy } = watched();

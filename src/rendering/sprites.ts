@@ -1,5 +1,6 @@
+import { createPacer } from '@/captions/alignment/pacer';
 import { nextChangeMs, phaseAt, timelineOf, type Timeline } from '@/captions/animations/timeline';
-import { firstEndingAfter, lookOf, type Captions, type Size } from '@/captions/model';
+import { firstEndingAfter, lookOf, type Captions, type Segment, type Size } from '@/captions/model';
 import { damageBetween, sceneWithin } from './damage';
 import { disposeLayout, drawScene } from './draw';
 import { centreOf, moved, snapped, union } from './geometry';
@@ -32,13 +33,36 @@ interface Shown {
   scene: Scene;
 }
 
-export function planSprites(renderer: CaptionRenderer, captions: Captions, frame: Size): SpritePlan {
-  const { segments } = captions;
-  let all: Rect | undefined;
-  for (const segment of segments) {
-    const arrangement = renderer.arrange(segment, lookOf(captions, segment), frame);
-    all = union(all, moved(arrangement.reach, centreOf(arrangement)));
+function reachOf(renderer: CaptionRenderer, captions: Captions, frame: Size, segment: Segment): Rect {
+  const arrangement = renderer.arrange(segment, lookOf(captions, segment), frame);
+  return moved(arrangement.reach, centreOf(arrangement));
+}
+
+/** Where each caption's ink can reach. An hour of them takes a phone seconds, so this shares the thread. */
+export async function measureCaptions(
+  renderer: CaptionRenderer,
+  captions: Captions,
+  frame: Size,
+  signal?: AbortSignal,
+): Promise<Rect[]> {
+  const pacer = createPacer({ signal });
+  const reaches: Rect[] = [];
+  for (const segment of captions.segments) {
+    await pacer.breathe();
+    reaches.push(reachOf(renderer, captions, frame, segment));
   }
+  return reaches;
+}
+
+/** Without `reaches`, which come from `measureCaptions`, it measures every caption in one blocking call. */
+export function planSprites(
+  renderer: CaptionRenderer,
+  captions: Captions,
+  frame: Size,
+  reaches = captions.segments.map((segment) => reachOf(renderer, captions, frame, segment)),
+): SpritePlan {
+  const { segments } = captions;
+  const all = reaches.reduce<Rect | undefined>(union, undefined);
   const rect = snapped(all ?? { x: 0, y: 0, width: 0, height: 0 }, frame, 2);
   const raster = renderer.createRaster(rect);
 

@@ -36,7 +36,8 @@ function bundle() {
       `the ${platform} bundle`,
       code,
       ['setparams', 'generativelanguage.googleapis.com'],
-      ['/control/', 'studio-files-'],
+      // Importing a module that iOS does not link would end the app as it starts.
+      ['/control/', 'studio-files-', ...(platform === 'ios' ? ['RNBackgroundActions', 'NitroModules'] : [])],
     );
   }
 }
@@ -57,8 +58,19 @@ function prebuild() {
     'android:foregroundServiceType="dataSync',
     'android.intent.action.SEND',
   ]);
+  const manifest = textUnder('app/android/app/src/main', /AndroidManifest\.xml$/);
+  const asked = [...manifest.matchAll(/<uses-permission [^>]*permission\.(\w+)"[^>]*>/g)]
+    .filter(([tag]) => !tag.includes('tools:node="remove"'))
+    .map(([, name]) => name);
+  expectIn(
+    `the Android permissions (${asked.join(', ')})`,
+    asked.join(),
+    [],
+    ['CAMERA', 'RECORD_AUDIO', 'READ_MEDIA', 'ALERT'],
+  );
   expectIn('the Gradle properties', textUnder('app/android', /gradle\.properties$/), [
     'reactNativeArchitectures=arm64-v8a\n',
+    'AsyncStorage_db_size_in_MB=',
   ]);
   expectIn(
     'the iOS property lists',
@@ -81,12 +93,10 @@ function autolink() {
     const linked =
       ask('resolve', '-p', platform === 'ios' ? 'apple' : platform) +
       ask('react-native-config', '-p', platform);
-    expectIn(`autolinking for ${platform}`, linked, [
-      'modules/ffmpeg',
-      'react-native-skia',
-      'expo-video',
-      'react-native-background-actions',
-    ]);
+    const everywhere = ['modules/ffmpeg', 'react-native-skia', 'expo-video'];
+    const androidOnly = ['react-native-background-actions', 'react-native-nitro-google-signin'];
+    if (platform === 'android') expectIn('autolinking for android', linked, [...everywhere, ...androidOnly]);
+    else expectIn('autolinking for ios', linked, everywhere, androidOnly);
   }
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -10,6 +10,7 @@ import { useWide } from '@/hooks/useWide';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { isStrayTap } from '../strayTap';
+import { Cover } from './Cover';
 import { useDragToClose } from './useDragToClose';
 
 export interface SurfaceProps {
@@ -39,14 +40,7 @@ export function Surface(props: SurfaceProps & Placing) {
   const docked = !useWide() && shape === 'sheet';
   const drag = useDragToClose(onClose, docked);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      aria-hidden={covered}
-      onRequestClose={onClose}
-    >
+    <Cover title={title} covered={covered} onClose={onClose}>
       <GestureHandlerRootView style={styles.scrim}>
         <Pressable
           aria-hidden
@@ -89,7 +83,7 @@ export function Surface(props: SurfaceProps & Placing) {
         </KeyboardAvoidingView>
         {above}
       </GestureHandlerRootView>
-    </Modal>
+    </Cover>
   );
 }
 

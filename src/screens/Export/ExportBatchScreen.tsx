@@ -23,7 +23,7 @@ export function ExportBatchScreen() {
 
   const captioned = [...items.values()]
     .filter(({ status, revision }) => status === 'ready' && revision > 0)
-    .sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
   const chosen = captioned.filter(({ id }) => selected.includes(id));
   const allChosen = chosen.length === captioned.length;
   const toggle = (id: string) =>
@@ -35,7 +35,10 @@ export function ExportBatchScreen() {
     setSelected([]);
   });
 
-  const totals = PRESET_IDS.map((id) => ({ id, bytes: sum(chosen.map(({ video }) => presetFor(video, id).bytes)) }));
+  const totals = PRESET_IDS.map((id) => ({
+    id,
+    bytes: sum(chosen.map(({ video }) => presetFor(video, id).bytes)),
+  }));
   const footer = chosen.length > 0 && (
     <>
       <SizePicker presets={totals} value={preset} onChange={setPreset} />
@@ -55,7 +58,9 @@ export function ExportBatchScreen() {
       />
     </Row>
   );
-  const empty = <EmptyState icon="albums" title={t('exports.batch.empty')} text={t('exports.batch.emptyHint')} />;
+  const empty = (
+    <EmptyState icon="albums" title={t('exports.batch.empty')} text={t('exports.batch.emptyHint')} />
+  );
 
   return (
     <Screen title={t('exports.batch.title')} layout="fill" footer={footer}>

@@ -1,13 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { Button, Sheet } from '@/components';
 import { useAction } from '@/hooks/useAction';
 import { useToast } from '@/hooks/useToast';
-import { describeError } from '@/i18n/i18n';
 import { hasGallery, saveToFiles, saveToGallery, shareFile } from '@/services/sharing/sharing';
 import type { Deliver } from '@/services/sharing/types';
-import { AppError } from '@/utils/errors';
 
 /** A file that can be saved or shared. `send` gives false when the user backs out. */
 export interface Deliverable {
@@ -27,16 +24,10 @@ export function useDelivery() {
   const [asking, setAsking] = useState<Deliverable>();
 
   const { run, busy } = useAction(async (item: Deliverable, place: keyof typeof PLACES) => {
-    try {
-      // The sheet stays until the end: iOS cannot show a picker over a sheet that is closing.
-      if (!(await item.send(PLACES[place]))) return;
-      setAsking(undefined);
-      if (place !== 'share') toast.success(t(`exports.saved.${place}`, { name: item.name }));
-    } catch (error) {
-      if (!(error instanceof AppError && error.code === 'exports.errors.galleryDenied')) throw error;
-      const onPress = () => void Linking.openSettings();
-      toast.error(describeError(error), { label: t('exports.openSettings'), onPress });
-    }
+    // The sheet stays until the end: iOS cannot show a picker over a sheet that is closing.
+    if (!(await item.send(PLACES[place]))) return;
+    setAsking(undefined);
+    if (place !== 'share') toast.success(t(`exports.saved.${place}`, { name: item.name }));
   });
 
   return {

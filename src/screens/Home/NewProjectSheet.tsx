@@ -8,6 +8,7 @@ import { useAction } from '@/hooks/useAction';
 import { useHasKey } from '@/hooks/useHasKey';
 import { useMayTranscribe } from '@/hooks/useStartTranscription';
 import { describeError } from '@/i18n/i18n';
+import { discardScratch } from '@/services/exports/scratch';
 import { importVideo } from '@/services/projects/importVideo';
 import { queueOf } from '@/services/queue/queue';
 import { settingsOf } from '@/services/settings/settings';
@@ -71,7 +72,12 @@ export function NewProjectSheet({ candidates, onChange }: NewProjectSheetProps) 
   const [languageMode, setLanguageMode] = useState<LanguageMode>(settingsOf(workspace).get().defaultLanguage);
   const usable = candidates.flatMap(({ file, video }) => (video ? [{ file, video }] : []));
   const spoken = usable.filter(({ video }) => video.hasAudio);
-  const close = () => onChange(() => []);
+  const hide = () => onChange(() => []);
+  /** Also frees the picker's copies of videos that did not become projects. */
+  const close = () => {
+    for (const { file } of candidates) if (file.temporary) void discardScratch(file);
+    hide();
+  };
   const drop = (file: Candidate['file']) => onChange((held) => held.filter((other) => other.file !== file));
 
   /** Each video leaves the list as its project is made, so a failure part-way repeats none. */
@@ -135,7 +141,7 @@ export function NewProjectSheet({ candidates, onChange }: NewProjectSheetProps) 
   );
 
   return (
-    <Sheet visible={useIsFocused()} title={t('home.new.title')} onClose={close} footer={footer}>
+    <Sheet visible={useIsFocused()} title={t('home.new.title')} onClose={busy ? hide : close} footer={footer}>
       {candidates.length === 1 && rows}
       {spoken.length > 0 && (
         <>

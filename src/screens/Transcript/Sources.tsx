@@ -5,6 +5,7 @@ import { AppText, Button, EmptyState, ListRow, NoKeyBanner, Notice, screenConten
 import { colors, radii, space } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useHasKey } from '@/hooks/useHasKey';
 import { useStartTranscription } from '@/hooks/useStartTranscription';
 import { useStore } from '@/hooks/useStore';
@@ -46,6 +47,7 @@ function FileSources({ review, onImport }: SourcesProps) {
 /** Drops from the header. It is no modal, since iOS can't open a picker or sheet while one is closing. */
 export function SourcesMenu({ review, onImport }: SourcesProps) {
   const close = () => review.open(null);
+  useAndroidBack(close);
   return (
     <View style={styles.scrim}>
       <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />

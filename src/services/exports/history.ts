@@ -37,10 +37,13 @@ export const exportName = (project: Pick<Project, 'name'>, kind: ExportKind): st
   safeFileName(`${project.name}${kind === 'mp4' ? ' captioned' : ''}.${kind}`);
 
 /** A project's exports, newest first. */
-export const exportsOfProject = (items: ReadonlyMap<string, ExportRecord>, projectId: string): ExportRecord[] =>
+export const exportsOfProject = (
+  items: ReadonlyMap<string, ExportRecord>,
+  projectId: string,
+): ExportRecord[] =>
   [...items.values()]
     .filter((record) => record.projectId === projectId)
-    .sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
 
 /** Each file has a folder of its own, so that it keeps its real name and a phone shares it without a copy. */
 const folderOf = (record: ExportRecord) => `${projectFolder(record.projectId)}/exports/${record.id}`;
@@ -61,7 +64,8 @@ export const exportHistoryOf = perWorkspace((workspace) => {
     await Promise.all([projects.ready, records.ready]);
     for (const record of records.get().items.values()) {
       const { items, damaged } = projects.get();
-      if (!items.has(record.projectId) && !damaged.includes(record.projectId)) await records.remove(record.id);
+      if (!items.has(record.projectId) && !damaged.includes(record.projectId))
+        await records.remove(record.id);
     }
   }
   const tidy = () => void forgetDeletedProjects().catch((error) => logFailure('tidy exports', error));
@@ -89,10 +93,13 @@ export const exportHistoryOf = perWorkspace((workspace) => {
         };
         await records.ready;
         const replaced = exportsOfProject(records.get().items, project.id).filter(
-          (old) => old.kind === kind && old.revision === project.revision && old.video?.preset === video?.preset,
+          (old) =>
+            old.kind === kind && old.revision === project.revision && old.video?.preset === video?.preset,
         );
         try {
-          await (isText ? files.write(pathOf(record), content) : files.adopt(pathOf(record), content, 'move'));
+          await (isText
+            ? files.write(pathOf(record), content)
+            : files.adopt(pathOf(record), content, 'move'));
           await records.put(record);
         } catch (error) {
           await files.remove(folderOf(record));

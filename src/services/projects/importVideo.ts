@@ -49,7 +49,8 @@ async function storeVideo(
   project: Pick<Project, 'id' | 'videoPath'>,
   file: PickedFile,
 ) {
-  if (file.sizeBytes > (await files.freeBytes()))
+  // A picker's copy is only renamed, which takes no more space.
+  if (!file.temporary && file.sizeBytes > (await files.freeBytes()))
     throw new AppError('home.errors.noSpace', { size: formatBytes(file.sizeBytes) });
   const thumbnail = await media.thumbnail(file).catch((error) => logFailure('thumbnail', error));
   if (thumbnail) await files.write(thumbnailPath(project.id), thumbnail);

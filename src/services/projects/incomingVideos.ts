@@ -1,23 +1,21 @@
-import { File, Paths } from 'expo-file-system';
 import { clearSharedPayloads, getResolvedSharedPayloadsAsync, getSharedPayloads } from 'expo-sharing';
 import { AppState, Linking } from 'react-native';
 import type { PickedFile } from '@/types/files';
 import { AppError } from '@/utils/errors';
 import { createMutex } from '@/utils/mutex';
+import { cacheFolder, takeIn } from '../storage/phoneCache';
 
 const inTurn = createMutex();
 
 async function takeShared(): Promise<PickedFile[]> {
+  // Frees, at launch, the videos that a killed app never made projects of.
+  cacheFolder('incoming');
   if (getSharedPayloads().length === 0) return [];
   try {
     const taken: PickedFile[] = [];
     for (const { contentUri, originalName } of await getResolvedSharedPayloadsAsync()) {
       if (!contentUri) continue;
-      // Android lends a `content://` address, which FFmpeg cannot open and which the sender may withdraw.
-      const copy = new File(Paths.cache, `shared-${Date.now()}-${taken.length}`);
-      const original = new File(contentUri);
-      await (contentUri.startsWith('file:') ? original.move(copy) : original.copy(copy));
-      taken.push({ uri: copy.uri, sizeBytes: copy.size, name: originalName ?? 'video.mp4', temporary: true });
+      taken.push({ ...(await takeIn(contentUri)), name: originalName ?? 'video.mp4', temporary: true });
     }
     return taken;
   } catch (cause) {

@@ -1,8 +1,9 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 import type { PickedFile } from '@/types/files';
 import { AppError } from '@/utils/errors';
+import { takeIn } from '../storage/phoneCache';
 
 /** Empty when the user backs out. */
 export async function pickVideos({ multiple }: { multiple: boolean }): Promise<PickedFile[]> {
@@ -17,13 +18,11 @@ export async function pickVideos({ multiple }: { multiple: boolean }): Promise<P
     preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Current,
     shouldDownloadFromNetwork: true,
   });
-  return (assets ?? []).map(({ uri, fileName }) => {
-    const file = new File(uri);
-    return {
-      uri,
-      name: fileName ?? file.name,
-      sizeBytes: file.size,
-      temporary: uri.startsWith(Paths.cache.uri),
-    };
-  });
+  return Promise.all(
+    (assets ?? []).map(async ({ uri, fileName }) => ({
+      name: fileName ?? new File(uri).name,
+      ...(await takeIn(uri)),
+      temporary: true,
+    })),
+  );
 }

@@ -17,7 +17,7 @@ const WORDS_HEARD = 1500;
 export const ownTranscripts = (projects: Iterable<Project>): Project[] =>
   [...projects]
     .filter((project) => project.status === 'ready' && project.revision > 0 && !project.sample)
-    .sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
 
 /** A transcript as material for a script. One past the limit on text is refused, never cut unseen. */
 export async function readSource(

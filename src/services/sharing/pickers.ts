@@ -29,15 +29,19 @@ export async function pickPhoto(): Promise<PickedPhoto | null> {
   });
   const asset = assets?.[0];
   if (!asset) return null;
-  checkPhoto(asset);
-  const file = new File(asset.uri);
-  return {
-    uri: asset.uri,
-    name: asset.fileName ?? file.name,
-    mimeType: file.type,
-    width: asset.width,
-    height: asset.height,
-    sizeBytes: file.size,
-    bytes: await file.bytes(),
-  };
+  const copy = new File(asset.uri);
+  try {
+    checkPhoto(asset);
+    return {
+      uri: asset.uri,
+      name: asset.fileName ?? copy.name,
+      mimeType: copy.type,
+      width: asset.width,
+      height: asset.height,
+      sizeBytes: copy.size,
+      bytes: await copy.bytes(),
+    };
+  } finally {
+    copy.delete();
+  }
 }

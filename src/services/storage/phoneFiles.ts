@@ -30,11 +30,8 @@ export function phoneFiles(scope: string): FileStore {
   const replace = (path: string, fill: (draft: File) => void | Promise<void>) =>
     withLock(path, () =>
       explainingFailure(async () => {
-        if (!root.exists) {
-          root.create({ intermediates: true });
-          excludeFromBackup(root.uri);
-        }
         settled(path).parentDirectory.create({ intermediates: true, idempotent: true });
+        excludeFromBackup(root.uri);
         try {
           discard(fileAt(path + DRAFT));
           await fill(fileAt(path + DRAFT));
@@ -68,7 +65,7 @@ export function phoneFiles(scope: string): FileStore {
       withLock(path, async () => {
         const directory = new Directory(root, path);
         if (directory.exists) directory.delete();
-        else if (path) discard(settled(path));
+        else if (path) [settled(path), fileAt(path + DRAFT)].forEach(discard);
       }),
     usedBytes: async () => (root.exists ? (root.size ?? 0) : 0),
     freeBytes: async () => Paths.availableDiskSpace,

@@ -1,4 +1,4 @@
-import { planSprites, type SpritePlan } from '@/rendering/sprites';
+import { measureCaptions, planSprites } from '@/rendering/sprites';
 import type { LocalFile } from '@/types/files';
 import { planOutput } from '../outputPlan';
 import type { MediaEngine } from '../types';
@@ -35,14 +35,16 @@ export function createFFmpegEngine(runner: FFmpegRunner): MediaEngine {
     async burnIn({ source: file, captions, renderer, shrink, signal, onProgress }) {
       const source = await open(file, signal);
       const plan = planOutput(source.info, shrink);
-      let sprites: SpritePlan | undefined;
+      // Captions are measured while FFprobe reads the file: both take seconds for a long video.
+      const [frames, reaches] = await Promise.all([
+        listFrames(runner, source, signal),
+        measureCaptions(renderer, captions, plan.picture, signal),
+      ]);
+      const sprites = planSprites(renderer, captions, plan.picture, reaches);
       try {
-        // Captions are measured while FFprobe reads the file: both take seconds for a long video.
-        const measure = async () => (sprites = planSprites(renderer, captions, plan.picture));
-        const [frames, measured] = await Promise.all([listFrames(runner, source, signal), measure()]);
-        return await burnSprites(runner, source, frames, plan, measured, { signal, onProgress });
+        return await burnSprites(runner, source, frames, plan, sprites, { signal, onProgress });
       } finally {
-        sprites?.dispose();
+        sprites.dispose();
       }
     },
   };
