@@ -45,6 +45,7 @@ test('the list follows edits, the sender is remembered, and a deleted number sta
   await field(page, 'Your name or business').fill('Example Studio');
   await field(page, 'Client').fill(client);
   await field(page, 'Date').fill('2026-12-31');
+  await expect(field(page, 'Date')).toHaveAttribute('type', 'date');
   await choice(page, 'USD').click();
   await fillItem(page, 1, 'Reel', '3', '$19.99');
   await button(page, 'Preview and save').click();

@@ -1,12 +1,13 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, View } from 'react-native';
-import { colors } from '@/constants/theme';
+import { Keyboard, Platform } from 'react-native';
+import { colors, space } from '@/constants/theme';
 import { formatDate } from '@/i18n/dates';
 import { dayOf, noonOf } from '@/utils/days';
+import { AppText } from './AppText';
 import { Button } from './Button';
-import { Field } from './Field';
+import { FieldFrame } from './Field';
 import { Sheet } from './Sheet';
 import { Tappable } from './Tappable';
 
@@ -40,9 +41,9 @@ export function DateField({ label, value, onChange, error }: DateFieldProps) {
   return (
     <>
       <Tappable label={`${label}, ${error ?? shown}`} onPress={open}>
-        <View pointerEvents="none" aria-hidden>
-          <Field label={label} icon="calendar-outline" value={shown} error={error} readOnly />
-        </View>
+        <FieldFrame label={label} icon="calendar-outline" error={error}>
+          <AppText style={{ paddingVertical: space.lg }}>{shown}</AppText>
+        </FieldFrame>
       </Tappable>
       <Sheet
         visible={sheetOpen}

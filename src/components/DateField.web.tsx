@@ -1,15 +1,38 @@
-import type { TextInput } from 'react-native';
+import { type CSSProperties, useState } from 'react';
+import { colors, sizes } from '@/constants/theme';
+import { textStyle } from '@/constants/typography';
 import type { DateFieldProps } from './DateField';
-import { Field } from './Field';
+import { FieldFrame } from './Field';
 
-/** React Native for Web passes no `type` to its input. */
-function makeDateInput(field: TextInput | null) {
-  const input = field as unknown as HTMLInputElement | null;
-  if (!input) return;
-  Object.assign(input, { type: 'date', max: '9999-12-31' });
-  input.style.colorScheme = 'dark';
-}
+const { fontFamily, fontSize } = textStyle('body', false);
+const STYLE: CSSProperties = {
+  flex: 1,
+  minWidth: 0,
+  minHeight: sizes.control - 3,
+  padding: 0,
+  border: 0,
+  outline: 0,
+  background: 'none',
+  color: colors.text,
+  colorScheme: 'dark',
+  fontFamily,
+  fontSize,
+};
 
-export function DateField({ onChange, ...field }: DateFieldProps) {
-  return <Field {...field} ref={makeDateInput} onChangeText={onChange} />;
+export function DateField({ label, value, onChange, error }: DateFieldProps) {
+  const [focused, setFocused] = useState(false);
+  return (
+    <FieldFrame label={label} error={error} focused={focused}>
+      <input
+        type="date"
+        max="9999-12-31"
+        aria-label={label}
+        value={value}
+        onChange={(event) => onChange(event.target.value)}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={STYLE}
+      />
+    </FieldFrame>
+  );
 }

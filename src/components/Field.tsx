@@ -27,10 +27,25 @@ export interface FieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function Field(props: FieldProps) {
-  const { label, hideLabel, error, hint, icon, trailing, compact, containerStyle, style, ...input } = props;
-  const { i18n } = useTranslation();
-  const [focused, setFocused] = useState(false);
+type FieldFrameProps = Pick<
+  FieldProps,
+  'label' | 'hideLabel' | 'error' | 'hint' | 'icon' | 'containerStyle'
+> & {
+  focused?: boolean;
+  children: ReactNode;
+};
+
+/** A field's label, box and message, around any kind of input. */
+export function FieldFrame({
+  label,
+  hideLabel,
+  error,
+  hint,
+  icon,
+  containerStyle,
+  focused,
+  children,
+}: FieldFrameProps) {
   const borderColor = error ? colors.danger : focused ? colors.accentBright : colors.fieldBorder;
   return (
     <View style={[styles.field, containerStyle]}>
@@ -41,31 +56,7 @@ export function Field(props: FieldProps) {
       )}
       <View style={[styles.box, { borderColor }]}>
         {icon && <Icon name={icon} size={20} color="accent" />}
-        <TextInput
-          aria-label={label}
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.accent}
-          keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
-          {...input}
-          onFocus={(event) => {
-            setFocused(true);
-            input.onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            input.onBlur?.(event);
-          }}
-          style={[
-            // Chosen by the interface, not the text: a font change would end a keyboard's composition.
-            textStyle('body', i18n.language === 'si'),
-            styles.input,
-            compact && styles.compact,
-            input.multiline && styles.multiline,
-            style,
-          ]}
-        />
-        {trailing}
+        {children}
       </View>
       {error ? (
         <AppText variant="small" color="dangerText" role="alert">
@@ -77,6 +68,41 @@ export function Field(props: FieldProps) {
         </AppText>
       ) : null}
     </View>
+  );
+}
+
+export function Field(props: FieldProps) {
+  const { label, hideLabel, error, hint, icon, trailing, compact, containerStyle, style, ...input } = props;
+  const { i18n } = useTranslation();
+  const [focused, setFocused] = useState(false);
+  return (
+    <FieldFrame {...{ label, hideLabel, error, hint, icon, containerStyle, focused }}>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.textMuted}
+        selectionColor={colors.accent}
+        keyboardAppearance="dark"
+        maxFontSizeMultiplier={2}
+        {...input}
+        onFocus={(event) => {
+          setFocused(true);
+          input.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          input.onBlur?.(event);
+        }}
+        style={[
+          // Chosen by the interface, not the text: a font change would end a keyboard's composition.
+          textStyle('body', i18n.language === 'si'),
+          styles.input,
+          compact && styles.compact,
+          input.multiline && styles.multiline,
+          style,
+        ]}
+      />
+      {trailing}
+    </FieldFrame>
   );
 }
 
