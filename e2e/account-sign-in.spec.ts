@@ -3,9 +3,11 @@ import { button, choice, expect, openSample, openTab, test } from './support/app
 import {
   answerIssuer,
   apiUrlOf,
+  asDevice,
   buyPro,
   keyField,
   newEmail,
+  sessionToken,
   saveKey,
   signIn,
   skipKey,
@@ -30,15 +32,6 @@ const storedKeys = (page) =>
         );
     }
     return keys;
-  });
-
-const sessionToken = (page) =>
-  page.evaluate(() => Object.entries(localStorage).find(([key]) => key.endsWith('/session'))[1]);
-
-const asDevice = async (page, method, path, token) =>
-  page.request.fetch((await apiUrlOf(page)) + path, {
-    method,
-    headers: { authorization: `Bearer ${token}` },
   });
 
 async function signOut(page) {

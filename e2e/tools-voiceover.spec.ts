@@ -11,7 +11,7 @@ test('reads text into a file that plays, saves, lasts and deletes', async ({ pag
   const sent = watchTraffic(page);
   await field(page).fill(TEXT);
   await choice(page, 'Mixed').click();
-  await choice(page, 'Upbeat man').click();
+  await choice(page, 'Male, upbeat').click();
   await button(page, 'Make voiceover').dblclick();
 
   const { path, name } = await saveResult(page);

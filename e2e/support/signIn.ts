@@ -9,6 +9,16 @@ export const apiUrlOf = async (page) => (await (await page.request.get('/setting
 /** Everything in the two places where a browser keeps secrets, as text. */
 export const storedSecrets = (page) => page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
 
+export const sessionToken = (page) =>
+  page.evaluate(() => Object.entries(localStorage).find(([key]) => key.endsWith('/session'))[1]);
+
+/** Calls the backend as a device that holds this session token. */
+export const asDevice = async (page, method, path, token) =>
+  page.request.fetch((await apiUrlOf(page)) + path, {
+    method,
+    headers: { authorization: `Bearer ${token}` },
+  });
+
 /** Presses a button that opens the local issuer, and answers its page. */
 export async function answerIssuer(page, button, email) {
   const [popup] = await Promise.all([page.waitForEvent('popup'), button.click()]);

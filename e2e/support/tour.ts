@@ -1,8 +1,18 @@
 import { makeVideo } from '../../tests/support/videos';
-import { addVideo, button, choice, expect, openSample, openTab, pickFiles, startAsNewUser } from './app';
+import {
+  addVideo,
+  button,
+  choice,
+  expect,
+  openSample,
+  openTab,
+  pickFiles,
+  startAsNewUser,
+  transcribeVideos,
+} from './app';
 import { jobCard, spokenVideos } from './queue';
-import { askForScript, meter } from './scripts';
-import { buyPro, keyField, newEmail, signIn, skipKey } from './signIn';
+import { askForScript, field, meter } from './scripts';
+import { asDevice, buyPro, keyField, newEmail, sessionToken, signIn, skipKey } from './signIn';
 import { rows } from './transcript';
 
 const LONG_NAME = 'ඇල්ල සහ නුවරඑළිය දුම්රිය ගමන Ella_to_NuwaraEliya_final_v3_(copy)';
@@ -134,16 +144,51 @@ export const TOURS = {
     await see('Scripts');
   },
 
+  async troubles(page, see) {
+    const google = await startAsNewUser(page, { key: true });
+    const { paths } = await spokenVideos(google, ['Paused', 'Rejected'], 3);
+    await pickFiles(page, button(page, 'New project'), {
+      name: 'broken.mp4',
+      mimeType: 'video/mp4',
+      buffer: Buffer.from('no video'),
+    });
+    await expect(page.getByText(/^Unsupported video/)).toBeVisible();
+    await see('Unsupported video');
+    await button(page, 'Close').click();
+    await google.fail({ fault: 'keyExpired', times: 1 }, { fault: 'dailyQuota' });
+    await transcribeVideos(page, paths.reverse());
+    await expect(jobCard(page, 'Rejected')).toContainText('Key invalid');
+    await see('Queue, failed');
+
+    await page.goto('/new-script');
+    await google.fail({ fault: 'hold' });
+    await askForScript(page);
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await see('Writing');
+    await button(page, 'Close').click();
+    await google.fail({ fault: 'perMinute' });
+    await button(page, 'Write script').click();
+    await expect(page.getByRole('timer')).toBeVisible();
+    await see('Rate limit');
+
+    await asDevice(page, 'POST', '/auth/sign-out', await sessionToken(page));
+    await page.goto(`/projects/${crypto.randomUUID()}/editor`);
+    await expect(page.getByText('This project has been deleted.')).toBeVisible();
+    await see('Deleted project');
+    await back(page);
+    await expect(button(page, 'Sign in again')).toBeVisible();
+    await see('Session ended');
+  },
+
   async tools(page, see) {
     const google = await startAsNewUser(page, { key: true });
     await buyPro(page);
     await tool(page, 'Voiceover');
     await page.getByLabel('Text to read').fill(LONG_NAME);
-    await see('Voiceover');
     await button(page, 'Make voiceover').click();
-    await expect(page.getByRole('dialog')).toContainText('Save');
-    await see('Voiceover, made');
     await button(page, 'Close').click();
+    await see('Voiceover');
+    await peek(page, see, 'Voiceover, made', page.getByTestId('asset'));
     await back(page);
     await button(page, 'Image tools').click();
     await google.fail({ fault: 'zeroQuota' });
@@ -157,5 +202,18 @@ export const TOURS = {
     await back(page);
     await button(page, 'Invoice maker').click();
     await see('Invoices, empty');
+    await button(page, 'New invoice').click();
+    await button(page, 'Preview and save').click();
+    await see('Invoice, incomplete');
+    await field(page, 'Client').fill(LONG_NAME);
+    await field(page, 'Description').fill('Three reels');
+    await field(page, 'Unit price').fill('125000');
+    await see('Invoice');
+    await button(page, 'Preview and save').click();
+    await expect(page.getByLabel('Page 1 of 1')).toBeVisible();
+    await see('Invoice preview');
+    await button(page, 'Close').click();
+    await back(page);
+    await see('Invoices');
   },
 };

@@ -20,7 +20,12 @@ export function Notice({ text, tone = 'accent', icon, action }: NoticeProps) {
     <View style={[styles.notice, { backgroundColor: tint(fill, 0.1), borderColor: tint(fill, 0.4) }]}>
       <Row style={styles.message}>
         <Icon name={icon ?? (alarming ? 'alert-circle' : 'information-circle')} size={20} color={color} />
-        <AppText variant="small" role={tone === 'danger' ? 'alert' : undefined} style={styles.text}>
+        <AppText
+          variant="small"
+          role={tone === 'danger' ? 'alert' : undefined}
+          maxFontSizeMultiplier={1.5}
+          style={styles.text}
+        >
           {text}
         </AppText>
       </Row>

@@ -22,3 +22,8 @@ test('no sentence is left in English', () => {
   );
   expect(untranslated).toEqual([]);
 });
+
+test('Sinhala keeps to the vocabulary in LOOK.md', () => {
+  const bookish = /යතුර|පිටපත|ව්‍යාපෘති|මෝස්තර|අපනයන|සුරකි|සුරැක|ගොනු|යෙදුම|ඡායාරූප|පිවිස|බෙදාග|ඔයා/;
+  expect(flatten(si).filter(([, text]) => bookish.test(text))).toEqual([]);
+});

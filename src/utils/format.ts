@@ -22,3 +22,7 @@ export function formatBytes(bytes: number): string {
   const amount = bytes / scale;
   return `${amount < 10 && unit !== 'KB' ? Number(amount.toFixed(1)) : Math.ceil(amount)} ${unit}`;
 }
+
+/** The time of day, as the device writes it. */
+export const clockTime = (when: string | number): string =>
+  new Date(when).toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' });

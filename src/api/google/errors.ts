@@ -1,3 +1,4 @@
+import { clockTime } from '@/utils/format';
 import { AppError } from '@/utils/errors';
 
 export type GoogleErrorKind =
@@ -34,9 +35,6 @@ const PASSING_KINDS: GoogleErrorKind[] = [
   'emptyReply',
   'badReply',
 ];
-
-export const clockTime = (timeMs: number): string =>
-  new Date(timeMs).toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' });
 
 /** A failed call to Google. It holds neither Google's message nor the request, since both can quote the key. */
 export class GoogleError extends AppError {

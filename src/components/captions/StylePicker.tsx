@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef, useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import type { CaptionStyle } from '@/captions/styles/schema';
 import { colors, radii, space, tint } from '@/constants/theme';
+import { useWide } from '@/hooks/useWide';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
-import { StylePreviews, TILE, TILE_PITCH } from './StylePreviews';
+import { ROW_PITCH, StylePreviews, TILE, TILE_PITCH } from './StylePreviews';
 
 export interface StyleOption<Id extends string = string> {
   id: Id;
@@ -28,10 +29,12 @@ interface StylePickerProps<Id extends string> {
   label?: string;
 }
 
+const GAP = TILE_PITCH - TILE.width;
+
 /** Lighter and darker than most captions, as footage is. */
 const FOOTAGE = [tint(colors.textSoft, 0.55), tint(colors.textSoft, 0.12)] as const;
 
-/** A horizontal strip of live previews, for styles, animations and fonts. */
+/** Live previews of styles, animations or fonts: a strip under a thumb, and a grid where there is room. */
 export function StylePicker<Id extends string>({
   options,
   selectedId,
@@ -41,6 +44,8 @@ export function StylePicker<Id extends string>({
 }: StylePickerProps<Id>) {
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
+  const grid = useWide();
+  const columns = Math.max(1, grid ? Math.floor((width + GAP) / TILE_PITCH) : options.length);
   const strip = useAnimatedRef<Animated.ScrollView>();
   const scrollX = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollX.set(contentOffset.x));
@@ -50,10 +55,10 @@ export function StylePicker<Id extends string>({
   useEffect(() => {
     const left = selectedAt * TILE_PITCH;
     const hidden = left < scrollX.get() || left + TILE.width > scrollX.get() + width;
-    if (width > 0 && selectedAt >= 0 && hidden) {
+    if (!grid && width > 0 && selectedAt >= 0 && hidden) {
       strip.current?.scrollTo({ x: left - (width - TILE.width) / 2, animated: false });
     }
-  }, [selectedAt, width, strip, scrollX]);
+  }, [grid, selectedAt, width, strip, scrollX]);
 
   return (
     <View
@@ -66,7 +71,7 @@ export function StylePicker<Id extends string>({
         horizontal
         onScroll={onScroll}
         scrollEventThrottle={1}
-        contentContainerStyle={styles.strip}
+        contentContainerStyle={grid ? [styles.grid, { width }] : styles.strip}
       >
         {options.map((option) => {
           const selected = option.id === selectedId;
@@ -77,7 +82,7 @@ export function StylePicker<Id extends string>({
               aria-checked={selected}
               label={option.locked ? t('common.needsPro', { name: option.label }) : option.label}
               onPress={() => onSelect(option.id)}
-              style={styles.option}
+              style={[styles.option, grid && { height: ROW_PITCH }]}
             >
               <LinearGradient colors={FOOTAGE} style={styles.tile}>
                 <View style={[styles.frame, selected && styles.selected]} />
@@ -99,7 +104,13 @@ export function StylePicker<Id extends string>({
       </Animated.ScrollView>
       {width > 0 && (
         <View style={styles.previews}>
-          <StylePreviews styles={previews} sample={sample} width={width} scrollX={scrollX} />
+          <StylePreviews
+            styles={previews}
+            sample={sample}
+            width={width}
+            columns={columns}
+            scrollX={scrollX}
+          />
         </View>
       )}
     </View>
@@ -107,7 +118,8 @@ export function StylePicker<Id extends string>({
 }
 
 const styles = StyleSheet.create({
-  strip: { gap: TILE_PITCH - TILE.width, paddingBottom: space.xs },
+  strip: { gap: GAP, paddingBottom: space.xs },
+  grid: { flexWrap: 'wrap', columnGap: GAP },
   option: { width: TILE.width, gap: space.xs },
   tile: { ...TILE, borderRadius: radii.control, overflow: 'hidden' },
   frame: { flex: 1, borderRadius: radii.control },

@@ -23,6 +23,9 @@ import { usePainting } from './usePainting';
 export const TILE = { width: 124, height: 68 };
 export const TILE_PITCH = TILE.width + space.sm;
 
+/** From one row of a grid to the next, with room for a name. */
+export const ROW_PITCH = TILE.height + space.xxl;
+
 /** A tile is laid out as a frame this many times its size, since captions sit on whole pixels. */
 const DETAIL = 4;
 const TILE_FRAME = { width: TILE.width * DETAIL, height: TILE.height * DETAIL };
@@ -39,11 +42,13 @@ interface StylePreviewsProps {
   styles: CaptionStyle[];
   sample: string;
   width: number;
+  /** Tiles in a row. A strip has them all in one. */
+  columns: number;
   scrollX: SharedValue<number>;
 }
 
 /** Every preview of a strip on one canvas, as wide as the strip's window. Only the tiles in view are drawn. */
-export function StylePreviews({ styles, sample, width, scrollX }: StylePreviewsProps) {
+export function StylePreviews({ styles, sample, width, columns, scrollX }: StylePreviewsProps) {
   const requests = useMemo(
     () =>
       styles.map((style) => ({
@@ -57,7 +62,8 @@ export function StylePreviews({ styles, sample, width, scrollX }: StylePreviewsP
     fontsNeededBy(...requests.map(({ look, segment }) => ({ look, segments: [segment] }))),
   );
   const { staged, stage } = useLayouts();
-  const painting = usePainting(width, TILE.height);
+  const rows = Math.max(1, Math.ceil(styles.length / columns));
+  const painting = usePainting(width, (rows - 1) * ROW_PITCH + TILE.height);
   const { paint } = painting;
   useEffect(() => {
     if (renderer) stage(renderer, requests);
@@ -73,27 +79,31 @@ export function StylePreviews({ styles, sample, width, scrollX }: StylePreviewsP
     'worklet';
     return staged
       .get()
-      .layouts.map((layout, index) => ({ layout, x: index * TILE_PITCH - scrollX.get() }))
+      .layouts.map((layout, index) => ({
+        layout,
+        x: (index % columns) * TILE_PITCH - scrollX.get(),
+        y: Math.floor(index / columns) * ROW_PITCH,
+      }))
       .filter(({ x }) => x > -TILE.width && x < width);
   };
   useAnimatedReaction(
     () => {
       const phases = inView().map(({ layout }) => phaseAt(layout.timeline, timeIn(layout, clockMs.get())));
-      return [staged.get().version, scrollX.get(), width, ...phases].join(' ');
+      return [staged.get().version, scrollX.get(), width, columns, ...phases].join(' ');
     },
     (key, before) => {
       if (key === before) return;
       paint((canvas) => {
-        for (const { layout, x } of inView()) {
+        for (const { layout, x, y } of inView()) {
           canvas.save();
-          canvas.translate(x, 0);
+          canvas.translate(x, y);
           canvas.scale(1 / DETAIL, 1 / DETAIL);
           drawCaption(Skia, canvas, layout, timeIn(layout, clockMs.get()));
           canvas.restore();
         }
       });
     },
-    [width, paint],
+    [width, columns, paint],
   );
 
   return painting.canvas;

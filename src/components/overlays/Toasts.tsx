@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, motion, radii, space, tones } from '@/constants/theme';
 import { hideToast, type Toast, toasts } from '@/contexts/overlays';
 import { useStore } from '@/hooks/useStore';
+import { useWide } from '@/hooks/useWide';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -33,7 +34,7 @@ function ToastCard({ id, kind, text, action }: Toast) {
   return (
     <Animated.View entering={ENTERING} role="alert" style={[styles.toast, { borderColor: tone.fill }]}>
       <Icon name={icon} color={tone.text} />
-      <AppText variant="smallStrong" style={styles.text}>
+      <AppText variant="smallStrong" maxFontSizeMultiplier={1.3} style={styles.text}>
         {text}
       </AppText>
       {action && (
@@ -54,9 +55,10 @@ function ToastCard({ id, kind, text, action }: Toast) {
 
 export function Toasts() {
   const { top } = useSafeAreaInsets();
+  const wide = useWide();
   return (
     // Below the header, so that Back and Undo stay in reach.
-    <View style={[styles.stack, { top: top + 56 }]}>
+    <View style={[styles.stack, { top: top + 56 }, wide && styles.corner]}>
       {useStore(toasts).map((toast) => (
         <ToastCard key={toast.id} {...toast} />
       ))}
@@ -73,6 +75,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  corner: { left: 'auto', width: 380 },
   toast: {
     width: '100%',
     maxWidth: 480,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, Notice } from '@/components';
+import { AppText, Button, Notice, SectionTitle } from '@/components';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useStore } from '@/hooks/useStore';
 import { assetsOf } from '@/services/assets/assets';
@@ -25,9 +25,7 @@ export function AssetList({ tool, hideIfEmpty }: { tool: Tool; hideIfEmpty: bool
 
   return (
     <>
-      <AppText role="heading" aria-level={2} variant="subheading">
-        {t(`tools.list.${tool.kind}`)}
-      </AppText>
+      <SectionTitle>{t(`tools.list.${tool.kind}`)}</SectionTitle>
       {damaged.length > 0 && (
         <Notice
           tone="warning"

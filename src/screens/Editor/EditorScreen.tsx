@@ -85,7 +85,13 @@ export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row', gap: space.lg, padding: space.lg, paddingTop: 0 },
-  side: { width: 400, paddingTop: space.xs, borderRadius: radii.sheet, backgroundColor: colors.panel },
+  side: {
+    width: 480,
+    maxWidth: '50%',
+    paddingTop: space.xs,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.panel,
+  },
   dock: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

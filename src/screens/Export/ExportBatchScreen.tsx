@@ -46,7 +46,7 @@ export function ExportBatchScreen() {
     </>
   );
   const header = (
-    <Row>
+    <Row wrap>
       <AppText variant="small" color="textSoft" style={styles.hint}>
         {t('exports.batch.hint')}
       </AppText>
@@ -78,4 +78,7 @@ export function ExportBatchScreen() {
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: space.md }, hint: { flex: 1 } });
+const styles = StyleSheet.create({
+  list: { gap: space.md },
+  hint: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+});

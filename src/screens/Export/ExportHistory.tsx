@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, IconButton, Row } from '@/components';
+import { AppText, IconButton, Row, SectionTitle } from '@/components';
 import { colors, space } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
-import { formatDate } from '@/i18n/dates';
+import { formatMoment } from '@/i18n/dates';
 import { exportsOf } from '@/services/exports/exports';
 import type { ExportRecord } from '@/services/exports/history';
 import { canShare } from '@/services/sharing/sharing';
@@ -32,19 +32,19 @@ export function ExportHistory({ records, delivery, deliverable }: ExportHistoryP
 
   return (
     <View testID="export-history">
-      <AppText role="heading" aria-level={2} variant="label" color="textSoft" style={styles.heading}>
-        {t('exports.history.title')}
-      </AppText>
+      <View style={styles.heading}>
+        <SectionTitle>{t('exports.history.title')}</SectionTitle>
+      </View>
       {records.map((record) => {
         const { video, createdAt } = record;
         const name = record.kind.toUpperCase() + (video ? ` · ${video.width} × ${video.height}` : '');
-        const time = new Date(createdAt).toTimeString().slice(0, 5);
+
         return (
           <Row key={record.id} gap={0} style={styles.row}>
             <View style={styles.words}>
               <AppText variant="smallStrong">{name}</AppText>
               <AppText variant="caption" color="textMuted">
-                {`${formatBytes(record.sizeBytes)} · ${formatDate(createdAt)}, ${time}`}
+                {`${formatBytes(record.sizeBytes)} · ${formatMoment(createdAt)}`}
               </AppText>
             </View>
             <IconButton

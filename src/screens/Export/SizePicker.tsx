@@ -33,11 +33,11 @@ export function SizePicker({ presets, value, onChange, disabled }: SizePickerPro
             onPress={() => onChange(id)}
             style={[styles.option, id === value && styles.selected]}
           >
-            <AppText variant="smallStrong" center>
+            <AppText variant="smallStrong" center maxFontSizeMultiplier={1.2}>
               {name}
             </AppText>
             {details.map((detail) => (
-              <AppText key={detail} variant="caption" color="textSoft" center>
+              <AppText key={detail} variant="caption" color="textSoft" center maxFontSizeMultiplier={1.2}>
                 {detail}
               </AppText>
             ))}

@@ -136,7 +136,7 @@ export function HomeScreen() {
   );
 
   return (
-    <Screen wide layout="fill" title={t('home.title')} actions={actions}>
+    <Screen layout="fill" title={t('home.title')} actions={actions}>
       <FlatList
         key={columns}
         numColumns={columns}
@@ -152,7 +152,9 @@ export function HomeScreen() {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
-      {candidates.length > 0 && <NewProjectSheet candidates={candidates} onChange={setCandidates} />}
+      {candidates.length > 0 && (
+        <NewProjectSheet candidates={candidates} onChange={setCandidates} onPickAgain={pick.run} />
+      )}
       {menuFor && <ProjectMenu project={menuFor} onClose={() => setMenuFor(undefined)} />}
     </Screen>
   );

@@ -60,10 +60,11 @@ function CandidateRow({
 interface NewProjectSheetProps {
   candidates: Candidate[];
   onChange: (change: (candidates: Candidate[]) => Candidate[]) => void;
+  onPickAgain: () => void;
 }
 
 /** Asks for the language, then makes the projects. It waits, hidden, while the Paywall or Key setup is open. */
-export function NewProjectSheet({ candidates, onChange }: NewProjectSheetProps) {
+export function NewProjectSheet({ candidates, onChange, onPickAgain }: NewProjectSheetProps) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const navigation = useNavigation();
@@ -118,27 +119,30 @@ export function NewProjectSheet({ candidates, onChange }: NewProjectSheetProps) 
     />
   ));
 
-  const footer = usable.length > 0 && (
-    <>
-      {spoken.length > 0 && (
+  const footer =
+    usable.length === 0 ? (
+      <Button label={t('home.new.pickAnother')} onPress={onPickAgain} />
+    ) : (
+      <>
+        {spoken.length > 0 && (
+          <Button
+            variant="ai"
+            icon="sparkles"
+            label={t('home.new.transcribe')}
+            disabled={!hasKey || busy}
+            busy={transcribe.busy}
+            onPress={transcribe.run}
+          />
+        )}
         <Button
-          variant="ai"
-          icon="sparkles"
-          label={t('home.new.transcribe')}
-          disabled={!hasKey || busy}
-          busy={transcribe.busy}
-          onPress={transcribe.run}
+          variant={spoken.length > 0 ? 'secondary' : 'primary'}
+          label={t('home.new.byHand')}
+          disabled={busy}
+          busy={captionByHand.busy}
+          onPress={captionByHand.run}
         />
-      )}
-      <Button
-        variant={spoken.length > 0 ? 'secondary' : 'primary'}
-        label={t('home.new.byHand')}
-        disabled={busy}
-        busy={captionByHand.busy}
-        onPress={captionByHand.run}
-      />
-    </>
-  );
+      </>
+    );
 
   return (
     <Sheet visible={useIsFocused()} title={t('home.new.title')} onClose={busy ? hide : close} footer={footer}>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Pending, Screen } from '@/components';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
@@ -15,6 +16,7 @@ interface UnopenedProjectProps {
 /** A project's screen while it loads, or when it can't. A lost video can be picked again. */
 export function UnopenedProject({ title, projectId, error }: UnopenedProjectProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const workspace = useWorkspace();
   const pickAgain = useAction(async () => {
     const [file] = await pickVideos({ multiple: false });
@@ -31,8 +33,17 @@ export function UnopenedProject({ title, projectId, error }: UnopenedProjectProp
         >
           <Button label={t('home.lostVideo.pick')} busy={pickAgain.busy} onPress={pickAgain.run} />
         </EmptyState>
+      ) : error ? (
+        <EmptyState icon="alert-circle" tone="danger" title={describeError(error)}>
+          <Button
+            compact
+            variant="secondary"
+            label={t('queue.empty.action')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })}
+          />
+        </EmptyState>
       ) : (
-        <Pending error={error} />
+        <Pending />
       )}
     </Screen>
   );

@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { GoogleError } from '@/api/google/errors';
 import { AppText, Button, Field, IconButton, Notice, Screen, ToggleRow } from '@/components';
 import { deployment } from '@/config/deployment';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
@@ -102,6 +103,11 @@ export function KeySetupScreen() {
           />
         }
       />
+      {test.error instanceof GoogleError && test.error.kind === 'keyRejected' && (
+        <AppText variant="small" color="textSoft">
+          {t('account.key.rejectedHelp')}
+        </AppText>
+      )}
       {Platform.OS === 'web' && (
         <ToggleRow
           label={t('account.key.remember')}

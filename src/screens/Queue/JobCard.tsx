@@ -85,18 +85,19 @@ export function JobCard({ job, reordering }: { job: Job; reordering?: ReactNode 
         </View>
         {reordering}
       </Row>
-      {status.notes.map((note) => (
-        <AppText key={note} variant="small" color="textSoft">
-          {note}
+      {status.notes.length > 0 && (
+        <AppText variant="small" color="textSoft">
+          {status.notes.join('\n')}
         </AppText>
-      ))}
+      )}
       <JobActions job={job} project={project} status={status} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { backgroundColor: colors.panel, marginBottom: space.md },
+  // Opaque, since it is dragged over the others.
+  card: { backgroundColor: colors.panel, padding: space.md, gap: space.sm, marginBottom: space.md },
   running: { borderColor: colors.fieldBorder },
   fill: { flex: 1 },
   action: { flexGrow: 1 },

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import {
-  AppText,
   Button,
   EmptyState,
   NoKeyBanner,
@@ -13,6 +12,7 @@ import {
   Row,
   Screen,
   screenContent,
+  SectionTitle,
 } from '@/components';
 import { space } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
@@ -52,9 +52,7 @@ function EndedJobs({ jobs }: { jobs: readonly Job[] }) {
   return (
     <View>
       <Row style={styles.heading}>
-        <AppText role="heading" variant="subheading">
-          {t('queue.finished')}
-        </AppText>
+        <SectionTitle>{t('queue.finished')}</SectionTitle>
         {jobs.some(({ state }) => state !== 'failed') && (
           <Button compact variant="plain" label={t('queue.clear')} onPress={clear.run} />
         )}
@@ -84,6 +82,7 @@ export function QueueScreen() {
         {loaded.value ? (
           <EmptyState icon="layers" title={t('queue.empty.title')} text={t('queue.empty.text')}>
             <Button
+              compact
               variant="secondary"
               label={t('queue.empty.action')}
               onPress={() => navigation.navigate('Tabs', { screen: 'Home' })}

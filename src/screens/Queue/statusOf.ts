@@ -1,4 +1,4 @@
-import { clockTime } from '@/api/google/errors';
+import { clockTime } from '@/utils/format';
 import type { IconName } from '@/components';
 import type { Tone } from '@/constants/theme';
 import { i18n, messageFor } from '@/i18n/i18n';

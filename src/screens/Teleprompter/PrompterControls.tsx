@@ -24,28 +24,48 @@ export function PrompterControls({ prompter, settings, onAdjust }: ControlsProps
   const { speed } = settings.value;
   const paused = prompter.count === null;
   const name = t('scripts.prompter.speed');
-  const changeSpeed = (direction: number) => settings.change({ speed: stepped(speed, direction, PROMPTER_SPEED) });
+  const changeSpeed = (direction: number) =>
+    settings.change({ speed: stepped(speed, direction, PROMPTER_SPEED) });
   return (
     <Row style={styles.bar}>
       <Row gap={0} style={styles.speed}>
         <IconButton icon="remove" label={t('common.decrease', { name })} onPress={() => changeSpeed(-1)} />
-        <AppText variant="smallStrong" center aria-live="polite" maxFontSizeMultiplier={1.3} style={styles.speedText}>
+        <AppText
+          variant="smallStrong"
+          center
+          aria-live="polite"
+          maxFontSizeMultiplier={1.1}
+          style={styles.speedText}
+        >
           {`${speed.toFixed(1)}×`}
         </AppText>
         <IconButton icon="add" label={t('common.increase', { name })} onPress={() => changeSpeed(1)} />
       </Row>
-      <Tappable label={t(paused ? 'scripts.prompter.start' : 'common.pause')} feel="medium" onPress={prompter.toggle} style={styles.play}>
+      <Tappable
+        label={t(paused ? 'scripts.prompter.start' : 'common.pause')}
+        feel="medium"
+        onPress={prompter.toggle}
+        style={styles.play}
+      >
         <Icon name={paused ? 'play' : 'pause'} size={28} color="ground" />
       </Tappable>
       <Row style={styles.others}>
-        <IconButton filled icon="play-skip-back" label={t('scripts.prompter.restart')} onPress={prompter.restart} />
+        <IconButton
+          filled
+          icon="play-skip-back"
+          label={t('scripts.prompter.restart')}
+          onPress={prompter.restart}
+        />
         <IconButton filled icon="options-outline" label={t('scripts.prompter.settings')} onPress={onAdjust} />
       </Row>
     </Row>
   );
 }
 
-export function PrompterSettingsSheet({ settings, onClose }: Pick<ControlsProps, 'settings'> & { onClose: () => void }) {
+export function PrompterSettingsSheet({
+  settings,
+  onClose,
+}: Pick<ControlsProps, 'settings'> & { onClose: () => void }) {
   const { t } = useTranslation();
   const { value, change } = settings;
   return (
@@ -55,10 +75,18 @@ export function PrompterSettingsSheet({ settings, onClose }: Pick<ControlsProps,
         text={String(value.size)}
         onStep={(direction) => change({ size: stepped(value.size, direction, PROMPTER_SIZE) })}
       />
-      <ToggleRow label={t('scripts.prompter.mirror')} description={t('scripts.prompter.mirrorText')} value={value.mirror} onChange={(mirror) => change({ mirror })} />
+      <ToggleRow
+        label={t('scripts.prompter.mirror')}
+        description={t('scripts.prompter.mirrorText')}
+        value={value.mirror}
+        onChange={(mirror) => change({ mirror })}
+      />
       <ChipGroup
         label={t('scripts.prompter.countdown')}
-        options={COUNTDOWNS.map((seconds) => ({ value: seconds, label: seconds ? lengthLabel(seconds) : t('scripts.prompter.off') }))}
+        options={COUNTDOWNS.map((seconds) => ({
+          value: seconds,
+          label: seconds ? lengthLabel(seconds) : t('scripts.prompter.off'),
+        }))}
         value={value.countdownSeconds}
         onChange={(countdownSeconds) => change({ countdownSeconds })}
       />

@@ -45,7 +45,7 @@ export function ReviewTools({ review, selectedId }: { review: Review; selectedId
         playback={playback}
         frame={project.video}
         captions={captions}
-        style={wide ? styles.fill : { width, height: width / shape }}
+        style={wide ? [styles.large, { aspectRatio: shape }] : { width, height: width / shape }}
       />
       <View style={[styles.controls, !wide && styles.fill]}>
         <Row>
@@ -92,5 +92,6 @@ const styles = StyleSheet.create({
   side: { width: '42%', paddingRight: 0 },
   hidden: { display: 'none' },
   fill: { flex: 1 },
+  large: { width: '100%', flexShrink: 1 },
   controls: { gap: space.sm, alignItems: 'flex-start' },
 });

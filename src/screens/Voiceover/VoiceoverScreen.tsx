@@ -5,6 +5,7 @@ import { ChipGroup, Pending, Segmented } from '@/components';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useLoaded } from '@/hooks/useLoaded';
+import { i18n } from '@/i18n/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { lengthError } from '@/services/assets/checkText';
 import { splitText } from '@/services/voiceover/pieces';
@@ -17,7 +18,6 @@ import { useKeptForm } from '../Scripts/useKeptForm';
 
 /** A script sent here goes into the stored form before the form is shown. */
 export function VoiceoverScreen({ route }: ScreenProps<'Voiceover'>) {
-  const { i18n } = useTranslation();
   const workspace = useWorkspace();
   const confirm = useConfirm();
   const text = route.params?.text;
@@ -33,7 +33,7 @@ export function VoiceoverScreen({ route }: ScreenProps<'Voiceover'>) {
         });
       if (text) await receiveText(workspace, text, mayReplace);
       return true;
-    }, [workspace, text, confirm, i18n]),
+    }, [workspace, text, confirm]),
   );
   return received ? <VoiceoverForm /> : <Pending error={error} />;
 }
@@ -70,7 +70,10 @@ function VoiceoverForm() {
       />
       <Segmented
         label={t('tools.voiceover.language')}
-        options={languageModeSchema.options.map((value) => ({ value, label: t(`common.languages.${value}`) }))}
+        options={languageModeSchema.options.map((value) => ({
+          value,
+          label: t(`common.languages.${value}`),
+        }))}
         value={reading.language}
         onChange={(language) => change({ language })}
       />

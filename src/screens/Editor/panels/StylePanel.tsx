@@ -26,7 +26,7 @@ export function StylePanel() {
   const Section = SECTIONS[open];
   return (
     <>
-      <Strip label={t('editor.style.sections')}>
+      <Strip gap={0} label={t('editor.style.sections')}>
         {(Object.keys(SECTIONS) as SectionName[]).map((name) => (
           <Tappable
             key={name}

@@ -10,9 +10,9 @@ import { useWide } from '@/hooks/useWide';
 import { useEditor } from '../editor';
 
 /** One line of controls that scrolls sideways under a thumb, and wraps where there is a mouse and room. */
-export function Strip({ label, children }: { label?: string; children: ReactNode }) {
+export function Strip({ label, gap, children }: { label?: string; gap?: number; children: ReactNode }) {
   const row = (
-    <Row wrap={useWide()} role={label ? 'radiogroup' : undefined} aria-label={label}>
+    <Row gap={gap} wrap={useWide()} role={label ? 'radiogroup' : undefined} aria-label={label}>
       {children}
     </Row>
   );

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { clockTime } from '@/api/google/errors';
+
 import type { Pace } from '@/captions/speaking/pace';
 import { AppText, Badge, Button, Card, EmptyState, Pending, Row, Sheet, Tappable } from '@/components';
 import { space } from '@/constants/theme';
@@ -9,7 +9,7 @@ import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useToast } from '@/hooks/useToast';
-import { formatDate } from '@/i18n/dates';
+import { formatMoment } from '@/i18n/dates';
 import { fitOf, sameDraft, spokenText } from '@/services/scripts/draft';
 import { libraryOf } from '@/services/scripts/library';
 import type { Draft, Version } from '@/services/scripts/model';
@@ -33,7 +33,7 @@ function VersionCard({ version: { reason, at, draft }, pace, onRestore }: Versio
         <View style={styles.words}>
           <AppText variant="smallStrong">{t(`scripts.versions.reasons.${reason}`)}</AppText>
           <AppText variant="caption" color="textMuted">
-            {`${formatDate(at)}, ${clockTime(Date.parse(at))} · ${clock(fitOf(draft, pace).totalMs)}`}
+            {`${formatMoment(at)} · ${clock(fitOf(draft, pace).totalMs)}`}
           </AppText>
         </View>
         {onRestore ? (
@@ -62,7 +62,9 @@ export function VersionsSheet({ session, draft, pace, onClose }: VersionsSheetPr
   const { t } = useTranslation();
   const toast = useToast();
   const library = libraryOf(useWorkspace());
-  const { value: versions, error } = useLoaded(useCallback(() => library.readVersions(session.id), [library, session]));
+  const { value: versions, error } = useLoaded(
+    useCallback(() => library.readVersions(session.id), [library, session]),
+  );
   const restore = useAction(async (version: Version) => {
     await session.restore(version.draft);
     onClose();
@@ -74,7 +76,12 @@ export function VersionsSheet({ session, draft, pace, onClose }: VersionsSheetPr
       {!versions && <Pending error={error} />}
       {versions?.length === 0 && <EmptyState icon="time-outline" title={t('scripts.versions.none')} />}
       {[...(versions ?? [])].reverse().map((version) => (
-        <VersionCard key={version.id} version={version} pace={pace} onRestore={sameDraft(version.draft, draft) ? undefined : () => restore.run(version)} />
+        <VersionCard
+          key={version.id}
+          version={version}
+          pace={pace}
+          onRestore={sameDraft(version.draft, draft) ? undefined : () => restore.run(version)}
+        />
       ))}
     </Sheet>
   );
