@@ -205,6 +205,16 @@ describe('replace all', () => {
   const replace = (text, replacement, wholeWords = true) =>
     edit.replaceAll(captions, { text, wholeWords }, replacement);
 
+  test('an English name with a Sinhala ending is a whole word', () => {
+    const said = captionsOf([
+      ['Dialokඑකේ', 0, 500],
+      ['Dialokට', 500, 900],
+      ['Dialoks', 900, 1300],
+    ]);
+    const replaced = edit.replaceAll(said, { text: 'dialok', wholeWords: true }, 'Dialog');
+    expect(textsOf(replaced)).toEqual(['Dialogඑකේ Dialogට Dialoks']);
+  });
+
   test('finds whole words in any case, and keeps punctuation and times', () => {
     const replaced = replace('phone', 'iPhone');
     expect(textsOf(replaced)).toEqual(['ශ්‍රී ලංකාව iPhone', 'එක හොඳයි', 'iPhone, phones']);

@@ -1,5 +1,5 @@
 import type { Captions, Segment } from '../model';
-import { splitUnits, splitWords } from '../units';
+import { scriptOf, splitUnits, splitWords } from '../units';
 import { editableText, typedWords } from '../words';
 import { splice } from './splice';
 import { retype, roomAround } from './text';
@@ -29,12 +29,13 @@ export function createFinder({ text, wholeWords }: Search): (segment: Segment) =
     if (found.length === 0) return [];
     const edges = new Set([content.length]);
     let offset = 0;
-    let afterLetter = false;
+    let previous: string | undefined;
     for (const unit of splitUnits(content)) {
-      const letter = IN_WORD.test(unit);
-      if (!(wholeWords && letter && afterLetter)) edges.add(offset);
+      // A change of script ends a word, since English names take Sinhala endings: Dialogඑකේ.
+      const script = IN_WORD.test(unit) ? scriptOf(unit) : undefined;
+      if (!(wholeWords && script && script === previous)) edges.add(offset);
       offset += unit.length;
-      afterLetter = letter;
+      previous = script;
     }
     return found
       .map(({ index, 0: match }): Match => [index, index + match.length])

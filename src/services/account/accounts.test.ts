@@ -181,6 +181,15 @@ describe('leaving', () => {
     expect(isEmpty(disk)).toBe(true);
   });
 
+  it('deletes an account from a full device', async () => {
+    const device = await signedIn();
+    const [own, shared] = [device.diskOf(device.workspace.accountId), device.diskOf('device')];
+    await device.workspace.files.write('projects/1/video', 'takes the last of the room');
+    Object.defineProperty(shared, 'full', { get: () => own.files.size > 0 });
+    await device.accounts.deleteAccount();
+    expect([device.accounts.get().status, isEmpty(own)]).toEqual(['signedOut', true]);
+  });
+
   it('does not wipe an account that was made again', async () => {
     const device = await signedIn();
     await device.accounts.deleteAccount();

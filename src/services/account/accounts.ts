@@ -164,7 +164,10 @@ export function createAccounts({ backend, openStorage, newId, requestIdToken }: 
       const { workspace } = state.get();
       if (!workspace) return;
       await sessionOf(workspace).call((api) => api.deleteAccount());
-      await device.update((was) => ({ current: null, deletedIds: [...was.deletedIds, workspace.accountId] }));
+      const markDeleted = () =>
+        device.update((was) => ({ current: null, deletedIds: [...was.deletedIds, workspace.accountId] }));
+      // On a full disk, only the wipe makes room for the mark.
+      await markDeleted().catch(() => wipe(workspace).then(markDeleted));
       await wiping;
     },
   };

@@ -1,5 +1,5 @@
-import { createMutex } from '@/utils/mutex';
-import { memoryDisk, memoryWorkspace } from '../../../tests/support/memoryWorkspace';
+import { snapshot } from '../../../tests/storage/disks';
+import { memoryWorkspace } from '../../../tests/support/memoryWorkspace';
 import { makeSpeech } from '../../../tests/support/speech';
 import { withStandIn } from '../../../tests/support/standIn';
 import { textsOf } from '../transcription/testing/recordings';
@@ -13,15 +13,6 @@ beforeAll(async () => {
   short = makeSpeech({ seconds: 12 });
   twoChunks = makeSpeech({ seconds: 225, silences: [{ startMs: 3000, endMs: 222_000 }] });
   for (const { wavPath, words } of [short, twoChunks]) await newKey().addClip(wavPath, words);
-});
-
-/** What a kill at this moment would leave. */
-const snapshot = ({ records, files, secrets }) => ({
-  ...memoryDisk(),
-  records: new Map(records),
-  files: new Map(files),
-  secrets: new Map(secrets),
-  withLock: createMutex(),
 });
 
 test('killed after any write, a job resumes with nothing lost, sent twice or counted twice', async () => {

@@ -23,16 +23,19 @@ export const writeDocument = <T>(
   value: T,
 ): Promise<void> => files.write(path, encodeStored(format, value));
 
+/** Writing a longer document twice at every autosave would be felt. */
+const SHORT_CHARACTERS = 100_000;
 const SPARE_EVERY_MS = 60_000;
 
-/** Documents that hold the user's own work. Each has a spare copy, which lacks at most a minute of edits. */
+/** Documents that hold the user's own work. Each has a spare copy; a long one's lacks at most a minute of edits. */
 export function guardedDocuments<T>(files: FileStore, format: Format<T>) {
   const sparedAtMs = new Map<string, number>();
   return {
     async write(path: string, value: T): Promise<void> {
       const text = encodeStored(format, value);
       await files.write(path, text);
-      if (Math.abs(Date.now() - (sparedAtMs.get(path) ?? 0)) < SPARE_EVERY_MS) return;
+      const isRecent = Math.abs(Date.now() - (sparedAtMs.get(path) ?? 0)) < SPARE_EVERY_MS;
+      if (isRecent && text.length > SHORT_CHARACTERS) return;
       await files.write(`${path}.spare`, text).then(
         () => sparedAtMs.set(path, Date.now()),
         (error) => logFailure('write spare copy', error),

@@ -119,8 +119,10 @@ async function openSession<Key extends string, T>(
       if (stored === revision || stored === undefined) return;
       try {
         const theirs = await source.read(id);
+        // Undo must not take a first transcription back to nothing.
+        const isFirst = revision === 0 && isSaved();
         saved = theirs;
-        move(record(history, theirs));
+        move(isFirst ? startHistory(theirs) : record(history, theirs));
       } catch (error) {
         if (!isDamage(error)) throw error;
         // What is here is the best copy left.

@@ -1,0 +1,89 @@
+import './withoutDevice';
+import { textOf } from '@/captions/model';
+import { assetsOf } from '@/services/assets/assets';
+import { billingOf } from '@/services/billing/billing';
+import { exportHistoryOf } from '@/services/exports/history';
+import { createFontLibrary } from '@/services/fonts/fontLibrary';
+import { createGoogle } from '@/services/google/createGoogle';
+import { imageFormOf } from '@/services/images/request';
+import { invoicesOf } from '@/services/invoices/invoices';
+import { planOf } from '@/services/plan/plan';
+import { captionSessionsOf } from '@/services/projects/captionSession';
+import { projectsOf, thumbnailPath } from '@/services/projects/projects';
+import { savedStylesOf } from '@/services/projects/savedStyles';
+import { recoverProject, sweepProjects } from '@/services/projects/upkeep';
+import { jobRecordsOf } from '@/services/queue/jobs';
+import { spokenText } from '@/services/scripts/draft';
+import { libraryOf } from '@/services/scripts/library';
+import { briefOf, prompterOf, voiceOf } from '@/services/scripts/preferences';
+import { scriptSessionsOf } from '@/services/scripts/session';
+import { aiKeyOf } from '@/services/settings/aiKey';
+import { settingsOf } from '@/services/settings/settings';
+import { projectNotebook } from '@/services/transcription/notebook';
+import { takesOf } from '@/services/voiceover/takes';
+import { voiceoverFormOf } from '@/services/voiceover/voiceover';
+import { READING } from './fillAccount';
+
+const valueOf = (store) => store.ready.then(store.get);
+const each = async (collection, read) =>
+  (await Promise.all([...(await valueOf(collection)).items.values()].map(read))).sort();
+
+/** Opens all that an account holds, as its screens would, and presses Recover wherever it is offered. */
+export async function openAccount(workspace) {
+  const [projects, scripts, invoices] = [projectsOf(workspace), libraryOf(workspace), invoicesOf(workspace)];
+  const [history, assets, plan] = [exportHistoryOf(workspace), assetsOf(workspace), planOf(workspace)];
+  const fonts = createFontLibrary(workspace, {});
+  await sweepProjects(workspace);
+  for (const id of projects.records.get().damaged) await recoverProject(workspace, id, 'Recovered');
+  for (const list of [scripts, invoices]) await list.summaries.ready.then(list.relist);
+  billingOf(workspace);
+  await createGoogle(workspace, {}).ready;
+
+  return {
+    projects: await each(projects.records, async (project) => {
+      await Promise.all([projects.openVideo(project), workspace.files.open(thumbnailPath(project.id))]);
+      return project.name;
+    }),
+    captions: await each(projects.records, async ({ id }) => {
+      const { segments, look } = (await captionSessionsOf(workspace).open(id)).get().captions;
+      return segments
+        .map(
+          (segment) =>
+            `${segment.startMs} ${textOf(segment)} ${look.style.animation} ${(segment.look ?? look).box.mode}`,
+        )
+        .join(' | ');
+    }),
+    jobs: await each(jobRecordsOf(workspace), async ({ state, projectId }) => {
+      const page = await projectNotebook(workspace, projectId, 'si').read(0);
+      return `${state} ${page?.finished.words[0].text}`;
+    }),
+    exports: await each(history.records, (record) => history.open(record).then(() => record.name)),
+    styles: await each(savedStylesOf(workspace), ({ name }) => name),
+    fonts: await Promise.all(
+      (await valueOf(fonts)).fonts
+        .filter(({ userAdded }) => userAdded)
+        .map(async ({ id, name }) => (await fonts.fileOf(id)) && name),
+    ),
+    scripts: await each(scripts.summaries, async ({ id }) =>
+      spokenText((await scriptSessionsOf(workspace).open(id)).get().draft),
+    ),
+    scriptNotes: await each(
+      scripts.summaries,
+      async ({ id }) => `${(await scripts.readBrief(id)).topic} ${(await scripts.readVersions(id)).length}`,
+    ),
+    invoices: await each(invoices.summaries, async ({ id }) => {
+      const { number, client, items } = (await invoices.sessions.open(id)).get().draft;
+      return `${number} ${client} ${items[0].unitPrice}`;
+    }),
+    assets: await each(assets.records, (asset) => assets.open(asset).then(() => asset.kind)),
+    take: (await takesOf(workspace).recall(READING, async () => null))?.sound.sampleRate,
+    key: await valueOf(aiKeyOf(workspace)),
+    glossary: (await valueOf(settingsOf(workspace))).glossary,
+    unsentEvents: (await valueOf(plan)).unsentEvents,
+    topic: (await valueOf(briefOf(workspace))).topic,
+    channel: (await valueOf(voiceOf(workspace))).channel,
+    mirror: (await valueOf(prompterOf(workspace))).mirror,
+    voice: (await valueOf(voiceoverFormOf(workspace))).voice,
+    prompt: (await valueOf(imageFormOf(workspace))).prompt,
+  };
+}
