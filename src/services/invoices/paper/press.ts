@@ -30,6 +30,12 @@ const TEXT_FONTS: FontId[] = [
 ];
 const PREVIEW_SCALE = 2;
 
+/** The PDF library is large, so a browser fetches it on first use. */
+const loadPdfWriter = () =>
+  import('./pdf').catch((cause: unknown) => {
+    throw new AppError('invoices.errors.pdfWriter', {}, { cause });
+  });
+
 /** Gives the function that puts an invoice on paper. Each font is loaded once, when it is first needed. */
 export function createPress(Skia: SkiaApi, fontBytes: (id: FontId) => Promise<Uint8Array>) {
   const opened = new Map<FontId, ReturnType<typeof open>>();
@@ -76,7 +82,7 @@ export function createPress(Skia: SkiaApi, fontBytes: (id: FontId) => Promise<Ui
         setting(async (setter) =>
           kind === 'png'
             ? pagesPng(setter, pages)
-            : (await import('./pdf')).pagesPdf(setter, pages, invoice.number),
+            : (await loadPdfWriter()).pagesPdf(setter, pages, invoice.number),
         ),
     };
   };
