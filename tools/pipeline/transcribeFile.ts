@@ -3,6 +3,7 @@ import { createGoogleClient, type GoogleClient } from '@/api/google/client';
 import { GoogleError } from '@/api/google/errors';
 import { GOOGLE_GEMINI_URL } from '@/config/deployment.types';
 import { describeError } from '@/i18n/i18n';
+import { probeWithinLimits } from '@/services/media/probeWithinLimits';
 import { checkVideo } from '@/services/queue/limits';
 import { BACKOFF_MS } from '@/services/queue/setback';
 import type { Notebook, Page } from '@/services/transcription/notebook';
@@ -38,7 +39,7 @@ export async function transcribeFile(
   { patient = true } = {},
 ): Promise<Transcript> {
   const file = localFile(path);
-  const video = await desktopMedia.probe(file);
+  const video = await probeWithinLimits(desktopMedia, file);
   checkVideo(video);
   const notebook = memoryNotebook();
   let attempts = 0;

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
-import { numeralSyllables } from './numerals';
 import { learnPace, samplePace, speakingMs, USUAL_PACE } from './pace';
-import { countSyllables } from './syllables';
+import { countSyllables, numeralSyllables } from './syllables';
 
 const spoken = (text, { wordMs, gapMs = 0, times = 20 }) =>
   Array.from({ length: times }, () => text.split(' '))

@@ -1,6 +1,6 @@
 import englishSyllables from 'syllable';
+import { spellNumbers } from '../spokenNumbers';
 import { scriptOf } from '../units';
-import { numeralSyllables } from './numerals';
 
 /** Syllables to be spoken in each language. A heavy English syllable counts for more than a light one. */
 export interface Syllables {
@@ -41,6 +41,13 @@ function inEnglishWord(word: string): number {
 function inSinhalaWord(word: string): number {
   if (word === 'රු') return 3;
   return Math.max(0, matches(word, SINHALA_NUCLEUS) - matches(word, SINHALA_GLIDE));
+}
+
+/** The syllables of a number written in digits, such as `2,500`, `4.5`, `20%`, `1998` or a phone number. */
+export function numeralSyllables(numeral: string, tongue: Tongue): number {
+  if (tongue === 'sinhala') return inSinhalaWord(spellNumbers(numeral, 'si'));
+  // The library hears the silent e of "nineteen" and "ninety".
+  return englishSyllables(spellNumbers(numeral, 'en').replace(/ninet/g, 'nint'));
 }
 
 /** Digits are read in `numbersIn`: Sinhala where the text has any, unless the caller knows better. */

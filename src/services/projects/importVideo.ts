@@ -1,11 +1,11 @@
-import { INPUT_LIMITS } from '@/config/limits';
 import type { PickedFile } from '@/types/files';
 import type { Project } from '@/types/project';
 import type { VideoInfo } from '@/types/video';
 import { AppError } from '@/utils/errors';
-import { formatBytes, formatDuration } from '@/utils/format';
+import { formatBytes } from '@/utils/format';
 import { logFailure } from '@/utils/log';
 import { media } from '../media/engine';
+import { probeWithinLimits } from '../media/probeWithinLimits';
 import type { Workspace } from '../workspace/workspace';
 import { projectFolder, projectsOf, thumbnailPath } from './projects';
 
@@ -14,22 +14,7 @@ export { pickVideos } from './pickVideos';
 /** Held while a project's folder exists without its record. */
 export const IMPORT_LOCK = 'importing';
 
-/** Reads a picked video's shape and length, and refuses one that the app cannot take. */
-export async function inspectVideo(file: PickedFile): Promise<VideoInfo> {
-  if (file.sizeBytes > INPUT_LIMITS.videoBytes) {
-    const sizes = { size: formatBytes(file.sizeBytes), limit: formatBytes(INPUT_LIMITS.videoBytes) };
-    throw new AppError('home.errors.tooLarge', sizes);
-  }
-  const video = await media.probe(file);
-  // A recording of exactly an hour often runs a frame over.
-  if (video.durationMs >= INPUT_LIMITS.videoMs + 1000) {
-    throw new AppError('home.errors.tooLong', {
-      length: formatDuration(video.durationMs),
-      minutes: INPUT_LIMITS.videoMs / 60_000,
-    });
-  }
-  return video;
-}
+export const inspectVideo = (file: PickedFile): Promise<VideoInfo> => probeWithinLimits(media, file);
 
 export function newProject(
   fields: Omit<Project, 'status' | 'revision' | 'createdAt' | 'updatedAt'>,

@@ -1,5 +1,4 @@
 import type { PlanLimits } from '@contract/plans';
-import { INPUT_LIMITS } from '@/config/limits';
 import type { VideoInfo } from '@/types/video';
 import { AppError } from '@/utils/errors';
 
@@ -16,11 +15,8 @@ const LENGTH_SLACK_MS = 500;
 export class PlanRefusal extends AppError {}
 
 /** Throws for a video that no plan can transcribe. */
-export function checkVideo({ hasAudio, durationMs }: VideoInfo): void {
+export function checkVideo({ hasAudio }: VideoInfo): void {
   if (!hasAudio) throw new AppError('transcription.errors.noAudio');
-  if (durationMs > INPUT_LIMITS.videoMs + LENGTH_SLACK_MS) {
-    throw new AppError('queue.errors.tooLong', { minutes: INPUT_LIMITS.videoMs / 60_000 });
-  }
 }
 
 /** Throws unless the plan has room for these videos beside the jobs that are already queued. */

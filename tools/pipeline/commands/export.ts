@@ -1,13 +1,13 @@
-import { accessSync, constants, renameSync, statSync } from 'node:fs';
+import { renameSync } from 'node:fs';
 import { dirname, extname, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import type { Captions, Size } from '@/captions/model';
 import { bundledFont } from '@/captions/styles/fonts';
 import type { SubtitleFormat } from '@/captions/subtitles';
-import { INPUT_LIMITS } from '@/config/limits';
 import { pathOf } from '@/services/media/ffmpeg/args';
 import { createFFmpegEngine } from '@/services/media/ffmpeg/engine';
 import { withScratch } from '@/services/media/ffmpeg/execute';
+import { probeWithinLimits } from '@/services/media/probeWithinLimits';
 import type { MediaEngine } from '@/services/media/types';
 import type { LocalFile } from '@/types/files';
 import { isCancelled } from '@/utils/errors';
@@ -15,40 +15,13 @@ import { localFile } from '../../ffmpeg/desktopMedia';
 import { desktopRunner } from '../../ffmpeg/desktopRunner';
 import { loadNodeGraphics, loadNodeRenderer } from '../../skia/nodeRenderer';
 import { loadSubtitles, readCaptionsFile, restyler } from '../captionsFile';
+import { checkDestination } from '../destination';
 
 const USAGE =
   'Usage: pipeline export --captions WORDS.json|F.srt|F.vtt|F.ass [--video VIDEO] [--style ID] [--animation ID] --out OUT.mp4|.srt|.vtt|.ass';
 const FORMATS = ['mp4', 'srt', 'vtt', 'ass'] as const;
 /** The frame that an ASS file is laid out for when no video is given. */
 const PORTRAIT: Size = { width: 1080, height: 1920 };
-
-function checkDestination(out: string, inputs: (string | undefined)[]) {
-  try {
-    accessSync(`${dirname(out)}/`, constants.W_OK);
-  } catch (cause) {
-    throw new Error(`Cannot write in the folder ${dirname(out)}.`, { cause });
-  }
-  const target = statSync(out, { throwIfNoEntry: false, bigint: true });
-  if (!target) return;
-  if (!target.isFile()) throw new Error(`${out} is not a file.`);
-  for (const input of inputs) {
-    const stats = input && statSync(input, { throwIfNoEntry: false, bigint: true });
-    if (stats && stats.dev === target.dev && stats.ino === target.ino) {
-      throw new Error(`--out would overwrite the source ${input}.`);
-    }
-  }
-}
-
-async function probeWithinLimits(media: MediaEngine, file: LocalFile) {
-  if (file.sizeBytes > INPUT_LIMITS.videoBytes) {
-    throw new Error(`The video is larger than the limit of ${INPUT_LIMITS.videoBytes / 2 ** 30} GB.`);
-  }
-  const video = await media.probe(file);
-  if (Math.floor(video.durationMs / 1000) > INPUT_LIMITS.videoMs / 1000) {
-    throw new Error(`The video is longer than the limit of ${INPUT_LIMITS.videoMs / 60_000} minutes.`);
-  }
-  return video;
-}
 
 function subtitleText(captions: Captions, format: SubtitleFormat, frame: Size) {
   const { writeSubtitles } = loadSubtitles();

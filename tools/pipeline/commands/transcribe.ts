@@ -3,6 +3,7 @@ import { dirname } from 'node:path';
 import { parseArgs } from 'node:util';
 import { languageModeSchema } from '@/captions/model';
 import { caveatsOf } from '@/services/queue/results';
+import { checkDestination } from '../destination';
 import { clientFromEnvironment, transcribeFile } from '../transcribeFile';
 
 const USAGE = 'Usage: pipeline transcribe VIDEO --language si|en|mixed --out WORDS.json [--glossary NAME]…';
@@ -21,6 +22,7 @@ export async function run(args: string[]): Promise<void> {
   if (positionals.length !== 1 || !languageMode || !values.out) throw new Error(USAGE);
   // Before any request is spent on a result that could not be written.
   await mkdir(dirname(values.out), { recursive: true });
+  checkDestination(values.out, positionals);
 
   const guide = { languageMode, glossary: values.glossary };
   const transcript = await transcribeFile(clientFromEnvironment(), positionals[0]!, guide);

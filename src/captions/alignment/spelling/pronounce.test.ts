@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { SOUNDS } from '../sounds';
-import { spellNumbers } from './numbers';
+import { spellNumbers } from '../../spokenNumbers';
 import { createPronouncer } from './pronounce';
 
 const pronounce = (...texts) => createPronouncer(texts)(0);

@@ -1,7 +1,7 @@
 import { sum } from '@/utils/numbers';
 import type { Phone } from '../sounds';
 import { englishPhones } from './english';
-import { spellNumbers, type Language } from './numbers';
+import { spellNumbers, type Language } from '../../spokenNumbers';
 import { sinhalaPhones } from './sinhala';
 
 export interface Pronunciation {

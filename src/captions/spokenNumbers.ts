@@ -22,10 +22,11 @@ const SINHALA_SMALL =
 const SINHALA_TENS = 'විසි තිස් හතළිස් පනස් හැට හැත්තෑ අසූ අනූ'.split(' ');
 /** The forms of one to nine that come before a hundred or a thousand. */
 const SINHALA_STEMS = 'එක් දෙ තුන් හාර පන් හය හත් අට නව'.split(' ');
+/** Each has one form before more digits, and one that ends a number. */
 const SINHALA_SCALES = [
-  [1e5, 'ලක්ෂ'],
-  [1000, 'දහස්'],
-  [100, 'සිය'],
+  [1e5, 'ලක්ෂ', 'ලක්ෂය'],
+  [1000, 'දහස්', 'දහස'],
+  [100, 'සිය', 'සීය'],
 ] as const;
 
 function sinhala(value: number): string {
@@ -34,7 +35,7 @@ function sinhala(value: number): string {
   const scale = SINHALA_SCALES.find(([unit]) => value >= unit);
   if (!scale) return SINHALA_TENS[Math.floor(value / 10) - 2]! + rest(10);
   const count = Math.floor(value / scale[0]);
-  return `${SINHALA_STEMS[count - 1] ?? sinhala(count)}${scale[1]}${rest(scale[0])}`;
+  return `${SINHALA_STEMS[count - 1] ?? sinhala(count)}${value % scale[0] ? scale[1] : scale[2]}${rest(scale[0])}`;
 }
 
 const SPEAKERS = {
