@@ -1,3 +1,4 @@
+import '../../tests/phones/support/datePicker';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
@@ -6,10 +7,6 @@ import { i18n } from '@/i18n/i18n';
 import { DateField } from './DateField';
 
 jest.mock('./Sheet', () => ({ Sheet: ({ visible, children }) => (visible ? children : null) }));
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
 jest.mock('./Icon', () => ({ Icon: () => null }));
 
 it("opens the system's calendar on the day, and gives back the local day that was picked", () => {

@@ -1,4 +1,5 @@
 // Import this first. It puts stand-ins where native code would be; the app and its adapters are the real ones.
+import './datePicker';
 import 'react-native-gesture-handler/jestSetup';
 import { Platform } from 'react-native';
 
