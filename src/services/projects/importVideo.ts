@@ -2,7 +2,7 @@ import type { PickedFile } from '@/types/files';
 import type { Project } from '@/types/project';
 import type { VideoInfo } from '@/types/video';
 import { AppError } from '@/utils/errors';
-import { formatBytes } from '@/utils/format';
+import { formatBytes, formatDuration } from '@/utils/format';
 import { logFailure } from '@/utils/log';
 import { media } from '../media/engine';
 import { probeWithinLimits } from '../media/probeWithinLimits';
