@@ -75,7 +75,11 @@ export function Surface(props: SurfaceProps & Placing) {
                 </View>
               </View>
             </GestureDetector>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
             {footer ? <View style={styles.footer}>{footer}</View> : null}

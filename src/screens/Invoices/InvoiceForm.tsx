@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, ChipGroup, Notice } from '@/components';
+import { Button, ChipGroup, Notice, SectionTitle } from '@/components';
 import { DateField } from '@/components/DateField';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { describeError } from '@/i18n/i18n';
@@ -23,12 +23,6 @@ interface InvoiceFormProps {
 }
 
 const CURRENCY_CHOICES = CURRENCIES.map((value) => ({ value, label: value }));
-
-const Heading = ({ text }: { text: string }) => (
-  <AppText role="heading" variant="subheading">
-    {text}
-  </AppText>
-);
 
 export function InvoiceForm({ session, draft, problems, refusal }: InvoiceFormProps) {
   const { t } = useTranslation();
@@ -56,7 +50,7 @@ export function InvoiceForm({ session, draft, problems, refusal }: InvoiceFormPr
 
   return (
     <>
-      <Heading text={t('invoices.from')} />
+      <SectionTitle>{t('invoices.from')}</SectionTitle>
       <InvoiceField kind="name" label={t('invoices.sender')} {...bind('sender')} />
       <InvoiceField
         kind="text"
@@ -65,7 +59,7 @@ export function InvoiceForm({ session, draft, problems, refusal }: InvoiceFormPr
         {...bind('senderDetails')}
       />
 
-      <Heading text={t('invoices.paper.billTo')} />
+      <SectionTitle>{t('invoices.paper.billTo')}</SectionTitle>
       <InvoiceField kind="name" label={t('invoices.client')} {...bind('client')} />
       <InvoiceField kind="text" label={t('invoices.clientDetails')} {...bind('clientDetails')} />
       <DateField
@@ -81,7 +75,7 @@ export function InvoiceForm({ session, draft, problems, refusal }: InvoiceFormPr
         onChange={(currency) => set({ currency })}
       />
 
-      <Heading text={t('invoices.items')} />
+      <SectionTitle>{t('invoices.items')}</SectionTitle>
       {draft.items.map((item, index) => (
         <ItemCard
           key={item.id}
