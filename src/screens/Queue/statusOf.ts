@@ -48,6 +48,8 @@ export function statusOf(job: Job, hold: Hold | null): Status {
     case 'waiting':
       return waitingStatus(job, hold);
     case 'running':
+      // On a full disk the job could not even be marked as waiting.
+      if (hold === 'storage' || hold === 'network') return waitingStatus({ ...job, state: 'waiting' }, hold);
       return { label: i18n.t(`queue.stage.${job.stage}`), tone: 'accent', icon: 'pulse', notes: [] };
     case 'done':
       return {

@@ -137,6 +137,13 @@ test('the same export replaces its twin, while other sizes and older captions ar
   expect(app.stored()).toHaveLength(3);
 });
 
+test("a file that a kill left without its record goes at the project's next export", async () => {
+  const { workspace, burn, stored } = await setUp();
+  await workspace.files.write('projects/a/exports/unlisted/Clip.mp4', 'a whole video');
+  await burn('a');
+  expect(stored()).toEqual([expect.stringContaining('captioned.mp4')]);
+});
+
 test('an export whose file has gone says so and can be made again', async () => {
   const app = await setUp();
   const { record } = await app.burn('a');

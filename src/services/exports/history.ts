@@ -60,6 +60,13 @@ export const exportHistoryOf = perWorkspace((workspace) => {
     await records.remove(record.id);
   }
 
+  /** A kill between storing a file and its record leaves a whole video that no list shows. */
+  async function freeUnlisted(projectId: string) {
+    const folder = `${projectFolder(projectId)}/exports`;
+    for (const id of await files.list(folder))
+      if (!(await records.isStored(id))) await files.remove(`${folder}/${id}`);
+  }
+
   async function forgetDeletedProjects() {
     await Promise.all([projects.ready, records.ready]);
     for (const record of records.get().items.values()) {
@@ -92,6 +99,7 @@ export const exportHistoryOf = perWorkspace((workspace) => {
           createdAt: new Date().toISOString(),
         };
         await records.ready;
+        await freeUnlisted(project.id);
         const replaced = exportsOfProject(records.get().items, project.id).filter(
           (old) =>
             old.kind === kind && old.revision === project.revision && old.video?.preset === video?.preset,
