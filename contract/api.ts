@@ -29,7 +29,6 @@ export const signInReplySchema = z.object({
   expiresAt: z.iso.datetime(),
   account: accountSchema,
 });
-export type SignInReply = z.infer<typeof signInReplySchema>;
 
 export const entitlementSchema = z.object({
   isPro: z.boolean(),

@@ -39,4 +39,3 @@ export function controlStandIn(url: string, key = `AQ.test-${randomUUID()}`) {
     },
   };
 }
-export type StandInControl = ReturnType<typeof controlStandIn>;

@@ -135,7 +135,5 @@ export const STYLE_PRESETS = [
   }),
 ];
 
-export type PresetId = (typeof STYLE_PRESETS)[number]['id'];
-
 /** Low in the frame, yet above the buttons and text that short-video apps lay over it. */
 export const DEFAULT_LOOK: Look = { style: CLASSIC, position: { x: 0.5, y: 0.72 }, box: { mode: 'fit' } };

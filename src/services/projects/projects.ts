@@ -59,4 +59,3 @@ export const projectsOf = perWorkspace((workspace) => {
       }),
   };
 });
-export type Projects = ReturnType<typeof projectsOf>;

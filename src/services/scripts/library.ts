@@ -139,4 +139,3 @@ export const libraryOf = perWorkspace((workspace) => {
       }),
   };
 });
-export type Library = ReturnType<typeof libraryOf>;
