@@ -6,6 +6,9 @@ const moduleNameMapper = {
   '^@modules/(.*)$': '<rootDir>/modules/$1',
 };
 
+/** Builds and the phone check leave copies of package.json there. */
+const modulePathIgnorePatterns = ['<rootDir>/.cache/', '<rootDir>/dist/'];
+
 /** Rules, services, the server and the tools, as plain Node code. */
 const node = {
   displayName: 'node',
@@ -17,6 +20,7 @@ const node = {
   // Jest's sandbox makes every global look-up slow, which audio and pixel loops feel.
   sandboxInjectedGlobals: ['Math'],
   moduleNameMapper,
+  modulePathIgnorePatterns,
 };
 
 /** Screens and phone adapters, under jest-expo's native presets. */
@@ -30,6 +34,7 @@ const phone = (platform) => ({
     '/node_modules/(?!((jest-)?react-native|@react-native|@react-navigation|expo|@expo|@shopify|@exodus|standard-navigation))',
   ],
   moduleNameMapper,
+  modulePathIgnorePatterns,
 });
 
 module.exports = { testTimeout: 120_000, projects: [node, phone('android'), phone('ios')] };

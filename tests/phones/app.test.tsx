@@ -15,6 +15,7 @@ import {
   until,
   willPick,
 } from './support/app';
+import { execFileSync } from 'node:child_process';
 import { copyFileSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -281,6 +282,26 @@ describe('the other screens', () => {
     await launch({ seed: async (workspace) => [await withSample(workspace), await withSample(workspace)] });
     await tap('Export several projects', 'Select all');
     await see('Burn in (2)');
+  });
+
+  test('an invoice adds up, and is shared as a PDF', async () => {
+    await launch();
+    await tap('Tools', 'Invoice maker', 'New invoice');
+    const fields = {
+      'Your name or business': 'Kusal Eats',
+      Client: 'ශ්‍රී ලංකා Tea',
+      Description: 'Reel',
+      Quantity: '3',
+      'Unit price': '1250.50',
+    };
+    for (const [name, text] of Object.entries(fields)) await type(name, text);
+    await see('3751.50 LKR');
+    Sharing.shareAsync.mockClear();
+    await tap('Preview and save', 'Share as PDF');
+    await until(() => Sharing.shareAsync.mock.calls.length);
+    expect(execFileSync('pdftotext', [pathOf(Sharing.shareAsync), '-']).toString()).toMatch(
+      /Kusal Eats.*3751\.50/s,
+    );
   });
 
   test('a text becomes a voiceover', async () => {

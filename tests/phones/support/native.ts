@@ -3,6 +3,12 @@ import './datePicker';
 import 'react-native-gesture-handler/jestSetup';
 import { Platform } from 'react-native';
 
+// Hermes has none of these.
+for (const name of ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'])
+  delete Intl[name];
+delete Array.prototype.toSorted;
+delete globalThis.crypto;
+
 // The preset says version 1000, and libraries choose their paths by it.
 const [major, minor] = require('react-native/package.json').version.split('.').map(Number);
 Platform.constants.reactNativeVersion = { major, minor, patch: 0 };
@@ -37,6 +43,7 @@ jest.mock('expo-audio', () => ({
   useAudioPlayer: () => ({ play() {}, pause() {}, seekTo: async () => {} }),
   useAudioPlayerStatus: () => ({ playing: false, currentTime: 0, duration: 0 }),
 }));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
 jest.mock('expo-asset', () => ({
   Asset: {
