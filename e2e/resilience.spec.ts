@@ -11,6 +11,7 @@ import {
   storedCaptions,
   storedFile,
   test,
+  transcribeVideos,
 } from './support/app';
 import { jobCard, spokenVideos } from './support/queue';
 import { saveKey } from './support/signIn';
@@ -37,6 +38,25 @@ test('the second half of a double tap never answers a question that the first ha
   await button(page, 'Decline').click();
   await expect(page.getByRole('dialog')).toBeHidden();
   expect(await inStorage(page, 'records', 'get', 'settings')).toContain('"consentAt":null');
+});
+
+test('a failed project says why, and can be sent again in another language', async ({ page }) => {
+  const google = await startAsNewUser(page, { key: true });
+  await google.fail({
+    fault: 'say',
+    text: JSON.stringify([{ text: 'வணக்கம் நண்பர்களே', start: '00:00.4', end: '00:05.0' }]),
+  });
+  await transcribeVideos(page, (await spokenVideos(google, ['clip'])).paths, { language: 'English' });
+  await expect(jobCard(page, 'clip')).toContainText('Failed');
+  await button(jobCard(page, 'clip'), 'Open').click();
+  await expect(
+    page.getByRole('main').getByText('Google kept answering in another language').last(),
+  ).toBeVisible();
+  await google.fail();
+  await choice(page, 'Mixed').click();
+  await expect(choice(page, 'Mixed')).toBeChecked();
+  await button(page, 'Transcribe with Google').click();
+  await expect(jobCard(page, 'clip')).toContainText('Ready');
 });
 
 test('a project survives damaged captions and a lost video', async ({ page }) => {

@@ -1,8 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LanguageMode, languageModeSchema } from '@/captions/model';
-import { AppText, Button, IconButton, ListRow, NoKeyBanner, Segmented, Sheet } from '@/components';
+import type { LanguageMode } from '@/captions/model';
+import { AppText, Button, IconButton, ListRow, NoKeyBanner, Sheet } from '@/components';
+import { LanguageModePicker } from '@/components/LanguageModePicker';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useHasKey } from '@/hooks/useHasKey';
@@ -152,12 +153,8 @@ export function NewProjectSheet({ candidates, onChange, onPickAgain }: NewProjec
           <AppText variant="label" color="textSoft" aria-hidden>
             {t('home.new.language')}
           </AppText>
-          <Segmented
+          <LanguageModePicker
             label={t('home.new.language')}
-            options={languageModeSchema.options.map((value) => ({
-              value,
-              label: t(`common.languages.${value}`),
-            }))}
             value={languageMode}
             onChange={setLanguageMode}
           />

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LanguageMode, languageModeSchema } from '@/captions/model';
-import { ListRow, Segmented } from '@/components';
+import type { LanguageMode } from '@/captions/model';
+import { ListRow } from '@/components';
+import { LanguageModePicker } from '@/components/LanguageModePicker';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
@@ -27,12 +28,8 @@ export function CaptionsSection() {
         label={t('account.settings.defaultLanguage')}
         description={t('account.settings.defaultLanguageText')}
       />
-      <Segmented
+      <LanguageModePicker
         label={t('account.settings.defaultLanguage')}
-        options={languageModeSchema.options.map((value) => ({
-          value,
-          label: t(`common.languages.${value}`),
-        }))}
         value={defaultLanguage}
         onChange={choose.run}
       />

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import type { LanguageMode } from '@/captions/model';
 import { AppText, Button, EmptyState, ListRow, NoKeyBanner, Notice, screenContent } from '@/components';
+import { LanguageModePicker } from '@/components/LanguageModePicker';
 import { colors, radii, space } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
@@ -72,8 +74,12 @@ export function NoCaptions({ review, onImport }: SourcesProps) {
   const hasKey = useHasKey();
   const startTranscription = useStartTranscription();
   const transcribe = useAction(() => startTranscription([project]));
-  const { status, error, errorParams } =
-    useStore(projectsOf(useWorkspace()).records, ({ items }) => items.get(project.id)) ?? project;
+  const projects = projectsOf(useWorkspace());
+  const setLanguage = useAction((languageMode: LanguageMode) =>
+    projects.update(project.id, { languageMode }),
+  );
+  const { status, error, errorParams, languageMode } =
+    useStore(projects.records, ({ items }) => items.get(project.id)) ?? project;
 
   if (status === 'queued' || status === 'uploading' || status === 'transcribing') {
     return (
@@ -99,6 +105,9 @@ export function NoCaptions({ review, onImport }: SourcesProps) {
         {t('transcript.noCaptions')}
       </AppText>
       {error && <Notice tone="warning" text={messageFor(error, errorParams)} />}
+      {error && (
+        <LanguageModePicker label={t('home.new.language')} value={languageMode} onChange={setLanguage.run} />
+      )}
       {!recording.readAudio && <Notice icon="volume-mute" tone="warning" text={t('transcript.noAudio')} />}
       {recording.readAudio && hasKey && <Source name="google" onPress={transcribe.run} />}
       <Source name="type" onPress={() => open({ kind: 'add', span: spanToOffer(review, 0) })} />

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { languageModeSchema } from '@/captions/model';
-import { ChipGroup, Pending, Segmented } from '@/components';
+import { ChipGroup, Pending } from '@/components';
+import { LanguageModePicker } from '@/components/LanguageModePicker';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useLoaded } from '@/hooks/useLoaded';
@@ -68,12 +68,8 @@ function VoiceoverForm() {
           tool.clearError();
         }}
       />
-      <Segmented
+      <LanguageModePicker
         label={t('tools.voiceover.language')}
-        options={languageModeSchema.options.map((value) => ({
-          value,
-          label: t(`common.languages.${value}`),
-        }))}
         value={reading.language}
         onChange={(language) => change({ language })}
       />
