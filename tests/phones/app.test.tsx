@@ -9,6 +9,7 @@ import {
   pressBack,
   see,
   setAppState,
+  setOnline,
   showApp,
   tap,
   type,
@@ -18,6 +19,7 @@ import {
 import { execFileSync } from 'node:child_process';
 import { copyFileSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
@@ -179,21 +181,27 @@ describe('out of sight', () => {
     scheduleNotificationAsync.mock.calls.some(([{ content }]) => content.title === 'Captions ready: Kandy');
   beforeEach(() => jest.clearAllMocks());
 
-  on('android')('the foreground service outlives the screens, and ends with the queue', async () => {
-    const { google, workspace } = await launch();
-    await google.addClip(clip, speech.words);
-    await google.fail({ fault: 'hold' });
-    await queueOf(workspace).enqueue((await withClip(workspace)).id);
-    await google.received(1);
-    await setAppState('background');
-    // Swiping the app away destroys its activity.
-    screen.unmount();
-    render(<View />);
-    await google.release();
-    await until(() => BackgroundService.stop.mock.calls.length);
-    expect(BackgroundService.start).toHaveBeenCalledTimes(1);
-    expect(notified()).toBe(true);
-  });
+  on('android')(
+    'the foreground service outlives the screens and a tunnel, and ends with the queue',
+    async () => {
+      const { google, workspace } = await launch();
+      await google.addClip(clip, speech.words);
+      setOnline(false);
+      await queueOf(workspace).enqueue((await withClip(workspace)).id);
+      await until(() => BackgroundService.start.mock.calls.length);
+      await setAppState('background');
+      // Swiping the app away destroys its activity.
+      screen.unmount();
+      render(<View />);
+      await queueOf(workspace).drain();
+      await setImmediate();
+      expect(BackgroundService.stop).not.toHaveBeenCalled();
+
+      setOnline(true);
+      await until(() => BackgroundService.stop.mock.calls.length);
+      expect([BackgroundService.start.mock.calls.length, notified()]).toEqual([1, true]);
+    },
+  );
 
   test("the system's background task finishes the queue with no screen", async () => {
     const { google, workspace } = await signIn();

@@ -5,6 +5,7 @@ import { basename, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
 import { runInThisContext } from 'node:vm';
+import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { AppState, BackHandler, DeviceEventEmitter, Modal } from 'react-native';
@@ -57,6 +58,12 @@ export function setAppState(state) {
   return act(async () => [...stateListeners].forEach((listener) => listener(state)));
 }
 
+const networkListeners = new Set();
+NetInfo.addEventListener.mockImplementation((listener) => networkListeners.add(listener));
+// The library forgets its listeners whenever it is configured.
+NetInfo.configure.mockImplementation(() => networkListeners.clear());
+export const setOnline = (isConnected) => networkListeners.forEach((listener) => listener({ isConnected }));
+
 /** React's and the libraries' complaints, and the failures that the app logs. */
 const complaints = [];
 for (const level of ['error', 'warn']) {
@@ -68,6 +75,7 @@ beforeAll(loadSkia);
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 afterEach(async () => {
   await deviceAccounts().signOut();
+  setOnline(true);
   toasts.set([]);
   showDialog(null);
   expect([...uiThreadFaults.splice(0), ...new Set(complaints.splice(0))]).toEqual([]);

@@ -43,7 +43,6 @@ jest.mock('expo-audio', () => ({
   useAudioPlayer: () => ({ play() {}, pause() {}, seekTo: async () => {} }),
   useAudioPlayerStatus: () => ({ playing: false, currentTime: 0, duration: 0 }),
 }));
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
 jest.mock('expo-asset', () => ({
   Asset: {

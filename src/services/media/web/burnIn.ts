@@ -1,5 +1,5 @@
 import { EncodedPacketSink, type Input, IsobmffInputFormat, VideoSampleSink } from 'mediabunny';
-import { planSprites } from '@/rendering/sprites';
+import { measureCaptions, planSprites, type SpritePlan } from '@/rendering/sprites';
 import { AppError, throwIfCancelled } from '@/utils/errors';
 import { AUDIO_BITS_PER_SECOND, type OutputPlan, planOutput } from '../outputPlan';
 import type { BurnJob, EncodedVideo } from '../types';
@@ -44,13 +44,12 @@ const isShown = ({ timestamp, duration }: { timestamp: number; duration: number 
 
 /** One decoder, caption painter and encoder, which turn stretches of the source into packets. */
 function openLane(
-  job: BurnJob,
+  sprites: SpritePlan,
   source: Source,
   plan: OutputPlan,
   config: VideoEncoderConfig,
   signal: AbortSignal,
 ) {
-  const sprites = planSprites(job.renderer, job.captions, plan.picture);
   const encoder = openEncoder(config, signal);
   const picture = createPicture(plan);
   const fill = uprightInto(picture, plan.picture);
@@ -111,12 +110,16 @@ export const burnIn = (job: BurnJob): Promise<EncodedVideo> =>
     const source = await readSource(input, blob);
     const { start, videoEnd: end, info } = source;
     const plan = planOutput(info, job.shrink);
+    const reaches = await measureCaptions(job.renderer, job.captions, plan.picture, job.signal);
+    const openSprites = () => planSprites(job.renderer, job.captions, plan.picture, reaches);
     const { keyTimes, packets, shown } = await indexFrames(source);
     await refuseCutShort(input, blob, source);
     const buffer = Math.ceil((LANE_BUFFER_BYTES * 8 * info.frameRate) / plan.bitsPerSecond);
 
     async function* encode(config: VideoEncoderConfig, laneCount: number, signal: AbortSignal) {
-      const lanes = Array.from({ length: laneCount }, () => openLane(job, source, plan, config, signal));
+      const lanes = Array.from({ length: laneCount }, () =>
+        openLane(openSprites(), source, plan, config, signal),
+      );
       let frames = 0;
       const onFrame = () => job.onProgress?.(Math.min(1, ++frames / shown));
       try {
