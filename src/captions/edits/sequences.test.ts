@@ -45,7 +45,12 @@ const EDITS = {
   remove: [1, (c, o) => edit.deleteSegment(c, o.segment.id)],
   align: [1, (c, o) => edit.retimeWords(c, o.segment.id, [o.word], [{ ...o.word, ...moved(o) }])],
   shift: [Infinity, (c, o) => edit.shiftAll(c, o.a, o.durationMs)],
-  replace: [Infinity, (c, o) => edit.replaceAll(c, { text: o.word.text, wholeWords: true }, o.text)],
+  // එක is also found as the ending of videoඑක, whose letters would then rightly change.
+  replace: [
+    Infinity,
+    (c, o) =>
+      o.word.text === 'එක' ? c : edit.replaceAll(c, { text: o.word.text, wholeWords: true }, o.text),
+  ],
   regroup: [Infinity, (c, o) => edit.regroup(c, o.n % 5 || null, o.durationMs)],
   passage: [
     Infinity,

@@ -5,12 +5,14 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button, Screen } from '@/components';
 import { SaveNotice, UndoButtons } from '@/components/SessionControls';
 import { colors, radii, space } from '@/constants/theme';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { type OpenProject, useCaptionSession } from '@/hooks/useCaptionSession';
 import { usePlayback } from '@/hooks/usePlayback';
 import { useStore } from '@/hooks/useStore';
 import { useWide } from '@/hooks/useWide';
 import type { ScreenProps } from '@/navigation/routes';
 import { UnopenedProject } from '@/screens/Home/UnopenedProject';
+import { readAudioOf } from '@/services/projects/audio';
 import { clamp } from '@/utils/numbers';
 import { createEditor, EditorContext, useEditor } from './editor';
 import { ToolBar, ToolPanel } from './panels/ToolPanel';
@@ -37,7 +39,11 @@ function Workbench({ opened, onExport }: { opened: OpenProject; onExport: () => 
   const { t } = useTranslation();
   const wide = useWide();
   const playback = usePlayback(opened.video, opened.project.video);
-  const editor = useMemo(() => createEditor(opened, playback), [opened, playback]);
+  const workspace = useWorkspace();
+  const editor = useMemo(
+    () => createEditor(opened, playback, readAudioOf(workspace, opened.project)),
+    [workspace, opened, playback],
+  );
   useEffect(() => editor.follow(), [editor]);
   useShortcuts(editor);
 

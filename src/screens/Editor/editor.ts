@@ -5,6 +5,7 @@ import {
   firstEndingAfter,
   type Look,
   lookOf,
+  type ReadAudio,
   type Segment,
   type Span,
   type Word,
@@ -13,6 +14,7 @@ import type { SafeZoneName } from '@/captions/placement';
 import type { OpenProject } from '@/hooks/useCaptionSession';
 import type { Playback } from '@/hooks/usePlayback';
 import { useStore } from '@/hooks/useStore';
+import { createWaveform } from '@/services/projects/waveform';
 import { createStore } from '@/utils/store';
 
 export const TOOLS = ['text', 'timing', 'style', 'position', 'box'] as const;
@@ -44,7 +46,7 @@ function stillSelected({ segments }: Captions, held: Selection): Selection | nul
 const middleOf = ({ startMs, endMs }: Span) => Math.floor((startMs + endMs) / 2);
 
 /** The editor's state and commands, outside React so that each part follows only what it shows. */
-export function createEditor({ project, session }: OpenProject, playback: Playback) {
+export function createEditor({ project, session }: OpenProject, playback: Playback, readAudio: ReadAudio) {
   const captions = () => session.get().captions;
   const selection = createStore(selectionAt(captions(), playback.restingMs.get()));
   const scope = createStore<'all' | 'one'>('all');
@@ -81,6 +83,7 @@ export function createEditor({ project, session }: OpenProject, playback: Playba
     session,
     playback,
     durationMs: project.video.durationMs,
+    waveform: project.video.hasAudio ? createWaveform(readAudio, project.video.durationMs) : undefined,
     selection,
     scope,
     tool: createStore<Tool>('style'),

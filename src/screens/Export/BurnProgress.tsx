@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, ProgressBar, Row } from '@/components';
-import { space } from '@/constants/theme';
+import { CircularProgress } from 'react-native-circular-progress';
+import { AppText, Row } from '@/components';
+import { colors, space } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useStore } from '@/hooks/useStore';
 import { exportsOf } from '@/services/exports/exports';
@@ -21,19 +22,38 @@ export function BurnProgress({ projectId }: { projectId: string }) {
     return t('exports.secondsLeft', { n: seconds > 10 ? 5 * Math.ceil(seconds / 5) : seconds });
   }
 
+  const percent = Math.floor((running?.share ?? 0) * 100);
   return (
-    <View style={styles.progress}>
-      <Row>
-        <AppText variant="small" color="textSoft" style={styles.status}>
-          {status()}
-        </AppText>
-        {running && (
-          <AppText variant="smallStrong">{t('exports.percent', { percent: Math.floor(running.share * 100) })}</AppText>
-        )}
-      </Row>
-      <ProgressBar share={running?.share ?? 0} label={t('exports.working')} />
-    </View>
+    <Row gap={space.md}>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('exports.working')}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+      >
+        <CircularProgress
+          size={56}
+          width={6}
+          fill={percent}
+          rotation={0}
+          lineCap="round"
+          tintColor={colors.accent}
+          backgroundColor={colors.cardBorder}
+        >
+          {() => (
+            <AppText variant="tiny" maxFontSizeMultiplier={1.2}>
+              {t('exports.percent', { percent })}
+            </AppText>
+          )}
+        </CircularProgress>
+      </View>
+      <AppText variant="small" color="textSoft" style={styles.status}>
+        {status()}
+      </AppText>
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({ progress: { gap: space.sm }, status: { flex: 1 } });
+const styles = StyleSheet.create({ status: { flex: 1 } });

@@ -7,7 +7,7 @@ export function watchIncomingVideos(onVideos: (files: PickedFile[]) => void): ()
   const onDrop = (event: DragEvent) => {
     if (!carriesFiles(event)) return;
     event.preventDefault();
-    const files = [...(event.dataTransfer?.files ?? [])];
+    const files = Array.from(event.dataTransfer?.files ?? []);
     onVideos(
       files.map((blob) => ({ uri: URL.createObjectURL(blob), blob, name: blob.name, sizeBytes: blob.size })),
     );

@@ -10,7 +10,6 @@ const failureSchema = z.object({
   /** The job starts again by itself when the key is changed. */
   keyInvalid: z.boolean(),
 });
-export type Failure = z.infer<typeof failureSchema>;
 
 const base = z.object({
   id: z.string(),
@@ -57,7 +56,6 @@ const jobSchema = z.discriminatedUnion('state', [
 export type Job = z.infer<typeof jobSchema>;
 export type JobIn<State extends Job['state']> = Extract<Job, { state: State }>;
 export type ActiveJob = JobIn<'waiting' | 'running'>;
-export type EndedJob = Exclude<Job, ActiveJob>;
 export type Pause = NonNullable<JobIn<'waiting'>['pause']>;
 
 export const jobRecordsOf = perWorkspace((workspace) =>

@@ -4,12 +4,17 @@ import type { DocumentRequest, PickedDocument, PickedPhoto } from './types';
 
 /** Opens the browser's file dialog. Empty when the user backs out. */
 export function chooseFiles(accept: string, multiple = false): Promise<File[]> {
-  const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true, accept, multiple });
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    hidden: true,
+    accept,
+    multiple,
+  });
   // Safari drops the events of an input that is not in the page.
   document.body.append(input);
   return new Promise((resolve) => {
     input.onchange = input.oncancel = () => {
-      resolve([...(input.files ?? [])]);
+      resolve(Array.from(input.files ?? []));
       input.remove();
     };
     input.click();
@@ -37,7 +42,15 @@ export async function pickPhoto(): Promise<PickedPhoto | null> {
     const size = { width: image.naturalWidth, height: image.naturalHeight };
     checkPhoto(size);
     const bytes = new Uint8Array(await file.arrayBuffer());
-    return { ...size, bytes, uri: image.src, blob: file, name: file.name, mimeType: file.type, sizeBytes: file.size };
+    return {
+      ...size,
+      bytes,
+      uri: image.src,
+      blob: file,
+      name: file.name,
+      mimeType: file.type,
+      sizeBytes: file.size,
+    };
   } catch (error) {
     URL.revokeObjectURL(image.src);
     throw error;

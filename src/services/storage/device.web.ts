@@ -125,5 +125,5 @@ export const openStorage = (scope: string): Storage => ({
   records: browserRecords(scope),
   files: browserFiles(scope),
   secrets: browserSecrets(scope),
-  withLock: (name, work) => navigator.locks.request(`studio/${scope}/${name}`, work),
+  withLock: async (name, work) => await navigator.locks.request(`studio/${scope}/${name}`, work),
 });

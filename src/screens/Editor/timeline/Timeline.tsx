@@ -7,10 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { Word } from '@/captions/model';
 import { IconButton } from '@/components';
 import { colors, tint } from '@/constants/theme';
-import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useStore } from '@/hooks/useStore';
-import { readAudioOf } from '@/services/projects/audio';
-import { createWaveform } from '@/services/projects/waveform';
 import { type Editor, useEditor } from '../editor';
 import { SelectedWord } from './SelectedWord';
 import { WAVE_HEIGHT, WaveTile } from './WaveTile';
@@ -43,15 +40,10 @@ function createGestures({ playback, zoom, goTo }: Editor) {
 
 /** The track slides under a fixed playhead. Only the pages around it exist, whatever the video's length. */
 function Track({ width, gestures }: { width: number; gestures: ReturnType<typeof createGestures> }) {
-  const workspace = useWorkspace();
-  const { project, playback, durationMs, zoom } = useEditor();
+  const { waveform, playback, durationMs, zoom } = useEditor();
   const { timeMs } = playback;
   const scale = useStore(zoom);
   const pageMs = width / scale;
-  const waveform = useMemo(
-    () => createWaveform(readAudioOf(workspace, project), durationMs),
-    [workspace, project, durationMs],
-  );
 
   const [nearMs, setNearMs] = useState(playback.restingMs.get);
   useAnimatedReaction(
@@ -67,13 +59,7 @@ function Track({ width, gestures }: { width: number; gestures: ReturnType<typeof
   return (
     <Animated.View style={[styles.track, { width: durationMs * scale }, slide]}>
       {pages.map((each) => (
-        <WaveTile
-          key={each}
-          waveform={project.video.hasAudio ? waveform : undefined}
-          startMs={each * pageMs}
-          width={width}
-          scale={scale}
-        />
+        <WaveTile key={each} waveform={waveform} startMs={each * pageMs} width={width} scale={scale} />
       ))}
       <View style={styles.words}>
         <WordChips

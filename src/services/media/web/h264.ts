@@ -125,4 +125,3 @@ export function openEncoder(config: VideoEncoderConfig, signal: AbortSignal) {
     },
   };
 }
-export type Encoder = ReturnType<typeof openEncoder>;
