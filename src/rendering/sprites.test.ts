@@ -4,7 +4,6 @@ import { STYLE_PRESETS } from '@/captions/styles/presets';
 import { splitUnits } from '@/captions/units';
 import { hourOfCaptions } from '@/captions/testing/captions';
 import { loadNodeRenderer } from '../../tools/skia/nodeRenderer';
-import { disposeLayout } from './draw';
 import { createLayoutCache } from './layoutCache';
 import { previewWindow } from './previewWindow';
 import { createSkiaRaster } from './skiaRaster';
