@@ -32,18 +32,31 @@ export type LanguageMode = z.infer<typeof languageModeSchema>;
 const ms = z.int().nonnegative();
 const share = z.number().min(0).max(1);
 
-const wordSchema = z.object({
-  id: z.string(),
-  text: z.string().min(1),
-  startMs: ms,
-  endMs: ms,
-  script: z.enum(['sinhala', 'latin']),
-  unsure: z.boolean().optional(),
-  loudnessDb: z.number().optional(),
+export interface Word extends TimedWord {
+  id: string;
+  script: 'sinhala' | 'latin';
   /** The user or an imported file ends the line after this word. */
-  breakAfter: z.boolean().optional(),
-});
-export type Word = z.infer<typeof wordSchema>;
+  breakAfter?: boolean;
+}
+
+const isMs = (value: unknown) => Number.isSafeInteger(value) && (value as number) >= 0;
+const isOptional = (value: unknown, type: string) => value === undefined || typeof value === type;
+
+/** Checked by hand: an hour holds 10,000 words, and a schema for each would be felt whenever it is opened. */
+const isWord = (word: Partial<Record<keyof Word, unknown>> | null) =>
+  typeof word?.id === 'string' &&
+  typeof word.text === 'string' &&
+  word.text !== '' &&
+  isMs(word.startMs) &&
+  isMs(word.endMs) &&
+  (word.script === 'sinhala' || word.script === 'latin') &&
+  isOptional(word.unsure, 'boolean') &&
+  isOptional(word.loudnessDb, 'number') &&
+  isOptional(word.breakAfter, 'boolean');
+
+const wordsSchema = z.custom<Word[]>(
+  (words) => Array.isArray(words) && words.length > 0 && words.every(isWord),
+);
 
 const lookSchema = z.object({
   style: captionStyleSchema,
@@ -61,7 +74,7 @@ const segmentSchema = z.object({
   startMs: ms,
   endMs: ms,
   /** The truth about the segment's text. */
-  words: z.array(wordSchema).min(1),
+  words: wordsSchema,
   /** The parts of the project's look that this caption overrides. */
   look: lookSchema.partial().optional(),
 });

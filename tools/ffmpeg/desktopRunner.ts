@@ -16,7 +16,9 @@ export const programPath = (program: Program, folder = process.env.FFMPEG_DIR ??
   join(folder, program);
 
 function start(path: string, program: Program, args: string[], onProgress: (writtenMs: number) => void): Run {
-  const child = spawn(path, program === 'ffmpeg' ? ['-progress', 'pipe:1', ...args] : args);
+  // With one arena for each thread, glibc holds on to tens of megabytes of freed frames.
+  const env = { MALLOC_ARENA_MAX: '1', ...process.env };
+  const child = spawn(path, program === 'ffmpeg' ? ['-progress', 'pipe:1', ...args] : args, { env });
   let log = '';
   child.stderr.setEncoding('utf8').on('data', (text: string) => (log = (log + text).slice(-LOG_CHARACTERS)));
   createInterface(child.stdout).on('line', (line) => {

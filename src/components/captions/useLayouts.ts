@@ -1,9 +1,13 @@
 import type { SkPicture } from '@shopify/react-native-skia';
 import { useCallback, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import { createLayoutCache, type LayoutRequest } from '@/rendering/layoutCache';
 import type { CaptionLayout, CaptionRenderer } from '@/rendering/types';
+
+/** A browser has one thread, where scheduling would only cost a frame. */
+const onDrawingThread = Platform.OS === 'web' ? (work: () => void) => work() : scheduleOnUI;
 
 /** Layouts that are made on the JavaScript thread and drawn on the UI thread. */
 export function useLayouts() {
@@ -14,7 +18,7 @@ export function useLayouts() {
   // The swap and the disposal are one step on the drawing thread, so a freed picture is never drawn.
   const swap = useCallback(
     (layouts: CaptionLayout[], retired: SkPicture[]) =>
-      scheduleOnUI(() => {
+      onDrawingThread(() => {
         'worklet';
         staged.set({ version: staged.get().version + 1, layouts });
         for (const picture of retired) picture.dispose();

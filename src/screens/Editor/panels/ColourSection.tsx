@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import tinycolor from 'tinycolor2';
 import type { CaptionStyle } from '@/captions/styles/schema';
 import { Chip, ChipGroup } from '@/components';
+import { useEditor, useLook } from '../editor';
 import { LookSlider, Strip } from './controls';
 import { Swatches } from './Swatches';
 import { useStyling } from './useStyling';
@@ -90,9 +91,18 @@ function PartOptions({ part }: { part: PartName }) {
   );
 }
 
+function PartColour({ part }: { part: PartName }) {
+  const { changeLook } = useEditor();
+  const { read, write } = PARTS[part];
+  const choose = useCallback(
+    (color: string | null) => changeLook('style', (style) => ({ ...style, ...write(color, style) })),
+    [changeLook, write],
+  );
+  return <Swatches value={read(useLook('style'))} optional={part !== 'text'} onChange={choose} />;
+}
+
 export function ColourSection() {
   const { t } = useTranslation();
-  const { style, patch } = useStyling();
   const [part, setPart] = useState<PartName>('text');
   return (
     <>
@@ -106,11 +116,7 @@ export function ColourSection() {
           />
         ))}
       </Strip>
-      <Swatches
-        value={PARTS[part].read(style)}
-        optional={part !== 'text'}
-        onChange={(color) => patch(PARTS[part].write(color, style))}
-      />
+      <PartColour part={part} />
       <PartOptions part={part} />
     </>
   );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import tinycolor from 'tinycolor2';
@@ -66,6 +66,25 @@ interface SwatchesProps {
   onChange: (color: string | null) => void;
 }
 
+const Swatch = memo(function Swatch({
+  name,
+  chosen,
+  onChange,
+}: Pick<SwatchesProps, 'onChange'> & { name: keyof typeof PALETTE; chosen: boolean }) {
+  const { t } = useTranslation();
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={chosen}
+      label={t(`editor.colours.names.${name}`)}
+      onPress={() => onChange(PALETTE[name])}
+      style={[styles.swatch, chosen && styles.chosen]}
+    >
+      <View style={[styles.dot, { backgroundColor: PALETTE[name] }]} />
+    </Tappable>
+  );
+});
+
 export function Swatches({ value, optional, onChange }: SwatchesProps) {
   const { t } = useTranslation();
   const [typing, setTyping] = useState(false);
@@ -78,16 +97,7 @@ export function Swatches({ value, optional, onChange }: SwatchesProps) {
           <Chip label={t('editor.style.none')} selected={value === null} onPress={() => onChange(null)} />
         )}
         {(Object.keys(PALETTE) as (keyof typeof PALETTE)[]).map((name) => (
-          <Tappable
-            key={name}
-            role="radio"
-            aria-checked={PALETTE[name] === opaque}
-            label={t(`editor.colours.names.${name}`)}
-            onPress={() => onChange(PALETTE[name])}
-            style={[styles.swatch, PALETTE[name] === opaque && styles.chosen]}
-          >
-            <View style={[styles.dot, { backgroundColor: PALETTE[name] }]} />
-          </Tappable>
+          <Swatch key={name} name={name} chosen={PALETTE[name] === opaque} onChange={onChange} />
         ))}
         <Chip
           icon="color-fill"

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addSegment, deleteSegment, freeSpanFrom, mergeWithNext, splitSegment } from '@/captions/edits';
 import { AppText, Chip } from '@/components';
@@ -9,12 +10,14 @@ import { AppError } from '@/utils/errors';
 import { useEditor } from '../editor';
 import { Strip } from './controls';
 
-export function TextPanel() {
+/** These follow only where the selection is, so that typing does not render them. */
+const Actions = memo(function Actions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { session, selection, playback, project, durationMs } = useEditor();
-  const selected = useStore(selection);
-  const lastId = useStore(session, ({ captions }) => captions.segments.at(-1)?.id);
+  const id = useStore(selection, (selected) => selected?.segment.id);
+  const index = useStore(selection, (selected) => selected?.segment.words.indexOf(selected.word) ?? 0);
+  const isLast = useStore(session, ({ captions }) => captions.segments.at(-1)?.id === id);
 
   const add = useAction(() => {
     const span = freeSpanFrom(session.get().captions, Math.round(playback.timeMs.get()), durationMs);
@@ -23,54 +26,54 @@ export function TextPanel() {
     playback.seek(span.startMs);
   });
 
-  const always = (
-    <>
+  return (
+    <Strip>
+      {id && (
+        <>
+          <Chip
+            icon="cut"
+            label={t('editor.text.split')}
+            disabled={index === 0}
+            onPress={() => session.edit((captions) => splitSegment(captions, id, index))}
+          />
+          <Chip
+            icon="git-merge"
+            label={t('editor.text.merge')}
+            disabled={isLast}
+            onPress={() => session.edit((captions) => mergeWithNext(captions, id))}
+          />
+          <Chip
+            icon="trash"
+            tone="danger"
+            label={t('common.delete')}
+            onPress={() => session.edit((captions) => deleteSegment(captions, id))}
+          />
+        </>
+      )}
       <Chip icon="add" label={t('editor.text.add')} onPress={add.run} />
       <Chip
         icon="document-text"
         label={t('editor.text.transcript')}
         onPress={() => navigation.navigate('Transcript', { projectId: project.id }, { pop: true })}
       />
-    </>
+    </Strip>
   );
+});
 
-  if (!selected) {
-    return (
-      <>
+export function TextPanel() {
+  const { t } = useTranslation();
+  const { session, selection } = useEditor();
+  const segment = useStore(selection, (selected) => selected?.segment);
+  return (
+    <>
+      {segment ? (
+        <SegmentTextField session={session} segment={segment} />
+      ) : (
         <AppText variant="small" color="textSoft">
           {t('editor.noCaptionHere')}
         </AppText>
-        <Strip>{always}</Strip>
-      </>
-    );
-  }
-
-  const { segment, word } = selected;
-  const index = segment.words.indexOf(word);
-  return (
-    <>
-      <SegmentTextField key={segment.id} session={session} segment={segment} />
-      <Strip>
-        <Chip
-          icon="cut"
-          label={t('editor.text.split')}
-          disabled={index === 0}
-          onPress={() => session.edit((captions) => splitSegment(captions, segment.id, index))}
-        />
-        <Chip
-          icon="git-merge"
-          label={t('editor.text.merge')}
-          disabled={segment.id === lastId}
-          onPress={() => session.edit((captions) => mergeWithNext(captions, segment.id))}
-        />
-        <Chip
-          icon="trash"
-          tone="danger"
-          label={t('common.delete')}
-          onPress={() => session.edit((captions) => deleteSegment(captions, segment.id))}
-        />
-        {always}
-      </Strip>
+      )}
+      <Actions />
     </>
   );
 }

@@ -9,16 +9,29 @@ import { useEditor } from '../editor';
 const NUDGE_MS = 20;
 const SHIFT_MS = 100;
 
-function EdgeNudger({ edge }: { edge: 'start' | 'end' }) {
+type Edge = 'start' | 'end';
+
+/** Alone in following the word's times, so that a drag renders nothing else here. */
+function EdgeTime({ edge }: { edge: Edge }) {
+  const atMs = useStore(useEditor().selection, (selected) => selected?.word[`${edge}Ms`] ?? 0);
+  return (
+    <AppText testID={`word-${edge}`} variant="label" center maxFontSizeMultiplier={1.1}>
+      {formatTime(atMs)}
+    </AppText>
+  );
+}
+
+function EdgeNudger({ edge }: { edge: Edge }) {
   const { t } = useTranslation();
   const { session, selection, durationMs } = useEditor();
-  const selected = useStore(selection);
-  if (!selected) return null;
-  const { segment, word } = selected;
-  const atMs = edge === 'start' ? word.startMs : word.endMs;
+  if (!useStore(selection, (selected) => selected !== null)) return null;
   const name = t(`editor.timing.${edge}`);
-  const nudge = (byMs: number) => () =>
-    session.edit((captions) => moveWordEdge(captions, segment.id, word.id, edge, atMs + byMs, durationMs));
+  const nudge = (byMs: number) => () => {
+    const { segment, word } = selection.get()!;
+    session.edit((captions) =>
+      moveWordEdge(captions, segment.id, word.id, edge, word[`${edge}Ms`] + byMs, durationMs),
+    );
+  };
   return (
     <Row gap={0} style={styles.fill}>
       <IconButton
@@ -31,9 +44,7 @@ function EdgeNudger({ edge }: { edge: 'start' | 'end' }) {
         <AppText variant="tiny" color="textMuted" center maxFontSizeMultiplier={1.1}>
           {name}
         </AppText>
-        <AppText testID={`word-${edge}`} variant="label" center maxFontSizeMultiplier={1.1}>
-          {formatTime(atMs)}
-        </AppText>
+        <EdgeTime edge={edge} />
       </View>
       <IconButton filled icon="add" label={t('editor.timing.later', { name })} onPress={nudge(NUDGE_MS)} />
     </Row>
@@ -43,7 +54,7 @@ function EdgeNudger({ edge }: { edge: 'start' | 'end' }) {
 function WordRow() {
   const { t } = useTranslation();
   const { selection, playback, stepWord } = useEditor();
-  const word = useStore(selection, (selected) => selected?.word);
+  const word = useStore(selection, (selected) => selected?.word.text);
   return (
     <Row>
       <IconButton icon="chevron-back" label={t('editor.timing.previousWord')} onPress={() => stepWord(-1)} />
@@ -51,8 +62,8 @@ function WordRow() {
         {word ? (
           <Chip
             icon="volume-high"
-            label={t('editor.timing.hear', { word: word.text })}
-            onPress={() => playback.playSpan(word)}
+            label={t('editor.timing.hear', { word })}
+            onPress={() => playback.playSpan(selection.get()!.word)}
           />
         ) : (
           <AppText variant="small" color="textSoft" center>

@@ -15,8 +15,9 @@ export interface Encoded {
 }
 
 const QUEUED_FRAMES = 3;
-/** High, Main and Constrained Baseline. */
-const PROFILES = ['6400', '4d00', '42e0'];
+const [HIGH, MAIN, BASELINE] = ['6400', '4d00', '42e0'];
+/** Chromium's software encoder gives the same picture in Constrained Baseline, a tenth faster. */
+const PROFILES = { 'prefer-hardware': [HIGH, MAIN, BASELINE], 'prefer-software': [BASELINE, MAIN, HIGH] };
 /** H.264's levels, with the most 16×16 blocks that each allows in a frame and in a second. */
 const LEVELS = [
   { id: 31, perFrame: 3600, perSecond: 108_000 },
@@ -34,7 +35,7 @@ export async function findEncoder(
 ): Promise<VideoEncoderConfig | undefined> {
   const blocks = Math.ceil(width / 16) * Math.ceil(height / 16);
   const level = LEVELS.find((each) => blocks <= each.perFrame && blocks * frameRate <= each.perSecond);
-  for (const profile of PROFILES) {
+  for (const profile of PROFILES[hardwareAcceleration]) {
     const config: VideoEncoderConfig = {
       codec: `avc1.${profile}${(level?.id ?? LEVEL_8K).toString(16)}`,
       width,
