@@ -1,5 +1,4 @@
 import account from './account.json';
-import alignment from './alignment.json';
 import common from './common.json';
 import editor from './editor.json';
 import exportMessages from './exports.json';
@@ -18,7 +17,6 @@ import transcription from './transcription.json';
 
 export const en = {
   account,
-  alignment,
   common,
   editor,
   exports: exportMessages,
