@@ -39,7 +39,7 @@ const hardware = (name: string, settings: string[]): Encoder[] =>
 /** The fastest preset, plus the few tools that save the most bits for their time. Looking further ahead costs memory. */
 const X264_TOOLS = [
   'cabac=1:deblock=0,0:8x8dct=1:partitions=i8x8:subme=1',
-  'mbtree=1:rc-lookahead=5:sync-lookahead=0:aq-mode=1:aq-strength=0.75',
+  'mbtree=1:rc-lookahead=5:sync-lookahead=2:aq-mode=1:aq-strength=0.75',
 ].join(':');
 
 const x264: Encoder = {
@@ -47,7 +47,7 @@ const x264: Encoder = {
   name: 'libx264',
   keyFrameSeconds: 8,
   settings: (plan) => [
-    ...['-preset', 'ultrafast', '-crf', '21.2', '-x264-params', X264_TOOLS],
+    ...['-preset', 'ultrafast', '-crf', '20.9', '-x264-params', X264_TOOLS],
     ...(plan.capped ? ceiling(plan.bitsPerSecond) : []),
   ],
 };

@@ -18,7 +18,7 @@ export interface Sprites {
 /** The probe options stop FFmpeg from waiting for several sprites before it starts. */
 export const SPRITE_INPUT_ARGS = [
   ...['-f', 'ivf', '-c:v', 'rawvideo', '-probesize', '32', '-fpsprobesize', '0'],
-  ...['-thread_queue_size', '3', '-i', INPUT_PIPE],
+  ...['-thread_queue_size', '8', '-i', INPUT_PIPE],
 ];
 
 function fileHeader({ width, height }: Size): Uint8Array {
