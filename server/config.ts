@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { z } from 'zod';
 import { LOCAL_CLIENT_ID } from '../contract/api';
+import { parseVariables } from './variables';
 
 export const GOOGLE_ISSUER = 'https://accounts.google.com';
 
@@ -28,15 +29,10 @@ const envSchema = z.object({
 
 /** Reads the settings, and refuses those that would let strangers sign in as anyone. */
 export function readConfig(variables: Record<string, string | undefined>) {
-  const parsed = envSchema.safeParse(
+  const env = parseVariables(
+    envSchema,
     Object.fromEntries(Object.entries(variables).filter(([, value]) => value)),
   );
-  if (!parsed.success) {
-    throw new Error(
-      parsed.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`).join('; '),
-    );
-  }
-  const env = parsed.data;
   const issuer = new URL(env.GOOGLE_ISSUER);
 
   if (env.DEVELOPMENT && !isLoopback(env.HOST)) {

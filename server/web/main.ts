@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { z } from 'zod';
 import { runCommand } from '../errors';
+import { parseVariables } from '../variables';
 import { createWebServer } from './webServer';
 
 const envSchema = z.object({
@@ -12,9 +13,7 @@ const envSchema = z.object({
 
 /** Serves the built page, which lies in `web/` beside this file's bundle. */
 runCommand(async () => {
-  const { data: env, error } = envSchema.safeParse(process.env);
-  if (!env)
-    throw new Error(error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`).join('; '));
+  const env = parseVariables(envSchema, process.env);
   const server = await createWebServer(join(__dirname, 'web'), {
     apiUrl: env.API_URL,
     googleWebClientId: env.GOOGLE_WEB_CLIENT_ID,
