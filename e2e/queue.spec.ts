@@ -87,3 +87,9 @@ test('a job goes on in the other tab when its own is closed', async ({ page }) =
   await page.close();
   await expect(jobCard(tab, 'ant')).toContainText('Ready');
 });
+
+test('no video is lost while the page opens other windows', async ({ page }) => {
+  await queue(page, ['ant', 'bee', 'cat', 'dog'], [], { pro: true });
+  for (let i = 0; i < 20; i++) await page.evaluate(() => window.open('/settings.json').close());
+  await expect(page.getByTestId('job').filter({ hasText: 'Ready' })).toHaveCount(4);
+});

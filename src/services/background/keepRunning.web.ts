@@ -1,3 +1,4 @@
+import { withTabLock } from '../storage/tabLock';
 import { shareService } from './shareService';
 
 let release: (() => void) | undefined;
@@ -6,7 +7,7 @@ let release: (() => void) | undefined;
 export const keepRunning = shareService({
   async start() {
     const held = new Promise<void>((resolve) => (release = resolve));
-    void navigator.locks.request('studio/working', { mode: 'shared' }, () => held);
+    void withTabLock('working', 'shared', () => held);
   },
   stop: async () => release?.(),
 });

@@ -1,5 +1,7 @@
 import { createStore, del, delMany, get, promisifyRequest, set, type UseStore } from 'idb-keyval';
+import { createMutex, type WithLock } from '@/utils/mutex';
 import { sum } from '@/utils/numbers';
+import { withTabLock } from './tabLock';
 import type { FileStore, KeyValues, Secrets, Storage } from './types';
 import { explainingFailure } from './writeFailure';
 
@@ -121,9 +123,15 @@ function browserSecrets(scope: string): Secrets {
   };
 }
 
+/** A tab's own calls line up first, so that one which has to ask again keeps its place. */
+function browserLocks(scope: string): WithLock {
+  const inTurn = createMutex();
+  return (name, work) => inTurn(name, () => withTabLock(`${scope}/${name}`, 'exclusive', work));
+}
+
 export const openStorage = (scope: string): Storage => ({
   records: browserRecords(scope),
   files: browserFiles(scope),
   secrets: browserSecrets(scope),
-  withLock: async (name, work) => await navigator.locks.request(`studio/${scope}/${name}`, work),
+  withLock: browserLocks(scope),
 });
