@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { rmSync, statSync, writeFileSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { pathToFileURL } from 'node:url';
@@ -44,7 +44,7 @@ function start(path: string, program: Program, args: string[], onProgress: (writ
 }
 
 export const desktopRunner = (scratchFolder = tmpdir(), programFolder?: string): FFmpegRunner => ({
-  encoders: ENCODERS.desktop,
+  encoders: ENCODERS.desktop(availableParallelism()),
   start: (program, args, onProgress) => start(programPath(program, programFolder), program, args, onProgress),
   scratch(extension) {
     const path = join(scratchFolder, `.captions-${randomUUID()}.${extension}`);

@@ -16,7 +16,7 @@ let source;
 beforeAll(() => void (source = clip()));
 
 /** A desktop runner whose encodes go through `intercept(args, start, attempt)`. */
-function rigged(intercept, encoders = ENCODERS.desktop) {
+function rigged(intercept, encoders = desktopRunner().encoders) {
   const folder = scratchFolder();
   const real = desktopRunner(folder);
   let attempt = 0;
@@ -151,7 +151,7 @@ test('progress only rises, whatever times FFmpeg reports, and reaches 1 once the
   };
   const shares = [];
   await burn(source, undefined, {
-    runner: { ...real, start, encoders: ENCODERS.desktop.slice(-1) },
+    runner: { ...real, start, encoders: desktopRunner().encoders.slice(-1) },
     onProgress: (share) => shares.push(share),
   });
   expect(shares).toEqual([0.49, 0.98, 1]);

@@ -42,15 +42,16 @@ const X264_TOOLS = [
   'mbtree=1:rc-lookahead=5:sync-lookahead=2:aq-mode=1:aq-strength=0.75',
 ].join(':');
 
-const x264: Encoder = {
+/** Left alone, x264 runs half as many threads again as there are cores. Each holds frames, and none is faster. */
+const x264 = (cores: number): Encoder => ({
   ...H264,
   name: 'libx264',
   keyFrameSeconds: 8,
   settings: (plan) => [
-    ...['-preset', 'ultrafast', '-crf', '20.9', '-x264-params', X264_TOOLS],
+    ...['-preset', 'ultrafast', '-crf', '20.9', '-x264-params', `${X264_TOOLS}:threads=${cores}`],
     ...(plan.capped ? ceiling(plan.bitsPerSecond) : []),
   ],
-};
+});
 
 const openH264: Encoder = { ...H264, name: 'libopenh264', settings: bitRate };
 
@@ -68,5 +69,5 @@ const lastResort: Encoder = {
 export const ENCODERS = {
   android: [...hardware('h264_mediacodec', ['-bitrate_mode', 'vbr']), lastResort],
   ios: [...hardware('h264_videotoolbox', ['-profile:v', 'high', '-allow_sw', '1']), lastResort],
-  desktop: [x264, openH264, lastResort],
-} satisfies Record<string, Encoder[]>;
+  desktop: (cores: number) => [x264(cores), openH264, lastResort],
+};

@@ -12,7 +12,6 @@ import { localFile } from '../../../../tools/ffmpeg/desktopMedia';
 import { desktopRunner } from '../../../../tools/ffmpeg/desktopRunner';
 import { bundledFontPath, loadNodeGraphics } from '../../../../tools/skia/nodeRenderer';
 import { pathOf } from './args';
-import { ENCODERS } from './encoders';
 import { createFFmpegEngine } from './engine';
 
 const FRAME = { width: 320, height: 400 };
@@ -61,7 +60,7 @@ beforeAll(async () => {
   );
 
   // Nearly lossless, so that a difference from the preview is ours and not the encoder's.
-  const encoders = [{ ...ENCODERS.desktop.at(-1), settings: () => ['-q:v', '1', '-qmin', '1'] }];
+  const encoders = [{ ...desktopRunner().encoders.at(-1), settings: () => ['-q:v', '1', '-qmin', '1'] }];
   const media = createFFmpegEngine({ ...desktopRunner(scratchFolder()), encoders });
   const video = makeVideo({
     ...FRAME,

@@ -2,7 +2,6 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { frameTimesMs } from '../../../../tests/support/frames';
 import { makeFile, makeVideo, scratchFolder } from '../../../../tests/support/videos';
 import { desktopRunner } from '../../../../tools/ffmpeg/desktopRunner';
-import { ENCODERS } from './encoders';
 import { burn, numberedSprites, readNumbers, timingFaults } from './testing/burns';
 
 const small = (options) =>
@@ -54,7 +53,7 @@ test.each(Object.keys(SOURCES))('every frame keeps its time and shows its own sp
 test('a sprite is drawn once, on the first frame that shows it, and stays to the end', async () => {
   const stepAt = (timeMs) => (timeMs < 67 ? 1 : timeMs < 70 ? 2 : timeMs < 500 ? 3 : 4);
   const sprites = numberedSprites(stepAt);
-  const runner = { ...desktopRunner(scratchFolder()), encoders: ENCODERS.desktop.slice(-1) };
+  const runner = { ...desktopRunner(scratchFolder()), encoders: desktopRunner().encoders.slice(-1) };
   const { path } = await burn(small(), sprites, { runner });
   expect(sprites.drawnAt).toEqual([0, 100, 500]);
   expect(readNumbers(path)).toEqual(frameTimesMs(path).map((timeMs) => stepAt(Math.floor(timeMs))));
