@@ -1,13 +1,17 @@
 import { useEffect } from 'react';
 import { AppState, Platform } from 'react-native';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { warmUpRenderer } from '@/services/fonts/warmUp';
 import { invoicesOf } from '@/services/invoices/invoices';
 import { captionSessionsOf } from '@/services/projects/captionSession';
 import { sweepProjects } from '@/services/projects/upkeep';
 import { scriptSessionsOf } from '@/services/scripts/session';
 import { logFailure } from '@/utils/log';
 
-/** Saves edits when the app is left, and tidies up after a kill. */
+/** By then Home has been drawn. */
+const WARM_UP_AFTER_MS = 700;
+
+/** Saves edits when the app is left, tidies up after a kill, and readies a browser for the editor. */
 export function ProjectsHost() {
   const workspace = useWorkspace();
 
@@ -32,6 +36,13 @@ export function ProjectsHost() {
       leaving.remove();
       removeEventListener('beforeunload', beforeUnload);
     };
+  }, [workspace]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    const warmUp = () => warmUpRenderer(workspace).catch((error) => logFailure('warm up', error));
+    const timer = setTimeout(() => void warmUp(), WARM_UP_AFTER_MS);
+    return () => clearTimeout(timer);
   }, [workspace]);
 
   return null;

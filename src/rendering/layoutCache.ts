@@ -20,7 +20,7 @@ export function createLayoutCache() {
 
   return {
     /**
-     * Past the first `urgent` requests, only layouts that already exist are given.
+     * Past the first `urgent` requests nothing new is laid out, and the layouts given end at the first one missing.
      * The caller disposes of `retired` once it has stopped drawing them.
      */
     keep(renderer: CaptionRenderer, requests: readonly LayoutRequest[], urgent = Infinity) {
@@ -28,15 +28,17 @@ export function createLayoutCache() {
       const reusable = renderer === madeBy ? held : undefined;
       const recorded = new Map(reusable && before);
       const kept = new Map<string, CaptionLayout>();
-      const layouts = requests.flatMap(({ segment, look, frame }, index) => {
+      const found = requests.map(({ segment, look, frame }, index) => {
         const key = JSON.stringify([segment, look, frame.width, frame.height]);
         const known = kept.get(key) ?? reusable?.get(key);
-        if (!known && index >= urgent) return [];
+        if (!known && index >= urgent) return undefined;
         const layout = known ?? renderer.layout(segment, look, frame, recorded);
         for (const [name, picture] of layout.pictures) recorded.set(name, picture);
         kept.set(key, layout);
         return layout;
       });
+      const missing = found.indexOf(undefined);
+      const layouts = (missing < 0 ? found : found.slice(0, missing)) as CaptionLayout[];
       held = kept;
       madeBy = renderer;
       const after = picturesHeld();

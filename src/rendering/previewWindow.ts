@@ -3,7 +3,7 @@ import type { LayoutRequest } from './layoutCache';
 import type { CaptionLayout } from './types';
 
 /** Two captions are ready ahead, so a busy JavaScript thread does not make one late. */
-const AHEAD = 2;
+export const AHEAD = 2;
 
 /** The captions to have laid out at a time, and the span in which the same caption, or none, goes on showing. */
 export function previewWindow(captions: Captions, frame: Size, timeMs: number) {

@@ -1,4 +1,4 @@
-import { createPacer } from '@/captions/alignment/pacer';
+import { createPacer } from '@/utils/pacer';
 import { nextChangeMs, phaseAt, timelineOf, type Timeline } from '@/captions/animations/timeline';
 import { firstEndingAfter, lookOf, type Captions, type Segment, type Size } from '@/captions/model';
 import { damageBetween, sceneWithin } from './damage';

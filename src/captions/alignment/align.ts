@@ -1,14 +1,14 @@
+import { createPacer, type WorkOptions } from '@/utils/pacer';
 import type { ReadAudio, Span, TimedWord } from '../model';
 import { lengthOf } from '../timing';
 import { evidenceFrom } from './evidence';
 import { listen } from './listen';
 import { matchWords } from './match';
-import { createPacer, type AlignOptions } from './pacer';
 import { alignRecording } from './recording';
 import { timedWords } from './results';
 import { FRAME_MS, SAMPLES_PER_MS, sliceSpectrum } from './spectrum';
 
-export type { AlignOptions };
+export type { WorkOptions };
 
 export const readerOf =
   (samples: Int16Array): ReadAudio =>
@@ -19,7 +19,7 @@ export const readerOf =
 export const alignWords = (
   samples: Int16Array,
   words: TimedWord[],
-  options?: AlignOptions,
+  options?: WorkOptions,
 ): Promise<TimedWord[]> =>
   alignRecording(readerOf(samples), Math.floor(samples.length / SAMPLES_PER_MS), words, options);
 
@@ -37,7 +37,7 @@ export async function alignInSpan(
   readAudio: ReadAudio,
   span: Span,
   texts: string[],
-  options?: AlignOptions,
+  options?: WorkOptions,
 ): Promise<TimedWord[]> {
   if (!texts.length) return [];
   const pacer = createPacer(options);

@@ -1,5 +1,5 @@
 import { clamp } from '@/utils/numbers';
-import type { Pacer } from './pacer';
+import type { Pacer } from '@/utils/pacer';
 import { RANGE_DB, type Setting } from './setting';
 import { SOUNDS, type Manner, type Sound } from './sounds';
 import { levelsBetween } from './spectrum';

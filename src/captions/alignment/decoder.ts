@@ -1,4 +1,5 @@
 import { clamp } from '@/utils/numbers';
+import type { Pacer } from '@/utils/pacer';
 import {
   addHint,
   addSound,
@@ -12,7 +13,6 @@ import {
   skipWord,
   type Hint,
 } from './lattice';
-import type { Pacer } from './pacer';
 import type { Scores } from './scores';
 import { SOUNDS } from './sounds';
 import { FRAME_MS } from './spectrum';

@@ -1,6 +1,6 @@
+import type { Pacer } from '@/utils/pacer';
 import type { Span } from '../model';
 import { fitSounds } from './cues';
-import type { Pacer } from './pacer';
 import { RANGE_DB, settingOf, surveyOf, type Setting } from './setting';
 import { SILENCE, SOUNDS } from './sounds';
 import { BAND_COUNT, frameCount, levelsBetween, sliceSpectrum, type Spectrum } from './spectrum';

@@ -1,8 +1,8 @@
 import { clamp, sum } from '@/utils/numbers';
+import type { Pacer } from '@/utils/pacer';
 import type { ReadAudio, Span } from '../model';
 import { lengthOf } from '../timing';
 import { gatherEvidence, type Evidence } from './evidence';
-import type { Pacer } from './pacer';
 import { readSpectrum, type Spectrum } from './spectrum';
 import { speechIn } from './speech';
 import { createPronouncer, type Pronunciation } from './spelling/pronounce';

@@ -1,7 +1,7 @@
 import { clamp } from '@/utils/numbers';
+import type { Pacer } from '@/utils/pacer';
 import { decode, type Habits, type Placement, type Target } from './decoder';
 import type { Evidence } from './evidence';
-import type { Pacer } from './pacer';
 import { totalScores } from './scores';
 import type { Pronunciation } from './spelling/pronounce';
 

@@ -1,9 +1,9 @@
+import type { Pacer } from '@/utils/pacer';
 import { firstEndingAfter, type Span } from '../model';
 import { alongSpeech, nearRoughStarts } from './guides';
 import { roughGaps } from './hints';
 import { guessTempo, type Hearing } from './listen';
 import { locate } from './locate';
-import type { Pacer } from './pacer';
 import { refine, type Fitted } from './refine';
 import { NEAR_SPEECH_MS } from './setting';
 import { FRAME_MS } from './spectrum';

@@ -1,21 +1,21 @@
 import { clamp } from '@/utils/numbers';
+import { createPacer, type WorkOptions } from '@/utils/pacer';
 import type { ReadAudio, TimedWord } from '../model';
 import { splitWords } from '../units';
 import { listen } from './listen';
 import { matchWords } from './match';
-import { createPacer, type AlignOptions } from './pacer';
 import { timedWords } from './results';
 import { FRAME_MS } from './spectrum';
 import { compare, type Comparison } from './strays';
 
-export type { AlignOptions };
+export type { WorkOptions };
 
 /** Refines the rough times of a recording's words. The same words come back, in order and never overlapping. */
 export async function alignRecording(
   readAudio: ReadAudio,
   durationMs: number,
   roughWords: TimedWord[],
-  options?: AlignOptions,
+  options?: WorkOptions,
 ): Promise<TimedWord[]> {
   if (!roughWords.length) return [];
   const pacer = createPacer(options);
@@ -42,7 +42,7 @@ export async function timeText(
   readAudio: ReadAudio,
   durationMs: number,
   text: string,
-  options?: AlignOptions,
+  options?: WorkOptions,
 ): Promise<TimedText> {
   const texts = splitWords(text);
   if (!texts.length) return { words: [], matched: 0, strays: [], straying: true };

@@ -1,9 +1,9 @@
 import { clamp } from '@/utils/numbers';
+import type { Pacer } from '@/utils/pacer';
 import { decode, type Placement, type Target } from './decoder';
 import type { Evidence } from './evidence';
 import { hintsFrom, roughGaps } from './hints';
 import { shifted } from './locate';
-import type { Pacer } from './pacer';
 import { totalScores, type Scores } from './scores';
 import { BREATH, SILENCE } from './sounds';
 import { learnFits, UNLABELLED } from './speaker';

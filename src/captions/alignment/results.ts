@@ -1,8 +1,8 @@
 import { clamp, sum } from '@/utils/numbers';
+import type { Pacer } from '@/utils/pacer';
 import { firstEndingAfter, type Span, type TimedWord } from '../model';
 import { confine, lengthOf, MIN_WORD_MS, spanOf } from '../timing';
 import type { Hearing } from './listen';
-import type { Pacer } from './pacer';
 import type { Fitted } from './refine';
 import { soundNamed } from './sounds';
 import { FRAME_MS } from './spectrum';

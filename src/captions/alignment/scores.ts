@@ -1,4 +1,4 @@
-import type { Pacer } from './pacer';
+import type { Pacer } from '@/utils/pacer';
 import { BREATH, FIRST_SPOKEN, SILENCE, soundNamed } from './sounds';
 import { UNIT } from './statistics';
 

@@ -1,5 +1,5 @@
+import type { Pacer } from '@/utils/pacer';
 import type { Span } from '../model';
-import type { Pacer } from './pacer';
 import { FRAME_MS, frameCount, levelsBetween, sliceSpectrum, type Spectrum } from './spectrum';
 import { median, minus, movingMean, quantiles } from './statistics';
 

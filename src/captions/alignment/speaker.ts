@@ -1,5 +1,5 @@
+import type { Pacer } from '@/utils/pacer';
 import { SHAPE_COUNT, SHAPE_STEPS } from './evidence';
-import type { Pacer } from './pacer';
 import { SOUNDS } from './sounds';
 import { solverFor, UNIT } from './statistics';
 

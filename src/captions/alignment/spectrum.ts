@@ -1,6 +1,6 @@
 import FFT from 'fft.js';
+import type { Pacer } from '@/utils/pacer';
 import { SAMPLE_RATE, type ReadAudio } from '../model';
-import type { Pacer } from './pacer';
 
 export const FRAME_MS = 20;
 export const SAMPLES_PER_MS = SAMPLE_RATE / 1000;

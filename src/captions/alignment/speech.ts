@@ -1,5 +1,5 @@
+import { createPacer, type WorkOptions, type Pacer } from '@/utils/pacer';
 import type { ReadAudio, Span } from '../model';
-import { createPacer, type AlignOptions, type Pacer } from './pacer';
 import {
   FRAME_MS,
   frameCount,
@@ -131,7 +131,7 @@ export function findSpeech(samples: Int16Array): Span[] {
 export async function findSpeechIn(
   readAudio: ReadAudio,
   durationMs: number,
-  options?: AlignOptions,
+  options?: WorkOptions,
 ): Promise<Span[]> {
   const pacer = createPacer(options);
   return speechIn(

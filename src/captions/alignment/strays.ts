@@ -1,8 +1,8 @@
 import { sum } from '@/utils/numbers';
+import type { Pacer } from '@/utils/pacer';
 import { firstEndingAfter, type Span, type TimedWord } from '../model';
 import { lengthOf } from '../timing';
 import type { Hearing } from './listen';
-import type { Pacer } from './pacer';
 import type { Fitted } from './refine';
 import { FRAME_MS, sliceSpectrum } from './spectrum';
 import { syllableSwing } from './speech';

@@ -9,9 +9,9 @@ import { useCaptionRenderer } from '@/hooks/useCaptionRenderer';
 import { drawCaption } from '@/rendering/draw';
 import { fontsNeededBy } from '@/rendering/fontNeeds';
 import { boxInShares, centreOf, grown, moved } from '@/rendering/geometry';
-import { layoutAt, previewWindow } from '@/rendering/previewWindow';
+import { AHEAD, layoutAt, previewWindow } from '@/rendering/previewWindow';
 import type { Point, Rect } from '@/rendering/types';
-import { useLayouts } from './useLayouts';
+import { inSteps, useLayouts } from './useLayouts';
 import { usePainting } from './usePainting';
 
 interface CaptionOverlayProps extends Size {
@@ -26,7 +26,7 @@ interface CaptionOverlayProps extends Size {
 }
 
 const NOWHERE: Rect = { x: 0, y: 0, width: 0, height: 0 };
-/** After an edit, the captions to come are laid out only once the one on show has been drawn. */
+/** After an edit, the captions to come are laid out one at a time, once the one on show has been drawn. */
 const LOOK_AHEAD_AFTER_MS = 250;
 const ALWAYS: Span = { startMs: -Infinity, endMs: Infinity };
 
@@ -76,11 +76,10 @@ export function CaptionOverlay({
     };
   });
   const wantsBounds = onBounds !== undefined;
-  useEffect(() => {
-    refresh(1);
-    const timer = setTimeout(() => refresh(), LOOK_AHEAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [refresh, renderer, captions, frame.width, frame.height, wantsBounds]);
+  useEffect(
+    () => inSteps(1 + AHEAD, LOOK_AHEAD_AFTER_MS, refresh),
+    [refresh, renderer, captions, frame.width, frame.height, wantsBounds],
+  );
 
   useAnimatedReaction(
     () => {

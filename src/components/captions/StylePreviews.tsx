@@ -17,7 +17,7 @@ import { useCaptionRenderer } from '@/hooks/useCaptionRenderer';
 import { drawCaption } from '@/rendering/draw';
 import { fontsNeededBy } from '@/rendering/fontNeeds';
 import type { CaptionLayout } from '@/rendering/types';
-import { useLayouts } from './useLayouts';
+import { inSteps, useLayouts } from './useLayouts';
 import { usePainting } from './usePainting';
 
 export const TILE = { width: 124, height: 68 };
@@ -65,9 +65,11 @@ export function StylePreviews({ styles, sample, width, columns, scrollX }: Style
   const rows = Math.max(1, Math.ceil(styles.length / columns));
   const painting = usePainting(width, (rows - 1) * ROW_PITCH + TILE.height);
   const { paint } = painting;
-  useEffect(() => {
-    if (renderer) stage(renderer, requests);
-  }, [renderer, requests, stage]);
+  // All the tiles at once would hold the thread for a quarter of a second on a slow phone.
+  useEffect(
+    () => renderer && inSteps(requests.length, 0, (n) => stage(renderer, requests, n)),
+    [renderer, requests, stage],
+  );
 
   const clockMs = useSharedValue<number | null>(null);
   const focused = useIsFocused();

@@ -9,6 +9,16 @@ import type { CaptionLayout, CaptionRenderer } from '@/rendering/types';
 /** A browser has one thread, where scheduling would only cost a frame. */
 const onDrawingThread = Platform.OS === 'web' ? (work: () => void) => work() : scheduleOnUI;
 
+/** Calls `step` with 1 now, and with each number up to `count` after a pause. Gives the way to stop. */
+export function inSteps(count: number, pauseMs: number, step: (n: number) => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  (function take(n: number) {
+    step(n);
+    if (n < count) timer = setTimeout(take, pauseMs, n + 1);
+  })(1);
+  return () => clearTimeout(timer);
+}
+
 /** Layouts that are made on the JavaScript thread and drawn on the UI thread. */
 export function useLayouts() {
   const [cache] = useState(createLayoutCache);

@@ -4,6 +4,7 @@ import { type Project, projectSchema } from '@/types/project';
 import { AppError } from '@/utils/errors';
 import { createCollection } from '../storage/collection';
 import { guardedDocuments, readDocument } from '../storage/documents';
+import { createListEncoder } from '../storage/listEncoder';
 import { perWorkspace } from '../workspace/workspace';
 
 const CAPTIONS_FORMAT = { schema: captionsSchema };
@@ -16,7 +17,7 @@ const captionsPath = (projectId: string) => `${projectFolder(projectId)}/caption
 export const projectsOf = perWorkspace((workspace) => {
   const { files, withLock } = workspace;
   const records = createCollection(workspace, 'projects', { schema: projectSchema });
-  const documents = guardedDocuments(files, CAPTIONS_FORMAT);
+  const documents = guardedDocuments(files, CAPTIONS_FORMAT, createListEncoder(CAPTIONS_FORMAT, 'segments'));
 
   const change = (id: string, fields: (project: Project) => Partial<Project>) =>
     records.update(id, (project) => ({

@@ -24,19 +24,23 @@ export const writeDocument = <T>(
 ): Promise<void> => files.write(path, encodeStored(format, value));
 
 /** Writing a longer document twice at every autosave would be felt. */
-const SHORT_CHARACTERS = 100_000;
+const SHORT_LENGTH = 100_000;
 const SPARE_EVERY_MS = 60_000;
 
 /** Documents that hold the user's own work. Each has a spare copy; a long one's lacks at most a minute of edits. */
-export function guardedDocuments<T>(files: FileStore, format: Format<T>) {
+export function guardedDocuments<T>(
+  files: FileStore,
+  format: Format<T>,
+  encode = async (value: T): Promise<string | Uint8Array> => encodeStored(format, value),
+) {
   const sparedAtMs = new Map<string, number>();
   return {
     async write(path: string, value: T): Promise<void> {
-      const text = encodeStored(format, value);
-      await files.write(path, text);
+      const content = await encode(value);
+      await files.write(path, content);
       const isRecent = Math.abs(Date.now() - (sparedAtMs.get(path) ?? 0)) < SPARE_EVERY_MS;
-      if (isRecent && text.length > SHORT_CHARACTERS) return;
-      await files.write(`${path}.spare`, text).then(
+      if (isRecent && content.length > SHORT_LENGTH) return;
+      await files.write(`${path}.spare`, content).then(
         () => sparedAtMs.set(path, Date.now()),
         (error) => logFailure('write spare copy', error),
       );

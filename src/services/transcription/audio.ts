@@ -1,6 +1,6 @@
 import { readerOf } from '@/captions/alignment/align';
 import { findSpeechIn, frameLevels, LEVEL_FRAME_MS } from '@/captions/alignment/speech';
-import { createPacer } from '@/captions/alignment/pacer';
+import { createPacer } from '@/utils/pacer';
 import { SAMPLE_RATE, type Span } from '@/captions/model';
 import { lengthOf } from '@/captions/timing';
 import { clamp } from '@/utils/numbers';

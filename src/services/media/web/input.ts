@@ -7,23 +7,34 @@ import { blobOf } from './blobs';
 const FORMATS = [MP4, QTFF, WEBM, MATROSKA, MPEG_TS, WAVE];
 const CODEC_NAMES: Record<string, string> = { avc: 'H.264', hevc: 'HEVC (H.265)', prores: 'ProRes' };
 
+export function openInput(blob: Blob): Input {
+  if (typeof VideoDecoder === 'undefined') throw new AppError('exports.errors.browserTooOld');
+  return new Input({ source: new BlobSource(blob), formats: FORMATS });
+}
+
+/** Runs work on a file, and gives a failure without a cause of its own as an unsupported file. */
+export async function reading<T>(signal: AbortSignal | undefined, work: () => Promise<T>): Promise<T> {
+  try {
+    throwIfCancelled(signal);
+    return await work();
+  } catch (cause) {
+    throwIfCancelled(signal);
+    throw cause instanceof AppError ? cause : new AppError('media.errors.unsupported', {}, { cause });
+  }
+}
+
 /** Opens a file for the length of `work`. Cancelling closes it, which stops every reader and decoder on it. */
 export async function withInput<T>(
   file: LocalFile | Blob,
   signal: AbortSignal | undefined,
   work: (input: Input, blob: Blob) => Promise<T>,
 ): Promise<T> {
-  if (typeof VideoDecoder === 'undefined') throw new AppError('exports.errors.browserTooOld');
   const blob = file instanceof Blob ? file : await blobOf(file);
-  const input = new Input({ source: new BlobSource(blob), formats: FORMATS });
+  const input = openInput(blob);
   const close = () => input.dispose();
   signal?.addEventListener('abort', close);
   try {
-    throwIfCancelled(signal);
-    return await work(input, blob);
-  } catch (cause) {
-    throwIfCancelled(signal);
-    throw cause instanceof AppError ? cause : new AppError('media.errors.unsupported', {}, { cause });
+    return await reading(signal, () => work(input, blob));
   } finally {
     signal?.removeEventListener('abort', close);
     close();

@@ -1,11 +1,14 @@
 import type { InputAudioTrack } from 'mediabunny';
 import { AppError } from '@/utils/errors';
 import { sum } from '@/utils/numbers';
+import { createPacer } from '@/utils/pacer';
 import { createResampler, type Resampler } from './resample';
 import { timedSound } from './timedSound';
 
 /** More than the resampler reaches on either side. */
 const MARGIN_SECONDS = 0.02;
+/** Output samples that are resampled between two chances for the page to draw. */
+const PIECE = 1024;
 const SIDE = Math.SQRT1_2;
 /** Each channel's share of the left and right speakers, in WebCodecs' order for that number of channels. */
 const LEFT = [1, 0];
@@ -39,13 +42,31 @@ function mixOf(inputChannels: number, outputChannels: number): number[][] {
  * Reads a track at another rate, as one or two channels. Samples are addressed by their index on the
  * timeline, and are silent wherever the track has none.
  */
-export function soundReader(track: InputAudioTrack, sampleRate: number, channels: 1 | 2) {
+export function soundReader(
+  track: InputAudioTrack,
+  sampleRate: number,
+  channels: 1 | 2,
+  pacer = createPacer(),
+) {
   let resampler: Resampler | undefined;
+
+  async function resampled(plane: Float32Array, from: number, to: number): Promise<Float32Array> {
+    const output = new Float32Array(to - from);
+    const [origin] = resampler!.inputRange(from, to);
+    for (let at = from; at < to; at += PIECE) {
+      await pacer.breathe();
+      const end = Math.min(to, at + PIECE);
+      const [first, last] = resampler!.inputRange(at, end);
+      output.set(resampler!.run(plane.subarray(first - origin, last - origin), at, end), at - from);
+    }
+    return output;
+  }
 
   async function read(from: number, to: number): Promise<Float32Array[]> {
     let mixed: Float32Array[] | undefined;
     const samples = timedSound(track, from / sampleRate - MARGIN_SECONDS, to / sampleRate + MARGIN_SECONDS);
     for await (const sample of samples) {
+      await pacer.breathe();
       // HE-AAC decodes at twice the rate that its header states.
       resampler ??= createResampler(sample.sampleRate, sampleRate);
       const [first, last] = resampler.inputRange(from, to);
@@ -65,10 +86,8 @@ export function soundReader(track: InputAudioTrack, sampleRate: number, channels
         });
       }
     }
-    return (
-      mixed?.map((plane) => resampler!.run(plane, from, to)) ??
-      Array.from({ length: channels }, () => new Float32Array(to - from))
-    );
+    if (!mixed) return Array.from({ length: channels }, () => new Float32Array(to - from));
+    return Promise.all(mixed.map((plane) => resampled(plane, from, to)));
   }
 
   return (from: number, to: number) =>

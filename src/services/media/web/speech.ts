@@ -12,20 +12,22 @@ import { SAMPLE_RATE, type Span } from '@/captions/model';
 import type { LocalFile } from '@/types/files';
 import { throwIfCancelled } from '@/utils/errors';
 import { clamp } from '@/utils/numbers';
-import { audioTrackOf, startOf, withInput } from './input';
+import { createPacer } from '@/utils/pacer';
+import { audioTrackOf, startOf } from './input';
+import { withKeptInput } from './keptInput';
 import { soundReader } from './readSound';
 
-/** Bounds memory, and how long the page waits for the resampler. */
+/** Bounds memory. */
 const BLOCK = 10 * SAMPLE_RATE;
 const SPEECH_BITS_PER_SECOND = 32_000;
 
 export const decodeAudio = (file: LocalFile, span: Span, signal?: AbortSignal): Promise<Int16Array> =>
-  withInput(file, signal, async (input) => {
+  withKeptInput(file, signal, async (input) => {
     const first = Math.round(((await startOf(input)) + span.startMs / 1000) * SAMPLE_RATE);
     const samples = new Int16Array(Math.round(((span.endMs - span.startMs) * SAMPLE_RATE) / 1000));
     const track = await audioTrackOf(input);
     if (!track) return samples;
-    const read = soundReader(track, SAMPLE_RATE, 1);
+    const read = soundReader(track, SAMPLE_RATE, 1, createPacer({ signal }));
     for (let at = 0; at < samples.length; at += BLOCK) {
       const [mono] = await read(first + at, first + Math.min(samples.length, at + BLOCK));
       for (let i = 0; i < mono!.length; i++) {

@@ -1,6 +1,6 @@
-import { throwIfCancelled } from '@/utils/errors';
+import { throwIfCancelled } from './errors';
 
-export interface AlignOptions {
+export interface WorkOptions {
   signal?: AbortSignal;
   /** Gets the finished share of the work, rising from 0 to 1. */
   onProgress?: (share: number) => void;
@@ -30,7 +30,7 @@ function nextTask(): Promise<void> {
   });
 }
 
-export function createPacer({ signal, onProgress }: AlignOptions = {}): Pacer {
+export function createPacer({ signal, onProgress }: WorkOptions = {}): Pacer {
   let sliceEnd = Date.now() + SLICE_MS;
   let reported = 0;
   const rest = async () => {
