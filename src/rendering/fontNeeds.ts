@@ -1,14 +1,15 @@
 import type { Captions, Segment } from '@/captions/model';
-import { EMOJI_FONT_ID, FALLBACK_FONT_IDS } from '@/captions/styles/fonts';
+import { FALLBACK_FONT_IDS, SPARE_FONTS, type SpareKind } from '@/captions/styles/fonts';
 import type { CaptionStyle } from '@/captions/styles/schema';
-import { hasEmoji } from './runs';
+import { spareKindsIn } from './runs';
 
-const emojiBySegment = new WeakMap<Segment, boolean>();
+const sparesBySegment = new WeakMap<Segment, SpareKind[]>();
 
-function showsEmoji(segment: Segment): boolean {
-  const shows = emojiBySegment.get(segment) ?? segment.words.some((word) => hasEmoji(word.text));
-  emojiBySegment.set(segment, shows);
-  return shows;
+function sparesOf(segment: Segment): SpareKind[] {
+  const kinds =
+    sparesBySegment.get(segment) ?? spareKindsIn(segment.words.map((word) => word.text).join(' '));
+  sparesBySegment.set(segment, kinds);
+  return kinds;
 }
 
 /** The fonts that drawing these captions takes, sorted. An edit costs only a look at the segments it changed. */
@@ -19,7 +20,7 @@ export function fontsNeededBy(...all: Pick<Captions, 'look' | 'segments'>[]): st
     add(look.style);
     for (const segment of segments) {
       add(segment.look?.style);
-      if (showsEmoji(segment)) ids.add(EMOJI_FONT_ID);
+      for (const kind of sparesOf(segment)) ids.add(SPARE_FONTS[kind].id);
     }
   }
   return [...ids].sort();

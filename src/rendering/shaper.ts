@@ -1,5 +1,5 @@
 import type { SkCanvas, SkPaint, SkParagraph, SkTypeface } from '@shopify/react-native-skia';
-import { bundledFont, EMOJI_FONT_ID, FALLBACK_FONT_IDS, isBundledFontId } from '@/captions/styles/fonts';
+import { bundledFont, FALLBACK_FONT_IDS, isBundledFontId, SPARE_FONTS } from '@/captions/styles/fonts';
 import type { CaptionStyle } from '@/captions/styles/schema';
 import { clamp } from '@/utils/numbers';
 import { release } from './release';
@@ -11,7 +11,6 @@ export const EM = 100;
 
 const UNBOUNDED_WIDTH = 1_000_000;
 const MOST_CACHED_MEASURES = 4000;
-const EMOJI_SCALE = 0.95;
 /** A user's font may have long swashes. The built-in ones are known to need less room. */
 const ROOM = { bundled: { overhang: 0.25, below: 0.36 }, added: { overhang: 0.8, below: 0.9 } };
 
@@ -61,11 +60,12 @@ export function createShaper(Skia: SkiaApi, typefaces: ReadonlyMap<string, SkTyp
     const wanted = {
       sinhala: [sinhalaFontId, sinhala],
       latin: [englishFontId, latin, sinhala],
-      emoji: [EMOJI_FONT_ID, latin],
+      emoji: [SPARE_FONTS.emoji.id, latin],
+      tamil: [SPARE_FONTS.tamil.id, latin],
     }[kind];
     const families = wanted.filter((id) => typefaces.has(id));
     const first = families[0] ?? latin;
-    return { families, first, scale: kind === 'emoji' ? EMOJI_SCALE : (bundledFont(first)?.scale ?? 1) };
+    return { families, first, scale: bundledFont(first)?.scale ?? 1 };
   }
 
   function shape(text: string, fonts: FontChoice, paint: SkPaint, emoji: boolean): SkParagraph {

@@ -1,5 +1,6 @@
 import { BUNDLED_FONTS } from '@/captions/styles/fonts';
 import { loadNodeRenderer } from '../../tools/skia/nodeRenderer';
+import { fontsNeededBy } from './fontNeeds';
 import { splitRuns } from './runs';
 import { caption, differing, inkOf, lookWith, PORTRAIT, preview } from './testing/pictures';
 import { shapingFaults, SINHALA_FONT_IDS } from './testing/shaping';
@@ -22,6 +23,13 @@ it('bundles at least five families for each script', () => {
 
 it.each(SINHALA_FONT_IDS)('%s draws hard words as HarfBuzz does, with no sign clipped', async (fontId) => {
   expect(await shapingFaults(fontId, WORDS)).toEqual([]);
+});
+
+it('draws Tamil as HarfBuzz does, and loads its font only for captions that need it', async () => {
+  expect(await shapingFaults('noto-sans-tamil', ['யாழ்ப்பாணம்', 'கொழும்பு', 'ஸ்ரீ', 'வணக்கம்'])).toEqual([]);
+  const needs = (text) => fontsNeededBy({ look: lookWith('classic'), segments: [caption(text)] });
+  expect(needs('යාපනය யாழ்ப்பாணம்')).toContain('noto-sans-tamil');
+  expect(needs('යාපනය Jaffna')).not.toContain('noto-sans-tamil');
 });
 
 it('would notice a lost joiner or a wrong vowel sign', async () => {

@@ -38,6 +38,8 @@ const SOURCES = {
   bangers: expo('bangers', '400Regular', 'Bangers'),
   'dm-serif-display': expo('dm-serif-display', '400Regular', 'DMSerifDisplay'),
   'courier-prime': expo('courier-prime', '700Bold', 'CourierPrime'),
+  'noto-sans-tamil': fontsource('noto-sans-tamil', 700, 'tamil'),
+  'invoice-tamil': fontsource('noto-sans-tamil', 500, 'tamil'),
   'invoice-regular': fontsource('inter', 400, 'latin'),
   'invoice-strong': fontsource('inter', 600, 'latin'),
   twemoji: { package: 'twemoji-colr-font', font: 'twemoji.woff2', licence: 'LICENSE' },

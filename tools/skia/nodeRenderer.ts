@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import type { SkTypeface } from '@shopify/react-native-skia';
 import type { CanvasKit } from 'canvaskit-wasm';
 import type { Captions } from '@/captions/model';
-import { BUNDLED_FONTS, EMOJI_FONT_ID, isBundledFontId, type BundledFontId } from '@/captions/styles/fonts';
+import { ALL_FONTS, isBundledFontId, type BundledFontId } from '@/captions/styles/fonts';
 import { createCanvasKitRaster } from '@/rendering/canvasKitRaster';
 import { fontsNeededBy } from '@/rendering/fontNeeds';
 import { createCaptionRenderer, openTypeface } from '@/rendering/renderer';
@@ -41,7 +41,7 @@ const opened = new Map<string, SkTypeface>();
 /** Loads the bundled fonts that the captions use, or all of them. */
 export async function loadNodeRenderer(captions?: Captions): Promise<CaptionRenderer> {
   const graphics = await loadNodeGraphics();
-  const ids = captions ? fontsNeededBy(captions) : [...BUNDLED_FONTS.map(({ id }) => id), EMOJI_FONT_ID];
+  const ids = captions ? fontsNeededBy(captions) : ALL_FONTS.map(({ id }) => id);
   const typefaces = new Map<string, SkTypeface>();
   for (const id of ids.filter(isBundledFontId)) {
     const typeface = opened.get(id) ?? openTypeface(graphics.Skia, readFileSync(bundledFontPath(id)));

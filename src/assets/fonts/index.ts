@@ -5,20 +5,21 @@ import type { BundledFontId } from '@/captions/styles/fonts';
 
 export const FONT_ASSETS = {
   'noto-sans-sinhala': require('./generated/noto-sans-sinhala.ttf') as number,
-  'yaldevi': require('./generated/yaldevi.ttf') as number,
+  yaldevi: require('./generated/yaldevi.ttf') as number,
   'gemunu-libre': require('./generated/gemunu-libre.ttf') as number,
   'abhaya-libre': require('./generated/abhaya-libre.ttf') as number,
   'noto-serif-sinhala': require('./generated/noto-serif-sinhala.ttf') as number,
   'stick-no-bills': require('./generated/stick-no-bills.ttf') as number,
-  'poppins': require('./generated/poppins.ttf') as number,
-  'montserrat': require('./generated/montserrat.ttf') as number,
-  'inter': require('./generated/inter.ttf') as number,
-  'anton': require('./generated/anton.ttf') as number,
-  'fredoka': require('./generated/fredoka.ttf') as number,
-  'bangers': require('./generated/bangers.ttf') as number,
+  poppins: require('./generated/poppins.ttf') as number,
+  montserrat: require('./generated/montserrat.ttf') as number,
+  inter: require('./generated/inter.ttf') as number,
+  anton: require('./generated/anton.ttf') as number,
+  fredoka: require('./generated/fredoka.ttf') as number,
+  bangers: require('./generated/bangers.ttf') as number,
   'dm-serif-display': require('./generated/dm-serif-display.ttf') as number,
   'courier-prime': require('./generated/courier-prime.ttf') as number,
-  'twemoji': require('./generated/twemoji.ttf') as number,
+  'noto-sans-tamil': require('./generated/noto-sans-tamil.ttf') as number,
+  twemoji: require('./generated/twemoji.ttf') as number,
 } satisfies Record<BundledFontId, number>;
 
 export const fontLicence = (id: BundledFontId): string =>

@@ -12,5 +12,6 @@ export const INVOICE_FONT_ASSETS = {
   'latin-strong': Inter_600SemiBold,
   'sinhala-regular': NotoSansSinhala_400Regular,
   'sinhala-strong': NotoSansSinhala_600SemiBold,
+  tamil: require('./generated/invoice-tamil.ttf') as number,
   emoji: FONT_ASSETS.twemoji,
 };

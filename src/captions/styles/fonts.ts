@@ -10,7 +10,7 @@ export interface FontInfo {
 export const BUNDLED_FONTS = [
   { id: 'noto-sans-sinhala', family: 'Noto Sans Sinhala', script: 'sinhala', scale: 0.96 },
   { id: 'yaldevi', family: 'Yaldevi', script: 'sinhala', scale: 1.08 },
-  { id: 'gemunu-libre', family: 'Gemunu Libre', script: 'sinhala', scale: 1.24  },
+  { id: 'gemunu-libre', family: 'Gemunu Libre', script: 'sinhala', scale: 1.24 },
   { id: 'abhaya-libre', family: 'Abhaya Libre', script: 'sinhala', scale: 1.26 },
   { id: 'noto-serif-sinhala', family: 'Noto Serif Sinhala', script: 'sinhala', scale: 0.96 },
   { id: 'stick-no-bills', family: 'Stick No Bills', script: 'sinhala', scale: 1.14 },
@@ -24,9 +24,16 @@ export const BUNDLED_FONTS = [
   { id: 'courier-prime', family: 'Courier Prime', script: 'latin', scale: 1.06 },
 ] as const satisfies readonly (FontInfo & { scale: number })[];
 
-export const EMOJI_FONT_ID = 'twemoji';
+/** Nobody picks these. Each is loaded only for text that needs it. */
+export const SPARE_FONTS = {
+  emoji: { id: 'twemoji', family: 'Twemoji', scale: 0.95 },
+  tamil: { id: 'noto-sans-tamil', family: 'Noto Sans Tamil', scale: 0.92 },
+} as const;
+export type SpareKind = keyof typeof SPARE_FONTS;
 
-export type BundledFontId = (typeof BUNDLED_FONTS)[number]['id'] | typeof EMOJI_FONT_ID;
+export const ALL_FONTS = [...BUNDLED_FONTS, ...Object.values(SPARE_FONTS)];
+
+export type BundledFontId = (typeof ALL_FONTS)[number]['id'];
 
 /** These draw the characters that a chosen font lacks, and stand in for a font that was removed. */
 export const FALLBACK_FONT_IDS = {
@@ -34,7 +41,6 @@ export const FALLBACK_FONT_IDS = {
   latin: 'inter',
 } as const satisfies Record<FontScript, BundledFontId>;
 
-export const bundledFont = (id: string) => BUNDLED_FONTS.find((font) => font.id === id);
+export const bundledFont = (id: string) => ALL_FONTS.find((font) => font.id === id);
 
-export const isBundledFontId = (id: string): id is BundledFontId =>
-  id === EMOJI_FONT_ID || bundledFont(id) !== undefined;
+export const isBundledFontId = (id: string): id is BundledFontId => bundledFont(id) !== undefined;

@@ -1,12 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fontLicence } from '@/assets/fonts';
-import {
-  EMOJI_FONT_ID,
-  FALLBACK_FONT_IDS,
-  isBundledFontId,
-  type BundledFontId,
-} from '@/captions/styles/fonts';
+import { FALLBACK_FONT_IDS, isBundledFontId, SPARE_FONTS, type BundledFontId } from '@/captions/styles/fonts';
 import { AppText, Button, Card, IconButton, Screen, SectionTitle, Sheet } from '@/components';
 import { AddFontButton } from '@/components/captions/AddFontButton';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
@@ -85,12 +80,15 @@ export function FontsScreen() {
       <AppText variant="small" color="textMuted">
         {t('fonts.credits')}
       </AppText>
-      <Button
-        compact
-        variant="plain"
-        label={t('fonts.licence', { name: 'Twemoji' })}
-        onPress={() => setLicensed({ id: EMOJI_FONT_ID, name: 'Twemoji' })}
-      />
+      {Object.values(SPARE_FONTS).map(({ id, family: name }) => (
+        <Button
+          key={id}
+          compact
+          variant="plain"
+          label={t('fonts.licence', { name })}
+          onPress={() => setLicensed({ id, name })}
+        />
+      ))}
       {licensed && (
         <Sheet title={t('fonts.licence', { name: licensed.name })} onClose={() => setLicensed(undefined)}>
           <AppText variant="small" color="textSoft" selectable>

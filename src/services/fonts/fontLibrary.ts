@@ -18,7 +18,12 @@ import { createCollection } from '../storage/collection';
 import type { Workspace } from '../workspace/workspace';
 import { checkEnglishFont } from './checkFont';
 
-const userFontSchema = z.object({ id: z.string(), family: z.string(), name: z.string(), addedAt: z.number() });
+const userFontSchema = z.object({
+  id: z.string(),
+  family: z.string(),
+  name: z.string(),
+  addedAt: z.number(),
+});
 
 export interface ListedFont extends FontInfo {
   /** What pickers show. */
@@ -37,7 +42,13 @@ export interface FontSources {
   bundledBytes: (id: BundledFontId) => Promise<Uint8Array>;
 }
 
-const BUILT_IN = BUNDLED_FONTS.map(({ id, family, script }) => ({ id, family, script, name: family, userAdded: false }));
+const BUILT_IN = BUNDLED_FONTS.map(({ id, family, script }) => ({
+  id,
+  family,
+  script,
+  name: family,
+  userAdded: false,
+}));
 
 const pathOf = (id: string) => `fonts/${id}.ttf`;
 
@@ -64,7 +75,7 @@ export function createFontLibrary(workspace: Workspace, { graphics, bundledBytes
     } catch (cause) {
       opened.delete(id);
       const code = isBundledFontId(id) ? 'fonts.errors.unavailable' : 'fonts.errors.lost';
-      throw new AppError(code, { name: find(id)?.name ?? 'Emoji' }, { cause });
+      throw new AppError(code, { name: find(id)?.name ?? bundledFont(id)?.family ?? id }, { cause });
     }
   }
 

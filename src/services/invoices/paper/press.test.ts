@@ -129,7 +129,7 @@ it('keeps any text inside the margins, with nothing lost or overprinted', () => 
 });
 
 it('names the characters that it has no font for', async () => {
-  expect((await press(invoiceOf({ client: 'ශ්‍රී 字 ❤️' }))).lacking).toEqual(['字']);
+  expect((await press(invoiceOf({ client: 'ශ්‍රී கொழும்பு 字 ❤️' }))).lacking).toEqual(['字']);
 });
 
 it('tries the fonts again after they failed to load', async () => {

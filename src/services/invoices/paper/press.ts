@@ -1,5 +1,5 @@
 import { openTypeface } from '@/rendering/renderer';
-import { hasEmoji } from '@/rendering/runs';
+import { spareKindsIn } from '@/rendering/runs';
 import type { SkiaApi } from '@/rendering/types';
 import { AppError } from '@/utils/errors';
 import type { Invoice } from '../model';
@@ -62,7 +62,7 @@ export function createPress(Skia: SkiaApi, fontBytes: (id: FontId) => Promise<Ui
   }
 
   return async (invoice: Invoice): Promise<Paper> => {
-    const fonts = await load(hasEmoji(JSON.stringify(invoice)) ? [...TEXT_FONTS, 'emoji'] : TEXT_FONTS);
+    const fonts = await load([...TEXT_FONTS, ...spareKindsIn(JSON.stringify(invoice))]);
     async function setting<T>(work: (setter: Typesetter) => T | Promise<T>): Promise<T> {
       const setter = createTypesetter(Skia, fonts);
       try {

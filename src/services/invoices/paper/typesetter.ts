@@ -1,11 +1,12 @@
 import type { SkCanvas, SkParagraph, SkTypeface } from '@shopify/react-native-skia';
+import type { SpareKind } from '@/captions/styles/fonts';
 import { splitUnits } from '@/captions/units';
 import { release } from '@/rendering/release';
 import { splitRuns } from '@/rendering/runs';
 import type { SkiaApi } from '@/rendering/types';
 import type { PlacedRun, Run, Style, Weight } from './page';
 
-export type FontId = `${'plain' | 'latin' | 'sinhala'}-${Weight}` | 'emoji';
+export type FontId = `${'plain' | 'latin' | 'sinhala'}-${Weight}` | SpareKind;
 export type Fonts = ReadonlyMap<FontId, { bytes: Uint8Array; typeface: SkTypeface }>;
 
 /** The characters that a PDF holds as ordinary text, with their codes in its WinAnsiEncoding. */
@@ -62,7 +63,9 @@ export function createTypesetter(Skia: SkiaApi, fonts: Fonts) {
     for (const run of plain ? [] : splitRuns(text)) {
       builder.pushStyle({
         ...look,
-        fontFamilies: [run.kind === 'emoji' ? 'emoji' : `${run.kind}-${style.weight}`],
+        fontFamilies: [
+          run.kind === 'latin' || run.kind === 'sinhala' ? `${run.kind}-${style.weight}` : run.kind,
+        ],
       });
       builder.addText(run.text);
       builder.pop();

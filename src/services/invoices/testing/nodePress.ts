@@ -15,6 +15,7 @@ export const FONT_PATHS: Record<FontId, string> = {
   'latin-strong': published('inter/600SemiBold/Inter_600SemiBold.ttf'),
   'sinhala-regular': published('noto-sans-sinhala/400Regular/NotoSansSinhala_400Regular.ttf'),
   'sinhala-strong': published('noto-sans-sinhala/600SemiBold/NotoSansSinhala_600SemiBold.ttf'),
+  tamil: generated('invoice-tamil.ttf'),
   emoji: generated('twemoji.ttf'),
 };
 
