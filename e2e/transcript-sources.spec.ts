@@ -1,5 +1,5 @@
 import { writeSubtitles } from '../src/captions/subtitles';
-import { button, expect, pickFiles, test } from './support/app';
+import { button, choice, expect, pickFiles, storedCaptions, test } from './support/app';
 import { asSpoken, field, openTranscript, row, shareOnTime } from './support/transcript';
 
 const file = (name, text, encoding = 'utf8') => ({
@@ -75,4 +75,26 @@ test('a project with no captions can be sent to Google later', async ({ page }) 
   await button(page, 'Agree and continue').click();
   await expect(page).toHaveURL(/\/queue$/);
   await expect.poll(async () => (await savedWords()).length).toBe(words.length);
+});
+
+test('a video transcribed in the wrong language is transcribed again, and keeps its style', async ({
+  page,
+}) => {
+  const { words, google, savedWords } = await openTranscript(page, {
+    key: true,
+    captions: (said) => {
+      const captions = asSpoken(said.map((word) => ({ ...word, text: 'wrong' })));
+      return { ...captions, look: { ...captions.look, position: { x: 0.5, y: 0.25 } } };
+    },
+  });
+  const projectId = /projects\/([^/]+)/.exec(page.url())[1];
+  await button(page, 'More').click();
+  await button(page, /Transcribe the whole video again/).click();
+  await choice(page, 'Sinhala').click();
+  await button(page, 'Transcribe').click();
+  await button(page, 'Agree and continue').click();
+  await expect(page.getByTestId('job')).toContainText(/Sinhala.*Ready/s);
+  expect((await savedWords()).map(({ text }) => text)).toEqual(words.map(({ text }) => text));
+  expect((await storedCaptions(page, projectId)).look.position.y).toBe(0.25);
+  expect((await google.generations()).filter(({ audio }) => audio)).toHaveLength(1);
 });

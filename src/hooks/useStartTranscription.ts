@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import type { LanguageMode } from '@/captions/model';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { projectsOf } from '@/services/projects/projects';
 import { PlanRefusal, queueOf } from '@/services/queue/queue';
 import { aiKeyOf } from '@/services/settings/aiKey';
 import type { Project } from '@/types/project';
@@ -31,14 +33,15 @@ export function useMayTranscribe(): (videos: VideoInfo[]) => Promise<'yes' | 're
   };
 }
 
-/** Queues projects for transcription if they may be, and shows the queue. */
-export function useStartTranscription(): (projects: Project[]) => Promise<boolean> {
-  const queue = queueOf(useWorkspace());
+/** Queues a project for transcription if it may be, and shows the queue. */
+export function useStartTranscription(): (project: Project, languageMode?: LanguageMode) => Promise<boolean> {
+  const workspace = useWorkspace();
   const navigation = useNavigation();
   const mayTranscribe = useMayTranscribe();
-  return async (projects) => {
-    if ((await mayTranscribe(projects.map((project) => project.video))) !== 'yes') return false;
-    for (const { id } of projects) await queue.enqueue(id);
+  return async ({ id, video }, languageMode) => {
+    if ((await mayTranscribe([video])) !== 'yes') return false;
+    if (languageMode) await projectsOf(workspace).update(id, { languageMode });
+    await queueOf(workspace).enqueue(id);
     navigation.navigate('Tabs', { screen: 'Queue' }, { pop: true });
     return true;
   };

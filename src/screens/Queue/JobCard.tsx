@@ -22,7 +22,7 @@ function JobActions({ job, project, status }: { job: Job; project: Project; stat
   const navigation = useNavigation();
   const queue = queueOf(useWorkspace());
   const startTranscription = useStartTranscription();
-  const retry = useAction(() => (isActive(job) ? queue.retry(job.id) : startTranscription([project])));
+  const retry = useAction(() => (isActive(job) ? queue.retry(job.id) : startTranscription(project)));
   const open = () => navigation.navigate('Transcript', { projectId: project.id });
   const retryButton = {
     label: t(status.pause ? 'queue.tryNow' : 'common.retry'),

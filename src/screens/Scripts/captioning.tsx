@@ -74,7 +74,7 @@ export function useCaptioning(session: ScriptSession) {
       setProgress(null);
       if (!captioned.straying && captioned.strays.length) toast.info(placesOf(captioned));
       if (!transcribe) navigation.navigate('Transcript', { projectId: captioned.project.id });
-      else if (!(await startTranscription([captioned.project]))) toast.info(t('scripts.captioning.onHome'));
+      else if (!(await startTranscription(captioned.project))) toast.info(t('scripts.captioning.onHome'));
     } finally {
       setProgress(null);
     }

@@ -21,15 +21,20 @@ interface SourcesProps {
   onImport: () => void;
 }
 
-function Source({ name, ...row }: { name: 'google' | 'type' | 'import' | 'paste'; onPress: () => void }) {
+const ICONS = {
+  google: 'sparkles',
+  redo: 'sparkles',
+  type: 'create',
+  import: 'document-text',
+  paste: 'clipboard',
+} as const;
+
+function Source({ name, ...row }: { name: keyof typeof ICONS; onPress: () => void }) {
   const { t } = useTranslation();
-  const icon = ({ google: 'sparkles', type: 'create', import: 'document-text', paste: 'clipboard' } as const)[
-    name
-  ];
   return (
     <ListRow
-      icon={icon}
-      tone={name === 'google' ? 'ai' : 'accent'}
+      icon={ICONS[name]}
+      tone={ICONS[name] === 'sparkles' ? 'ai' : 'accent'}
       label={t(`transcript.sources.${name}.label`)}
       description={t(`transcript.sources.${name}.text`)}
       {...row}
@@ -49,6 +54,8 @@ function FileSources({ review, onImport }: SourcesProps) {
 /** Drops from the header. It is no modal, since iOS can't open a picker or sheet while one is closing. */
 export function SourcesMenu({ review, onImport }: SourcesProps) {
   const close = () => review.open(null);
+  const hasKey = useHasKey();
+  const hasCaptions = useStore(review.session, ({ captions }) => captions.segments.length > 0);
   useAndroidBack(close);
   return (
     <View style={styles.scrim}>
@@ -61,6 +68,9 @@ export function SourcesMenu({ review, onImport }: SourcesProps) {
             onImport();
           }}
         />
+        {review.recording.readAudio && hasKey && hasCaptions && (
+          <Source name="redo" onPress={() => review.open({ kind: 'redo' })} />
+        )}
       </View>
     </View>
   );
@@ -73,7 +83,7 @@ export function NoCaptions({ review, onImport }: SourcesProps) {
   const navigation = useNavigation();
   const hasKey = useHasKey();
   const startTranscription = useStartTranscription();
-  const transcribe = useAction(() => startTranscription([project]));
+  const transcribe = useAction(() => startTranscription(project));
   const projects = projectsOf(useWorkspace());
   const setLanguage = useAction((languageMode: LanguageMode) =>
     projects.update(project.id, { languageMode }),

@@ -15,6 +15,7 @@ import { AddSheet } from './AddSheet';
 import { FindSheet } from './FindSheet';
 import { PassageSheet } from './PassageSheet';
 import { PasteSheet } from './PasteSheet';
+import { RedoSheet } from './RedoSheet';
 import type { Panel, Review } from './review';
 import { ReviewTools } from './ReviewTools';
 import { SegmentList, type Selection } from './SegmentList';
@@ -32,6 +33,8 @@ function Sheets({ review, panel }: { review: Review; panel: Panel | null }) {
       return <PasteSheet review={review} text={pastedText} onChangeText={setPastedText} />;
     case 'passage':
       return <PassageSheet review={review} span={panel.span} />;
+    case 'redo':
+      return <RedoSheet review={review} />;
     case 'find':
       return <FindSheet review={review} />;
     default:

@@ -5,7 +5,7 @@ import type { Recording } from '@/services/subtitles/realign';
 import type { Project } from '@/types/project';
 
 /** What is open above the list. */
-export type Panel = { kind: 'menu' | 'find' | 'paste' } | { kind: 'add' | 'passage'; span: Span };
+export type Panel = { kind: 'menu' | 'find' | 'paste' | 'redo' } | { kind: 'add' | 'passage'; span: Span };
 
 /** What the parts of Transcript review share. It stays the same while the screen is open. */
 export interface Review {
