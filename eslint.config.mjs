@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
@@ -52,6 +53,12 @@ const EXTRA_BANS = {
   rendering: [NO_REACT, ban('^@(contract|modules)/', 'The renderer draws captions and nothing else.')],
   api: [NO_REACT, NO_DEVICE, ban(folders(['captions', 'rendering']), 'Clients only speak to servers.')],
   services: [NO_REACT],
+  screens: [
+    ban(
+      `^@/screens/|${folders(readdirSync(new URL('src/screens', import.meta.url)))}`,
+      'What two features share belongs in components or hooks.',
+    ),
+  ],
 };
 
 const restrict = (files, patterns) => ({

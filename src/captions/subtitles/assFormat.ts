@@ -1,5 +1,5 @@
 import type { Size } from '../model';
-import { type BUNDLED_FONTS, bundledFont } from '../styles/fonts';
+import { BUNDLED_FONTS, bundledFont } from '../styles/fonts';
 
 /** Each font's Windows ascent plus descent. ASS sizes a font by that, where we size it by its em. */
 export const LINE_HEIGHTS_EM: Record<(typeof BUNDLED_FONTS)[number]['id'], number> = {
@@ -22,7 +22,7 @@ const USUAL_LINE_HEIGHT_EM = 1.25;
 
 /** The ASS font size that draws a font as large as the app draws it at a size of 1. */
 export function assSizeOf(fontId = ''): number {
-  const font = bundledFont(fontId);
+  const font = BUNDLED_FONTS.find(({ id }) => id === fontId);
   return font ? LINE_HEIGHTS_EM[font.id] * font.scale : USUAL_LINE_HEIGHT_EM;
 }
 

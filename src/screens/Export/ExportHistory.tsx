@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton, Row, SectionTitle } from '@/components';
+import type { Deliverable, Delivery } from '@/components/useDelivery';
 import { colors, space } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
@@ -10,7 +11,6 @@ import { exportsOf } from '@/services/exports/exports';
 import type { ExportRecord } from '@/services/exports/history';
 import { canShare } from '@/services/sharing/sharing';
 import { formatBytes } from '@/utils/format';
-import type { Deliverable, Delivery } from './useDelivery';
 
 interface ExportHistoryProps {
   records: ExportRecord[];

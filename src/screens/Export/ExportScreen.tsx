@@ -13,22 +13,22 @@ import {
   Segmented,
 } from '@/components';
 import { MissingFontNotice } from '@/components/captions/MissingFontNotice';
+import { DeliveryButtons } from '@/components/DeliveryButtons';
 import { SaveNotice } from '@/components/SessionControls';
+import { UnopenedProject } from '@/components/UnopenedProject';
+import { useDelivery } from '@/components/useDelivery';
 import { type OpenProject, useCaptionSession } from '@/hooks/useCaptionSession';
 import { usePlan } from '@/hooks/usePlan';
 import { describeError } from '@/i18n/i18n';
 import type { ScreenProps } from '@/navigation/routes';
-import { UnopenedProject } from '@/screens/Home/UnopenedProject';
 import { exportNeedsPro } from '@/services/exports/exporter';
 import { EXPORT_KINDS, type ExportKind } from '@/services/exports/history';
 import { formatBytes } from '@/utils/format';
 import { BurnProgress } from './BurnProgress';
-import { DeliveryButtons } from './DeliveryButtons';
 import { ExportHistory } from './ExportHistory';
 import { ExportPreview } from './ExportPreview';
 import { ProDialog } from './ProDialog';
 import { SizePicker } from './SizePicker';
-import { useDelivery } from './useDelivery';
 import { useExport } from './useExport';
 
 const ICONS: Record<ExportKind, IconName> = {

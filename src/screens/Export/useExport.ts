@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import type { Deliverable } from '@/components/useDelivery';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import type { OpenProject } from '@/hooks/useCaptionSession';
@@ -8,7 +9,6 @@ import { exportsOf } from '@/services/exports/exports';
 import { type ExportKind, exportName, type ExportRecord, exportsOfProject } from '@/services/exports/history';
 import { type PresetId, presetsFor } from '@/services/exports/presets';
 import { projectsOf } from '@/services/projects/projects';
-import type { Deliverable } from './useDelivery';
 
 const DOUBLE_TAP_MS = 500;
 

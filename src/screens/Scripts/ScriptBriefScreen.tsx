@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, ChipGroup, Field, NoKeyBanner, Notice, Pending, Screen } from '@/components';
+import { GROWING, growingStyle } from '@/components/growing';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useHasKey } from '@/hooks/useHasKey';
+import { type KeptForm, useKeptForm } from '@/hooks/useKeptForm';
 import { describeError } from '@/i18n/i18n';
 import { type BriefField, briefProblems } from '@/services/scripts/brief';
 import { type Brief, SCRIPT_LANGUAGES, TONES } from '@/services/scripts/model';
@@ -11,9 +13,7 @@ import { MoreOptions } from './brief/MoreOptions';
 import { SourceChoice } from './brief/SourceChoice';
 import { useWriting } from './brief/useWriting';
 import { WorkingModal } from './brief/WorkingModal';
-import { GROWING, growingStyle } from '@/components/growing';
 import { LengthPicker } from './LengthPicker';
-import { type KeptForm, useKeptForm } from './useKeptForm';
 
 export function ScriptBriefScreen() {
   const { t } = useTranslation();

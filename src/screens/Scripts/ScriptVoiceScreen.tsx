@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Field, Pending, Screen } from '@/components';
+import { GROWING, growingStyle } from '@/components/growing';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { type KeptForm, useKeptForm } from '@/hooks/useKeptForm';
 import { describeError } from '@/i18n/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { voiceProblems } from '@/services/scripts/brief';
 import type { Voice } from '@/services/scripts/model';
 import { voiceOf } from '@/services/scripts/preferences';
-import { GROWING, growingStyle } from '@/components/growing';
-import { type KeptForm, useKeptForm } from './useKeptForm';
 
 const LIST_STYLE = [growingStyle, { minHeight: 96 }];
 

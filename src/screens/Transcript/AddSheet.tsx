@@ -4,9 +4,9 @@ import { addSegment, freeSpanFrom } from '@/captions/edits';
 import { firstEndingAfter, type Span } from '@/captions/model';
 import { MIN_SEGMENT_MS } from '@/captions/timing';
 import { Button, IconButton, Sheet } from '@/components';
+import { CaptionInput } from '@/components/captions/CaptionInput';
 import { alignSegments } from '@/services/subtitles/realign';
 import { logFailure } from '@/utils/log';
-import { CaptionInput } from './CaptionInput';
 import type { Review } from './review';
 import { readSpan, SpanFields, textOfSpan } from './SpanFields';
 

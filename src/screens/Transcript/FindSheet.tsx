@@ -6,6 +6,7 @@ import type { Segment } from '@/captions/model';
 import { splitWords } from '@/captions/units';
 import { editableText } from '@/captions/words';
 import { AppText, Button, Notice, Sheet, Tappable, ToggleRow } from '@/components';
+import { CaptionInput } from '@/components/captions/CaptionInput';
 import { colors, sizes } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
@@ -13,7 +14,6 @@ import { useStore } from '@/hooks/useStore';
 import { settingsOf } from '@/services/settings/settings';
 import { formatDuration } from '@/utils/format';
 import { sum } from '@/utils/numbers';
-import { CaptionInput } from './CaptionInput';
 import type { Review } from './review';
 
 const SHOWN_PLACES = 20;

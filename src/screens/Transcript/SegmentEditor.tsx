@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import { confirmSegment, deleteSegment, mergeWithNext, roomAround, splitSegment } from '@/captions/edits';
 import type { Segment } from '@/captions/model';
 import { AppText, Button, Card, Chip, Icon, type IconName, Row, Tappable } from '@/components';
+import { SegmentTextField } from '@/components/captions/SegmentTextField';
 import { type ColorName, sizes, space } from '@/constants/theme';
 import { useHasKey } from '@/hooks/useHasKey';
 import { useToast } from '@/hooks/useToast';
 import { spanToOffer } from './AddSheet';
 import type { Review } from './review';
 import { isUnsure } from './SegmentRow';
-import { SegmentTextField } from './SegmentTextField';
 import { SegmentTimes } from './SegmentTimes';
 
 /** A word is heard with a little of what is around it, and a passage is sent with some silence. */

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText, Button, IconButton, ProgressBar, Row, Screen } from '@/components';
 import { SaveNotice, UndoButtons } from '@/components/SessionControls';
+import { UnopenedProject } from '@/components/UnopenedProject';
 import { space } from '@/constants/theme';
 import { type OpenProject, useCaptionSession } from '@/hooks/useCaptionSession';
 import { usePlayback } from '@/hooks/usePlayback';
+import { useRecording } from '@/hooks/useRecording';
 import { useStore } from '@/hooks/useStore';
 import { useWide } from '@/hooks/useWide';
 import type { ScreenProps } from '@/navigation/routes';
-import { UnopenedProject } from '@/screens/Home/UnopenedProject';
 import { AddSheet } from './AddSheet';
 import { FindSheet } from './FindSheet';
 import { PassageSheet } from './PassageSheet';
@@ -21,7 +22,6 @@ import { ReviewTools } from './ReviewTools';
 import { SegmentList, type Selection } from './SegmentList';
 import { NoCaptions, SourcesMenu } from './Sources';
 import { useImport } from './useImport';
-import { useRecording } from './useRecording';
 
 function Sheets({ review, panel }: { review: Review; panel: Panel | null }) {
   const [newText, setNewText] = useState('');

@@ -6,11 +6,11 @@ import { AppText, Card, ChipGroup, Field, Icon, ListRow, Tappable } from '@/comp
 import type { FieldProps } from '@/components/Field';
 import { sizes, space } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
+import type { KeptForm } from '@/hooks/useKeptForm';
 import { useStore } from '@/hooks/useStore';
 import type { BriefField } from '@/services/scripts/brief';
 import { type Brief, FORMATS, PLATFORMS } from '@/services/scripts/model';
 import { voiceOf } from '@/services/scripts/preferences';
-import type { KeptForm } from '../useKeptForm';
 
 interface MoreOptionsProps {
   form: KeptForm<Brief>;
@@ -32,7 +32,12 @@ export function MoreOptions({ form: { value: brief, change }, field }: MoreOptio
 
   return (
     <Card style={styles.card}>
-      <Tappable label={t('scripts.brief.more')} aria-expanded={open} onPress={() => setAsked(!open)} style={styles.toggle}>
+      <Tappable
+        label={t('scripts.brief.more')}
+        aria-expanded={open}
+        onPress={() => setAsked(!open)}
+        style={styles.toggle}
+      >
         <View style={styles.words}>
           <AppText variant="bodyStrong">{t('scripts.brief.more')}</AppText>
           <AppText variant="small" color="textMuted" numberOfLines={2}>

@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { GoogleError } from '@/api/google/errors';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
+import type { KeptForm } from '@/hooks/useKeptForm';
 import { useToast } from '@/hooks/useToast';
 import { describeError } from '@/i18n/i18n';
 import { haptic } from '@/services/haptics';
@@ -15,7 +16,6 @@ import type { Brief } from '@/services/scripts/model';
 import { studioOf } from '@/services/scripts/studio';
 import type { Stage } from '@/services/scripts/writing/writer';
 import { AppError } from '@/utils/errors';
-import type { KeptForm } from '../useKeptForm';
 
 /** Turns the brief into a script and opens it. After a failure the brief stays, with the cause in `error`. */
 export function useWriting({ value: brief, change }: KeptForm<Brief>) {

@@ -1,7 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, useCallback, useMemo, useState } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
-import Animated, { interpolate, scrollTo, useAnimatedReaction, useAnimatedRef, useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  interpolate,
+  scrollTo,
+  useAnimatedReaction,
+  useAnimatedRef,
+  useAnimatedScrollHandler,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { firstEndingAfter } from '@/captions/model';
 import { AppText, Icon } from '@/components';
 import { colors, sizes, space, tint } from '@/constants/theme';
@@ -25,7 +32,11 @@ interface CueLineProps {
 }
 
 const CueLine = memo(function CueLine({ cue, index, size, sinhala, current, onHeight }: CueLineProps) {
-  const look = { fontSize: size, lineHeight: size * LINE_EM, color: current ? colors.text : colors.textMuted };
+  const look = {
+    fontSize: size,
+    lineHeight: size * LINE_EM,
+    color: current ? colors.text : colors.textMuted,
+  };
   return (
     <View
       onLayout={(event) => onHeight(index, event.nativeEvent.layout.height)}
@@ -48,7 +59,13 @@ interface PrompterTextProps {
 }
 
 /** Brings each sentence to the reading line when it is due. While paused, scrolling sets the place. */
-export function PrompterText({ cues, prompter, settings: { size, mirror }, sinhala, held }: PrompterTextProps) {
+export function PrompterText({
+  cues,
+  prompter,
+  settings: { size, mirror },
+  sinhala,
+  held,
+}: PrompterTextProps) {
   const { timeMs, count } = prompter;
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const [viewHeight, setViewHeight] = useState(0);
@@ -91,7 +108,11 @@ export function PrompterText({ cues, prompter, settings: { size, mirror }, sinha
   const readingY = Math.round(viewHeight * READING_SHARE);
   const current = firstEndingAfter(cues, prompter.shownMs + 125);
   return (
-    <View testID="prompter" style={[styles.stage, mirror && styles.mirrored]} onLayout={(event) => setViewHeight(event.nativeEvent.layout.height)}>
+    <View
+      testID="prompter"
+      style={[styles.stage, mirror && styles.mirrored]}
+      onLayout={(event) => setViewHeight(event.nativeEvent.layout.height)}
+    >
       <Animated.ScrollView
         ref={scroller}
         testID="prompter-text"
@@ -107,18 +128,36 @@ export function PrompterText({ cues, prompter, settings: { size, mirror }, sinha
           style={[styles.page, { paddingTop: readingY, paddingBottom: viewHeight - readingY + 2 }]}
         >
           {cues.map((cue, index) => (
-            <CueLine key={index} cue={cue} index={index} size={size} sinhala={sinhala} current={index === current} onHeight={onHeight} />
+            <CueLine
+              key={index}
+              cue={cue}
+              index={index}
+              size={size}
+              sinhala={sinhala}
+              current={index === current}
+              onHeight={onHeight}
+            />
           ))}
         </Pressable>
       </Animated.ScrollView>
-      <LinearGradient colors={[colors.black, CLEAR]} style={[styles.fade, { top: 0, height: readingY * 0.6 }]} />
+      <LinearGradient
+        colors={[colors.black, CLEAR]}
+        style={[styles.fade, { top: 0, height: readingY * 0.6 }]}
+      />
       <LinearGradient colors={[CLEAR, colors.black]} style={[styles.fade, styles.lowFade]} />
       <View style={[styles.marker, { top: readingY, height: size * LINE_EM }]}>
         <Icon name="caret-forward" size={20} color="accent" />
       </View>
       {count ? (
         <View style={[styles.countdown, { height: readingY }]}>
-          <AppText testID="countdown" aria-live="assertive" variant="display" color="accentBright" allowFontScaling={false} style={styles.count}>
+          <AppText
+            testID="countdown"
+            aria-live="assertive"
+            variant="display"
+            color="accentBright"
+            allowFontScaling={false}
+            style={styles.count}
+          >
             {count}
           </AppText>
         </View>

@@ -8,9 +8,9 @@ import type { Photo } from '@/services/images/photo';
 import { media } from '@/services/media/engine';
 import { clipOf } from '@/services/parallax/clip';
 import { clipSize } from '@/services/parallax/film';
-import { PhotoField } from '../Assets/PhotoField';
-import { ToolScreen } from '../Assets/ToolScreen';
-import { useTool } from '../Assets/useTool';
+import { PhotoField } from './assets/PhotoField';
+import { ToolScreen } from './assets/ToolScreen';
+import { useTool } from './assets/useTool';
 
 export function ParallaxScreen() {
   const { t } = useTranslation();

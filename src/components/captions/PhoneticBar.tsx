@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { textOf } from '@/captions/model';
 import { createSuggester } from '@/captions/phonetic/suggest';
-import { AppText, Chip } from '@/components';
 import { sizes, space } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import type { CaptionSession } from '@/services/projects/captionSession';
 import { settingsOf } from '@/services/settings/settings';
+import { AppText } from '../AppText';
+import { Chip } from '../Chip';
 
 interface PhoneticBarProps {
   session: CaptionSession;

@@ -4,13 +4,13 @@ import { Platform } from 'react-native';
 import { MAX_LINES, wrapLines } from '@/captions/lines';
 import type { Segment } from '@/captions/model';
 import { editableText } from '@/captions/words';
+import { useRecording } from '@/hooks/useRecording';
 import { useStore } from '@/hooks/useStore';
 import { describeError } from '@/i18n/i18n';
 import type { CaptionSession, SessionState } from '@/services/projects/captionSession';
 import { segmentIn } from '@/services/subtitles/realign';
 import { createTypist } from '@/services/subtitles/typing';
 import { CaptionInput } from './CaptionInput';
-import { useRecording } from './useRecording';
 
 interface SegmentTextFieldProps {
   session: CaptionSession;

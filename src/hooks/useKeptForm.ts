@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
-import { useLoaded } from '@/hooks/useLoaded';
-import { useToast } from '@/hooks/useToast';
 import type { SingleRecord } from '@/services/storage/singleRecord';
+import { useLoaded } from './useLoaded';
+import { useToast } from './useToast';
 
 export interface KeptForm<T> {
   value: T;

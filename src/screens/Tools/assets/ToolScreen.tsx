@@ -64,7 +64,10 @@ export function ToolScreen({ tool, title, sends, make, remedy, badge, children }
         <>
           <NoKeyBanner />
           {children}
-          <AppText variant="caption" color="textMuted">{sends !== 'text' && `${t('tools.photo.copy')} `}{t('tools.freeKeyTerms')}</AppText>
+          <AppText variant="caption" color="textMuted">
+            {sends !== 'text' && `${t('tools.photo.copy')} `}
+            {t('tools.freeKeyTerms')}
+          </AppText>
         </>
       )}
       <AssetList tool={tool} hideIfEmpty={locked} />

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, ChipGroup, Icon, IconButton, Row, Sheet, Stepper, Tappable, ToggleRow } from '@/components';
 import { colors, glow, radii, space } from '@/constants/theme';
+import type { KeptForm } from '@/hooks/useKeptForm';
 import { PROMPTER_SIZE, PROMPTER_SPEED, type PrompterSettings } from '@/services/scripts/preferences';
 import { lengthLabel } from '@/services/scripts/wording';
 import { clamp } from '@/utils/numbers';
-import type { KeptForm } from '../Scripts/useKeptForm';
 import type { Prompter } from './usePrompter';
 
 const COUNTDOWNS = [0, 3, 5, 10];

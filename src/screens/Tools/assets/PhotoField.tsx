@@ -24,7 +24,9 @@ export function PhotoField({ photo, onChange }: PhotoFieldProps) {
   });
   return (
     <>
-      {photo && <PicturePreview uri={`data:image/jpeg;base64,${photo.jpeg}`} size={photo} label={photo.name} />}
+      {photo && (
+        <PicturePreview uri={`data:image/jpeg;base64,${photo.jpeg}`} size={photo} label={photo.name} />
+      )}
       <Button
         variant="secondary"
         icon="image"

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Pending, Screen } from '@/components';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { describeError } from '@/i18n/i18n';
 import { pickVideos, replaceVideo } from '@/services/projects/importVideo';
 import { AppError } from '@/utils/errors';
+import { Button } from './Button';
+import { EmptyState, Pending } from './EmptyState';
+import { Screen } from './Screen';
 
 interface UnopenedProjectProps {
   title: string;

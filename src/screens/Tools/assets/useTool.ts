@@ -24,7 +24,10 @@ export function useTool(kind: AssetKind) {
   const { run, error, clearError } = useAttempt(async (make: () => Promise<Asset>) => {
     Keyboard.dismiss();
     try {
-      const { id } = await keepRunning({ title: t('common.appName'), text: t(`tools.working.${kind}`) }, make);
+      const { id } = await keepRunning(
+        { title: t('common.appName'), text: t(`tools.working.${kind}`) },
+        make,
+      );
       if (!navigation.isFocused()) return toast.success(t(`tools.ready.${kind}`));
       haptic('success');
       open(id);

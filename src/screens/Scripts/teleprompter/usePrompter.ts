@@ -1,6 +1,11 @@
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { type FrameInfo, useAnimatedReaction, useFrameCallback, useSharedValue } from 'react-native-reanimated';
+import {
+  type FrameInfo,
+  useAnimatedReaction,
+  useFrameCallback,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { PrompterSettings } from '@/services/scripts/preferences';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Notice, Pending, Sheet } from '@/components';
+import { DeliveryButtons } from '@/components/DeliveryButtons';
+import { type Deliverable, useDelivery } from '@/components/useDelivery';
 import { type Asset, fileNameOf, MIME_TYPES } from '@/services/assets/model';
-import { DeliveryButtons } from '../Export/DeliveryButtons';
-import { type Deliverable, useDelivery } from '../Export/useDelivery';
 import { AudioPreview } from './AudioPreview';
 import { ClipPreview, PicturePreview } from './PicturePreview';
 import { useAssetFile, useRemoval } from './useAsset';
@@ -36,7 +36,13 @@ export function AssetSheet({ asset, onClose }: { asset: Asset; onClose: () => vo
           onShare={() => delivery.share(item)}
         />
       )}
-      <Button compact variant="plain" icon="trash" label={t('common.delete')} onPress={() => remove([asset.id])} />
+      <Button
+        compact
+        variant="plain"
+        icon="trash"
+        label={t('common.delete')}
+        onPress={() => remove([asset.id])}
+      />
     </>
   );
 

@@ -2,8 +2,6 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, View } from 'react-native';
 import { latinWordBefore } from '@/captions/phonetic/suggest';
-import { AppText, Field, Tappable } from '@/components';
-import type { FieldProps } from '@/components/Field';
 import { colors, radii, sizes, space } from '@/constants/theme';
 import { textStyle } from '@/constants/typography';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
@@ -11,6 +9,9 @@ import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
 import type { CaptionSession } from '@/services/projects/captionSession';
 import { settingsOf } from '@/services/settings/settings';
+import { AppText } from '../AppText';
+import { Field, type FieldProps } from '../Field';
+import { Tappable } from '../Tappable';
 import { PhoneticBar } from './PhoneticBar';
 
 interface CaptionInputProps extends FieldProps {

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Row } from '@/components';
 import { canShare } from '@/services/sharing/sharing';
+import { Button } from './Button';
+import { Row } from './Row';
 
 export function DeliveryButtons(props: { onSave: () => void; onShare: () => void; busy: boolean }) {
   const { t } = useTranslation();
@@ -10,7 +11,13 @@ export function DeliveryButtons(props: { onSave: () => void; onShare: () => void
     <Row>
       <Button {...shared} icon="download-outline" label={t('common.save')} onPress={props.onSave} />
       {canShare && (
-        <Button {...shared} variant="secondary" icon="share-social" label={t('common.share')} onPress={props.onShare} />
+        <Button
+          {...shared}
+          variant="secondary"
+          icon="share-social"
+          label={t('common.share')}
+          onPress={props.onShare}
+        />
       )}
     </Row>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { failedAs } from '@/api/google/errors';
 import { AppText, ChipGroup, Pending, Segmented } from '@/components';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useKeptForm } from '@/hooks/useKeptForm';
 import { graphics } from '@/rendering/graphics';
 import { toolJobsOf } from '@/services/assets/jobs';
 import type { Maker } from '@/services/assets/model';
@@ -11,11 +12,10 @@ import { illustrationOf } from '@/services/images/illustrate';
 import type { Photo } from '@/services/images/photo';
 import { rasterise } from '@/services/images/rasterise';
 import { imageFormOf, SHAPE_NAMES } from '@/services/images/request';
-import { PhotoField } from '../Assets/PhotoField';
-import { TextField } from '../Assets/TextField';
-import { ToolScreen } from '../Assets/ToolScreen';
-import { useTool } from '../Assets/useTool';
-import { useKeptForm } from '../Scripts/useKeptForm';
+import { PhotoField } from './assets/PhotoField';
+import { TextField } from './assets/TextField';
+import { ToolScreen } from './assets/ToolScreen';
+import { useTool } from './assets/useTool';
 
 const MODES = ['new', 'edit'] as const;
 

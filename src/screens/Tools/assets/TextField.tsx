@@ -9,7 +9,15 @@ export function TextField({ text, ...field }: FieldProps & { text: string }) {
   // The field keeps its own text: writing it back would end a keyboard's composition.
   const [initial] = useState(text);
   const error = lengthError(text);
-  return <Field multiline defaultValue={initial} error={error && describeError(error)} style={styles.input} {...field} />;
+  return (
+    <Field
+      multiline
+      defaultValue={initial}
+      error={error && describeError(error)}
+      style={styles.input}
+      {...field}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ input: { height: 132 } });

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet } from '@/components';
 import { useAction } from '@/hooks/useAction';
 import { useToast } from '@/hooks/useToast';
 import { hasGallery, saveToFiles, saveToGallery, shareFile } from '@/services/sharing/sharing';
 import type { Deliver } from '@/services/sharing/types';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
 
 /** A file that can be saved or shared. `send` gives false when the user backs out. */
 export interface Deliverable {

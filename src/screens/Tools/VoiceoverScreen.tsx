@@ -4,6 +4,7 @@ import { ChipGroup, Pending } from '@/components';
 import { LanguageModePicker } from '@/components/LanguageModePicker';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useConfirm } from '@/hooks/useConfirm';
+import { useKeptForm } from '@/hooks/useKeptForm';
 import { useLoaded } from '@/hooks/useLoaded';
 import { i18n } from '@/i18n/i18n';
 import type { ScreenProps } from '@/navigation/routes';
@@ -11,10 +12,9 @@ import { lengthError } from '@/services/assets/checkText';
 import { splitText } from '@/services/voiceover/pieces';
 import { VOICES } from '@/services/voiceover/speak';
 import { makeVoiceover, receiveText, voiceoverFormOf } from '@/services/voiceover/voiceover';
-import { TextField } from '../Assets/TextField';
-import { ToolScreen } from '../Assets/ToolScreen';
-import { useTool } from '../Assets/useTool';
-import { useKeptForm } from '../Scripts/useKeptForm';
+import { TextField } from './assets/TextField';
+import { ToolScreen } from './assets/ToolScreen';
+import { useTool } from './assets/useTool';
 
 /** A script sent here goes into the stored form before the form is shown. */
 export function VoiceoverScreen({ route }: ScreenProps<'Voiceover'>) {
