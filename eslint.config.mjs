@@ -35,7 +35,7 @@ const LAYERS = [
   'navigation',
 ];
 
-const ban = (regex, message) => ({ regex, message });
+const ban = (regex, message) => ({ regex, message, caseSensitive: true });
 const folders = (names) => `^(@/|(\\.\\./)+)(${names.join('|')})(/|$)`;
 const NO_REACT = ban('^(react|react-dom|react-i18next)$', 'React belongs in hooks, components and screens.');
 const NO_DEVICE = ban(

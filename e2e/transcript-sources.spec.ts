@@ -89,7 +89,7 @@ test('a video transcribed in the wrong language is transcribed again, and keeps 
   });
   const projectId = /projects\/([^/]+)/.exec(page.url())[1];
   await button(page, 'More').click();
-  await button(page, /Transcribe the whole video again/).click();
+  await button(page, /Transcribe it all again/).click();
   await choice(page, 'Sinhala').click();
   await button(page, 'Transcribe').click();
   await button(page, 'Agree and continue').click();

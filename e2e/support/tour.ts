@@ -105,6 +105,9 @@ export const TOURS = {
     await see('Transcript');
     await peek(page, see, 'Find and replace', button(page, 'Find and replace'));
     await peek(page, see, 'Transcribe again', button(page, 'Transcribe again'));
+    await button(page, 'More').click();
+    await see('Transcript menu');
+    await peek(page, see, 'Transcribe the whole video', button(page, /^Transcribe it all again/));
     await button(page, 'Continue to editor').click();
     await button(page, 'Export').click();
     await expect(button(page, 'Burn in captions')).toBeVisible();
