@@ -3,11 +3,15 @@ import { FALLBACK_FONT_IDS, SPARE_FONTS, type SpareKind } from '@/captions/style
 import type { CaptionStyle } from '@/captions/styles/schema';
 import { spareKindsIn } from './runs';
 
+/** Anything but ASCII and Sinhala. Few words have any, and this is far quicker than looking for emoji. */
+const UNUSUAL = /[^ -~\u0D80-\u0DFF\u200D]/;
+
 const sparesBySegment = new WeakMap<Segment, SpareKind[]>();
 
 function sparesOf(segment: Segment): SpareKind[] {
   const kinds =
-    sparesBySegment.get(segment) ?? spareKindsIn(segment.words.map((word) => word.text).join(' '));
+    sparesBySegment.get(segment) ??
+    segment.words.flatMap(({ text }) => (UNUSUAL.test(text) ? spareKindsIn(text) : []));
   sparesBySegment.set(segment, kinds);
   return kinds;
 }

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -24,7 +24,6 @@ import { useWide } from '@/hooks/useWide';
 import { projectsOf } from '@/services/projects/projects';
 import { createSampleProject } from '@/services/projects/sample';
 import type { Project } from '@/types/project';
-import { createStore } from '@/utils/store';
 import { DamagedNotice } from './DamagedNotice';
 import { NewProjectCard } from './NewProjectCard';
 import { NewProjectSheet } from './NewProjectSheet';
@@ -58,11 +57,7 @@ export function HomeScreen() {
   const navigation = useNavigation();
   const columns = useWide() ? 2 : 1;
   const { records } = projectsOf(workspace);
-  const focused = useIsFocused();
-  // While it is covered, Home does not follow the editor's autosaves.
-  const { loaded, items } = useStore(
-    useMemo(() => (focused ? records : createStore(records.get())), [focused, records]),
-  );
+  const { loaded, items } = useStore(records);
   const { candidates, setCandidates, pick } = useNewProject();
   const [menuFor, setMenuFor] = useState<Project>();
   const [typed, setTyped] = useState('');

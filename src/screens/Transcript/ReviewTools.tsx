@@ -1,7 +1,8 @@
-import { useMemo } from 'react';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import type { Segment } from '@/captions/model';
 import { AppText, Chip, IconButton, Row } from '@/components';
 import { PlayButton } from '@/components/PlayButton';
 import { VideoPreview } from '@/components/VideoPreview';
@@ -15,20 +16,33 @@ import { isUnsure } from './SegmentRow';
 
 const PREVIEW = { shareOfWindow: 0.17, least: 100, most: 160, widest: 128 };
 
+const unsureCounts = new WeakMap<Segment, number>();
+
+function countUnsure(segment: Segment): number {
+  const count = unsureCounts.get(segment) ?? segment.words.filter((word) => word.unsure).length;
+  unsureCounts.set(segment, count);
+  return count;
+}
+
+/** Alone in following the words, so that typing renders none of the tools. */
+function Preview({ review, style }: { review: Review } & Pick<ComponentProps<typeof VideoPreview>, 'style'>) {
+  const captions = useStore(review.session, (state) => state.captions);
+  return (
+    <VideoPreview playback={review.playback} frame={review.project.video} captions={captions} style={style} />
+  );
+}
+
 /** The video, small, beside the tools for the whole transcript. It gives its room to the keyboard. */
 export function ReviewTools({ review, selectedId }: { review: Review; selectedId: string | null }) {
   const { t } = useTranslation();
   const { project, session, playback, select, open } = review;
   const wide = useWide();
   const typing = useKeyboardState((keyboard) => keyboard.isVisible);
-  const captions = useStore(session, (state) => state.captions);
-  const { segments } = captions;
-  const unsureCount = useMemo(
-    () => sum(segments.map(({ words }) => words.filter((word) => word.unsure).length)),
-    [segments],
-  );
+  const count = useStore(session, ({ captions }) => captions.segments.length);
+  const unsureCount = useStore(session, ({ captions }) => sum(captions.segments.map(countUnsure)));
 
   function nextUnsure() {
+    const { segments } = session.get().captions;
     const after = segments.findIndex(({ id }) => id === selectedId);
     const next = segments.slice(after + 1).find(isUnsure) ?? segments.find(isUnsure);
     if (!next) return;
@@ -41,16 +55,14 @@ export function ReviewTools({ review, selectedId }: { review: Review; selectedId
   const width = Math.min(PREVIEW.widest, height * shape);
   return (
     <View style={[styles.tools, wide ? styles.side : styles.top, typing && !wide && styles.hidden]}>
-      <VideoPreview
-        playback={playback}
-        frame={project.video}
-        captions={captions}
+      <Preview
+        review={review}
         style={wide ? [styles.large, { aspectRatio: shape }] : { width, height: width / shape }}
       />
       <View style={[styles.controls, !wide && styles.fill]}>
         <Row>
           <PlayButton playback={playback} />
-          {segments.length > 0 && (
+          {count > 0 && (
             <>
               <IconButton
                 filled
@@ -78,7 +90,7 @@ export function ReviewTools({ review, selectedId }: { review: Review; selectedId
           />
         ) : (
           <AppText variant="caption" color="textMuted" numberOfLines={2}>
-            {segments.length > 0 ? t('transcript.summary', { n: segments.length }) : project.name}
+            {count > 0 ? t('transcript.summary', { n: count }) : project.name}
           </AppText>
         )}
       </View>

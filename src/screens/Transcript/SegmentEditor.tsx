@@ -1,40 +1,15 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { confirmSegment, deleteSegment, mergeWithNext, roomAround, splitSegment } from '@/captions/edits';
+import { confirmSegment, splitSegment } from '@/captions/edits';
 import type { Segment } from '@/captions/model';
-import { AppText, Button, Card, Chip, Icon, type IconName, Row, Tappable } from '@/components';
+import { AppText, Button, Card, Chip, Row } from '@/components';
 import { SegmentTextField } from '@/components/captions/SegmentTextField';
-import { type ColorName, sizes, space } from '@/constants/theme';
-import { useHasKey } from '@/hooks/useHasKey';
-import { useToast } from '@/hooks/useToast';
-import { spanToOffer } from './AddSheet';
-import type { Review } from './review';
+import { space } from '@/constants/theme';
+import { MARGIN_MS, type Review } from './review';
+import { SegmentActions } from './SegmentActions';
 import { isUnsure } from './SegmentRow';
 import { SegmentTimes } from './SegmentTimes';
-
-/** A word is heard with a little of what is around it, and a passage is sent with some silence. */
-const MARGIN_MS = 250;
-
-interface ActionProps {
-  icon: IconName;
-  name: 'split' | 'merge' | 'add' | 'again' | 'delete';
-  color?: ColorName;
-  disabled?: boolean;
-  onPress: () => void;
-}
-
-function Action({ icon, name, color = 'accentBright', ...props }: ActionProps) {
-  const { t } = useTranslation();
-  return (
-    <Tappable label={t(`transcript.actions.${name}.label`)} style={styles.action} {...props}>
-      <Icon name={icon} size={20} color={color} />
-      <AppText variant="tiny" color={color} center maxFontSizeMultiplier={1.15}>
-        {t(`transcript.actions.${name}.short`)}
-      </AppText>
-    </Tappable>
-  );
-}
 
 interface PartProps {
   review: Review;
@@ -93,26 +68,8 @@ function UnsureWords({ review: { session, playback }, segment }: PartProps) {
 
 /** The selected caption: its times, its text and what can be done to it. */
 export function SegmentEditor({ review, segment, isLast }: PartProps & { isLast: boolean }) {
-  const { t } = useTranslation();
-  const { session, recording, open } = review;
-  const toast = useToast();
-  const hasKey = useHasKey();
   const [splitting, setSplitting] = useState(false);
-
-  function askAgain() {
-    const { segments } = session.get().captions;
-    const index = segments.findIndex(({ id }) => id === segment.id);
-    if (index < 0) return;
-    const room = roomAround(segments, index, recording.durationMs);
-    const startMs = Math.max(room.startMs, segment.startMs - MARGIN_MS);
-    open({ kind: 'passage', span: { startMs, endMs: Math.min(room.endMs, segment.endMs + MARGIN_MS) } });
-  }
-
-  function remove() {
-    session.edit((captions) => deleteSegment(captions, segment.id));
-    toast.info(t('transcript.deleted'));
-  }
-
+  const split = useCallback(() => setSplitting(true), []);
   return (
     <Card selected testID="caption-editor" style={styles.card}>
       {splitting ? (
@@ -120,35 +77,14 @@ export function SegmentEditor({ review, segment, isLast }: PartProps & { isLast:
       ) : (
         <>
           <SegmentTimes review={review} segment={segment} />
-          <SegmentTextField session={session} segment={segment} />
+          <SegmentTextField session={review.session} segment={segment} />
           {isUnsure(segment) && <UnsureWords review={review} segment={segment} />}
-          <Row gap={0} style={styles.actions}>
-            <Action
-              name="split"
-              icon="cut"
-              disabled={segment.words.length < 2}
-              onPress={() => setSplitting(true)}
-            />
-            <Action
-              name="merge"
-              icon="git-merge"
-              disabled={isLast}
-              onPress={() => session.edit((captions) => mergeWithNext(captions, segment.id))}
-            />
-            <Action
-              name="add"
-              icon="add-circle"
-              onPress={() => open({ kind: 'add', span: spanToOffer(review, segment.endMs) })}
-            />
-            <Action
-              name="again"
-              icon="sparkles"
-              color="violetText"
-              disabled={!hasKey || !recording.readAudio}
-              onPress={askAgain}
-            />
-            <Action name="delete" icon="trash" color="dangerText" onPress={remove} />
-          </Row>
+          <SegmentActions
+            review={review}
+            segmentId={segment.id}
+            isLast={isLast}
+            onSplit={segment.words.length > 1 ? split : undefined}
+          />
         </>
       )}
     </Card>
@@ -157,6 +93,4 @@ export function SegmentEditor({ review, segment, isLast }: PartProps & { isLast:
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.md, paddingBottom: space.sm },
-  actions: { alignItems: 'flex-start', marginHorizontal: -space.sm },
-  action: { flex: 1, minHeight: sizes.touch, alignItems: 'center', gap: 2, paddingVertical: space.xs },
 });

@@ -4,6 +4,9 @@ import type { CaptionSession } from '@/services/projects/captionSession';
 import type { Recording } from '@/services/subtitles/realign';
 import type { Project } from '@/types/project';
 
+/** A word is heard with a little of what is around it, and a passage is sent with some silence. */
+export const MARGIN_MS = 250;
+
 /** What is open above the list. */
 export type Panel = { kind: 'menu' | 'find' | 'paste' | 'redo' } | { kind: 'add' | 'passage'; span: Span };
 
