@@ -1,5 +1,5 @@
 import { hourOfCaptions } from '../src/captions/testing/captions';
-import { button, expect, test } from './support/app';
+import { button, choice, expect, test } from './support/app';
 import { asSpoken, field, openTranscript, row, rows } from './support/transcript';
 
 const FIRST = 'අද අපි බලන්නේ අලුත් phone එක.';
@@ -188,4 +188,15 @@ test('the field stays in view when a keyboard takes the lower part of the window
   await page.setViewportSize({ width: 390, height: 480 });
   await expect(text).toBeInViewport({ ratio: 1 });
   await expect(text).toBeFocused();
+});
+
+test('review shows what was changed in the editor that covered it', async ({ page }) => {
+  await openTranscript(page, { captions: asSpoken });
+  await button(page, 'Continue to editor').click();
+  await choice(page, 'Text').click();
+  await field(page, 'Caption text').fill('හෙට අපි බලමු');
+  await button(page, 'Back').click();
+  await expect(rows(page).first()).toContainText('හෙට අපි බලමු');
+  await button(page, 'Undo').click();
+  await expect(rows(page).first()).toContainText(FIRST);
 });
