@@ -30,6 +30,20 @@ export const nearRoughStarts =
       }));
   };
 
+const CLOSE_REACH = 1500 / FRAME_MS;
+const CLOSE_PULL = 0.5;
+
+/** Looks only just around each rough start, as if there were no drift. */
+export const atRoughStarts =
+  (words: Pronunciation[], rough: number[], gaps: (number | undefined)[]): Guide =>
+  (placed, count) =>
+    rough.slice(placed.length, placed.length + count).map((start, at) => ({
+      gap: gaps[placed.length + at],
+      hint: { start, spread: CLOSE_REACH / 2, weight: CLOSE_PULL },
+      earliest: start - CLOSE_REACH,
+      latest: start + words[placed.length + at]!.ms / FRAME_MS + CLOSE_REACH,
+    }));
+
 /** A function from an amount of speech after `fromMs` to the time by which that much has been said. */
 function speechClock(speech: Span[], fromMs: number): (spokenMs: number) => number {
   let index = firstEndingAfter(speech, fromMs);

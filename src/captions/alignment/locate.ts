@@ -2,6 +2,7 @@ import { clamp } from '@/utils/numbers';
 import type { Pacer } from '@/utils/pacer';
 import { decode, type Habits, type Placement, type Target } from './decoder';
 import type { Evidence } from './evidence';
+import { withMisfit, type Fitted } from './misfit';
 import { totalScores } from './scores';
 import type { Pronunciation } from './spelling/pronounce';
 
@@ -15,7 +16,7 @@ const OVERLAP_SHARE = 0.3;
 const BATCH_FRAMES = 6_000_000;
 const STRIDE = 2;
 
-export const shifted = (placement: Placement, by: number): Placement => ({
+export const shifted = <T extends Placement>(placement: T, by: number): T => ({
   ...placement,
   start: placement.start + by,
   end: placement.end + by,
@@ -36,8 +37,8 @@ export async function locate(
   guide: Guide,
   habits: Habits,
   pacer: Pacer,
-): Promise<Placement[]> {
-  const placed: Placement[] = [];
+): Promise<Fitted[]> {
+  const placed: Fitted[] = [];
   while (placed.length < words.length) {
     const windows = affordable(guide(placed, Math.min(BATCH_WORDS, words.length - placed.length)));
     const batch = words.slice(placed.length, placed.length + windows.length);
@@ -56,14 +57,10 @@ export async function locate(
       latest: latest - from,
       hint: hint && { ...hint, start: hint.start - from },
     }));
-    const found = await decode(
-      targets,
-      await totalScores(fits, evidence.changes, STRIDE, pacer),
-      habits,
-      pacer,
-    );
+    const scores = await totalScores(fits, evidence.changes, STRIDE, pacer);
+    const found = await decode(targets, scores, habits, pacer);
     const kept = isLast ? found : found.slice(0, Math.ceil(found.length * (1 - OVERLAP_SHARE)));
-    for (const placement of kept) placed.push(shifted(placement, from));
+    kept.forEach((placement, at) => placed.push(shifted(withMisfit(batch[at]!, placement, scores), from)));
     pacer.report(placed.length / words.length);
   }
   return placed;

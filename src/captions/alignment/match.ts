@@ -1,10 +1,13 @@
 import type { Pacer } from '@/utils/pacer';
 import { firstEndingAfter, type Span } from '../model';
-import { alongSpeech, nearRoughStarts } from './guides';
+import type { Habits } from './decoder';
+import { alongSpeech, atRoughStarts, nearRoughStarts } from './guides';
 import { roughGaps } from './hints';
 import { guessTempo, type Hearing } from './listen';
 import { locate } from './locate';
-import { refine, type Fitted } from './refine';
+import type { Fitted } from './misfit';
+import { withEarnedMoves } from './moves';
+import { refine } from './refine';
 import { NEAR_SPEECH_MS } from './setting';
 import { FRAME_MS } from './spectrum';
 
@@ -20,6 +23,13 @@ function withoutUnheard(fitted: Fitted[], speech: Span[]): Fitted[] {
   });
 }
 
+async function locateFromRough({ words, evidence }: Hearing, rough: number[], habits: Habits, pacer: Pacer) {
+  const gaps = roughGaps(words, rough, habits.tempo);
+  const close = await locate(words, evidence, atRoughStarts(words, rough, gaps), habits, pacer.part(0, 0.2));
+  const far = await locate(words, evidence, nearRoughStarts(rough, gaps), habits, pacer.part(0.2, 1));
+  return withEarnedMoves(words, close, far);
+}
+
 /** Places every word, first coarsely and then exactly. `rough` holds rough starts in frames, in order. */
 export async function matchWords(
   hearing: Hearing,
@@ -28,13 +38,13 @@ export async function matchWords(
   rough?: number[],
 ): Promise<Fitted[]> {
   const { words, evidence, speech } = hearing;
-  const tempo = guessTempo(hearing);
   const skipCost = SKIP_COSTS[trust];
-  const guide = rough
-    ? nearRoughStarts(rough, roughGaps(words, rough, tempo))
-    : alongSpeech(words, speech, tempo);
+  const habits = { tempo: guessTempo(hearing), skipCost };
   const locatingShare = rough ? 0.35 : 0.65;
-  const placed = await locate(words, evidence, guide, { tempo, skipCost }, pacer.part(0, locatingShare));
+  const locating = pacer.part(0, locatingShare);
+  const placed = await (rough
+    ? locateFromRough(hearing, rough, habits, locating)
+    : locate(words, evidence, alongSpeech(words, speech, habits.tempo), habits, locating));
   const fitted = await refine({ words, placed, rough, skipCost }, evidence, pacer.part(locatingShare, 1));
   return withoutUnheard(fitted, speech);
 }

@@ -4,17 +4,13 @@ import { decode, type Placement, type Target } from './decoder';
 import type { Evidence } from './evidence';
 import { hintsFrom, roughGaps } from './hints';
 import { shifted } from './locate';
+import { withMisfit, type Fitted } from './misfit';
 import { totalScores, type Scores } from './scores';
 import { BREATH, SILENCE } from './sounds';
 import { learnFits, UNLABELLED } from './speaker';
 import { FRAME_MS } from './spectrum';
 import type { Pronunciation } from './spelling/pronounce';
 import { median, UNIT } from './statistics';
-
-export interface Fitted extends Placement {
-  /** From 0, where its sounds are the best for their frames, to 1, where they are no better than chance. */
-  misfit: number;
-}
 
 /** Consecutive words, with times in frames. */
 export interface Passage {
@@ -72,15 +68,6 @@ function labelFrames(
     );
   });
   return labels;
-}
-
-function misfitOf(word: Pronunciation, { start, end, phoneEnds }: Placement, scores: Scores): number {
-  if (!phoneEnds.length || start === end) return 1;
-  const total = phoneEnds.reduce((sum, phoneEnd, phone) => {
-    const totals = scores.sounds[word.phones[phone]!.sound]!;
-    return sum + totals[phoneEnd]! - totals[phoneEnds[phone - 1] ?? start]!;
-  }, 0);
-  return total / Math.min(-1, scores.chance[end]! - scores.chance[start]!);
 }
 
 /** Where to look for each word next: near where it was found, and further afield the less that is known. */
@@ -144,10 +131,7 @@ async function refineSection(
     }));
     placed = await decode(targets, scores, { tempo, skipCost: section.skipCost }, pacer);
     if (round === LEARNING_ROUNDS || to - from < LEAST_LESSON_FRAMES) {
-      return placed.map((placement, at) => ({
-        ...shifted(placement, from),
-        misfit: misfitOf(words[at]!, placement, scores),
-      }));
+      return placed.map((placement, at) => shifted(withMisfit(words[at]!, placement, scores), from));
     }
   }
 }

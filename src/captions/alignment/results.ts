@@ -3,7 +3,7 @@ import type { Pacer } from '@/utils/pacer';
 import { firstEndingAfter, type Span, type TimedWord } from '../model';
 import { confine, lengthOf, MIN_WORD_MS, spanOf } from '../timing';
 import type { Hearing } from './listen';
-import type { Fitted } from './refine';
+import type { Fitted } from './misfit';
 import { soundNamed } from './sounds';
 import { FRAME_MS } from './spectrum';
 import type { Pronunciation } from './spelling/pronounce';

@@ -3,7 +3,7 @@ import type { Pacer } from '@/utils/pacer';
 import { firstEndingAfter, type Span, type TimedWord } from '../model';
 import { lengthOf } from '../timing';
 import type { Hearing } from './listen';
-import type { Fitted } from './refine';
+import type { Fitted } from './misfit';
 import { FRAME_MS, sliceSpectrum } from './spectrum';
 import { syllableSwing } from './speech';
 import { median } from './statistics';
