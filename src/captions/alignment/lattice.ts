@@ -14,6 +14,10 @@ const LONGEST_STRETCH = 3.2;
 const FINAL_STRETCH = 1.25;
 const DROPPED_SOUND_COST = 5;
 
+/** How unusual a sound's length is. Short sounds are measured coarsely, so their lengths seem to vary more. */
+export const lengthDeviations = (steps: number, usual: number): number =>
+  Math.log(steps / usual) / Math.hypot(LENGTH_SPREAD, 0.35 / usual);
+
 const lengthTables = new Map<number, Int32Array>();
 
 /** The score of each length, from none at all, for a sound that usually lasts `steps`. */
@@ -24,11 +28,9 @@ export function lengthScores(steps: number, mayLinger: boolean): Int32Array {
   if (!table) {
     const usual = eighths / 8;
     const linger = mayLinger ? FINAL_STRETCH : 1;
-    // Short sounds are measured coarsely, so their lengths seem to vary more.
-    const spread = Math.hypot(LENGTH_SPREAD, 0.35 / usual);
     table = new Int32Array(Math.ceil(usual * LONGEST_STRETCH * linger) + 1).map((_, length) => {
       if (length === 0) return -UNIT * DROPPED_SOUND_COST * Math.min(1.5, Math.sqrt(usual / 3));
-      const deviations = Math.log(length / usual) / spread / (length > usual ? linger : 1);
+      const deviations = lengthDeviations(length, usual) / (length > usual ? linger : 1);
       return (-UNIT * deviations * deviations) / 2;
     });
     lengthTables.set(key, table);

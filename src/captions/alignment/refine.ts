@@ -8,9 +8,9 @@ import { withMisfit, type Fitted } from './misfit';
 import { totalScores, type Scores } from './scores';
 import { BREATH, SILENCE } from './sounds';
 import { learnFits, UNLABELLED } from './speaker';
-import { FRAME_MS } from './spectrum';
 import type { Pronunciation } from './spelling/pronounce';
-import { median, UNIT } from './statistics';
+import { UNIT } from './statistics';
+import { tempoOf } from './tempo';
 
 /** Consecutive words, with times in frames. */
 export interface Passage {
@@ -32,18 +32,8 @@ const LATER_REACH = 40;
 const HINTED_REACH = 200;
 const UNHINTED_REACH = 120;
 const LOST_REACH = 750;
-/** Lengths lean long, so a typical sound is a little shorter than its word suggests. */
-const TEMPO_SCALE = 0.95;
 /** Less audio than this teaches nothing about the speaker. */
 const LEAST_LESSON_FRAMES = 300;
-
-/** How long this speaker's words last against their usual lengths. */
-function tempoOf(words: Pronunciation[], placed: Placement[]): number {
-  const ratios = placed.flatMap(({ start, end, match }, at) =>
-    match === 'heard' ? [((end - start) * FRAME_MS) / words[at]!.ms] : [],
-  );
-  return ratios.length ? clamp(median(ratios) * TEMPO_SCALE, 0.5, 2.2) : 1;
-}
 
 /** The sound of each frame. Gaps count as quiet only where they sound it, as they may hold unwritten speech. */
 function labelFrames(

@@ -7,6 +7,7 @@ import type { Fitted } from './misfit';
 import { FRAME_MS, sliceSpectrum } from './spectrum';
 import { syllableSwing } from './speech';
 import { median } from './statistics';
+import { strayWords } from './strayWords';
 
 export interface Comparison {
   /** From 0 to 1: the share of the text and the speech that match each other. */
@@ -17,34 +18,12 @@ export interface Comparison {
   straying: boolean;
 }
 
-/** Right words misfit by about 0.2, and wrong ones by about 0.5. */
-const STRAY_MISFIT = 0.36;
-const WORST_MISFIT = 0.75;
-/** The evidence, in seconds of misfit, that it takes to leave the text or come back to it. */
-const SWITCH_COST = 0.22;
 const LEAST_ADDED_MS = 1500;
 /** Added speech must be plainly speech, so that music between sentences is not reported. */
 const PLAIN_SWING_DB = 2.2;
 const JOIN_MS = 1000;
 const STRAYING_BELOW = 0.85;
 const STRAYING_MS = 15_000;
-
-/** Which words lie in runs that fit badly. Single words prove little, so this is a two-state Viterbi search. */
-function strayWords({ words }: Hearing, fitted: Fitted[]): boolean[] {
-  // Each entry is by how much the best path that ends astray beats the best that ends on the text.
-  let lead = -SWITCH_COST;
-  const leads = fitted.map(({ misfit, match }, at) => {
-    const { phones, ms } = words[at]!;
-    const excess = phones.length || match === 'absent' ? Math.min(misfit, WORST_MISFIT) - STRAY_MISFIT : 0;
-    return (lead = Math.max(-SWITCH_COST, Math.min(SWITCH_COST, lead)) + (excess * ms) / 1000);
-  });
-  let astray = false;
-  const isAllAstray = leads.every((value) => value > -SWITCH_COST);
-  return leads
-    .reverse()
-    .map((value) => (astray = value > SWITCH_COST || (astray && value > -SWITCH_COST)) || isAllAstray)
-    .reverse();
-}
 
 /** Stretches of speech in the gaps between the words that were found. */
 async function addedSpeech(
@@ -89,7 +68,7 @@ export async function compare(
   timed: TimedWord[],
   pacer: Pacer,
 ): Promise<Comparison> {
-  const astray = strayWords(hearing, fitted);
+  const astray = strayWords(hearing.words, fitted);
   const added = await addedSpeech(
     hearing,
     timed.filter((_, at) => !astray[at]),
