@@ -51,6 +51,18 @@ describe('read English', () => {
   });
 });
 
+test.each(['1688', '2033', '2609', '3080', '367'])(
+  'reader %s follows their own text, and strays from one with a quarter replaced',
+  async (reader) => {
+    const samples = audio(`speech/read-libri-${reader}`);
+    const words = json(`read-libri-${reader}.words`);
+    expect((await time(samples, words)).strays).toEqual([]);
+    const quarter = Math.round(words.length / 4);
+    words.splice(quarter, quarter, ...json('read-lj050.words').slice(0, quarter));
+    expect((await time(samples, words)).straying).toBe(true);
+  },
+);
+
 test('every Sinhala word of the real sentences has sounds', () => {
   const texts = readFileSync(data('text/sinhala-sentences/prompts.tsv'), 'utf8').match(/[\u0d85-\u0dc6]\S*/g);
   const pronounce = createPronouncer(texts);

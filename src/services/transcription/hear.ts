@@ -1,17 +1,22 @@
 import { alignWords } from '@/captions/alignment/align';
-import type { LanguageMode, TimedWord } from '@/captions/model';
+import type { LanguageMode, Span, TimedWord } from '@/captions/model';
 import { spread } from '@/captions/timing';
 import { splitWords } from '@/captions/units';
 import type { Audio } from './audio';
 import { withoutLoops } from './loops';
 import type { Reply } from './reply';
-import { byStart } from './spans';
+import { byStart, totalLength, within } from './spans';
 import { hasForeignScript, isInWrongAlphabet, spokenText } from './text';
 import { readTimes, repairTimes } from './times';
 
+export interface HeardLine {
+  /** Google timed it over a neighbouring line, as it does when two people talk at once. */
+  overlaps: boolean;
+}
+
 export interface HeardWord extends TimedWord {
   /** Shared by the words of one line of a reply. */
-  line: object;
+  line: HeardLine;
 }
 
 export interface Heard {
@@ -20,11 +25,20 @@ export interface Heard {
   problem?: Reply['problem'] | 'wrongScript';
 }
 
+/** Lines that overlap by less are only roughly timed. */
+const OVERLAP_MS = 300;
+
+const overlap = (a: Span, b?: Span) => !!b && totalLength(within([a], b)) > OVERLAP_MS;
+
 function wordsOf(phrases: TimedWord[], durationMs: number): HeardWord[] {
-  return repairTimes(phrases, durationMs).flatMap((line) => {
-    if (hasForeignScript(line.text)) return [];
-    const words = splitWords(line.text).map((text) => ({ text, line }));
-    return spread(words, { ...line, endMs: Math.max(line.endMs, line.startMs + words.length) });
+  return repairTimes(phrases, durationMs).flatMap((phrase, i) => {
+    if (hasForeignScript(phrase.text)) return [];
+    const line = {
+      ...phrase,
+      overlaps: [i - 1, i + 1].some((other) => overlap(phrases[i]!, phrases[other])),
+    };
+    const words = splitWords(phrase.text).map((text) => ({ text, line }));
+    return spread(words, { ...phrase, endMs: Math.max(phrase.endMs, phrase.startMs + words.length) });
   });
 }
 

@@ -27,7 +27,12 @@ async function score(some, fault = 'none') {
     const google = newKey();
     await google.fail({ fault, times: 1 });
     const transcript = await transcribeSamples(google, samples, { encodeSpeech: desktopMedia.encodeSpeech });
-    rows.push({ ...compareWords(transcript.words, words), requests: (await google.generations()).length });
+    const sure = transcript.words.filter(({ unsure }) => !unsure);
+    rows.push({
+      ...compareWords(transcript.words, words),
+      addedAsSure: compareWords(sure, words).added,
+      requests: (await google.generations()).length,
+    });
   }
   const total = (field) => sum(rows.map((row) => row[field]));
   const words = total('found') + total('lost');
@@ -58,10 +63,11 @@ test.each(['truncate', 'loop', 'skip', 'wrongScript', 'safety', 'beyondEnd'])(
   },
 );
 
-test('a line invented in the widest pause is dropped from most clips, and no true word goes with it', async () => {
+test('a line invented in the widest pause is dropped or else marked unsure, and no true word goes with it', async () => {
   const { rows } = await score(clips, 'invent');
   expect(sum(rows.map(({ lost }) => lost))).toBe(0);
-  expect(rows.filter(({ added }) => added === 0).length).toBeGreaterThan(clips.length / 2);
+  expect(rows.filter(({ added }) => added === 0).length).toBeGreaterThanOrEqual(9);
+  expect(sum(rows.map(({ addedAsSure }) => addedAsSure))).toBe(0);
 });
 
 test('speech under music, after an opening of music alone, is neither skipped nor added to', async () => {
