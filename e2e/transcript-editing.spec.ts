@@ -178,6 +178,13 @@ test('in an hour of captions few rows are mounted, and the next unsure word is o
   await expect(text).toHaveValue(/^far /);
   await expect(text).toBeInViewport({ ratio: 1 });
   expect(await rows(page).count()).toBeLessThan(40);
+
+  await button(page, 'Continue to editor').click();
+  await choice(page, 'Timing').click();
+  await expect(page.getByTestId('selected-word')).toBeVisible();
+  expect(await rows(page).count()).toBeLessThan(40);
+  await button(page, 'Back').click();
+  await expect(text).toBeInViewport({ ratio: 1 });
 });
 
 test('the field stays in view when a keyboard takes the lower part of the window', async ({ page }) => {

@@ -30,7 +30,7 @@ export function VideoPreview({ playback, frame, captions, style, children, ...ov
   const scale = Math.min(room.width / frame.width, room.height / frame.height);
   const shown = { width: Math.round(frame.width * scale), height: Math.round(frame.height * scale) };
   return (
-    // A browser reports a covered screen as having no size.
+    // Hidden behind the keyboard, it is reported as having no size.
     <View
       style={[styles.room, style]}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout)}

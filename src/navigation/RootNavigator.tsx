@@ -34,6 +34,7 @@ import { TranscriptScreen } from '@/screens/Transcript/TranscriptScreen';
 import { aiKeyOf } from '@/services/settings/aiKey';
 import { settingsOf } from '@/services/settings/settings';
 import type { Workspace } from '@/services/workspace/workspace';
+import { Coverable, coveringOptions } from './covering';
 import { linking } from './linking';
 import type { Routes } from './routes';
 import { Tabs } from './Tabs';
@@ -51,7 +52,7 @@ const NARROW_SWIPE = { gestureResponseDistance: 12 };
 /** The headerless stack, with each screen's faults kept to itself. */
 function Screens({ children, hosts }: { children: React.ReactNode; hosts?: React.ReactNode }) {
   const { t } = useTranslation();
-  const animation = useReducedMotion() ? 'none' : undefined;
+  const covering = coveringOptions(useReducedMotion());
   return (
     <NavigationContainer
       theme={THEME}
@@ -59,11 +60,13 @@ function Screens({ children, hosts }: { children: React.ReactNode; hosts?: React
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, ...(animation && { animation }) }}
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, ...covering }}
         screenLayout={({ children: screen, navigation }) => (
-          <CrashBoundary onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
-            {screen}
-          </CrashBoundary>
+          <Coverable>
+            <CrashBoundary onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
+              {screen}
+            </CrashBoundary>
+          </Coverable>
         )}
       >
         {children}
