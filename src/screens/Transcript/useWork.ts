@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
-import type { WorkOptions } from '@/services/subtitles/realign';
+import type { WorkOptions } from '@/utils/pacer';
 
 /** Long work with a progress bar and a way to stop it. Starting more stops what was running. */
 export function useWork() {

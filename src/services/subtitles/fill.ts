@@ -5,8 +5,9 @@ import { type Captions, type Span, textOf, type TimedWord } from '@/captions/mod
 import type { Subtitles } from '@/captions/subtitles';
 import { splitWords } from '@/captions/units';
 import { AppError, throwIfCancelled } from '@/utils/errors';
+import type { WorkOptions } from '@/utils/pacer';
 import type { CaptionSession } from '../projects/captionSession';
-import { alignSegments, type Recording, type WorkOptions } from './realign';
+import { alignSegments, type Recording } from './realign';
 
 /**
  * Puts a file's cues in place of the captions at once, as one undo step. The promise is for what follows:

@@ -9,6 +9,7 @@ import {
   type Word,
 } from '@/captions/model';
 import { throwIfCancelled } from '@/utils/errors';
+import type { WorkOptions } from '@/utils/pacer';
 import type { CaptionSession } from '../projects/captionSession';
 
 /** The video whose captions are being edited. */
@@ -16,11 +17,6 @@ export interface Recording {
   durationMs: number;
   /** Null when it has no sound. */
   readAudio: ReadAudio | null;
-}
-
-export interface WorkOptions {
-  signal?: AbortSignal;
-  onProgress?: (share: number) => void;
 }
 
 export const segmentIn = (captions: Captions, segmentId: string): Segment | undefined =>
