@@ -1,5 +1,11 @@
 import { z } from 'zod';
+import { logoSchema, titleSchema, type WordEmphasis, wordEmphasisSchema } from './branding/schema';
+import { cutSchema } from './cuts/schema';
+import { msSchema, pointSchema, shareSchema } from './fields';
+import { shapeSchema, soundSchema } from './framing/schema';
+import { gapSchema } from './gaps/schema';
 import { captionStyleSchema } from './styles/schema';
+import { showSchema, trackSchema } from './tracks/schema';
 
 /** A stretch of the video's timeline, in whole milliseconds. The end is exclusive. */
 export interface Span {
@@ -29,14 +35,12 @@ export interface Size {
 export const languageModeSchema = z.enum(['si', 'en', 'mixed']);
 export type LanguageMode = z.infer<typeof languageModeSchema>;
 
-const ms = z.int().nonnegative();
-const share = z.number().min(0).max(1);
-
 export interface Word extends TimedWord {
   id: string;
   script: 'sinhala' | 'latin';
   /** The user or an imported file ends the line after this word. */
   breakAfter?: boolean;
+  emphasis?: WordEmphasis;
 }
 
 const isMs = (value: unknown) => Number.isSafeInteger(value) && (value as number) >= 0;
@@ -52,27 +56,28 @@ const isWord = (word: Partial<Record<keyof Word, unknown>> | null) =>
   (word.script === 'sinhala' || word.script === 'latin') &&
   isOptional(word.unsure, 'boolean') &&
   isOptional(word.loudnessDb, 'number') &&
-  isOptional(word.breakAfter, 'boolean');
+  isOptional(word.breakAfter, 'boolean') &&
+  (word.emphasis === undefined || wordEmphasisSchema.safeParse(word.emphasis).success);
 
 const wordsSchema = z.custom<Word[]>(
   (words) => Array.isArray(words) && words.length > 0 && words.every(isWord),
 );
 
-const lookSchema = z.object({
+export const lookSchema = z.object({
   style: captionStyleSchema,
   /** The centre of the caption, as shares of the frame. */
-  position: z.object({ x: share, y: share }),
+  position: pointSchema,
   box: z.discriminatedUnion('mode', [
     z.object({ mode: z.literal('fit') }),
-    z.object({ mode: z.literal('fixed'), width: share, height: share }),
+    z.object({ mode: z.literal('fixed'), width: shareSchema, height: shareSchema }),
   ]),
 });
 export type Look = z.infer<typeof lookSchema>;
 
 const segmentSchema = z.object({
   id: z.string(),
-  startMs: ms,
-  endMs: ms,
+  startMs: msSchema,
+  endMs: msSchema,
   /** The truth about the segment's text. */
   words: wordsSchema,
   /** The parts of the project's look that this caption overrides. */
@@ -80,12 +85,24 @@ const segmentSchema = z.object({
 });
 export type Segment = z.infer<typeof segmentSchema>;
 
+/**
+ * A project's one document: all that the user decides about it, under one undo history. Its times are the
+ * source's. A part that is absent is at its default.
+ */
 export const captionsSchema = z.object({
   /** In time order, never overlapping. An edit keeps the identity of the segments it leaves alone. */
   segments: z.array(segmentSchema),
   look: lookSchema,
   /** Null for full lines; else at most this many words show at once. */
   wordsPerCaption: z.int().min(1).max(4).nullable(),
+  gaps: z.array(gapSchema).optional(),
+  cuts: z.array(cutSchema).optional(),
+  shape: shapeSchema.optional(),
+  sound: soundSchema.optional(),
+  titles: z.array(titleSchema).optional(),
+  logo: logoSchema.optional(),
+  tracks: z.array(trackSchema).optional(),
+  show: showSchema.optional(),
 });
 export type Captions = z.infer<typeof captionsSchema>;
 

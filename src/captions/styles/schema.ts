@@ -1,7 +1,5 @@
 import { z } from 'zod';
-
-/** `#RRGGBB` or `#RRGGBBAA`. */
-const colour = z.string().regex(/^#[0-9a-f]{6}([0-9a-f]{2})?$/i);
+import { colourSchema as colour } from '../fields';
 
 export const captionStyleSchema = z.object({
   /** The preset or saved style that this look started from. */
