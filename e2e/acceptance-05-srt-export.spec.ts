@@ -5,11 +5,20 @@ import { button, choice, download, expect, startAsNewUser, test } from './suppor
 import { openExport } from './support/exportScreen';
 
 const captions = captionsOf(
-  [['ශ්‍රී', 250, 600], ['ලංකාව', 600, 1200]],
-  [['ක්‍රීඩා', 1500, 2000], ['news', 2000, 2750]],
+  [
+    ['ශ්‍රී', 250, 600],
+    ['ලංකාව', 600, 1200],
+  ],
+  [
+    ['ක්‍රීඩා', 1500, 2000],
+    ['news', 2000, 2750],
+  ],
 );
 
-test('an SRT parses, has commas in its times and keeps its Sinhala, offline too', async ({ page, context }) => {
+test('an SRT parses, has commas in its times and keeps its Sinhala, offline too', async ({
+  page,
+  context,
+}) => {
   await startAsNewUser(page);
   await openExport(page, makeVideo({ seconds: 3, name: 'පුවත්.mp4' }), captions);
   await context.setOffline(true);

@@ -6,8 +6,13 @@ import { expect, startAsNewUser, test } from './support/app';
 import { burnAndSave, openExport } from './support/exportScreen';
 import { expectSoundExport } from './support/media';
 
-test('a 1080×1080 video keeps its size, with captions at the set position, as previewed', async ({ page }) => {
-  const captions = captionsOf([['ශ්‍රී', 300, 600], ['Lanka', 600, 1400]]);
+test('a 1080×1080 video keeps its size, with captions at the set position, as previewed', async ({
+  page,
+}) => {
+  const captions = captionsOf([
+    ['ශ්‍රී', 300, 600],
+    ['Lanka', 600, 1400],
+  ]);
   captions.look = { ...captions.look, position: { x: 0.35, y: 0.25 } };
   const source = makeVideo({ width: 1080, height: 1080, seconds: 2, frameRate: 10 });
   await startAsNewUser(page);

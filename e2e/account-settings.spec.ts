@@ -20,7 +20,9 @@ test('the key lasts for the tab unless it is remembered', async ({ page, context
   await expect(button(thirdTab, 'AI key')).toContainText('Not set');
 });
 
-test('only Google rejects a key: a region has its own words, and a spent quota is a good key', async ({ page }) => {
+test('only Google rejects a key: a region has its own words, and a spent quota is a good key', async ({
+  page,
+}) => {
   await startAsNewUser(page);
   const google = await standInFor(page);
   await button(page, 'Add key').click();

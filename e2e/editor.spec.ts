@@ -10,7 +10,9 @@ test.beforeEach(async ({ page }) => {
 
 const style = (captions) => captions.look.style;
 
-test('a style, its colours and its size survive a reload, and can be saved for other projects', async ({ page }) => {
+test('a style, its colours and its size survive a reload, and can be saved for other projects', async ({
+  page,
+}) => {
   await choice(page, 'Impact').click();
   await choice(page, 'Colours').click();
   await choice(page, 'Pink').click();
@@ -26,7 +28,12 @@ test('a style, its colours and its size survive a reload, and can be saved for o
   await button(page, 'Save this style').click();
   await page.getByLabel('Name', { exact: true }).fill('මගේ brand');
   await button(page, 'Save').click();
-  await expectSaved(page, id, style).toMatchObject({ name: 'මගේ brand', englishFontId: 'anton', color: '#ff4fa3', background: '#123456ff' });
+  await expectSaved(page, id, style).toMatchObject({
+    name: 'මගේ brand',
+    englishFontId: 'anton',
+    color: '#ff4fa3',
+    background: '#123456ff',
+  });
 
   await page.reload();
   await choice(page, 'My styles').click();
@@ -57,7 +64,9 @@ test('a drag on the video moves all captions or one, and snaps to the middle', a
   await button(page, 'Next caption').click();
   await choice(page, 'This caption').click();
   await choice(page, 'Top').click();
-  await expectSaved(page, id, ({ segments }) => segments.slice(0, 3).map(({ look }) => look?.position.y)).toEqual([undefined, 0.18, undefined]);
+  await expectSaved(page, id, ({ segments }) =>
+    segments.slice(0, 3).map(({ look }) => look?.position.y),
+  ).toEqual([undefined, 0.18, undefined]);
   expect((await storedCaptions(page, id)).look.position).toEqual(position);
 
   await button(page, 'Make this caption look like the rest').click();
@@ -84,13 +93,17 @@ test('text, words per caption and shifting keep the other words as they were', a
   await choice(page, 'Style').click();
   await choice(page, 'Size').click();
   await choice(page, '2').click();
-  await expectSaved(page, id, ({ segments }) => Math.max(...segments.map((segment) => segment.words.length))).toBe(2);
+  await expectSaved(page, id, ({ segments }) =>
+    Math.max(...segments.map((segment) => segment.words.length)),
+  ).toBe(2);
   await choice(page, 'Timing').click();
   await button(page, 'Increase Shift all captions').click();
 
   const edited = words(before).findIndex((word) => word.text === 'phone');
   const others = (list) => list.filter((_, index) => index !== edited);
-  await expectSaved(page, id, (captions) => others(starts(captions))).toEqual(others(starts(before)).map((ms) => ms + 100));
+  await expectSaved(page, id, (captions) => others(starts(captions))).toEqual(
+    others(starts(before)).map((ms) => ms + 100),
+  );
   expect(words(await storedCaptions(page, id))[edited].text).toBe('iPhone');
 });
 

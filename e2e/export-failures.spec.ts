@@ -3,7 +3,8 @@ import { makeFile, makeVideo } from '../tests/support/videos';
 import { expect } from './support/app';
 import { A_CAPTION, expectSoundExport, test } from './support/media';
 
-const clip = (options = {}) => makeVideo({ width: 160, height: 160, seconds: 6, args: ['-g', '30'], ...options });
+const clip = (options = {}) =>
+  makeVideo({ width: 160, height: 160, seconds: 6, args: ['-g', '30'], ...options });
 
 function rewritten(path, change) {
   writeFileSync(path, change(readFileSync(path)));
@@ -28,7 +29,11 @@ const addFaultyHardware = (page, fault, everyEncoder = false) =>
               window.faults++;
               const { type, timestamp } = chunk;
               if (fault === 'drops frames' && ++state.count % 10) output(chunk, metadata);
-              if (fault === 'writes noise') output(new EncodedVideoChunk({ type, timestamp, data: new Uint8Array(64).fill(7) }), metadata);
+              if (fault === 'writes noise')
+                output(
+                  new EncodedVideoChunk({ type, timestamp, data: new Uint8Array(64).fill(7) }),
+                  metadata,
+                );
               if (fault === 'stops' && this.state !== 'closed') {
                 this.close();
                 error(new DOMException('Lost', 'EncodingError'));
@@ -60,7 +65,10 @@ test('when no encoder works it says so', async ({ media, page }) => {
   await expect(media.burnIn(clip())).rejects.toThrow('media.errors.encodeFailed');
 });
 
-for (const [sound, args] of [['copied', []], ['encoded', ['-c:a', 'pcm_s16le']]]) {
+for (const [sound, args] of [
+  ['copied', []],
+  ['encoded', ['-c:a', 'pcm_s16le']],
+]) {
   test(`cancelling with ${sound} sound stops at once`, async ({ media }) => {
     const source = clip({ seconds: 12, name: 'clip.mov', args: ['-g', '30', ...args] });
     const { path, shares } = await media.burnIn(source, A_CAPTION, { cancelAt: 0.3 });
@@ -97,10 +105,16 @@ test('a video that is cut short is never passed off as whole', async ({ media })
 
 const REFUSED = {
   'an empty file': [() => rewritten(clip({ seconds: 0.1 }), () => ''), 'media.errors.unsupported'],
-  text: [() => rewritten(clip({ seconds: 0.1 }), () => 'not a video\n'.repeat(99)), 'media.errors.unsupported'],
+  text: [
+    () => rewritten(clip({ seconds: 0.1 }), () => 'not a video\n'.repeat(99)),
+    'media.errors.unsupported',
+  ],
   'sound alone': [() => makeFile('a.m4a', ['-f', 'lavfi', '-i', 'sine=d=1']), 'media.errors.unsupported'],
   ProRes: [() => clip({ seconds: 0.1, name: 'a.mov', args: ['-c:v', 'prores_ks'] }), /videoCodec.*ProRes/],
-  'DTS sound': [() => clip({ seconds: 0.2, name: 'a.mkv', args: ['-c:a', 'dca', '-strict', '-2'] }), /audioCodec.*DTS/],
+  'DTS sound': [
+    () => clip({ seconds: 0.2, name: 'a.mkv', args: ['-c:a', 'dca', '-strict', '-2'] }),
+    /audioCodec.*DTS/,
+  ],
 };
 for (const [name, [make, cause]] of Object.entries(REFUSED)) {
   test(`${name} is refused with its cause when picked`, async ({ media }) => {

@@ -5,7 +5,8 @@ import { makeFile, makeVideo } from '../tests/support/videos';
 import { expect } from './support/app';
 import { A_CAPTION, expectSoundExport, test } from './support/media';
 
-const card = (options = {}) => makeVideo({ width: 480, height: 272, seconds: 1, background: 'pattern', ...options });
+const card = (options = {}) =>
+  makeVideo({ width: 480, height: 272, seconds: 1, background: 'pattern', ...options });
 
 /** Sets the first track's display matrix, as a camera does. */
 function withMatrix(path, [a, b, c, d]) {
@@ -43,7 +44,9 @@ test('every frame of every style, animation, box and position equals its preview
   const frames = decodeFrames(path);
   const previews = frames.map((_, index) => preview(under, Math.floor((index * 1001) / 30)));
   const wrongWhenLateBy = (late) =>
-    frames.filter((frame, i) => i >= late && frameDifference(frame, previews[i - late]).worst > 24).map(({ timeMs }) => timeMs);
+    frames
+      .filter((frame, i) => i >= late && frameDifference(frame, previews[i - late]).worst > 24)
+      .map(({ timeMs }) => timeMs);
   expect(wrongWhenLateBy(0)).toEqual([]);
   // The comparison is sharp enough to notice captions that are one frame late.
   expect(wrongWhenLateBy(1).length).toBeGreaterThan(3 * captions.segments.length);
@@ -77,11 +80,25 @@ for (const [name, matrix] of Object.entries(TURNS)) {
 const BT_601 = ['-colorspace', 'smpte170m'];
 const VARIABLE = ['-fps_mode', 'passthrough', '-enc_time_base', '1/90000'];
 const FOOTAGE = {
-  'BT.601': [() => card({ filters: 'scale=in_color_matrix=bt709:out_color_matrix=bt601', args: BT_601 }), 480, 272],
+  'BT.601': [
+    () => card({ filters: 'scale=in_color_matrix=bt709:out_color_matrix=bt601', args: BT_601 }),
+    480,
+    272,
+  ],
   'full-range': [() => card({ filters: 'scale=out_range=pc', args: ['-color_range', 'pc'] }), 480, 272],
   '4:2:2 10-bit': [() => card({ args: ['-pix_fmt', 'yuv422p10le'] }), 480, 272],
   'non-square pixel': [() => card({ filters: 'setsar=4/3' }), 640, 272],
-  'odd-sized': [() => card({ filters: 'scale=241:137,setsar=1', name: 'odd.webm', audio: false, args: ['-c:v', 'vp9', '-deadline', 'realtime'] }), 241, 137],
+  'odd-sized': [
+    () =>
+      card({
+        filters: 'scale=241:137,setsar=1',
+        name: 'odd.webm',
+        audio: false,
+        args: ['-c:v', 'vp9', '-deadline', 'realtime'],
+      }),
+    241,
+    137,
+  ],
   'late-starting': [() => card({ audio: false, args: ['-output_ts_offset', '10'] }), 480, 272],
   geotagged: [() => card({ args: ['-metadata', 'location=+06.9271+079.8612/'] }), 480, 272],
 };
@@ -101,9 +118,11 @@ const TIMINGS = {
   'a variable frame rate': () =>
     card({ seconds: 6, filters: "select='gt(mod(n*n,7),1)+eq(n,0)'", args: [...VARIABLE, '-g', '15'] }),
   'slow motion': () => card({ frameRate: 240 }),
-  'open groups of B-frames': () => card({ seconds: 6, args: ['-x264-params', 'keyint=30:bframes=3:open-gop=1'] }),
+  'open groups of B-frames': () =>
+    card({ seconds: 6, args: ['-x264-params', 'keyint=30:bframes=3:open-gop=1'] }),
   'a trimmed ending': () => withEditLasting(card({ seconds: 3, audio: false }), 2000),
-  'an edit list': () => makeFile('cut.mp4', ['-ss', '1.4', '-i', card({ seconds: 7, args: ['-g', '30'] }), '-c', 'copy']),
+  'an edit list': () =>
+    makeFile('cut.mp4', ['-ss', '1.4', '-i', card({ seconds: 7, args: ['-g', '30'] }), '-c', 'copy']),
 };
 for (const [name, make] of Object.entries(TIMINGS)) {
   test(`with ${name}, each picture keeps its time`, async ({ media, page }) => {
@@ -114,7 +133,9 @@ for (const [name, make] of Object.entries(TIMINGS)) {
     expectSoundExport(path, source, [480, 272]);
     const size = { width: 120, height: 68 };
     const originals = decodeFrames(source, { size });
-    const gaps = decodeFrames(path, { size }).map((frame, i) => frameDifference(frame, originals[i], 4).worst);
+    const gaps = decodeFrames(path, { size }).map(
+      (frame, i) => frameDifference(frame, originals[i], 4).worst,
+    );
     expect(Math.max(...gaps)).toBeLessThan(12);
     expect(retries).toEqual([]);
   });
@@ -126,15 +147,28 @@ for (const transfer of ['smpte2084', 'arib-std-b67']) {
     const source = makeVideo({
       ...{ width: 128, height: 128, seconds: 0.2, audio: false, background: '0xc85028' },
       filters: `zscale=tin=bt709:pin=bt709:min=bt709:t=${transfer}:p=bt2020:m=bt2020nc:npl=203,format=yuv420p10le`,
-      args: ['-c:v', 'vp9', '-deadline', 'realtime', '-color_trc', transfer, '-color_primaries', 'bt2020', '-colorspace', 'bt2020nc'],
+      args: [
+        '-c:v',
+        'vp9',
+        '-deadline',
+        'realtime',
+        '-color_trc',
+        transfer,
+        '-color_primaries',
+        'bt2020',
+        '-colorspace',
+        'bt2020nc',
+      ],
     });
     const { path } = await media.burnIn(source);
     expectSoundExport(path, source, [128, 128]);
     const [exported, unmapped] = [path, source].map((file) => pixelAt(frameAt(file, 0), 8, 8));
-    
+
     // The browser chooses the brightness, as it does for the preview. The hue and saturation must survive.
     const atFullStrength = (rgb) => rgb.map((value) => (255 * value) / Math.max(...rgb));
-    const [mapped, washed] = [exported, unmapped].map((rgb) => colourDistance(atFullStrength(rgb), atFullStrength(colour)));
+    const [mapped, washed] = [exported, unmapped].map((rgb) =>
+      colourDistance(atFullStrength(rgb), atFullStrength(colour)),
+    );
     expect(mapped).toBeLessThan(15);
     expect(washed).toBeGreaterThan(30);
   });
@@ -142,11 +176,19 @@ for (const transfer of ['smpte2084', 'arib-std-b67']) {
 
 test('a thumbnail is an upright JPEG', async ({ media }) => {
   const source = withMatrix(card({ width: 960, height: 544 }), TURNS['turned by 90°']);
-  expect(inspect(await media.thumbnail(source)).video).toMatchObject({ codec_name: 'mjpeg', width: 272, height: 480 });
+  expect(inspect(await media.thumbnail(source)).video).toMatchObject({
+    codec_name: 'mjpeg',
+    width: 272,
+    height: 480,
+  });
 });
 
 test('drawn frames become a video with their colours, in order', async ({ media }) => {
-  const colours = [[255, 0, 0], [20, 184, 166], [255, 255, 255]];
+  const colours = [
+    [255, 0, 0],
+    [20, 184, 166],
+    [255, 255, 255],
+  ];
   const frames = decodeFrames(await media.encodeFrames({ width: 161, height: 121 }, colours));
   expect(frames.map(({ width, height }) => [width, height])).toEqual(Array(3).fill([162, 122]));
   frames.forEach((frame, i) => expect(colourDistance(pixelAt(frame, 80, 60), colours[i])).toBeLessThan(4));

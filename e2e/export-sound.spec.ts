@@ -28,13 +28,19 @@ function expectBeepsAt(samples, expectedMs, { offsetMs = 0, withinMs = 2 } = {})
 
 const SOUNDS = {
   AAC: [() => beeping('a.mp4', '-c:a aac', { rate: 44_100 }), EVERY_SECOND],
-  'AAC with a gap': [() => beeping('a.mp4', "-af aselect='not(between(t,1.8,3.2))' -c:a aac"), [500, 1500, 3500]],
+  'AAC with a gap': [
+    () => beeping('a.mp4', "-af aselect='not(between(t,1.8,3.2))' -c:a aac"),
+    [500, 1500, 3500],
+  ],
   'AAC that starts late': [() => beeping('a.mp4', "-af aselect='gt(t,1)' -c:a aac"), [1500, 2500, 3500]],
   'AAC cut by an edit list': [
     () => makeFile('cut.mp4', ['-ss', '1.2', '-i', beeping('a.mp4', '-c:a aac'), '-c', 'copy']),
     [300, 1300, 2300],
   ],
-  '5.1 with speech in the centre': [() => beeping('a.mp4', '-c:a aac', { signal: `0|0|${BEEPS}|0|0|0` }), EVERY_SECOND],
+  '5.1 with speech in the centre': [
+    () => beeping('a.mp4', '-c:a aac', { signal: `0|0|${BEEPS}|0|0|0` }),
+    EVERY_SECOND,
+  ],
   '24-bit PCM at 96 kHz': [() => beeping('a.mov', '-c:a pcm_s24le', { rate: 96_000 }), EVERY_SECOND],
   Opus: [() => beeping('a.mp4', '-c:a libopus'), EVERY_SECOND],
   MP3: [() => beeping('a.mp4', '-c:a libmp3lame'), EVERY_SECOND],
@@ -76,7 +82,10 @@ test('a video without sound reads as silence', async ({ media }) => {
 });
 
 test('speech is compressed to mono Opus that keeps its timing', async ({ media }) => {
-  const { path, mimeType } = await media.encodeSpeech(beeping('a.mp4', '-c:a aac'), { startMs: 0, endMs: 4000 });
+  const { path, mimeType } = await media.encodeSpeech(beeping('a.mp4', '-c:a aac'), {
+    startMs: 0,
+    endMs: 4000,
+  });
   expect(mimeType).toBe('audio/ogg');
   expect(inspect(path).audio).toMatchObject({ codec_name: 'opus', channels: 1 });
   expect(statSync(path).size).toBeLessThan(20_000);

@@ -29,12 +29,19 @@ test('turns a photo into six seconds in which near moves more than far', async (
   expect(travel('red')).toBeGreaterThan(3 * travel('blue'));
   expect(markIn(first, 'blue').y).toBeLessThan(0.1);
   for (const frame of [first, last]) {
-    for (const [x, y] of [[0, 0], [831, 0], [0, 1107], [831, 1107]]) {
+    for (const [x, y] of [
+      [0, 0],
+      [831, 0],
+      [0, 1107],
+      [831, 1107],
+    ]) {
       expect(colourDistance(pixelAt(frame, x, y), [0xb0, 0xb0, 0xb0])).toBeLessThan(10);
     }
   }
   await expect.poll(() => sent.usage).toMatchObject([{ kind: 'parallax', seconds: 6 }]);
 
   await button(page, 'Play').click();
-  await expect.poll(() => page.locator('video').evaluate((player) => player.currentTime)).toBeGreaterThan(0.2);
+  await expect
+    .poll(() => page.locator('video').evaluate((player) => player.currentTime))
+    .toBeGreaterThan(0.2);
 });

@@ -6,7 +6,9 @@ import { openTool, saveResult, watchTraffic } from './support/tools';
 const sizeOf = (path) => (({ width, height }) => [width, height])(inspect(path).video);
 const jpeg = (name, buffer) => ({ name, mimeType: 'image/jpeg', buffer });
 
-test('makes an image, and edits a photo that leaves upright, smaller and without its EXIF', async ({ page }) => {
+test('makes an image, and edits a photo that leaves upright, smaller and without its EXIF', async ({
+  page,
+}) => {
   await openTool(page, 'Image tools', { pro: true });
   const sent = watchTraffic(page);
   await page.getByLabel('Describe the image').fill('A cup of tea');

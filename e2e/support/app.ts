@@ -74,11 +74,20 @@ export const inStorage = (page, store, method, ...args) =>
   page.evaluate(
     async ([store, method, args]) => {
       const done = (request) =>
-        new Promise((resolve, reject) => Object.assign(request, { onsuccess: () => resolve(request.result), onerror: reject }));
-      const { name } = (await indexedDB.databases()).find(({ name }) => name.match(`^studio-${store}-(?!device)`));
+        new Promise((resolve, reject) =>
+          Object.assign(request, { onsuccess: () => resolve(request.result), onerror: reject }),
+        );
+      const { name } = (await indexedDB.databases()).find(({ name }) =>
+        name.match(`^studio-${store}-(?!device)`),
+      );
       const db = await done(indexedDB.open(name));
       if (store === 'files' && method === 'put') args[0] = new Blob([args[0]]);
-      const result = await done(db.transaction(store, 'readwrite').objectStore(store)[method](...args));
+      const result = await done(
+        db
+          .transaction(store, 'readwrite')
+          .objectStore(store)
+          [method](...args),
+      );
       db.close();
       return result instanceof Blob ? result.text() : result;
     },

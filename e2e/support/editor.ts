@@ -10,4 +10,5 @@ export async function drag(page, target, byX, byY = 0) {
 }
 
 /** Polls what autosave has stored. */
-export const expectSaved = (page, projectId, pick) => expect.poll(async () => pick(await storedCaptions(page, projectId)));
+export const expectSaved = (page, projectId, pick) =>
+  expect.poll(async () => pick(await storedCaptions(page, projectId)));

@@ -43,7 +43,13 @@ const samplesOf = (bytes) => new Int16Array(Uint8Array.from(bytes).buffer);
 
 /** A file's sound as FFmpeg hears it: mono 16 kHz, with silence in its gaps and before a late start. */
 export const soundOf = (path) =>
-  samplesOf(ffmpeg(['-i', path, ...'-af aresample=16000:async=1:min_hard_comp=0.01:first_pts=0 -ac 1 -f s16le -'.split(' ')]));
+  samplesOf(
+    ffmpeg([
+      '-i',
+      path,
+      ...'-af aresample=16000:async=1:min_hard_comp=0.01:first_pts=0 -ac 1 -f s16le -'.split(' '),
+    ]),
+  );
 
 /** What every export must be: upright BT.709 H.264 with AAC, fast-start, untagged, with the source's frames. */
 export function expectSoundExport(path, source, [width, height]) {

@@ -33,12 +33,17 @@ export function ExportHost() {
   useEffect(() => {
     function announce(burn: Extract<Burn, { state: 'done' | 'failed' }>) {
       const { projectId } = burn;
-      const route = navigation?.getCurrentRoute() as { name: string; params?: { projectId?: string } } | undefined;
-      const inView = route?.name === 'ExportBatch' || (route?.name === 'Export' && route.params?.projectId === projectId);
+      const route = navigation?.getCurrentRoute() as
+        { name: string; params?: { projectId?: string } } | undefined;
+      const inView =
+        route?.name === 'ExportBatch' || (route?.name === 'Export' && route.params?.projectId === projectId);
       if (inView) return haptic(burn.state === 'done' ? 'success' : 'error');
 
       const name = projectsOf(workspace).records.get().items.get(projectId)?.name;
-      const open = { label: i18n.t('exports.toast.open'), onPress: () => navigation?.navigate('Export', { projectId }) };
+      const open = {
+        label: i18n.t('exports.toast.open'),
+        onPress: () => navigation?.navigate('Export', { projectId }),
+      };
       if (burn.state === 'done') toast.success(i18n.t('exports.toast.done', { name }), open);
       else toast.error(i18n.t('exports.toast.failed', { name, cause: describeError(burn.error) }), open);
     }

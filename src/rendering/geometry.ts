@@ -54,5 +54,9 @@ export function centreOf({ anchor, range, frame }: Arrangement, offset?: Point):
 export function boxInShares(arrangement: Arrangement): Rect {
   const { box, frame } = arrangement;
   const { x, y } = centreOf(arrangement);
-  return centred({ width: box.width / frame.width, height: box.height / frame.height }, x / frame.width, y / frame.height);
+  return centred(
+    { width: box.width / frame.width, height: box.height / frame.height },
+    x / frame.width,
+    y / frame.height,
+  );
 }

@@ -14,8 +14,6 @@ export const UNDERLINE = { thickness: 0.11 };
 export const CARET = { gap: 0.07, width: 0.08, height: 0.95 };
 export const BACKGROUND = { radius: 0.28, lines: { x: 0.36, y: 0.1 }, block: { x: 0.5, y: 0.28 } };
 
-
-
 const SPACE = 0.25;
 
 /** A blur has faded to nothing at about this many times its radius. */

@@ -15,10 +15,33 @@ export const CORPUS_JOBS = [
 export function corpusVideo({ speech, video }) {
   const all = JSON.parse(readFileSync(join(DATA, 'speech', `${speech}.words.json`), 'utf8'));
   const words = all.filter(({ endMs }) => endMs < (SECONDS - 2) * 1000);
-  const silent = makeFile('loop.mp4', ['-stream_loop', '-1', '-i', join(DATA, 'video', video), '-an', '-c', 'copy', '-t', String(SECONDS)]);
+  const silent = makeFile('loop.mp4', [
+    '-stream_loop',
+    '-1',
+    '-i',
+    join(DATA, 'video', video),
+    '-an',
+    '-c',
+    'copy',
+    '-t',
+    String(SECONDS),
+  ]);
   const sound = `atrim=end=${words.at(-1).endMs / 1000},adelay=500,apad=whole_dur=${SECONDS}`;
   return {
-    video: makeFile(`${speech}.mp4`, ['-i', silent, '-i', join(DATA, 'speech', `${speech}.flac`), '-af', sound, '-c:v', 'copy', '-c:a', 'aac', '-ar', '44100']),
+    video: makeFile(`${speech}.mp4`, [
+      '-i',
+      silent,
+      '-i',
+      join(DATA, 'speech', `${speech}.flac`),
+      '-af',
+      sound,
+      '-c:v',
+      'copy',
+      '-c:a',
+      'aac',
+      '-ar',
+      '44100',
+    ]),
     words: words.map((word) => ({ ...word, startMs: word.startMs + 500, endMs: word.endMs + 500 })),
   };
 }
@@ -47,7 +70,9 @@ export function expectCaptioned(expect, { video, mp4, cues, words }) {
 
   const cueWords = cues.map((cue) => cue.text.split(/\s+/));
   expect(cueWords.flat()).toEqual(words.map((word) => word.text));
-  cues.forEach((cue, i) => expect(Math.abs(cue.start - words[cueWords.slice(0, i).flat().length].startMs)).toBeLessThan(300));
+  cues.forEach((cue, i) =>
+    expect(Math.abs(cue.start - words[cueWords.slice(0, i).flat().length].startMs)).toBeLessThan(300),
+  );
 
   const { shown, blank } = momentsOf(cues);
   expect(blank.length).toBeGreaterThan(0);

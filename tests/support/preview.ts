@@ -13,12 +13,19 @@ export function everyLook() {
   const looks = [
     ...STYLE_PRESETS.map((style) => ({ style })),
     ...ANIMATION_IDS.map(animated),
-    { style: STYLE_PRESETS.find((style) => style.background), box: { mode: 'fixed', width: 0.6, height: 0.3 } },
+    {
+      style: STYLE_PRESETS.find((style) => style.background),
+      box: { mode: 'fixed', width: 0.6, height: 0.3 },
+    },
     { position: { x: 0, y: 0 } },
     { position: { x: 1, y: 1 } },
   ];
   const words = (index) =>
-    ['ශ්‍රී', '2,500', 'phone?'].map((text, n) => [text, index * LOOK_MS + 50 + n * 230, index * LOOK_MS + 270 + n * 230]);
+    ['ශ්‍රී', '2,500', 'phone?'].map((text, n) => [
+      text,
+      index * LOOK_MS + 50 + n * 230,
+      index * LOOK_MS + 270 + n * 230,
+    ]);
   const captions = captionsOf(...looks.map((_, index) => words(index)));
   captions.segments.forEach((segment, index) => (segment.look = looks[index]));
   return { captions, seconds: (looks.length * LOOK_MS) / 1000 };
@@ -33,11 +40,14 @@ export async function previewOf(captions) {
     if (!segment || segment.startMs > timeMs) return frame;
     const layout = renderer.layout(segment, lookOf(captions, segment), { width, height });
     const raster = renderer.createRaster({ width, height });
-    raster.repaint({ x: 0, y: 0, width, height }, (canvas) => drawCaption(renderer.Skia, canvas, layout, timeMs));
+    raster.repaint({ x: 0, y: 0, width, height }, (canvas) =>
+      drawCaption(renderer.Skia, canvas, layout, timeMs),
+    );
     const { pixels } = raster;
     for (let at = 0; at < pixels.length; at += 4) {
       const alpha = pixels[at + 3] / 255;
-      for (let i = at; alpha && i < at + 3; i++) frame.rgba[i] = Math.round(rgba[i] + (pixels[i] - rgba[i]) * alpha);
+      for (let i = at; alpha && i < at + 3; i++)
+        frame.rgba[i] = Math.round(rgba[i] + (pixels[i] - rgba[i]) * alpha);
     }
     raster.dispose();
     disposeLayout(layout);
@@ -62,7 +72,10 @@ export function frameDifference(a, b, side = 8) {
   for (let at = 0; at < sums.length; at += 3) {
     const [red, green, blue] = [sums[at], sums[at + 1], sums[at + 2]];
     const luma = 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-    gaps.set([luma, (blue - luma) / 1.8556, (red - luma) / 1.5748].map((gap) => Math.abs(gap) / side ** 2), at);
+    gaps.set(
+      [luma, (blue - luma) / 1.8556, (red - luma) / 1.5748].map((gap) => Math.abs(gap) / side ** 2),
+      at,
+    );
   }
   return {
     worst: gaps.reduce((most, gap) => Math.max(most, gap)),

@@ -68,10 +68,16 @@ export async function startMediaPage() {
 export type MediaPage = Awaited<ReturnType<typeof startMediaPage>>;
 
 /** Runs one of the page's calls. An AppError comes back with its code and parameters in the message. */
-export const callMedia = <Name extends keyof MediaCalls>(page: Page, name: Name, ...args: Parameters<MediaCalls[Name]>) =>
+export const callMedia = <Name extends keyof MediaCalls>(
+  page: Page,
+  name: Name,
+  ...args: Parameters<MediaCalls[Name]>
+) =>
   page.evaluate(
     ([name, args]) => {
-      const { mediaCalls } = window as unknown as { mediaCalls: Record<string, (...args: unknown[]) => Promise<unknown>> };
+      const { mediaCalls } = window as unknown as {
+        mediaCalls: Record<string, (...args: unknown[]) => Promise<unknown>>;
+      };
       return mediaCalls[name]!(...args).catch((error: Error & { params?: object }) => {
         throw new Error(`${error.message} ${JSON.stringify(error.params)} ${String(error.cause)}`);
       });

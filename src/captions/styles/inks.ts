@@ -20,8 +20,8 @@ export interface Ink {
 export interface Palette {
   plain: Ink;
   /** Neither an outline nor a background stands between the letters and the footage. */
- bare: boolean;
-/** What the letters are read against. */
+  bare: boolean;
+  /** What the letters are read against. */
   ground: string;
   highlight: string | null;
   highlightShape: NonNullable<CaptionStyle['highlightShape']> | 'travellingPill';
@@ -33,13 +33,11 @@ export function paletteOf(style: CaptionStyle): Palette {
   const panel = style.background !== null && opacityOf(style.background) >= 0.4 ? style.background : null;
   const ground = outline?.color ?? panel ?? inkOn(style.color);
 
-  
-
   const pill = animation?.travellingPill || style.highlightShape === 'pill';
   const lent = pill ? LENT_HIGHLIGHT.pill : shadeFor(LENT_HIGHLIGHT.letters, ground);
   return {
     plain: { color: style.color, outline, shadow: style.shadow },
- bare: !outline && !panel,
+    bare: !outline && !panel,
     ground,
     highlight: style.highlight ?? (animation?.needsHighlight ? lent : null),
     highlightShape: animation?.travellingPill ? 'travellingPill' : (style.highlightShape ?? 'letters'),
@@ -72,7 +70,9 @@ export function spokenInk(palette: Palette, emphasis: Emphasis): Ink | null {
   const resting = restingInk(palette, emphasis);
   if (highlightShape === 'letters') return lettersIn(highlight, palette);
   if (highlightShape === 'underline') return { ...resting, underline: highlight };
-  
-  const letters = resting.outline ? { ...resting, shadow: undefined } : { color: inkOn(highlight), outline: null };
+
+  const letters = resting.outline
+    ? { ...resting, shadow: undefined }
+    : { color: inkOn(highlight), outline: null };
   return highlightShape === 'pill' ? { ...letters, pill: highlight } : letters;
 }

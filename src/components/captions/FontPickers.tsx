@@ -52,7 +52,11 @@ export function FontPickers(props: FontPickersProps) {
     <View style={styles.pickers}>
       <FontStrip script="sinhala" {...props} />
       <FontStrip script="latin" {...props} />
-      <AddFontButton compact variant="secondary" onAdded={(englishFontId) => props.onChange({ englishFontId })} />
+      <AddFontButton
+        compact
+        variant="secondary"
+        onAdded={(englishFontId) => props.onChange({ englishFontId })}
+      />
     </View>
   );
 }

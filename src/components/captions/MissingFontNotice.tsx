@@ -14,5 +14,10 @@ export function MissingFontNotice({ captions }: { captions: Pick<Captions, 'look
   const { loaded, fonts } = useStore(library);
   const isMissing = (id: string) => !isBundledFontId(id) && !fonts.some((font) => font.id === id);
   if (!loaded || !fontsNeededBy(captions).some(isMissing)) return null;
-  return <Notice tone="warning" text={t('fonts.missing', { fallback: library.familyOf(FALLBACK_FONT_IDS.latin) })} />;
+  return (
+    <Notice
+      tone="warning"
+      text={t('fonts.missing', { fallback: library.familyOf(FALLBACK_FONT_IDS.latin) })}
+    />
+  );
 }

@@ -28,7 +28,12 @@ export function FontRow({ font: { id, name, script }, children }: { font: Listed
   return (
     <Row>
       <View style={styles.words}>
-        <Text aria-hidden numberOfLines={1} maxFontSizeMultiplier={1.3} style={[styles.sample, { fontFamily, fontSize }]}>
+        <Text
+          aria-hidden
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={[styles.sample, { fontFamily, fontSize }]}
+        >
           {fontFamily ? FONT_SAMPLES[script].long : ' '}
         </Text>
         <AppText variant="small" color="textMuted">

@@ -16,7 +16,13 @@ function stepped(seconds: number, direction: -1 | 1): number {
   return clamp(rounded, SCRIPT_SECONDS.least, SCRIPT_SECONDS.most);
 }
 
-export function LengthPicker({ seconds, onChange }: { seconds: number; onChange: (seconds: number) => void }) {
+export function LengthPicker({
+  seconds,
+  onChange,
+}: {
+  seconds: number;
+  onChange: (seconds: number) => void;
+}) {
   const { t } = useTranslation();
   return (
     <View style={styles.picker}>

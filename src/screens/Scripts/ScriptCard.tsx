@@ -14,7 +14,11 @@ export const ScriptCard = memo(function ScriptCard({ script, pace }: { script: S
   const navigation = useNavigation();
   const title = script.title || t('scripts.untitled');
   return (
-    <Card label={title} onPress={() => navigation.navigate('ScriptEditor', { scriptId: script.id })} style={styles.card}>
+    <Card
+      label={title}
+      onPress={() => navigation.navigate('ScriptEditor', { scriptId: script.id })}
+      style={styles.card}
+    >
       <AppText variant="bodyStrong" numberOfLines={2}>
         {title}
       </AppText>

@@ -13,7 +13,9 @@ import { logFailure } from '@/utils/log';
 /** The user's pace, learned again whenever the screen comes into view. */
 export function usePace(): Pace {
   const pace = paceOf(useWorkspace());
-  useFocusEffect(useCallback(() => void pace.refresh().catch((error) => logFailure('learn pace', error)), [pace]));
+  useFocusEffect(
+    useCallback(() => void pace.refresh().catch((error) => logFailure('learn pace', error)), [pace]),
+  );
   return useStore(pace);
 }
 

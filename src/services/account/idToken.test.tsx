@@ -19,7 +19,11 @@ jest.mock('expo-crypto', () => {
   };
 });
 jest.mock('react-native-nitro-google-signin', () => ({
-  GoogleOneTapSignIn: { configure: jest.fn(), checkPlayServices: jest.fn(), presentExplicitSignIn: jest.fn() },
+  GoogleOneTapSignIn: {
+    configure: jest.fn(),
+    checkPlayServices: jest.fn(),
+    presentExplicitSignIn: jest.fn(),
+  },
 }));
 
 const queryOf = (address) => Object.fromEntries(new URLSearchParams(address.split('?').at(-1)));
@@ -35,16 +39,32 @@ async function expectCodeFlow(authorizeUrl, tokenUrl, client) {
   expect(await requestIdToken()).toBe('the-id-token');
   const [opened] = openAuthSessionAsync.mock.lastCall;
   const [posted, { body }] = fetch.mock.lastCall;
-  const code_challenge = require('node:crypto').hash('sha256', queryOf(String(body)).code_verifier, 'base64url');
+  const code_challenge = require('node:crypto').hash(
+    'sha256',
+    queryOf(String(body)).code_verifier,
+    'base64url',
+  );
   expect([opened.split('?')[0], posted]).toEqual([authorizeUrl, tokenUrl]);
-  expect(queryOf(opened)).toMatchObject({ ...client, response_type: 'code', scope: 'openid email', code_challenge });
+  expect(queryOf(opened)).toMatchObject({
+    ...client,
+    response_type: 'code',
+    scope: 'openid email',
+    code_challenge,
+  });
   expect(queryOf(String(body))).toMatchObject({ ...client, code: 'the-code' });
 }
 
 beforeEach(() => {
-  Object.assign(deployment, { localIssuer: undefined, googleWebClientId: 'web-id', googleIosClientId: '12-ab.apps.googleusercontent.com' });
+  Object.assign(deployment, {
+    localIssuer: undefined,
+    googleWebClientId: 'web-id',
+    googleIosClientId: '12-ab.apps.googleusercontent.com',
+  });
   const reply = { access_token: 'unused', id_token: 'the-id-token' };
-  global.fetch = jest.fn(async () => ({ headers: new Map([['content-type', 'application/json']]), json: async () => reply }));
+  global.fetch = jest.fn(async () => ({
+    headers: new Map([['content-type', 'application/json']]),
+    json: async () => reply,
+  }));
 });
 
 it('uses the local issuer where one is set', async () => {

@@ -5,7 +5,9 @@ export const hasWords = (text: string): boolean => /[\p{L}\p{N}]/u.test(text);
 
 export function lengthError({ length }: string): AppError | undefined {
   const limit = INPUT_LIMITS.textCharacters;
-  return length > limit ? new AppError('tools.errors.textTooLong', { over: length - limit, limit }) : undefined;
+  return length > limit
+    ? new AppError('tools.errors.textTooLong', { over: length - limit, limit })
+    : undefined;
 }
 
 export function checkText(text: string): void {

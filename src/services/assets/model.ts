@@ -40,7 +40,7 @@ export type Maker = (client: Asker, watch: Watch) => Promise<Made>;
 
 /** The name that it is saved or shared under. */
 export function fileNameOf({ kind, input, extension }: Asset): string {
-  const words = kind === 'parallax' ? `${input.replace(/\.\w+$/, '')} 3D` : input.split(' ').slice(0, 6).join(' ');
+  const words =
+    kind === 'parallax' ? `${input.replace(/\.\w+$/, '')} 3D` : input.split(' ').slice(0, 6).join(' ');
   return safeFileName(`${words}.${extension}`);
 }
-

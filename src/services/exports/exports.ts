@@ -13,7 +13,10 @@ export const exportsOf = perWorkspace((workspace) =>
     rendererFor: (captions) => fontsOf(workspace).rendererFor(captions),
     fontFamily: (fontId) => fontsOf(workspace).familyOf(fontId),
     keepRunning: (work) =>
-      keepRunning({ title: i18n.t('exports.notification.title'), text: i18n.t('exports.notification.text') }, work),
+      keepRunning(
+        { title: i18n.t('exports.notification.title'), text: i18n.t('exports.notification.text') },
+        work,
+      ),
     textFile,
     discardScratch,
     copiesWhileStoring,

@@ -15,7 +15,8 @@ const GREEK_AND_CYRILLIC = 'αβγабв';
 const LETTER_WIDTH = { least: 0.1, most: 3 };
 const PROOF = { x: 0, y: 0, width: 4 * EM, height: 2 * EM };
 
-const covers = (typeface: SkTypeface, letters: string) => typeface.getGlyphIDs(letters).every((id) => id !== 0);
+const covers = (typeface: SkTypeface, letters: string) =>
+  typeface.getGlyphIDs(letters).every((id) => id !== 0);
 
 /** A font can open and still be broken inside, so its letters are tried. */
 function draws({ Skia, createRaster }: Graphics, typeface: SkTypeface, letters: string): boolean {
@@ -29,7 +30,9 @@ function draws({ Skia, createRaster }: Graphics, typeface: SkTypeface, letters: 
       canvas.translate(0, 1.4 * EM);
       shaper.paint(canvas, letters, fonts, { paint, emoji: false });
     });
-    return width >= LETTER_WIDTH.least && width <= LETTER_WIDTH.most && raster.pixels.some((value) => value > 0);
+    return (
+      width >= LETTER_WIDTH.least && width <= LETTER_WIDTH.most && raster.pixels.some((value) => value > 0)
+    );
   } finally {
     for (const each of [paint, raster, shaper]) each.dispose();
   }

@@ -44,7 +44,10 @@ function readName(table: DataView, nameId: number): string | undefined {
     const codes = Array.from({ length: Math.min(field(8) / size, LONGEST_NAME) }, (_, at) =>
       size === 1 ? table.getUint8(start + at) : table.getUint16(start + 2 * at),
     );
-    found = String.fromCharCode(...codes).replace(/\p{C}/gu, '').trim() || found;
+    found =
+      String.fromCharCode(...codes)
+        .replace(/\p{C}/gu, '')
+        .trim() || found;
   }
   return found;
 }
@@ -58,7 +61,8 @@ export function readFontNames(bytes: Uint8Array, fileName: string): FontNames {
   try {
     const table = readTables(bytes).get('name');
     const named = (id: number) => table && readName(table, id);
-    const family = named(FAMILY) ?? named(TYPOGRAPHIC_FAMILY) ?? fileName.replace(/\.\w+$/, '').slice(0, LONGEST_NAME);
+    const family =
+      named(FAMILY) ?? named(TYPOGRAPHIC_FAMILY) ?? fileName.replace(/\.\w+$/, '').slice(0, LONGEST_NAME);
     return { family, name: named(FULL_NAME)?.replace(/ Regular$/, '') ?? family };
   } catch (cause) {
     throw new AppError('fonts.errors.damaged', {}, { cause });

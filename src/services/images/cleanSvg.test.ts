@@ -39,9 +39,12 @@ test.each([
   expect(bodyOf(`<svg><rect ${attribute} width="5" height="5"/></svg>`)).toBe(RECT);
 });
 
-test.each(['I cannot draw that.', '<svg></svg>', '<svg><text>Hello</text></svg>', RECT])('refuses %s', (reply) => {
-  expect(() => cleanSvg(reply, SIZE)).toThrow('noDrawing');
-});
+test.each(['I cannot draw that.', '<svg></svg>', '<svg><text>Hello</text></svg>', RECT])(
+  'refuses %s',
+  (reply) => {
+    expect(() => cleanSvg(reply, SIZE)).toThrow('noDrawing');
+  },
+);
 
 test('bounds a flood of shapes and of nesting', () => {
   expect(bodyOf(`<svg>${RECT.repeat(10_000)}</svg>`)).toBe(RECT.repeat(3000));
@@ -49,7 +52,25 @@ test('bounds a flood of shapes and of nesting', () => {
 });
 
 test('gives well-formed XML for any jumble', () => {
-  const scraps = ['<g>', '</g>', '<g/>', '<rect ', 'x="1"', 'x="', '/>', '>', '<', '</svg>', '<svg>', '</p>', '<!--', '&', '\f', '\u00a0', '"'];
+  const scraps = [
+    '<g>',
+    '</g>',
+    '<g/>',
+    '<rect ',
+    'x="1"',
+    'x="',
+    '/>',
+    '>',
+    '<',
+    '</svg>',
+    '<svg>',
+    '</p>',
+    '<!--',
+    '&',
+    '\f',
+    '\u00a0',
+    '"',
+  ];
   fc.assert(
     fc.property(fc.array(fc.constantFrom(...scraps), { size: 'medium' }), (jumble) => {
       const svg = cleanSvg(`<svg>${RECT}${jumble.join('')}`, SIZE);

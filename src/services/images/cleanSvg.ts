@@ -25,12 +25,17 @@ function isSafe(name: string, value: string): boolean {
 
 function writeAttributes({ style = '', ...given }: Attributes): string {
   const declared = style.split(';').map((rule) => rule.split(':', 2).map((side) => side.trim()));
-  const all = new Map([...Object.entries(given), ...declared].map(([name = '', value = '']) => [name, value.trim()]));
+  const all = new Map(
+    [...Object.entries(given), ...declared].map(([name = '', value = '']) => [name, value.trim()]),
+  );
   return [...all].map(([name, value]) => (isSafe(name, value) ? ` ${name}="${value}"` : '')).join('');
 }
 
 function viewBoxOf({ viewBox = '' }: Attributes, { width, height }: Size): string {
-  const numbers = viewBox.trim().split(/[\s,]+/).map(Number);
+  const numbers = viewBox
+    .trim()
+    .split(/[\s,]+/)
+    .map(Number);
   const usable = numbers.length === 4 && numbers.every(Number.isFinite) && numbers[2]! > 0 && numbers[3]! > 0;
   return (usable ? numbers : [0, 0, width, height]).join(' ');
 }

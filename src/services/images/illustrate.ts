@@ -8,7 +8,10 @@ import { type ImageRequest, SHAPES } from './request';
 /** Gives a PNG file of a clean SVG. */
 export type Rasterise = (svg: string, size: Size) => Promise<Uint8Array>;
 
-const instructions = ({ width, height }: Size) => `You are a vector illustrator. Draw what the user describes as one flat, colourful SVG illustration.
+const instructions = ({
+  width,
+  height,
+}: Size) => `You are a vector illustrator. Draw what the user describes as one flat, colourful SVG illustration.
 Reply with the SVG alone, with viewBox="0 0 ${width} ${height}". Fill the whole canvas, background first, with 30 to 150 shapes.
 Use only these elements, styled by attributes: ${[...SVG_SHAPES, ...SVG_HELPERS].join(', ')}. Anything else is dropped, lettering included.`;
 

@@ -10,8 +10,10 @@ let graphics;
 beforeAll(async () => (graphics = await loadNodeGraphics()));
 
 const prepare = (bytes) => preparePhoto(graphics, { name: 'photo', bytes });
-const picture = (name, source) => readFileSync(makeFile(name, ['-f', 'lavfi', '-i', source, '-frames:v', '1']));
-const pixelsOf = ({ jpeg }) => ffmpeg(['-i', '-', '-pix_fmt', 'rgba', '-f', 'rawvideo', '-'], Buffer.from(jpeg, 'base64'));
+const picture = (name, source) =>
+  readFileSync(makeFile(name, ['-f', 'lavfi', '-i', source, '-frames:v', '1']));
+const pixelsOf = ({ jpeg }) =>
+  ffmpeg(['-i', '-', '-pix_fmt', 'rgba', '-f', 'rawvideo', '-'], Buffer.from(jpeg, 'base64'));
 
 test('a photo comes out upright, smaller and without its metadata', () => {
   const photo = prepare(sidewaysPhoto());

@@ -57,7 +57,10 @@ export function paintImage(
   }
 }
 
-export function preparePhoto(graphics: Graphics, { name, bytes }: { name: string; bytes: Uint8Array }): Photo {
+export function preparePhoto(
+  graphics: Graphics,
+  { name, bytes }: { name: string; bytes: Uint8Array },
+): Photo {
   const image = decodeImage(graphics.Skia, bytes);
   if (!image) throw new AppError('exports.errors.unreadablePhoto');
   try {

@@ -14,5 +14,10 @@ const requestSchema = z.object({ prompt: z.string(), shape: z.enum(SHAPE_NAMES) 
 export type ImageRequest = z.infer<typeof requestSchema>;
 
 export const imageFormOf = perWorkspace((workspace) =>
-  createSingleRecord<ImageRequest>(workspace, 'image-form', { schema: requestSchema }, { prompt: '', shape: '1:1' }),
+  createSingleRecord<ImageRequest>(
+    workspace,
+    'image-form',
+    { schema: requestSchema },
+    { prompt: '', shape: '1:1' },
+  ),
 );

@@ -20,7 +20,10 @@ const VOICE_LIMITS = {
 export const lengthProblem = (text: string, limit: number): AppError | undefined =>
   text.length > limit ? new AppError('scripts.errors.tooLong', { n: text.length, limit }) : undefined;
 
-function lengthProblems<Field extends string>(values: Record<NoInfer<Field>, string>, limits: Record<Field, number>) {
+function lengthProblems<Field extends string>(
+  values: Record<NoInfer<Field>, string>,
+  limits: Record<Field, number>,
+) {
   const problems: Partial<Record<Field, AppError>> = {};
   for (const field of Object.keys(limits) as Field[]) {
     const problem = lengthProblem(values[field], limits[field]);

@@ -30,7 +30,10 @@ test('beats are added, moved and deleted, and an impossible move changes nothing
 });
 
 test('a blank is filled everywhere, with the text taken literally', () => {
-  const draft = draftWith({ beats: [part('b', '[price] or [price] at [shop]')], description: 'Only [price]' });
+  const draft = draftWith({
+    beats: [part('b', '[price] or [price] at [shop]')],
+    description: 'Only [price]',
+  });
   const filled = fillBlank(draft, '[price]', '$& 5');
   expect([filled.beats[0].spoken, filled.description]).toEqual(['$& 5 or $& 5 at [shop]', 'Only $& 5']);
 });
@@ -44,7 +47,13 @@ test('only the chosen hook is spoken and timed', () => {
 test('cues are sentences, which together last as long as the script', () => {
   const draft = draftWith({ beats: [part('b', 'It is Rs. 500 now. මිල රු. 4.50 යි!\nGo and look')] });
   const cues = cuesOf(draft, USUAL_PACE);
-  expect(cues.map((cue) => cue.text)).toEqual(['Hungry?', 'It is Rs. 500 now.', 'මිල රු. 4.50 යි!', 'Go and look', 'Enjoy.']);
+  expect(cues.map((cue) => cue.text)).toEqual([
+    'Hungry?',
+    'It is Rs. 500 now.',
+    'මිල රු. 4.50 යි!',
+    'Go and look',
+    'Enjoy.',
+  ]);
   expect(Math.abs(cues.at(-1).endMs - fitOf(draft, USUAL_PACE).totalMs)).toBeLessThan(5);
 });
 
@@ -90,7 +99,10 @@ test('another tab’s edit arrives, and one that is overwritten becomes a versio
   await until(session, ({ draft }) => draft.beats[0].spoken === 'theirs');
 
   await library.save(id, say('stale')(draftWith()), 1);
-  expect((await library.readVersions(id)).at(-1)).toMatchObject({ reason: 'otherTab', draft: say('theirs')(draftWith()) });
+  expect((await library.readVersions(id)).at(-1)).toMatchObject({
+    reason: 'otherTab',
+    draft: say('theirs')(draftWith()),
+  });
 });
 
 test('restoring keeps the present text, and the first version is never pushed out', async () => {
@@ -102,7 +114,10 @@ test('restoring keeps the present text, and the first version is never pushed ou
   await session.flush();
   const versions = await library.readVersions(id);
   expect(versions).toHaveLength(MOST_VERSIONS);
-  expect([versions[0].reason, versions.at(-1).draft.beats[0].spoken]).toEqual(['first', `edit ${MOST_VERSIONS + 4}`]);
+  expect([versions[0].reason, versions.at(-1).draft.beats[0].spoken]).toEqual([
+    'first',
+    `edit ${MOST_VERSIONS + 4}`,
+  ]);
 });
 
 test('deleting frees everything, and a late save does not bring the script back', async () => {
@@ -117,7 +132,8 @@ test('search reads each of 500 scripts once, and finds words anywhere, with or w
   const workspace = memoryWorkspace();
   const library = libraryOf(workspace);
   const filler = part('long', 'මම ගෙදර යනවා. '.repeat(400));
-  for (let n = 0; n < 498; n++) await library.create(FIRST_BRIEF, draftWith({ title: `No ${n}`, beats: [filler] }));
+  for (let n = 0; n < 498; n++)
+    await library.create(FIRST_BRIEF, draftWith({ title: `No ${n}`, beats: [filler] }));
   await library.create(FIRST_BRIEF, draftWith({ title: 'Tea', ending: part('e', 'ශ්‍රී පාදය Kandy') }));
   const id = await library.create(FIRST_BRIEF, draftWith({ title: 'Kandy' }));
   const reads = jest.spyOn(workspace.files, 'readText');

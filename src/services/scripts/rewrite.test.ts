@@ -65,15 +65,22 @@ test('an empty beat is written from an instruction', async () => {
   expect(now().beats.at(-1).spoken.split(' ').length).toBeGreaterThan(10);
 });
 
-test.each(['beat', 'script'])('a late reply for a %s never replaces newer text, and can be taken up', async (scope) => {
-  const { id, session, first, type, now } = await written();
-  const outcome = await meanwhile(session, scope === 'beat' ? first.id : null, () => type(first));
-  expect([outcome.late, now().beats[0].spoken, await reasons(id)]).toEqual([true, MINE, ['first', 'lateReply']]);
+test.each(['beat', 'script'])(
+  'a late reply for a %s never replaces newer text, and can be taken up',
+  async (scope) => {
+    const { id, session, first, type, now } = await written();
+    const outcome = await meanwhile(session, scope === 'beat' ? first.id : null, () => type(first));
+    expect([outcome.late, now().beats[0].spoken, await reasons(id)]).toEqual([
+      true,
+      MINE,
+      ['first', 'lateReply'],
+    ]);
 
-  await outcome.use();
-  expect(now().beats[0].spoken).not.toBe(MINE);
-  expect((await library.readVersions(id)).at(-1).draft.beats[0].spoken).toBe(MINE);
-});
+    await outcome.use();
+    expect(now().beats[0].spoken).not.toBe(MINE);
+    expect((await library.readVersions(id)).at(-1).draft.beats[0].spoken).toBe(MINE);
+  },
+);
 
 test('a reply for one beat merges with edits to another', async () => {
   const { session, first, second, type, now } = await written();
@@ -111,7 +118,9 @@ test.each([
 test('a beat that is cut off mid-sentence is never used', async () => {
   const { session, first } = await written();
   await google.fail({ fault: 'say', text: '{"spoken": "මම අද ගෙදර', finishReason: 'MAX_TOKENS' });
-  await expect(studio.rewrite(session, first.id, { kind: 'longer' })).rejects.toThrow('scripts.errors.truncated');
+  await expect(studio.rewrite(session, first.id, { kind: 'longer' })).rejects.toThrow(
+    'scripts.errors.truncated',
+  );
 });
 
 test('text past a limit is refused before it is sent', async () => {

@@ -6,7 +6,10 @@ import { blankInvented } from './writing/invented';
 import { languageFault } from './writing/language';
 import { cleanSpoken } from './writing/spoken';
 
-const sentences = readFileSync(join(__dirname, '../../../../shared/data/text/sinhala-sentences/prompts.tsv'), 'utf8')
+const sentences = readFileSync(
+  join(__dirname, '../../../../shared/data/text/sinhala-sentences/prompts.tsv'),
+  'utf8',
+)
   .trim()
   .split('\n')
   .map((line) => line.split('\t')[1].trim().replace(/ +/g, ' '));

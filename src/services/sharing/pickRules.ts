@@ -7,7 +7,9 @@ import type { DocumentRequest } from './types';
 /** Refuses a picked file before any of it is read. */
 export function checkDocument(name: string, sizeBytes: number, { extensions, maxBytes }: DocumentRequest) {
   if (!extensions.includes(extensionOf(name))) {
-    throw new AppError('exports.errors.wrongKind', { kinds: extensions.map((each) => `.${each}`).join(', ') });
+    throw new AppError('exports.errors.wrongKind', {
+      kinds: extensions.map((each) => `.${each}`).join(', '),
+    });
   }
   if (sizeBytes > maxBytes) {
     throw new AppError('exports.errors.fileTooLarge', { limit: Math.round(maxBytes / 2 ** 20) });

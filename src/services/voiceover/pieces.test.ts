@@ -20,7 +20,9 @@ test('the longest text takes seven requests', () => {
 });
 
 test('keeps every word, in order, within the limit', () => {
-  const words = fc.array(fc.constantFrom('ලංකාව', 'phone,', 'end.', 'ඇයි?\n', 'Rs.', '2.5'), { size: 'medium' });
+  const words = fc.array(fc.constantFrom('ලංකාව', 'phone,', 'end.', 'ඇයි?\n', 'Rs.', '2.5'), {
+    size: 'medium',
+  });
   fc.assert(
     fc.property(words, fc.integer({ min: 12, max: 80 }), (given, limit) => {
       const pieces = splitText(given.join(' '), limit);

@@ -14,10 +14,13 @@ const ABBREVIATION = /(^|[\s.])(Mr|Mrs|Ms|Dr|Prof|Rev|Rs|No|St|vs|රු|පෙ|
 
 function cutPoint(text: string, limit: number): number {
   const head = text.slice(0, limit + 1);
-  const isAbbreviation = (at: number) => head[at] === '.' && ABBREVIATION.test(head.slice(Math.max(0, at - 6), at));
+  const isAbbreviation = (at: number) =>
+    head[at] === '.' && ABBREVIATION.test(head.slice(Math.max(0, at - 6), at));
   for (const pattern of BREAKS) {
     // An early break would spend a request on a scrap.
-    const found = [...head.matchAll(pattern)].filter(({ index }) => index >= limit / 2 && !isAbbreviation(index));
+    const found = [...head.matchAll(pattern)].filter(
+      ({ index }) => index >= limit / 2 && !isAbbreviation(index),
+    );
     const last = found[found.length - 1];
     if (last) return last.index + last[0].length;
   }
@@ -27,7 +30,7 @@ function cutPoint(text: string, limit: number): number {
 /** As few pieces as the limit allows, each ending with a sentence where it can. */
 export function splitText(text: string, limit = PIECE_CHARACTERS): string[] {
   const pieces: string[] = [];
-  for (let rest = text.trim(); rest; ) {
+  for (let rest = text.trim(); rest;) {
     const at = rest.length > limit ? cutPoint(rest, limit) : rest.length;
     pieces.push(rest.slice(0, at).trim());
     rest = rest.slice(at).trim();

@@ -1,4 +1,3 @@
-
 import { z } from 'zod';
 import { GoogleError } from '@/api/google/errors';
 import { languageModeSchema } from '@/captions/model';
@@ -35,7 +34,10 @@ export async function speak(client: Asker, reading: Reading, signal?: AbortSigna
     'speech',
     {
       contents: [
-        { role: 'user', parts: [{ text: reading.text, speechMetadata: { style: STYLES[reading.language] } }] },
+        {
+          role: 'user',
+          parts: [{ text: reading.text, speechMetadata: { style: STYLES[reading.language] } }],
+        },
       ],
       generationConfig: {
         responseModalities: ['AUDIO'],

@@ -18,11 +18,15 @@ export const takesOf = perWorkspace((workspace) => {
   const entries = createCollection(workspace, FOLDER, { schema: entrySchema });
   const pathOf = (id: string) => `${FOLDER}/${id}.wav`;
   const all = async () => entries.ready.then(() => [...entries.get().items.values()]);
-  const same = (a: Reading, b: Reading) => a.text === b.text && a.voice === b.voice && a.language === b.language;
+  const same = (a: Reading, b: Reading) =>
+    a.text === b.text && a.voice === b.voice && a.language === b.language;
 
   /** A missing or damaged file counts as not kept. */
   const soundOf = (id: string) =>
-    workspace.files.readBytes(pathOf(id)).then((bytes) => bytes && readWav(bytes)).catch(() => null);
+    workspace.files
+      .readBytes(pathOf(id))
+      .then((bytes) => bytes && readWav(bytes))
+      .catch(() => null);
 
   /** Forgets these, and whatever was abandoned a week ago. */
   async function forget(readings: Reading[]) {

@@ -50,7 +50,9 @@ export async function makeVoiceover(workspace: Workspace, reading: Reading): Pro
       const take = await kept.recall(piece, async () => {
         const answer = await speak(client, piece, signal);
         const rate = answer?.sound.sampleRate;
-        const usable = answer ? takes.every(({ sound }) => sound.sampleRate === rate) : piece.text.length > LEAST_HALVED;
+        const usable = answer
+          ? takes.every(({ sound }) => sound.sampleRate === rate)
+          : piece.text.length > LEAST_HALVED;
         if (!usable) throw new GoogleError('badReply');
         return answer;
       });

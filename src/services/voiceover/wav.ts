@@ -12,7 +12,8 @@ const USUAL_RATE = 24_000;
 
 const tagAt = (bytes: Uint8Array, at: number) => String.fromCharCode(...bytes.subarray(at, at + 4));
 
-export const durationMsOf = ({ sampleRate, pcm }: Sound): number => Math.round((pcm.length * 500) / sampleRate);
+export const durationMsOf = ({ sampleRate, pcm }: Sound): number =>
+  Math.round((pcm.length * 500) / sampleRate);
 
 function sound(sampleRate: number, pcm: Uint8Array): Sound {
   if (sampleRate < 8000 || sampleRate > 96_000 || pcm.length < 2) throw new GoogleError('badReply');
@@ -22,7 +23,7 @@ function sound(sampleRate: number, pcm: Uint8Array): Sound {
 export function readWav(bytes: Uint8Array): Sound {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   let sampleRate = 0;
-  for (let at = 12; at + 8 <= bytes.length; ) {
+  for (let at = 12; at + 8 <= bytes.length;) {
     const [tag, size, body] = [tagAt(bytes, at), view.getUint32(at + 4, true), at + 8];
     // A streamed file's size is zero or far too large.
     if (tag === 'data') return sound(sampleRate, bytes.subarray(body, size ? body + size : undefined));

@@ -14,7 +14,11 @@ export const check: Check = {
       'image',
       async (pinned) => {
         async function make(prompt: string, photo?: Photo) {
-          const { size, extension } = await imageOf({ prompt, shape: '9:16' }, graphics.Skia, photo)(pinned, {});
+          const { size, extension } = await imageOf(
+            { prompt, shape: '9:16' },
+            graphics.Skia,
+            photo,
+          )(pinned, {});
           return `${size!.width}×${size!.height} ${extension}`;
         }
         const made = await make('A cup of tea on a white table.');

@@ -5,11 +5,19 @@ import type { Responder } from '../types';
 const SCENE = {
   horizon: 450,
   box_2d: [300, 350, 950, 650],
-  outline: [[300, 420], [300, 580], [420, 650], [950, 650], [950, 350], [420, 350]],
+  outline: [
+    [300, 420],
+    [300, 580],
+    [420, 650],
+    [950, 650],
+    [950, 350],
+    [420, 350],
+  ],
 };
 
 export const responder: Responder = {
-  matches: ({ body }) => JSON.stringify(body.generationConfig?.responseJsonSchema ?? {}).includes('"horizon"'),
+  matches: ({ body }) =>
+    JSON.stringify(body.generationConfig?.responseJsonSchema ?? {}).includes('"horizon"'),
 
   answer: ({ body }) =>
     body.contents[0]?.parts.some(({ inlineData }) => inlineData?.mimeType.startsWith('image/'))

@@ -57,7 +57,11 @@ export function SourceChoice({ source, onChange }: SourceChoiceProps) {
   if (projects.length === 0) return null;
   return (
     <Row>
-      <Chip icon="document-text-outline" label={t('scripts.source.start')} onPress={() => setChoosing(true)} />
+      <Chip
+        icon="document-text-outline"
+        label={t('scripts.source.start')}
+        onPress={() => setChoosing(true)}
+      />
       {choosing && (
         <Sheet title={t('scripts.source.title')} onClose={() => setChoosing(false)}>
           {projects.map((project) => (

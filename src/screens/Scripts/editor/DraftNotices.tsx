@@ -29,7 +29,15 @@ export function RewritingNotice({ onCancel }: { onCancel: () => void }) {
   );
 }
 
-function FillBlankModal({ blank, onFill, onClose }: { blank: string; onFill: (value: string) => void; onClose: () => void }) {
+function FillBlankModal({
+  blank,
+  onFill,
+  onClose,
+}: {
+  blank: string;
+  onFill: (value: string) => void;
+  onClose: () => void;
+}) {
   const { t } = useTranslation();
   const [value, setValue] = useState('');
   function fill() {
@@ -43,7 +51,13 @@ function FillBlankModal({ blank, onFill, onClose }: { blank: string; onFill: (va
       onClose={onClose}
       footer={<Button label={t('common.done')} disabled={!value.trim()} onPress={fill} />}
     >
-      <Field autoFocus label={blank.slice(1, -1)} hint={t('scripts.editor.fillHint', { blank })} onChangeText={setValue} onSubmitEditing={fill} />
+      <Field
+        autoFocus
+        label={blank.slice(1, -1)}
+        hint={t('scripts.editor.fillHint', { blank })}
+        onChangeText={setValue}
+        onSubmitEditing={fill}
+      />
     </Dialog>
   );
 }
@@ -63,7 +77,11 @@ export function DraftNotices({ session, pace, rewriting, ...props }: DraftNotice
   const draft = useRested(props.draft);
   const { spoken, fault, blanks } = useMemo(() => {
     const text = spokenText(draft);
-    return { spoken: text, fault: languageFault(text, draft.language), blanks: blanksIn(`${text}\n${postText(draft)}`) };
+    return {
+      spoken: text,
+      fault: languageFault(text, draft.language),
+      blanks: blanksIn(`${text}\n${postText(draft)}`),
+    };
   }, [draft]);
   const tooLong = lengthProblem(spoken, SCRIPT_LIMITS.spoken);
   const { fits, offMs } = fitOf(draft, pace);
@@ -96,7 +114,13 @@ export function DraftNotices({ session, pace, rewriting, ...props }: DraftNotice
           </AppText>
           <Row wrap>
             {blanks.map((blank) => (
-              <Chip key={blank} tone="warning" icon="pencil" label={blank} onPress={() => setFilling(blank)} />
+              <Chip
+                key={blank}
+                tone="warning"
+                icon="pencil"
+                label={blank}
+                onPress={() => setFilling(blank)}
+              />
             ))}
           </Row>
         </View>
@@ -113,7 +137,11 @@ export function DraftNotices({ session, pace, rewriting, ...props }: DraftNotice
 }
 
 const styles = StyleSheet.create({
-  rewriting: { paddingLeft: space.md, borderRadius: radii.control, backgroundColor: tint(colors.violet, 0.15) },
+  rewriting: {
+    paddingLeft: space.md,
+    borderRadius: radii.control,
+    backgroundColor: tint(colors.violet, 0.15),
+  },
   grow: { flex: 1 },
   blanks: { gap: space.sm },
 });

@@ -36,7 +36,11 @@ export function FitMeter({ draft, pace, onPress }: { draft: Draft; pace: Pace; o
         </AppText>
         <Icon name="chevron-down" size={14} color="textMuted" />
         <View style={styles.spacer} />
-        <Badge tone={fit.fits ? 'success' : 'warning'} icon={fit.fits ? 'checkmark' : 'time-outline'} label={fitLabel(fit)} />
+        <Badge
+          tone={fit.fits ? 'success' : 'warning'}
+          icon={fit.fits ? 'checkmark' : 'time-outline'}
+          label={fitLabel(fit)}
+        />
       </Row>
       <View style={styles.track}>
         {timeParts(draft, pace).map(({ part, startMs, endMs }) => (

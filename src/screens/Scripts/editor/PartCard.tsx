@@ -32,7 +32,10 @@ export const PartCard = memo(function PartCard(props: PartCardProps) {
   const rewriteLabel = t('scripts.rewrite.part', { part: name });
 
   return (
-    <Card testID="script-part" style={[styles.card, focused && styles.focused, rewriting === 'this' && styles.rewriting]}>
+    <Card
+      testID="script-part"
+      style={[styles.card, focused && styles.focused, rewriting === 'this' && styles.rewriting]}
+    >
       <Row gap={0} style={styles.header}>
         <Row wrap style={styles.names}>
           <AppText variant="label" color="accentBright">
@@ -43,7 +46,11 @@ export const PartCard = memo(function PartCard(props: PartCardProps) {
           </AppText>
         </Row>
         {rewriting === 'this' ? (
-          <ActivityIndicator color={colors.violetText} aria-label={t('scripts.rewrite.working')} style={styles.spinner} />
+          <ActivityIndicator
+            color={colors.violetText}
+            aria-label={t('scripts.rewrite.working')}
+            style={styles.spinner}
+          />
         ) : (
           <IconButton
             icon="sparkles-outline"

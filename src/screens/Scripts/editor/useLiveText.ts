@@ -9,7 +9,11 @@ const REST_MS = 1500;
  * Joins a field to some text of the draft. The field keeps its own text, since writing to it would end a
  * Sinhala keyboard's composition. Only a change from elsewhere, such as Undo, replaces it: with a new `key`.
  */
-export function useLiveText(session: ScriptSession, value: string, put: (draft: Draft, text: string) => Draft) {
+export function useLiveText(
+  session: ScriptSession,
+  value: string,
+  put: (draft: Draft, text: string) => Draft,
+) {
   const field = useId();
   const typing = useRef({ text: value, burst: 0, at: 0 });
   const [shown, setShown] = useState({ key: 0, text: value });

@@ -13,7 +13,7 @@ export function blobTarget(type: string) {
   const writer = writable.getWriter();
   const noRoom = (cause: unknown) => Promise.reject(new AppError('media.errors.noSpace', {}, { cause }));
   const streamed = new Response(readable).blob().catch(noRoom);
-  
+
   const rewrites: StreamTargetChunk[] = [];
   let length = 0;
   let pending: (() => void) | undefined;

@@ -25,7 +25,7 @@ export function encodeFrames(job: FramesJob): Promise<EncodedVideo> {
     settings,
     maxFrames: job.frameCount,
     maxLanes: 1,
-    
+
     signal: job.signal,
     async *encode(config, _laneCount, signal) {
       const encoder = openEncoder(config, signal);

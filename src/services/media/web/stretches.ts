@@ -16,7 +16,8 @@ export function planStretches(keyTimes: readonly number[], whole: Stretch, laneC
   const keys = keyTimes.filter((time) => time > whole.from && time < whole.to);
   const cuts = new Set([whole.from]);
   for (let n = 1, at = 0; n < count && keys.length; n++) {
-    const distance = (index: number) => Math.abs((keys[index] ?? Infinity) - whole.from - (n * length) / count);
+    const distance = (index: number) =>
+      Math.abs((keys[index] ?? Infinity) - whole.from - (n * length) / count);
     while (distance(at + 1) <= distance(at)) at++;
     cuts.add(keys[at]!);
   }

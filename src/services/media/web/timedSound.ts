@@ -20,10 +20,12 @@ export async function* timedSound(
 ): AsyncGenerator<AudioSample> {
   const packets = new EncodedPacketSink(track);
   const leadIn = (await track.getPreRollDuration()) ?? 0;
-  let first = (await packets.getKeyPacket(from - leadIn, TIMES_ONLY)) ?? (await packets.getFirstPacket(TIMES_ONLY));
+  let first =
+    (await packets.getKeyPacket(from - leadIn, TIMES_ONLY)) ?? (await packets.getFirstPacket(TIMES_ONLY));
   // FAAC signs its files in a silent first packet, for which FFmpeg's decoder puts out nothing.
   if (first && first.byteLength < SILENT_BYTES && (await track.getCodec()) === 'aac') {
-    if (first.timestamp === (await track.getFirstTimestamp())) first = await packets.getNextPacket(first, TIMES_ONLY);
+    if (first.timestamp === (await track.getFirstTimestamp()))
+      first = await packets.getNextPacket(first, TIMES_ONLY);
   }
   // The sink's own lead-in could cross a gap unseen, and the pairing would then start at the wrong packet.
   const unled = Object.assign(Object.create(track) as InputAudioTrack, { getPreRollDuration: async () => 0 });
@@ -37,7 +39,7 @@ export async function* timedSound(
       if (count === 0 && (await track.getCodec()) === 'vorbis' && packet) {
         packet = await packets.getNextPacket(packet, TIMES_ONLY);
       }
-      
+
       const drift = packet ? packet.timestamp - (sample.timestamp + shift) : 0;
       const jitter = count++ === 1 ? START_JITTER_SECONDS : Math.max(JITTER_SECONDS, 0.9 * sample.duration);
       if (Math.abs(drift) > jitter) shift += drift;

@@ -42,7 +42,11 @@ function blendLuma(y: Uint8Array, at: number, pixel: number) {
 }
 
 /** Lays straight-alpha RGBA over a picture, at an even-aligned box inside it. */
-export function blend(picture: Picture, rgba: Uint8Array | Uint8ClampedArray, box: Size & { x: number; y: number }) {
+export function blend(
+  picture: Picture,
+  rgba: Uint8Array | Uint8ClampedArray,
+  box: Size & { x: number; y: number },
+) {
   const { y, u, v, width: stride } = picture;
   const { width, height } = box;
   const pixels = new Int32Array(rgba.buffer, rgba.byteOffset, width * height);

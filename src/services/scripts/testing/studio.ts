@@ -23,4 +23,3 @@ export async function write(fields = {}, options = {}) {
   const { draft } = session.get();
   return { id, repairError, session, draft, text: spokenText(draft), fit: fitOf(draft, USUAL_PACE) };
 }
-

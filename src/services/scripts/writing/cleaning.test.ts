@@ -11,10 +11,18 @@ describe('spoken text', () => {
     ['## Step one\n- Wash it.\n- Dry it.', 'Step one\nWash it.\nDry it.', []],
     ['Host: (smiles) Hello there.', 'Hello there.', ['smiles']],
     ['**Narrator (V.O.):** Hello.', 'Hello.', []],
-    ['[0:00-0:05] Look at this. [Kitchen, morning] It works.', 'Look at this. It works.', ['Kitchen, morning']],
+    [
+      '[0:00-0:05] Look at this. [Kitchen, morning] It works.',
+      'Look at this. It works.',
+      ['Kitchen, morning'],
+    ],
     ['It works *laughs* every time 🎉👍🏽.', 'It works every time.', ['laughs']],
     ['(සිනාසෙමින්) ශ්‍රී ලංකාවට එන්න.', 'ශ්‍රී ලංකාවට එන්න.', ['සිනාසෙමින්']],
-    ['Only [[price]] at {{shop}} or [your town] (near the bus stand).', 'Only [price] at [shop] or [your town] (near the bus stand).', []],
+    [
+      'Only [[price]] at {{shop}} or [your town] (near the bus stand).',
+      'Only [price] at [shop] or [your town] (near the bus stand).',
+      [],
+    ],
     ['[[මිල]] [[කඩේ නම]] එකෙන්.', '[මිල] [කඩේ නම] එකෙන්.', []],
     ['Get it at [[camera shop]].', 'Get it at [camera shop].', []],
     ['The camera (a 50 MP camera) is *really* good.', 'The camera (a 50 MP camera) is really good.', []],
@@ -25,7 +33,10 @@ describe('spoken text', () => {
   test('leaves plain Sinhala and English exactly as they are', () => {
     const word = fc.constantFrom('ශ්‍රී', 'ප්‍රශ්න', 'phone', 'එක,', "don't", '2,500', 'යනවා.', 'Why?', 'e-mail');
     fc.assert(
-      fc.property(fc.array(word, { minLength: 1 }), (words) => cleanSpoken(words.join(' ')).spoken === words.join(' ')),
+      fc.property(
+        fc.array(word, { minLength: 1 }),
+        (words) => cleanSpoken(words.join(' ')).spoken === words.join(' '),
+      ),
     );
   });
 
@@ -72,10 +83,19 @@ test.each([
 
 describe('a reply', () => {
   const read = (reply) =>
-    readDraft(JSON.stringify(reply), { language: 'english', seconds: 30 }, { censor: (text) => text, newId: () => 'id' });
+    readDraft(
+      JSON.stringify(reply),
+      { language: 'english', seconds: 30 },
+      { censor: (text) => text, newId: () => 'id' },
+    );
 
   test('may give parts as strings, omit the post, and loop', () => {
-    const draft = read({ hooks: ['One?', '(pause)'], beats: ['Go.', 'Go.', 'Go.', 'Stop.'], ending: 'Bye.', hashtags: '#a #b' });
+    const draft = read({
+      hooks: ['One?', '(pause)'],
+      beats: ['Go.', 'Go.', 'Go.', 'Stop.'],
+      ending: 'Bye.',
+      hashtags: '#a #b',
+    });
     expect(spokenText(draft)).toBe('One?\n\nGo.\n\nStop.\n\nBye.');
     expect(draft).toMatchObject({ title: '', hashtags: '#a #b', hooks: [{ spoken: 'One?' }] });
   });

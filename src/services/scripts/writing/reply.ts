@@ -10,10 +10,7 @@ const MOST_BEATS = 60;
 
 const optionalText = z.string().catch('');
 const wholePart = z.object({ spoken: z.string(), shot: optionalText });
-const partReply = z.union([
-  wholePart,
-  z.string().transform((spoken) => ({ spoken, shot: '' })),
-]);
+const partReply = z.union([wholePart, z.string().transform((spoken) => ({ spoken, shot: '' }))]);
 const scriptReply = z.object({
   hooks: z.array(partReply),
   beats: z.array(partReply).max(MOST_BEATS),
