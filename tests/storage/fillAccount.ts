@@ -23,7 +23,7 @@ import { draftWith } from '@/services/scripts/testing/drafts';
 import { aiKeyOf } from '@/services/settings/aiKey';
 import { settingsOf } from '@/services/settings/settings';
 import { encodeStored } from '@/services/storage/format';
-import { projectNotebook } from '@/services/transcription/notebook';
+import { projectCheckpoints } from '@/services/transcription/checkpoints';
 import { takesOf } from '@/services/voiceover/takes';
 import { voiceoverFormOf } from '@/services/voiceover/voiceover';
 import { loadNodeGraphics } from '../../tools/skia/nodeRenderer';
@@ -73,7 +73,7 @@ async function addQueuedProject(workspace) {
   await jobRecordsOf(workspace).put({ ...job, state: 'waiting', pause });
   await showOnProject(workspace, { ...job, state: 'waiting' });
   const span = { startMs: 0, endMs: 2000 };
-  await projectNotebook(workspace, id, 'si').write(0, {
+  await projectCheckpoints(workspace, id, 'si').write(0, {
     replies: { first: { lines: [{ text: 'හරි', start: '00:00.0', end: '00:02.0' }], model: 'a-model' } },
     finished: { ...span, words: [{ text: 'හරි', ...span }], missing: [], repairs: 0, lighter: false },
   });

@@ -19,7 +19,7 @@ import { briefOf, prompterOf, voiceOf } from '@/services/scripts/preferences';
 import { scriptSessionsOf } from '@/services/scripts/session';
 import { aiKeyOf } from '@/services/settings/aiKey';
 import { settingsOf } from '@/services/settings/settings';
-import { projectNotebook } from '@/services/transcription/notebook';
+import { projectCheckpoints } from '@/services/transcription/checkpoints';
 import { takesOf } from '@/services/voiceover/takes';
 import { voiceoverFormOf } from '@/services/voiceover/voiceover';
 import { READING } from './fillAccount';
@@ -54,7 +54,7 @@ export async function openAccount(workspace) {
         .join(' | ');
     }),
     jobs: await each(jobRecordsOf(workspace), async ({ state, projectId }) => {
-      const page = await projectNotebook(workspace, projectId, 'si').read(0);
+      const page = await projectCheckpoints(workspace, projectId, 'si').read(0);
       return `${state} ${page?.finished.words[0].text}`;
     }),
     exports: await each(history.records, (record) => history.open(record).then(() => record.name)),

@@ -1,5 +1,5 @@
 import type { TimedWord } from '@/captions/model';
-import { plain } from '@/services/transcription/loops';
+import { plain } from '@/services/transcription/replies/loops';
 
 const ON_TIME_MS = 100;
 

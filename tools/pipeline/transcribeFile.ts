@@ -6,8 +6,8 @@ import { describeError } from '@/i18n/i18n';
 import { probeWithinLimits } from '@/services/media/probeWithinLimits';
 import { checkVideo } from '@/services/queue/limits';
 import { BACKOFF_MS } from '@/services/queue/setback';
-import type { Notebook, Page } from '@/services/transcription/notebook';
-import type { Guide } from '@/services/transcription/request';
+import type { Checkpoints, Checkpoint } from '@/services/transcription/checkpoints';
+import type { Guide } from '@/services/transcription/requests/request';
 import { transcribe, type Transcript } from '@/services/transcription/transcribe';
 import { desktopMedia, localFile } from '../ffmpeg/desktopMedia';
 
@@ -22,12 +22,12 @@ export function clientFromEnvironment(): GoogleClient {
   return createGoogleClient({ baseUrl: url.href, key });
 }
 
-function memoryNotebook(): Notebook {
-  const pages = new Map<number, Page>();
+function memoryCheckpoints(): Checkpoints {
+  const saved = new Map<number, Checkpoint>();
   return {
-    read: async (startMs) => pages.get(startMs) ?? null,
-    write: async (startMs, page) => void pages.set(startMs, page),
-    clear: async () => pages.clear(),
+    read: async (startMs) => saved.get(startMs) ?? null,
+    write: async (startMs, checkpoint) => void saved.set(startMs, checkpoint),
+    clear: async () => saved.clear(),
   };
 }
 
@@ -41,7 +41,7 @@ export async function transcribeFile(
   const file = localFile(path);
   const video = await probeWithinLimits(desktopMedia, file);
   checkVideo(video);
-  const notebook = memoryNotebook();
+  const checkpoints = memoryCheckpoints();
   let attempts = 0;
   let pauses = 0;
 
@@ -55,7 +55,7 @@ export async function transcribeFile(
       return await transcribe({
         client,
         guide,
-        notebook,
+        checkpoints,
         span: { startMs: 0, endMs: video.durationMs },
         readAudio: (span) => desktopMedia.decodeAudio(file, span),
         encodeSpeech: (samples) => desktopMedia.encodeSpeech(samples),

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { readTranscript } from '@/services/transcription/reply';
-import { readTimes } from '@/services/transcription/times';
+import { readTranscript } from '@/services/transcription/replies/reply';
+import { readTimes } from '@/services/transcription/replies/times';
 import { withStandIn } from '../../../tests/support/standIn';
 import { createGoogleClient } from './client';
 

@@ -1,12 +1,12 @@
 import { createPacer, type WorkOptions } from '@/utils/pacer';
 import type { ReadAudio, Span, TimedWord } from '../model';
 import { lengthOf } from '../timing';
-import { evidenceFrom } from './evidence';
-import { listen } from './listen';
-import { matchWords } from './match';
+import { evidenceFrom } from './audio/evidence';
+import { analyse } from './analysis';
+import { matchWords } from './search/match';
 import { alignRecording } from './recording';
-import { timedWords } from './results';
-import { FRAME_MS, SAMPLES_PER_MS, sliceSpectrum } from './spectrum';
+import { timedWords } from './report/results';
+import { FRAME_MS, SAMPLES_PER_MS, sliceSpectrum } from './audio/spectrum';
 
 export type { WorkOptions };
 
@@ -44,8 +44,8 @@ export async function alignInSpan(
   const lead = Math.min(LEAD_FRAMES, Math.floor(span.startMs / FRAME_MS));
   const leadMs = lead * FRAME_MS;
   const readWithLead: ReadAudio = (part) => readAudio(moved(part, span.startMs - leadMs));
-  const withLead = await listen(readWithLead, leadMs + lengthOf(span), texts, pacer.part(0, 0.4));
-  const hearing = {
+  const withLead = await analyse(readWithLead, leadMs + lengthOf(span), texts, pacer.part(0, 0.4));
+  const analysis = {
     ...withLead,
     durationMs: lengthOf(span),
     spectrum: sliceSpectrum(withLead.spectrum, lead, Infinity),
@@ -54,6 +54,6 @@ export async function alignInSpan(
       .filter(({ endMs }) => endMs > leadMs)
       .map(({ startMs, endMs }) => moved({ startMs: Math.max(startMs, leadMs), endMs }, -leadMs)),
   };
-  const fitted = await matchWords(hearing, 'vouchedFor', pacer.part(0.4, 0.99));
-  return (await timedWords(hearing, fitted, pacer)).map((word) => moved(word, span.startMs));
+  const fitted = await matchWords(analysis, 'vouchedFor', pacer.part(0.4, 0.99));
+  return (await timedWords(analysis, fitted, pacer)).map((word) => moved(word, span.startMs));
 }

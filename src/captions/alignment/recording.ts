@@ -2,11 +2,11 @@ import { clamp } from '@/utils/numbers';
 import { createPacer, type WorkOptions } from '@/utils/pacer';
 import type { ReadAudio, TimedWord } from '../model';
 import { splitWords } from '../units';
-import { listen } from './listen';
-import { matchWords } from './match';
-import { timedWords } from './results';
-import { FRAME_MS } from './spectrum';
-import { compare, type Comparison } from './strays';
+import { analyse } from './analysis';
+import { matchWords } from './search/match';
+import { timedWords } from './report/results';
+import { FRAME_MS } from './audio/spectrum';
+import { compare, type Comparison } from './report/strays';
 
 export type { WorkOptions };
 
@@ -19,7 +19,7 @@ export async function alignRecording(
 ): Promise<TimedWord[]> {
   if (!roughWords.length) return [];
   const pacer = createPacer(options);
-  const hearing = await listen(
+  const analysis = await analyse(
     readAudio,
     durationMs,
     roughWords.map((word) => word.text),
@@ -28,8 +28,8 @@ export async function alignRecording(
   const inside = (ms: number) => clamp(ms || 0, 0, durationMs);
   const given = roughWords.map(({ startMs, endMs }) => ({ startMs: inside(startMs), endMs: inside(endMs) }));
   const rough = given.map((span) => span.startMs / FRAME_MS).sort((a, b) => a - b);
-  const fitted = await matchWords(hearing, 'heard', pacer.part(0.4, 0.99), rough);
-  return timedWords(hearing, fitted, pacer, given);
+  const fitted = await matchWords(analysis, 'heard', pacer.part(0.4, 0.99), rough);
+  return timedWords(analysis, fitted, pacer, given);
 }
 
 export interface TimedText extends Comparison {
@@ -47,8 +47,8 @@ export async function timeText(
   const texts = splitWords(text);
   if (!texts.length) return { words: [], matched: 0, strays: [], straying: true };
   const pacer = createPacer(options);
-  const hearing = await listen(readAudio, durationMs, texts, pacer.part(0, 0.25));
-  const fitted = await matchWords(hearing, 'planned', pacer.part(0.25, 0.99));
-  const timed = await timedWords(hearing, fitted, pacer);
-  return { words: timed, ...(await compare(hearing, fitted, timed, pacer)) };
+  const analysis = await analyse(readAudio, durationMs, texts, pacer.part(0, 0.25));
+  const fitted = await matchWords(analysis, 'planned', pacer.part(0.25, 0.99));
+  const timed = await timedWords(analysis, fitted, pacer);
+  return { words: timed, ...(await compare(analysis, fitted, timed, pacer)) };
 }

@@ -96,7 +96,7 @@ export const setSegmentText = (captions: Captions, segmentId: string, text: stri
   onSegment(captions, segmentId, (segment) => retypeSegment(captions, segment, text, durationMs));
 
 /**
- * As `setSegmentText`, measured against the segment as it was before this bout of typing. A word that is
+ * As `setSegmentText`, measured against the segment as it was before this run of typing. A word that is
  * rubbed out and typed again then gets its time back.
  */
 export const retypeSegment = (captions: Captions, original: Segment, text: string, durationMs?: number) =>

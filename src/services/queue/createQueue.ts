@@ -5,7 +5,7 @@ import { createStore, type Store } from '@/utils/store';
 import { projectsOf } from '../projects/projects';
 import { aiKeyOf } from '../settings/aiKey';
 import { settingsOf } from '../settings/settings';
-import { projectNotebook } from '../transcription/notebook';
+import { projectCheckpoints } from '../transcription/checkpoints';
 import { changeJob, JOBS_LOCK, showOnProject } from './changeJob';
 import type { QueueContext } from './context';
 import { inQueueOrder, isActive, type Job, jobRecordsOf, pauseOf } from './jobs';
@@ -50,7 +50,7 @@ export function createQueue(context: QueueContext) {
       check([project.video]);
       const isResumed = earlier && earlier.state !== 'done';
       if (earlier && !isResumed) {
-        await projectNotebook(workspace, projectId).clear();
+        await projectCheckpoints(workspace, projectId).clear();
         await records.remove(earlier.id);
       }
       const job: Job = {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createCollection } from '../storage/collection';
-import { spanSchema } from '../transcription/notebook';
+import { spanSchema } from '../transcription/checkpoints';
 import { perWorkspace } from '../workspace/workspace';
 
 const failureSchema = z.object({

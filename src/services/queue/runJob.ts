@@ -4,9 +4,9 @@ import type { Project } from '@/types/project';
 import { AppError, throwIfCancelled } from '@/utils/errors';
 import { logFailure } from '@/utils/log';
 import { projectsOf } from '../projects/projects';
-import { projectNotebook } from '../transcription/notebook';
+import { projectCheckpoints } from '../transcription/checkpoints';
 import { transcribeProject } from '../transcription/project';
-import type { Stage } from '../transcription/nextChunk';
+import type { Stage } from '../transcription/chunks/nextChunk';
 import type { Transcript } from '../transcription/transcribe';
 import { changeJob } from './changeJob';
 import type { QueueContext } from './context';
@@ -35,7 +35,7 @@ export async function runJob(context: QueueContext, { id, projectId }: ActiveJob
   );
   const project = projects.records.get().items.get(projectId);
   if (!isThisRun(started) || !project) return;
-  const notebook = projectNotebook(workspace, projectId, project.languageMode);
+  const checkpoints = projectCheckpoints(workspace, projectId, project.languageMode);
 
   let noted = { stage: started.stage, progress: started.progress };
   function onProgress(stage: Stage, share: number) {
@@ -78,7 +78,7 @@ export async function runJob(context: QueueContext, { id, projectId }: ActiveJob
     const transcript = await transcribeProject(context, project, {
       span: { startMs: 0, endMs: project.video.durationMs },
       signal: run.signal,
-      notebook,
+      checkpoints,
       onProgress,
       onReply: () => note({ attempts: 0 }),
     });
@@ -90,6 +90,6 @@ export async function runJob(context: QueueContext, { id, projectId }: ActiveJob
     stops.forEach((stop) => stop());
   }
 
-  if (ended?.state === 'done') await notebook.clear();
+  if (ended?.state === 'done') await checkpoints.clear();
   if (ended?.state === 'done' || ended?.state === 'failed') await context.announce(ended, project);
 }

@@ -1,4 +1,4 @@
-import { timeText } from '@/captions/alignment/recording';
+import { timeText } from '@/captions/alignment';
 import { createCaptions } from '@/captions/create';
 import type { Span } from '@/captions/model';
 import type { PickedFile } from '@/types/files';

@@ -14,7 +14,13 @@ import type { ScriptSession } from './session';
 import { paceOf } from './transcripts';
 import { askGoogle } from './writing/ask';
 import type { Change } from './writing/requests';
-import { type Desk, rewritePart, rewriteScript, type WriteOptions, writeScript } from './writing/writer';
+import {
+  type WritingContext,
+  rewritePart,
+  rewriteScript,
+  type WriteOptions,
+  writeScript,
+} from './writing/writer';
 
 export interface Rewriting {
   /** Null for the whole script. */
@@ -35,7 +41,7 @@ export const studioOf = perWorkspace((workspace) => {
     Object.values(rewriting.get()).forEach((work) => work?.cancel()),
   );
 
-  async function deskFor(brief: Brief): Promise<Desk> {
+  async function contextFor(brief: Brief): Promise<WritingContext> {
     const [voice, settings, google] = [voiceOf(workspace), settingsOf(workspace), googleOf(workspace)];
     const [pace] = await Promise.all([
       paceOf(workspace).refresh(),
@@ -54,13 +60,13 @@ export const studioOf = perWorkspace((workspace) => {
   /** What a reply would change, and whether the text that it replaces is still as it was sent. */
   async function propose(session: ScriptSession, partId: string | null, change: Change, signal: AbortSignal) {
     const sent = session.get().draft;
-    const desk = await deskFor(await library.readBrief(session.id));
+    const context = await contextFor(await library.readBrief(session.id));
     const part = partId === null ? undefined : findPart(sent, partId);
     if (!part) {
-      const { draft } = await rewriteScript(desk, sent, change, { signal });
+      const { draft } = await rewriteScript(context, sent, change, { signal });
       return { sent, apply: () => draft, isCurrent: (now: Draft) => sameDraft(now, sent) };
     }
-    const fields = await rewritePart(desk, sent, part, change, { signal });
+    const fields = await rewritePart(context, sent, part, change, { signal });
     return {
       sent,
       apply: (now: Draft) => changePart(findPart(now, part.id) ? now : sent, part.id, fields),
@@ -76,7 +82,7 @@ export const studioOf = perWorkspace((workspace) => {
 
     /** Writes and stores a script. Cancelling during its repair keeps the first draft. */
     async write(brief: Brief, options: WriteOptions = {}): Promise<{ id: string; repairError?: unknown }> {
-      const { draft, other, repairError } = await writeScript(await deskFor(brief), options);
+      const { draft, other, repairError } = await writeScript(await contextFor(brief), options);
       const versions: NewVersion[] = [{ reason: 'first', draft }];
       if (other) versions.push({ reason: 'otherDraft', draft: other });
       const id = await library.create(brief, draft, versions);

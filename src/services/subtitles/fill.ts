@@ -1,4 +1,4 @@
-import { timeText } from '@/captions/alignment/recording';
+import { timeText } from '@/captions/alignment';
 import { replaceSpan } from '@/captions/edits';
 import { buildSegments } from '@/captions/lines';
 import { type Captions, type Span, textOf, type TimedWord } from '@/captions/model';

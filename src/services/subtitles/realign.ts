@@ -1,4 +1,4 @@
-import { alignInSpan } from '@/captions/alignment/align';
+import { alignInSpan } from '@/captions/alignment';
 import { retimeWords, roomFor } from '@/captions/edits';
 import {
   type Captions,

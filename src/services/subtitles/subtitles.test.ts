@@ -1,4 +1,4 @@
-import { readerOf } from '@/captions/alignment/align';
+import { readerOf } from '@/captions/alignment';
 import { createCaptions } from '@/captions/create';
 import { setSegmentText, shiftAll } from '@/captions/edits';
 import { textOf } from '@/captions/model';

@@ -7,7 +7,7 @@ import type { CaptionSession } from '../projects/captionSession';
 import { alignChanged, type Recording, segmentIn } from './realign';
 
 /** One visit to a caption's text field, which makes one undo step. */
-interface Bout {
+interface TypingRun {
   group: string;
   /** The segment before the typing, and as the last key left it. */
   original: Segment;
@@ -18,28 +18,28 @@ interface Bout {
 /** Turns what is typed into one caption into edits, key by key, so that nothing typed is ever unsaved. */
 export function createTypist(session: CaptionSession, recording: Recording, segmentId: string) {
   const current = () => segmentIn(session.get().captions, segmentId);
-  let bout: Bout | undefined;
+  let run: TypingRun | undefined;
 
   return {
     /** Throws when the caption has no time for so many words. An empty field changes nothing yet. */
     type(text: string): void {
       const segment = current();
       if (!segment) return;
-      if (bout?.written !== segment) {
+      if (run?.written !== segment) {
         // Something else has edited the segment, and its work must survive.
-        bout = { group: bout?.group ?? newId(), original: segment, written: segment, emptied: false };
+        run = { group: run?.group ?? newId(), original: segment, written: segment, emptied: false };
       }
-      const { original, group } = bout;
-      bout.emptied = splitWords(text).length === 0;
-      if (bout.emptied) return;
+      const { original, group } = run;
+      run.emptied = splitWords(text).length === 0;
+      if (run.emptied) return;
       session.edit((captions) => retypeSegment(captions, original, text, recording.durationMs), { group });
-      bout.written = current() ?? segment;
+      run.written = current() ?? segment;
     },
 
     /** The field is left: an emptied caption is deleted, and new words are aligned to the audio. */
     async finish(): Promise<void> {
-      const ended = bout;
-      bout = undefined;
+      const ended = run;
+      run = undefined;
       if (!ended || ended.written !== current()) return;
       if (ended.emptied) return session.edit((captions) => deleteSegment(captions, segmentId), ended);
       // The guessed times stand when the audio can't be read.

@@ -1,10 +1,9 @@
-import { readerOf } from '@/captions/alignment/align';
-import { findSpeechIn, frameLevels, LEVEL_FRAME_MS } from '@/captions/alignment/speech';
+import { readerOf, findSpeechIn, frameLevels, LEVEL_FRAME_MS } from '@/captions/alignment';
 import { createPacer } from '@/utils/pacer';
 import { SAMPLE_RATE, type Span } from '@/captions/model';
 import { lengthOf } from '@/captions/timing';
 import { clamp } from '@/utils/numbers';
-import { gapsIn, joined, middleOf, padded, shifted, totalLength, within } from './spans';
+import { gapsIn, joined, middleOf, padded, shifted, totalLength, within } from '@/captions/spans';
 
 const SAMPLES_PER_MS = SAMPLE_RATE / 1000;
 /** Levels are measured in pieces, so that the interface stays live. */

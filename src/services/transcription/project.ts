@@ -5,8 +5,8 @@ import type { MediaEngine } from '../media/types';
 import { projectsOf } from '../projects/projects';
 import { settingsOf } from '../settings/settings';
 import type { Workspace } from '../workspace/workspace';
-import { withConsent } from './consent';
-import type { TranscribeJob } from './nextChunk';
+import { withConsent } from './requests/consent';
+import type { TranscribeJob } from './chunks/nextChunk';
 import { transcribe, type Transcript } from './transcribe';
 
 export interface Transcriber {
@@ -19,7 +19,7 @@ export interface Transcriber {
 export function transcribeProject(
   { workspace, google, media }: Transcriber,
   project: Project,
-  options: Pick<TranscribeJob, 'span' | 'signal' | 'notebook' | 'onProgress' | 'onReply'>,
+  options: Pick<TranscribeJob, 'span' | 'signal' | 'checkpoints' | 'onProgress' | 'onReply'>,
 ): Promise<Transcript> {
   return withConsent(workspace, options.signal, async (signal) => {
     if (!project.video.hasAudio) throw new AppError('transcription.errors.noAudio');

@@ -2,10 +2,10 @@ import { GoogleError } from '@/api/google/errors';
 import type { Span, TimedWord } from '@/captions/model';
 import { confine, lengthOf } from '@/captions/timing';
 import { AppError, throwIfCancelled } from '@/utils/errors';
-import { plain } from './loops';
-import { nextChunk, type TranscribeJob } from './nextChunk';
-import type { Chunk } from './notebook';
-import { joined } from './spans';
+import { plain } from './replies/loops';
+import { nextChunk, type TranscribeJob } from './chunks/nextChunk';
+import type { Chunk } from './checkpoints';
+import { joined } from '@/captions/spans';
 
 export interface Transcript {
   /** In order and never overlapping, in the recording's time. */
@@ -31,21 +31,21 @@ function failureOf(problem: Chunk['problem']): AppError {
 
 const cameBackEmpty = (chunk?: Chunk) => chunk?.problem === 'emptyReply' && !chunk.words.length;
 
-/** Transcribes a span of any length, holding one chunk of audio at a time. It resumes from its notebook. */
+/** Transcribes a span of any length, holding one chunk of audio at a time. It resumes from its checkpoints. */
 export async function transcribe(job: TranscribeJob): Promise<Transcript> {
-  const { span, notebook, signal } = job;
+  const { span, checkpoints, signal } = job;
   const chunks: Chunk[] = [];
   for (let startMs = span.startMs; startMs < span.endMs;) {
     throwIfCancelled(signal);
-    const page = await notebook?.read(startMs);
-    const chunk = page?.finished ?? (await nextChunk(job, chunks, page?.replies ?? {}));
+    const checkpoint = await checkpoints?.read(startMs);
+    const chunk = checkpoint?.finished ?? (await nextChunk(job, chunks, checkpoint?.replies ?? {}));
     const previous = chunks[chunks.length - 1];
     if (previous && cameBackEmpty(previous) && cameBackEmpty(chunk)) {
       // Google is failing, not the audio. Both chunks are asked for again when the job is retried.
-      for (const each of [previous, chunk]) await notebook?.write(each.startMs, { replies: {} });
+      for (const each of [previous, chunk]) await checkpoints?.write(each.startMs, { replies: {} });
       throw new GoogleError('emptyReply');
     }
-    if (!page?.finished) await notebook?.write(startMs, { replies: {}, finished: chunk });
+    if (!checkpoint?.finished) await checkpoints?.write(startMs, { replies: {}, finished: chunk });
     chunks.push(chunk);
     startMs = chunk.endMs;
   }
@@ -54,7 +54,7 @@ export async function transcribe(job: TranscribeJob): Promise<Transcript> {
     chunk.words.slice(isEcho(chunks[i - 1]?.words.slice(-1)[0], chunk.words[0]) ? 1 : 0),
   );
   if (!words.length) {
-    await notebook?.clear();
+    await checkpoints?.clear();
     throw failureOf(chunks.find(({ problem }) => problem)?.problem);
   }
   return {

@@ -1,8 +1,8 @@
 import { failedAs } from '@/api/google/errors';
 import { scriptOf } from '@/captions/units';
-import { readTranscript } from '@/services/transcription/reply';
-import { dedicatedRequest } from '@/services/transcription/request';
-import { readTimes } from '@/services/transcription/times';
+import { readTranscript } from '@/services/transcription/replies/reply';
+import { dedicatedRequest } from '@/services/transcription/requests/request';
+import { readTimes } from '@/services/transcription/replies/times';
 import { desktopMedia, localFile } from '../../ffmpeg/desktopMedia';
 import { compareWords } from '../compare';
 import { eachModel } from '../eachModel';

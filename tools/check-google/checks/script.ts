@@ -4,7 +4,7 @@ import { blanksIn, fitOf, spokenText } from '@/services/scripts/draft';
 import { type Brief, FIRST_BRIEF, NO_VOICE } from '@/services/scripts/model';
 import { askGoogle } from '@/services/scripts/writing/ask';
 import { languageFault } from '@/services/scripts/writing/language';
-import { type Desk, writeScript } from '@/services/scripts/writing/writer';
+import { type WritingContext, writeScript } from '@/services/scripts/writing/writer';
 import { GoogleError } from '@/api/google/errors';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Check } from '../types';
@@ -24,7 +24,7 @@ export const check: Check = {
     let missed = 0;
     for (const choices of BRIEFS) {
       let requests = 0;
-      const ask: Desk['ask'] = async (request) => {
+      const ask: WritingContext['ask'] = async (request) => {
         const send = () => askGoogle(client)(request);
         requests++;
         return send().catch(async (error: unknown) => {

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { z } from 'zod';
-import { alignWords } from '@/captions/alignment/align';
+import { alignWords } from '@/captions/alignment';
 import { SAMPLE_RATE } from '@/captions/model';
 import { programPath } from '../../ffmpeg/desktopRunner';
 

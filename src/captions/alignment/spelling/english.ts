@@ -1,4 +1,4 @@
-import { phonesNamed, type Phone } from '../sounds';
+import { phonesNamed, type Phone } from './sounds';
 
 const table = (entries: string) =>
   new Map(entries.split(/\s*[,\n]\s*/).map((entry) => entry.split('=') as [string, string]));

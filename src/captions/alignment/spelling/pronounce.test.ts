@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { SOUNDS } from '../sounds';
+import { SOUNDS } from './sounds';
 import { spellNumbers } from '../../spokenNumbers';
 import { createPronouncer } from './pronounce';
 

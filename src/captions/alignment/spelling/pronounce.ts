@@ -1,5 +1,5 @@
 import { sum } from '@/utils/numbers';
-import type { Phone } from '../sounds';
+import type { Phone } from './sounds';
 import { englishPhones } from './english';
 import { spellNumbers, type Language } from '../../spokenNumbers';
 import { sinhalaPhones } from './sinhala';

@@ -1,4 +1,4 @@
-import { phonesNamed, type Phone } from '../sounds';
+import { phonesNamed, type Phone } from './sounds';
 
 const byLetter = (groups: Record<string, string>) =>
   new Map(

@@ -17,7 +17,7 @@ import {
   type Target,
 } from './requests';
 
-export interface Desk extends Commission {
+export interface WritingContext extends Commission {
   ask(request: GenerateRequest, signal?: AbortSignal): Promise<{ text: string; truncated: boolean }>;
   newId: () => string;
 }
@@ -43,17 +43,17 @@ const NEW_PART_SECONDS = 8;
 
 /** Asks a second time when the reply is unusable. Google's own failures are left to the caller. */
 async function askFor<T>(
-  desk: Desk,
+  context: WritingContext,
   request: GenerateRequest,
   read: (text: string) => T,
   { signal, tries }: { signal?: AbortSignal; tries: number },
 ): Promise<T> {
-  const reply = await desk.ask(request, signal);
+  const reply = await context.ask(request, signal);
   throwIfCancelled(signal);
   try {
     return read(reply.truncated ? wholeParts(reply.text) : reply.text);
   } catch (cause) {
-    if (tries > 1) return askFor(desk, request, read, { signal, tries: tries - 1 });
+    if (tries > 1) return askFor(context, request, read, { signal, tries: tries - 1 });
     throw reply.truncated ? new AppError('scripts.errors.truncated', {}, { cause }) : cause;
   }
 }
@@ -61,32 +61,32 @@ async function askFor<T>(
 /** Drops what follows the last closed part, which would otherwise pass as a sentence that stops halfway. */
 const wholeParts = (text: string) => text.slice(0, text.lastIndexOf('}') + 1);
 
-const reader = (desk: Desk, target: Target, given: string) => (text: string) =>
-  readDraft(text, target, { censor: blankInvented(given, target.language), newId: desk.newId });
+const reader = (context: WritingContext, target: Target, given: string) => (text: string) =>
+  readDraft(text, target, { censor: blankInvented(given, target.language), newId: context.newId });
 
 const faultOf = (draft: Draft) => languageFault(spokenText(draft), draft.language);
 
 /** Lower is better: the right language first, then the right register, then the nearer length. */
-function badness(draft: Draft, desk: Desk): number {
-  const { offMs, targetMs } = fitOf(draft, desk.pace);
+function badness(draft: Draft, context: WritingContext): number {
+  const { offMs, targetMs } = fitOf(draft, context.pace);
   const fault = faultOf(draft);
   return (fault === 'language' ? 2000 : fault ? 1000 : 0) + Math.abs(offMs) / targetMs;
 }
 
 /** Spends at most one more request on a draft's language and length. No failure here loses the draft. */
 async function repair(
-  desk: Desk,
+  context: WritingContext,
   draft: Draft,
   options: WriteOptions & { length: boolean },
 ): Promise<Written> {
   const fault = faultOf(draft);
-  if (!fault && (!options.length || fitOf(draft, desk.pace).fits)) return { draft };
+  if (!fault && (!options.length || fitOf(draft, context.pace).fits)) return { draft };
   options.onStage?.(fault ? 'correcting' : 'fitting');
   try {
-    const request = rewriteScriptRequest(desk, draft, { kind: 'fit' }, draft, fault);
-    const read = reader(desk, draft, givenText(desk, draft));
-    const second = await askFor(desk, request, read, { signal: options.signal, tries: 1 });
-    return badness(second, desk) < badness(draft, desk)
+    const request = rewriteScriptRequest(context, draft, { kind: 'fit' }, draft, fault);
+    const read = reader(context, draft, givenText(context, draft));
+    const second = await askFor(context, request, read, { signal: options.signal, tries: 1 });
+    return badness(second, context) < badness(draft, context)
       ? { draft: second, other: draft }
       : { draft, other: second };
   } catch (repairError) {
@@ -98,12 +98,12 @@ function refuse(problem: AppError | undefined): void {
   if (problem) throw problem;
 }
 
-export async function writeScript(desk: Desk, options: WriteOptions = {}): Promise<Written> {
-  refuse(Object.values(briefProblems(desk.brief))[0]);
+export async function writeScript(context: WritingContext, options: WriteOptions = {}): Promise<Written> {
+  refuse(Object.values(briefProblems(context.brief))[0]);
   options.onStage?.('writing');
-  const read = reader(desk, desk.brief, givenText(desk));
-  const draft = await askFor(desk, newScriptRequest(desk), read, { signal: options.signal, tries: 2 });
-  return repair(desk, draft, { ...options, length: true });
+  const read = reader(context, context.brief, givenText(context));
+  const draft = await askFor(context, newScriptRequest(context), read, { signal: options.signal, tries: 2 });
+  return repair(context, draft, { ...options, length: true });
 }
 
 function checkRewrite(draft: Draft, change: Change): void {
@@ -116,7 +116,7 @@ const languageAfter = (change: Change, draft: Draft) =>
 
 /** Shorter and Longer move the target with them, so that the result is not flagged for missing the old one. */
 export async function rewriteScript(
-  desk: Desk,
+  context: WritingContext,
   draft: Draft,
   change: Change,
   options: WriteOptions = {},
@@ -124,13 +124,13 @@ export async function rewriteScript(
   checkRewrite(draft, change);
   if (!spokenText(draft)) throw new AppError('scripts.errors.emptyScript');
   const factor = LENGTH_FACTORS[change.kind];
-  const scaled = factor && Math.round((fitOf(draft, desk.pace).totalMs * factor) / 1000);
+  const scaled = factor && Math.round((fitOf(draft, context.pace).totalMs * factor) / 1000);
   const asked = { language: languageAfter(change, draft), seconds: scaled ?? draft.seconds };
   const target = { ...asked, seconds: clamp(asked.seconds, SCRIPT_SECONDS.least, SCRIPT_SECONDS.most) };
 
-  const request = rewriteScriptRequest(desk, draft, change, asked);
-  const read = reader(desk, target, givenText(desk, draft, change));
-  const result = await askFor(desk, request, read, { signal: options.signal, tries: 2 });
+  const request = rewriteScriptRequest(context, draft, change, asked);
+  const read = reader(context, target, givenText(context, draft, change));
+  const result = await askFor(context, request, read, { signal: options.signal, tries: 2 });
   const kept = {
     ...result,
     title: result.title || draft.title,
@@ -139,27 +139,27 @@ export async function rewriteScript(
   };
   // The user's own instruction may ask for any language or length.
   if (change.kind === 'own') return { draft: kept };
-  return repair(desk, kept, { ...options, length: change.kind === 'fit' || change.kind === 'language' });
+  return repair(context, kept, { ...options, length: change.kind === 'fit' || change.kind === 'language' });
 }
 
 export async function rewritePart(
-  desk: Desk,
+  context: WritingContext,
   draft: Draft,
   part: Part,
   change: Change,
   { signal }: WriteOptions = {},
 ): Promise<Omit<Part, 'id'>> {
   checkRewrite(draft, change);
-  const seconds = partMs(part, draft.language, desk.pace) / 1000 || NEW_PART_SECONDS;
+  const seconds = partMs(part, draft.language, context.pace) / 1000 || NEW_PART_SECONDS;
   const target = {
     language: languageAfter(change, draft),
     seconds: seconds * (LENGTH_FACTORS[change.kind] ?? 1),
   };
-  const censor = blankInvented(givenText(desk, draft, change), target.language);
+  const censor = blankInvented(givenText(context, draft, change), target.language);
   const attempt = (again: boolean) =>
     askFor(
-      desk,
-      rewritePartRequest(desk, draft, part, change, target, again),
+      context,
+      rewritePartRequest(context, draft, part, change, target, again),
       (text) => readPart(text, censor),
       {
         signal,

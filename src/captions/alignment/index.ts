@@ -1,0 +1,3 @@
+export { alignInSpan, alignWords, readerOf } from './align';
+export { findSpeech, findSpeechIn, frameLevels, LEVEL_FRAME_MS } from './audio/speech';
+export { alignRecording, timeText } from './recording';

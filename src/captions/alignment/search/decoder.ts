@@ -1,0 +1,193 @@
+import { clamp } from '@/utils/numbers';
+import type { Pacer } from '@/utils/pacer';
+import {
+  addHint,
+  addSound,
+  DIRECT,
+  IMPOSSIBLE,
+  SKIPPED,
+  weighGaps,
+  lengthScores,
+  offer,
+  offerStretch,
+  skipWord,
+  type Hint,
+} from './lattice';
+import type { Scores } from './scores';
+import { SOUNDS } from '../spelling/sounds';
+import { FRAME_MS } from '../audio/spectrum';
+import type { Pronunciation } from '../spelling/pronounce';
+import { UNIT } from '../statistics';
+
+/** A word to place. Times are in frames from the start of the scores. */
+export interface Target {
+  word: Pronunciation;
+  /** The word lies between these. */
+  earliest: number;
+  latest: number;
+  hint?: Hint;
+  /** The gap before the word that its rough time suggests. */
+  gap?: number;
+}
+
+export interface Placement {
+  start: number;
+  end: number;
+  /** Its own sounds were found, other speech stands in its place, or nothing does. */
+  match: 'heard' | 'other' | 'absent';
+  /** The frame at which each of its phones ends, if it was heard. */
+  phoneEnds: number[];
+}
+
+export interface Habits {
+  /** The speaker's sounds last this many times their usual length. */
+  tempo: number;
+  /** The cost of a second of text that is never said. */
+  skipCost: number;
+}
+
+const PAUSE_COST = 4;
+const PHRASE_PAUSE_COST = 1;
+/** Leaving the text costs this once, however long for, so that words stay together. */
+const ASIDE_COST = 40;
+const SKIP_OPEN_COST = 14;
+const OTHER_WORD_COST = 8;
+const SHORTEST_PAUSE_MS = 60;
+const SHORTEST_WORD_MS = 100;
+
+const units = (cost: number) => Math.round(cost * UNIT);
+
+/** The best scores with which the words so far end at each step, starting at the step `from`. */
+interface Frontier {
+  from: number;
+  paths: Int32Array;
+  skipping: Int32Array;
+}
+
+function padded(values: Int32Array, length: number): Int32Array {
+  const longer = new Int32Array(length).fill(IMPOSSIBLE, values.length);
+  longer.set(values);
+  return longer;
+}
+
+/** Carries a frontier to the steps `from` to `to`, through a pause or an aside where that is better. */
+function crossGap(
+  frontier: Frontier,
+  from: number,
+  to: number,
+  scores: Scores,
+  pauseCost: number,
+  expected?: number,
+) {
+  const base = frontier.from;
+  const sources = padded(frontier.paths, to - base + 1);
+  const paths = sources.slice();
+  const origins = new Int32Array(paths.length).fill(DIRECT);
+  const shortest = pauseCost ? Math.ceil(SHORTEST_PAUSE_MS / FRAME_MS / scores.stride) : 1;
+  offerStretch(paths, origins, sources, scores.pause.subarray(base), shortest, units(pauseCost));
+  offerStretch(paths, origins, sources, scores.aside.subarray(base), shortest, units(ASIDE_COST));
+  if (expected !== undefined) weighGaps(paths, origins, sources, expected, scores.stride);
+  return {
+    paths: paths.subarray(from - base),
+    skipping: padded(frontier.skipping.subarray(from - base), to - from + 1),
+    /** The step at which the gap that ends at `step` began. */
+    startOf: gapStarts(origins, base),
+  };
+}
+
+const gapStarts = (origins: Int32Array, base: number) => (step: number) =>
+  origins[step - base] === DIRECT ? step : base + origins[step - base]!;
+
+const CONSONANT_GIVE = 0.75;
+
+/** Slow speech stretches vowels more than consonants. */
+const stretchOf = (sound: number, tempo: number) =>
+  tempo ** (SOUNDS[sound]!.manner === 'vowel' ? 2 - CONSONANT_GIVE : CONSONANT_GIVE);
+
+/** Extends the paths that may start a word to the paths that end it. */
+function crossWord(starts: Frontier, { word, hint }: Target, scores: Scores, habits: Habits) {
+  const { from, skipping } = starts;
+  const stepMs = FRAME_MS * scores.stride;
+  const entries = starts.paths.slice();
+  if (hint) addHint(entries, from, scores.stride, hint);
+  const paths = word.spoken && !word.phones.length ? entries.slice().fill(IMPOSSIBLE) : entries.slice();
+  const changes = scores.changes.subarray(from);
+  const lengths = word.phones.map(({ sound, ms }, at) => {
+    const table = lengthScores((ms * stretchOf(sound, habits.tempo)) / stepMs, at >= word.phones.length - 2);
+    return addSound(paths, scores.sounds[sound]!.subarray(from), changes, table);
+  });
+  const origins = new Int32Array(paths.length).fill(DIRECT);
+  if (word.spoken) {
+    const shortestMs = word.phones.length ? SHORTEST_WORD_MS : Math.max(SHORTEST_WORD_MS, word.ms * 0.6);
+    const cost = word.phones.length ? units(OTHER_WORD_COST) : 0;
+    offerStretch(
+      paths,
+      origins,
+      entries,
+      scores.anySpeech.subarray(from),
+      Math.ceil(shortestMs / stepMs),
+      cost,
+    );
+  }
+  const continued = skipWord(
+    skipping,
+    starts.paths,
+    units(SKIP_OPEN_COST),
+    units((habits.skipCost * word.ms) / 1000),
+  );
+  offer(paths, origins, skipping, SKIPPED);
+  return { paths, choices: { from, origins, lengths, continued } };
+}
+
+type Choices = ReturnType<typeof crossWord>['choices'] & { gapStart: (step: number) => number };
+
+function traceBack(trail: Choices[], lastStep: number, stride: number): Placement[] {
+  let step = lastStep;
+  let inRun = false;
+  const placements = trail.reverse().map(({ from, origins, lengths, continued, gapStart }): Placement => {
+    const end = step * stride;
+    const origin = inRun ? SKIPPED : origins[step - from]!;
+    inRun = origin === SKIPPED && continued[step - from] === 1;
+    const phoneEnds: number[] = [];
+    if (origin >= 0) step = from + origin;
+    if (origin === DIRECT) {
+      for (const chosen of lengths.reverse()) {
+        phoneEnds.unshift(step * stride);
+        step -= chosen[step - from]!;
+      }
+    }
+    const start = step * stride;
+    if (!inRun) step = gapStart(step);
+    return { start, end, phoneEnds, match: start === end ? 'absent' : origin === DIRECT ? 'heard' : 'other' };
+  });
+  return placements.reverse();
+}
+
+/**
+ * Finds the best placing of the words in order, by a Viterbi search in which each sound has an explicit
+ * length. The work is the number of sounds times the width of their windows. There is always an answer,
+ * since any word may be skipped.
+ */
+export async function decode(
+  targets: Target[],
+  scores: Scores,
+  habits: Habits,
+  pacer: Pacer,
+): Promise<Placement[]> {
+  const { steps, stride } = scores;
+  const trail: Choices[] = [];
+  let frontier: Frontier = { from: 0, paths: new Int32Array(1), skipping: new Int32Array(0) };
+  let pauseCost = 0;
+  for (const target of targets) {
+    const reached = frontier.from + frontier.paths.length - 1;
+    const from = clamp(Math.floor(target.earliest / stride), frontier.from, steps);
+    const to = clamp(Math.ceil(target.latest / stride), Math.max(from, reached), steps);
+    const { skipping, startOf, paths: starts } = crossGap(frontier, from, to, scores, pauseCost, target.gap);
+    const { paths, choices } = crossWord({ from, paths: starts, skipping }, target, scores, habits);
+    trail.push({ ...choices, gapStart: startOf });
+    frontier = { from, paths, skipping };
+    pauseCost = target.word.endsPhrase ? PHRASE_PAUSE_COST : PAUSE_COST;
+    await pacer.breathe();
+  }
+  return traceBack(trail, crossGap(frontier, steps, steps, scores, 0).startOf(steps), stride);
+}

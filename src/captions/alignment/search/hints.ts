@@ -1,0 +1,39 @@
+import type { Placement, Target } from './decoder';
+import { FRAME_MS } from '../audio/spectrum';
+import type { Pronunciation } from '../spelling/pronounce';
+import { around, median, movingMean } from '../statistics';
+
+const DRIFT_WORDS = 12;
+const SPREAD_WORDS = 40;
+/** Rough starts this close to the audio's, in frames, are as good as the aligner's own. */
+const GOOD_FRAMES = 3;
+const GOOD_SPREAD = 1.5;
+const GOOD_WEIGHT = 3;
+const HINT_WEIGHT = 1;
+const LEAST_SPREAD = 6;
+
+/**
+ * What the rough starts are worth, judged by a placing: their slow drift is taken out, and the scatter that
+ * remains says how firmly each holds its word. Starts that agree with the audio hold it very firmly.
+ */
+export function hintsFrom(rough: number[], placed: Placement[]): Target['hint'][] {
+  const errors = placed.map(({ start }, at) => start - rough[at]!);
+  const drift = movingMean(
+    errors.map((_, at) => median(around(errors, at, DRIFT_WORDS))),
+    DRIFT_WORDS / 2,
+  );
+  const sizes = errors.map(Math.abs);
+  const scatter = errors.map((error, at) => Math.abs(error - drift[at]!));
+  return rough.map((start, at) => {
+    if (median(around(sizes, at, SPREAD_WORDS)) <= GOOD_FRAMES)
+      return { start, spread: GOOD_SPREAD, weight: GOOD_WEIGHT };
+    const spread = Math.max(LEAST_SPREAD, 1.5 * median(around(scatter, at, SPREAD_WORDS)));
+    return { start: start + drift[at]!, spread, weight: HINT_WEIGHT };
+  });
+}
+
+/** The pause before each word that the rough starts leave room for, in frames. */
+export const roughGaps = (words: Pronunciation[], rough: number[], tempo: number) =>
+  rough.map((start, at) =>
+    at ? Math.max(0, Math.round(start - rough[at - 1]! - (words[at - 1]!.ms * tempo) / FRAME_MS)) : undefined,
+  );

@@ -1,0 +1,161 @@
+import { clamp } from '@/utils/numbers';
+import type { Pacer } from '@/utils/pacer';
+import { decode, type Placement, type Target } from './decoder';
+import type { Evidence } from '../audio/evidence';
+import { hintsFrom, roughGaps } from './hints';
+import { shifted } from './locate';
+import { withMisfit, type Fitted } from './misfit';
+import { totalScores, type Scores } from './scores';
+import { BREATH, SILENCE } from '../spelling/sounds';
+import { learnFits, UNLABELLED } from './speaker';
+import type { Pronunciation } from '../spelling/pronounce';
+import { UNIT } from '../statistics';
+import { tempoOf } from './tempo';
+
+/** Consecutive words, with times in frames. */
+export interface Passage {
+  words: Pronunciation[];
+  placed: Placement[];
+  /** The starts that came with the words, if any did. */
+  rough?: number[];
+  skipCost: number;
+}
+
+const SECTION_FRAMES = 2000;
+const SECTION_WORDS = 250;
+const PAUSE_EDGE_FRAMES = 75;
+const QUIET_MARGIN = 1.5;
+const LEARNING_ROUNDS = 2;
+/** How far, in frames, a round may move a word. */
+const FIRST_REACH = 60;
+const LATER_REACH = 40;
+const HINTED_REACH = 200;
+const UNHINTED_REACH = 120;
+const LOST_REACH = 750;
+/** Less audio than this teaches nothing about the speaker. */
+const LEAST_LESSON_FRAMES = 300;
+
+/** The sound of each frame. Gaps count as quiet only where they sound it, as they may hold unwritten speech. */
+function labelFrames(
+  words: Pronunciation[],
+  placed: Placement[],
+  fits: Int16Array[],
+  { pause }: Scores,
+): Uint8Array {
+  const [silence, breath] = [fits[SILENCE]!, fits[BREATH]!];
+  const labels = new Uint8Array(silence.length).fill(UNLABELLED);
+  // Long pauses would drown the speech in the statistics, so only their edges teach.
+  for (const { start, end } of placed)
+    labels.fill(SILENCE, Math.max(0, start - PAUSE_EDGE_FRAMES), end + PAUSE_EDGE_FRAMES);
+  for (let at = 0; at < labels.length; at++) {
+    if (pause[at + 1]! - pause[at]! <= -QUIET_MARGIN * UNIT) labels[at] = UNLABELLED;
+    else if (labels[at] === SILENCE && breath[at]! > silence[at]!) labels[at] = BREATH;
+  }
+  placed.forEach(({ start, end, phoneEnds }, at) => {
+    labels.fill(UNLABELLED, start, end);
+    phoneEnds.forEach((phoneEnd, phone) =>
+      labels.fill(words[at]!.phones[phone]!.sound, phoneEnds[phone - 1] ?? start, phoneEnd),
+    );
+  });
+  return labels;
+}
+
+/** Where to look for each word next: near where it was found, and further afield the less that is known. */
+function targetsNear(
+  words: Pronunciation[],
+  placed: Placement[],
+  rough: number[] | undefined,
+  round: number,
+): Target[] {
+  const hints = rough && hintsFrom(rough, placed);
+  const reach = !rough ? UNHINTED_REACH : round ? LATER_REACH : FIRST_REACH;
+  const isFound = ({ match }: Placement) => match !== 'absent';
+  return placed.map(({ start, end, match }, at) => {
+    const word = words[at]!;
+    const hint = hints?.[at];
+    if (match === 'absent') {
+      const earliest = Math.max(start - LOST_REACH, placed.slice(0, at).filter(isFound).at(-1)?.end ?? 0);
+      const latest = Math.min(end + LOST_REACH, placed.slice(at).find(isFound)?.start ?? Infinity);
+      return { word, hint, earliest: earliest - reach, latest: latest + reach };
+    }
+    const hinted = clamp(hint?.start ?? start, start - HINTED_REACH, start + HINTED_REACH);
+    return {
+      word,
+      hint,
+      earliest: Math.min(start, hinted) - reach,
+      latest: Math.max(start, hinted) + end - start + reach,
+    };
+  });
+}
+
+async function refineSection(
+  section: Passage,
+  evidence: Evidence,
+  from: number,
+  to: number,
+  pacer: Pacer,
+): Promise<Fitted[]> {
+  const { words } = section;
+  const cut = (rows: Int16Array[]) => rows.map((row) => row.subarray(from, to));
+  const described = cut(evidence.fits);
+  const changes = evidence.changes.subarray(from, to + 1);
+  const rough = section.rough?.map((start) => start - from);
+  let placed = section.placed.map((placement) => shifted(placement, -from));
+  const describedScores = await totalScores(described, changes, 1, pacer);
+  let scores = describedScores;
+  for (let round = 0; ; round++) {
+    if (round) {
+      const labels = labelFrames(words, placed, described, describedScores);
+      scores = await totalScores(
+        await learnFits(cut(evidence.shapes), described, labels, pacer),
+        changes,
+        1,
+        pacer,
+      );
+    }
+    const tempo = tempoOf(words, placed);
+    const gaps = rough && roughGaps(words, rough, tempo);
+    const targets = targetsNear(words, placed, rough, round).map((target, at) => ({
+      ...target,
+      gap: gaps?.[at],
+    }));
+    placed = await decode(targets, scores, { tempo, skipCost: section.skipCost }, pacer);
+    if (round === LEARNING_ROUNDS || to - from < LEAST_LESSON_FRAMES) {
+      return placed.map((placement, at) => shifted(withMisfit(words[at]!, placement, scores), from));
+    }
+  }
+}
+
+const MARGIN_WORDS = 8;
+
+/** Places words exactly, in overlapping sections short enough to have one speaker in one room. */
+export async function refine(
+  { words, placed, rough, skipCost }: Passage,
+  evidence: Evidence,
+  pacer: Pacer,
+): Promise<Fitted[]> {
+  const fitted: Fitted[] = [];
+  const followsOn = (at: number) => placed[at]!.start - placed[at - 1]!.end <= 2 * LOST_REACH;
+  while (fitted.length < words.length) {
+    const first = fitted.length;
+    const left = placed.at(-1)!.start - placed[first]!.start;
+    const limit = placed[first]!.start + left / Math.max(1, Math.round(left / SECTION_FRAMES));
+    let next = first + 1;
+    while (next < Math.min(words.length, first + SECTION_WORDS) && placed[next]!.start <= limit) next++;
+    let [low, high] = [first, next];
+    while (first - low < MARGIN_WORDS && low > 0 && followsOn(low)) low--;
+    while (high - next < MARGIN_WORDS && high < words.length && followsOn(high)) high++;
+    const from = Math.max(placed[low - 1]?.end ?? 0, placed[low]!.start - LOST_REACH);
+    const to = Math.min(placed[high]?.start ?? Infinity, placed[high - 1]!.end + LOST_REACH, evidence.frames);
+    const section = {
+      words: words.slice(low, high),
+      placed: placed.slice(low, high),
+      rough: rough?.slice(low, high),
+      skipCost,
+    };
+    const found = await refineSection(section, evidence, Math.min(from, to), to, pacer);
+    for (const word of found.slice(first - low, next - low)) fitted.push(word);
+    pacer.report(fitted.length / words.length);
+  }
+  return fitted;
+}

@@ -1,0 +1,40 @@
+import { alignWords } from '@/captions/alignment';
+import type { Span } from '@/captions/model';
+import type { Watch } from '../../media/types';
+import { type Audio, splice } from '../audio';
+import type { RoughWord } from '../replies/roughWords';
+import { judgeLines } from './invented';
+import { gapsIn, padded } from '@/captions/spans';
+
+/** The edges of a hole in rough times are not exact, so this much of it stays in reach of its neighbours. */
+const HOLE_EDGE_MS = 400;
+
+/**
+ * Times words by the audio, drops invented lines and marks doubtful ones as unsure. Speech that is known to have no
+ * words is cut out first, or its neighbours would be spread over it.
+ */
+export async function fitToAudio(
+  audio: Audio,
+  rough: readonly RoughWord[],
+  wordless: readonly Span[],
+  watch: Watch,
+): Promise<RoughWord[]> {
+  const pieces = gapsIn(padded(wordless, -HOLE_EDGE_MS), audio.bounds);
+  if (!rough.length || !pieces.length) return [];
+  const { samples, restore, timeOf } = splice(audio, pieces);
+
+  async function align(words: readonly RoughWord[]) {
+    const guesses = words.map(({ text, startMs, endMs }) => ({
+      text,
+      startMs: timeOf(startMs),
+      endMs: timeOf(endMs),
+    }));
+    const aligned = await alignWords(samples, guesses, watch);
+    return aligned.map((word, i) => ({ ...restore(word), line: words[i]!.line }));
+  }
+
+  const words = await align(rough);
+  const { invented, doubtful } = judgeLines(rough, words, audio);
+  const kept = invented.size ? await align(rough.filter(({ line }) => !invented.has(line))) : words;
+  return kept.map((word) => (doubtful.has(word.line) ? { ...word, unsure: true } : word));
+}

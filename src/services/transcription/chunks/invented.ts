@@ -1,0 +1,88 @@
+import { createPronouncer } from '@/captions/alignment/spelling/pronounce';
+import { sum } from '@/utils/numbers';
+import type { Audio } from '../audio';
+import type { RoughLine, RoughWord } from '../replies/roughWords';
+import { totalLength, within } from '@/captions/spans';
+
+/** What the audio shows of one line. Amounts are shares of the time that this speaker would take to say it. */
+interface Signs {
+  words: number;
+  unsureShare: number;
+  /** The time that the aligner gave it, and the sound in that time. */
+  foundTime: number;
+  foundSound: number;
+  /** The same for the time that Google gave it. */
+  claimedTime: number;
+  claimedSound: number;
+}
+
+/** Shares of a line's words that are unsure. */
+const MOSTLY = 0.6;
+const PARTLY = 0.3;
+/** A hurried phrase can take half the usual time, but none takes a third. */
+const HURRIED = 0.6;
+const IMPOSSIBLE = 0.3;
+const CRUSHED = 0.38;
+/** Fewer words than this can be crushed by someone talking over them. */
+const LEAST_CRUSHED_WORDS = 4;
+/** Google gives a true line no more time than this, unless the line has pauses in it. */
+const LEISURELY = 1.6;
+/** Shares of Google's time for a line that have sound. */
+const PATCHY = 0.75;
+const SILENT = 0.4;
+
+const hasOddTime = ({ claimedTime, claimedSound }: Signs) =>
+  claimedTime < HURRIED || claimedTime > LEISURELY || claimedSound < claimedTime * SILENT;
+
+/** Losing a true line is worse than keeping a doubtful one, so the aligner and Google's times must both tell. */
+function isInvented(line: Signs): boolean {
+  const { words, unsureShare, foundTime, foundSound, claimedTime, claimedSound } = line;
+  // One short word, such as "a", is often squeezed and unsure though it was said.
+  if (words === 1) return unsureShare > 0 && foundSound === 0 && claimedSound === 0;
+  const hasNoRoom = claimedSound <= IMPOSSIBLE || claimedSound < claimedTime * PATCHY;
+  if (unsureShare >= MOSTLY && foundSound <= HURRIED && hasNoRoom && hasOddTime(line)) return true;
+  // Music and noise fill a pause with sound, but the aligner still finds no place for the words in it.
+  return words >= LEAST_CRUSHED_WORDS && unsureShare >= PARTLY && foundTime <= CRUSHED && hasOddTime(line);
+}
+
+const isDoubtful = (line: Signs) =>
+  line.unsureShare >= MOSTLY ||
+  (line.unsureShare >= PARTLY && (line.foundSound <= HURRIED || hasOddTime(line)));
+
+/** The lines that the audio does not bear out, and those that it leaves in doubt. */
+export function judgeLines(
+  rough: readonly RoughWord[],
+  aligned: readonly RoughWord[],
+  { sound }: Audio,
+): Record<'invented' | 'doubtful', Set<RoughLine>> {
+  const pronounce = createPronouncer(aligned.map(({ text }) => text));
+  const placesOf = (test: (word: RoughWord) => boolean) =>
+    aligned.flatMap((word, at) => (test(word) ? at : []));
+  const usualMs = (places: number[]) => sum(places.map((at) => pronounce(at).ms));
+  const soundUnder = (words: RoughWord[]) => sum(words.map((word) => totalLength(within(sound, word))));
+  const sure = placesOf(({ unsure }) => !unsure);
+  const tempo = soundUnder(sure.map((at) => aligned[at]!)) / usualMs(sure) || 1;
+
+  function signsOf(line: RoughLine): Signs {
+    const places = placesOf((word) => word.line === line);
+    const found = places.map((at) => aligned[at]!);
+    const claimed = places.map((at) => rough[at]!);
+    const neededMs = tempo * usualMs(places);
+    return {
+      words: places.length,
+      unsureShare: found.filter(({ unsure }) => unsure).length / places.length,
+      foundTime: totalLength(found) / neededMs,
+      foundSound: soundUnder(found) / neededMs,
+      claimedTime: totalLength(claimed) / neededMs,
+      claimedSound: soundUnder(claimed) / neededMs,
+    };
+  }
+
+  const verdicts = { invented: new Set<RoughLine>(), doubtful: new Set<RoughLine>() };
+  for (const line of new Set(aligned.filter(({ unsure }) => unsure).map((word) => word.line))) {
+    const signs = signsOf(line);
+    if (!line.overlaps && isInvented(signs)) verdicts.invented.add(line);
+    else if (isDoubtful(signs)) verdicts.doubtful.add(line);
+  }
+  return verdicts;
+}
