@@ -1,5 +1,6 @@
 import account from './account.json';
 import common from './common.json';
+import cuts from './cuts.json';
 import editor from './editor.json';
 import exportMessages from './exports.json';
 import fonts from './fonts.json';
@@ -18,6 +19,7 @@ import transcription from './transcription.json';
 export const si = {
   account,
   common,
+  cuts,
   editor,
   exports: exportMessages,
   fonts,

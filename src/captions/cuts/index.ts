@@ -1,0 +1,22 @@
+/** Cuts are a view of the source: its words and times stay whole, so restoring a cut moves nothing. */
+export { applyCuts, segmentsInOutput, spansInOutput } from './apply';
+export {
+  addCuts,
+  keepOnly,
+  type NewCut,
+  restoreCuts,
+  restoreSpan,
+  setTrim,
+  SHORTEST_OUTPUT_MS,
+  trimOf,
+} from './edits';
+export type { Cut } from './schema';
+export {
+  isCut,
+  keptLength,
+  type KeptRange,
+  keptRanges,
+  outputLength,
+  outputTime,
+  sourceTime,
+} from './timeMap';
