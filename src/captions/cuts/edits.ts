@@ -20,7 +20,12 @@ function withCuts(captions: Captions, cuts: Cut[]): Captions {
 export function addCuts(captions: Captions, wanted: readonly NewCut[], durationMs: number): Captions {
   const inSource = (ms: number) => clamp(Math.round(ms), 0, durationMs);
   const added = wanted
-    .map(({ startMs, endMs, reason }) => ({ id: newId(), reason, startMs: inSource(startMs), endMs: inSource(endMs) }))
+    .map(({ startMs, endMs, reason }) => ({
+      id: newId(),
+      reason,
+      startMs: inSource(startMs),
+      endMs: inSource(endMs),
+    }))
     .filter(({ startMs, endMs }) => endMs > startMs);
   if (!added.length) return captions;
   const changed = withCuts(captions, [...(captions.cuts ?? []), ...added]);
@@ -72,11 +77,9 @@ export function setTrim(captions: Captions, { startMs, endMs }: Span, durationMs
 
 /** Cuts all but these stretches. Throws when nothing would be left. */
 export function keepOnly(captions: Captions, spans: readonly Span[], durationMs: number): Captions {
-  const cuts = gapsIn(spans, { startMs: 0, endMs: durationMs }).map(
-    (span): NewCut => ({
-      ...span,
-      reason: span.startMs === 0 ? 'trimStart' : span.endMs === durationMs ? 'trimEnd' : 'words',
-    }),
-  );
+  const cuts = gapsIn(spans, { startMs: 0, endMs: durationMs }).map((span): NewCut => ({
+    ...span,
+    reason: span.startMs === 0 ? 'trimStart' : span.endMs === durationMs ? 'trimEnd' : 'words',
+  }));
   return addCuts(captions, cuts, durationMs);
 }

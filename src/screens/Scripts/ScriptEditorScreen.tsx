@@ -80,7 +80,7 @@ function ScriptEditor({ session }: { session: ScriptSession }) {
       <View style={styles.pinned}>
         <FitMeter draft={draft} pace={pace} onPress={() => setSheet({ name: 'target' })} />
         <SaveNotice session={session} />
-        {rewriting.work && <RewritingNotice onCancel={rewriting.work.cancel} />}
+        {rewriting.work && <RewritingNotice onCancel={rewriting.cancel} />}
       </View>
       <KeyboardAwareScrollView
         bottomOffset={space.xxl}

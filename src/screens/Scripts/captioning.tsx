@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Card, Dialog, ListRow, ProgressBar } from '@/components';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useStartTranscription } from '@/hooks/useStartTranscription';
+import { useTask } from '@/hooks/useTask';
 import { useToast } from '@/hooks/useToast';
 import { pickVideos } from '@/services/projects/importVideo';
 import { lengthProblem } from '@/services/scripts/brief';
@@ -26,9 +26,7 @@ export function useCaptioning(session: ScriptSession) {
   const confirm = useConfirm();
   const toast = useToast();
   const startTranscription = useStartTranscription();
-  const [progress, setProgress] = useState<number | null>(null);
-  const abort = useRef<AbortController>(null);
-  useEffect(() => () => abort.current?.abort(), []);
+  const task = useTask();
 
   function placesOf({ strays }: Captioned): string {
     const places = strays.slice(0, PLACES_NAMED).map(spanLabel).join(', ');
@@ -62,30 +60,19 @@ export function useCaptioning(session: ScriptSession) {
     };
     if (blanks && !(await confirm(question))) return;
 
-    abort.current = new AbortController();
-    setProgress(0);
-    const watch = {
-      signal: abort.current.signal,
-      onProgress: (share: number) => setProgress(Math.round(share * 50) / 50),
-    };
-    try {
-      const captioned = await captionFromScript(workspace, file, draft, watch);
-      const transcribe = captioned.straying && (await wantsTranscription(captioned));
-      setProgress(null);
-      if (!captioned.straying && captioned.strays.length) toast.info(placesOf(captioned));
-      if (!transcribe) navigation.navigate('Transcript', { projectId: captioned.project.id });
-      else if (!(await startTranscription(captioned.project))) toast.info(t('scripts.captioning.onHome'));
-    } finally {
-      setProgress(null);
-    }
+    const captioned = await task.run((controls) => captionFromScript(workspace, file, draft, controls));
+    const transcribe = captioned.straying && (await wantsTranscription(captioned));
+    if (!captioned.straying && captioned.strays.length) toast.info(placesOf(captioned));
+    if (!transcribe) navigation.navigate('Transcript', { projectId: captioned.project.id });
+    else if (!(await startTranscription(captioned.project))) toast.info(t('scripts.captioning.onHome'));
   });
 
-  return { progress, start: run, cancel: () => abort.current?.abort() };
+  return { status: task.status, start: run, cancel: task.cancel };
 }
 
 export function CaptioningModal({ captioning }: { captioning: ReturnType<typeof useCaptioning> }) {
   const { t } = useTranslation();
-  if (captioning.progress === null) return null;
+  if (!captioning.status) return null;
   const title = t('scripts.captioning.working');
   return (
     <Dialog
@@ -93,7 +80,7 @@ export function CaptioningModal({ captioning }: { captioning: ReturnType<typeof 
       onClose={captioning.cancel}
       footer={<Button variant="secondary" label={t('common.cancel')} onPress={captioning.cancel} />}
     >
-      <ProgressBar share={captioning.progress} label={title} />
+      <ProgressBar share={captioning.status.share} label={title} />
       <AppText variant="small" color="textSoft">
         {t('scripts.onward.captionText')}
       </AppText>

@@ -5,7 +5,7 @@ import { AppText, ChipGroup, Pending, Segmented } from '@/components';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useKeptForm } from '@/hooks/useKeptForm';
 import { graphics } from '@/rendering/graphics';
-import { toolJobsOf } from '@/services/assets/jobs';
+import { makeAsset } from '@/services/assets/jobs';
 import type { Maker } from '@/services/assets/model';
 import { imageOf } from '@/services/images/generate';
 import { illustrationOf } from '@/services/images/illustrate';
@@ -33,7 +33,7 @@ export function ImagesScreen() {
 
   function start(illustration: boolean, make: Maker) {
     setIllustrating(illustration);
-    tool.run(() => toolJobsOf(workspace).run('image', make));
+    tool.run(() => makeAsset(workspace, 'image', make));
   }
   const offer = {
     text: t(`tools.images.offer.${mode}`),

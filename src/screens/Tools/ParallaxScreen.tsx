@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Badge } from '@/components';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { graphics } from '@/rendering/graphics';
-import { toolJobsOf } from '@/services/assets/jobs';
+import { makeAsset } from '@/services/assets/jobs';
 import type { Photo } from '@/services/images/photo';
 import { media } from '@/services/media/engine';
 import { clipOf } from '@/services/parallax/clip';
@@ -14,7 +14,7 @@ import { useTool } from './assets/useTool';
 
 export function ParallaxScreen() {
   const { t } = useTranslation();
-  const jobs = toolJobsOf(useWorkspace());
+  const workspace = useWorkspace();
   const tool = useTool('parallax');
   const [photo, setPhoto] = useState<Photo>();
 
@@ -34,7 +34,8 @@ export function ParallaxScreen() {
       make={{
         label: t('tools.parallax.make'),
         disabled: !photo,
-        onPress: () => photo && tool.run(() => jobs.run('parallax', clipOf(photo, graphics, media))),
+        onPress: () =>
+          photo && tool.run(() => makeAsset(workspace, 'parallax', clipOf(photo, graphics, media))),
       }}
     >
       <AppText variant="small" color="textSoft">

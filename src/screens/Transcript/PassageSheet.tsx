@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatClock } from '@/captions/clock';
 import type { Span } from '@/captions/model';
@@ -7,13 +7,13 @@ import { AppText, Button, Sheet } from '@/components';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useEnsureConsent } from '@/hooks/useEnsureConsent';
+import { useTask } from '@/hooks/useTask';
 import { useToast } from '@/hooks/useToast';
 import { redoPassage } from '@/services/subtitles/fill';
 import { transcribePassage } from '@/services/transcription/passage';
 import { AppError } from '@/utils/errors';
 import type { Review } from './review';
 import { readSpan, SpanFields, textOfSpan } from './SpanFields';
-import { useWork } from './useWork';
 
 const MAX_PASSAGE_SECONDS = 60;
 
@@ -24,10 +24,9 @@ export function PassageSheet({ review, span }: { review: Review; span: Span }) {
   const workspace = useWorkspace();
   const toast = useToast();
   const ensureConsent = useEnsureConsent();
-  const { run, stop } = useWork();
+  const { run } = useTask();
   const [times, setTimes] = useState(() => textOfSpan(span));
   const [error, setError] = useState<unknown>();
-  useEffect(() => stop, [stop]);
 
   function readPassage(): Span | undefined {
     try {

@@ -1,16 +1,16 @@
 import { getStringAsync } from 'expo-clipboard';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Field, Notice, ProgressBar, Sheet } from '@/components';
 import { textStyle } from '@/constants/typography';
 import { useAction } from '@/hooks/useAction';
+import { useTask } from '@/hooks/useTask';
 import { useToast } from '@/hooks/useToast';
 import { describeError } from '@/i18n/i18n';
 import { timeTranscript } from '@/services/subtitles/fill';
 import { AppError } from '@/utils/errors';
 import type { Review } from './review';
-import { useWork } from './useWork';
 
 interface PasteSheetProps {
   review: Review;
@@ -22,9 +22,8 @@ interface PasteSheetProps {
 export function PasteSheet({ review: { session, recording, open }, text, onChangeText }: PasteSheetProps) {
   const { t } = useTranslation();
   const toast = useToast();
-  const { share, run, stop } = useWork();
+  const { status, run, cancel } = useTask();
   const [error, setError] = useState<AppError>();
-  useEffect(() => stop, [stop]);
 
   const paste = useAction(async () => onChangeText(text + (await getStringAsync())));
   const time = useAction(async () => {
@@ -45,13 +44,13 @@ export function PasteSheet({ review: { session, recording, open }, text, onChang
       title={t('transcript.sources.paste.label')}
       onClose={() => open(null)}
       footer={
-        share === null ? (
+        !status ? (
           <Button label={t('transcript.paste.start')} disabled={!text.trim()} onPress={time.run} />
         ) : (
           <>
-            <ProgressBar share={share} label={t('transcript.aligning')} />
+            <ProgressBar share={status.share} label={t('transcript.aligning')} />
             <Button label={t('transcript.aligning')} busy onPress={time.run} />
-            <Button compact variant="plain" label={t('common.cancel')} onPress={stop} />
+            <Button compact variant="plain" label={t('common.cancel')} onPress={cancel} />
           </>
         )
       }

@@ -103,7 +103,7 @@ function OpenTranscript({ project, video, session }: OpenProject) {
       footer={
         <>
           <SaveNotice session={session} />
-          {aligning.share !== null && <Aligning share={aligning.share} onStop={aligning.stop} />}
+          {aligning.status && <Aligning share={aligning.status.share} onStop={aligning.cancel} />}
           {!empty && <Button label={t('transcript.continue')} onPress={toEditor} />}
         </>
       }

@@ -3,19 +3,19 @@ import { SUBTITLE_FORMATS } from '@/captions/subtitles';
 import { INPUT_LIMITS } from '@/config/limits';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
+import { useTask } from '@/hooks/useTask';
 import { useToast } from '@/hooks/useToast';
 import { pickDocument } from '@/services/sharing/pickers';
 import { importSubtitles } from '@/services/subtitles/fill';
 import { readSubtitleFile } from '@/services/subtitles/readFile';
 import type { Review } from './review';
-import { useWork } from './useWork';
 
 /** Picks a subtitle file and imports it. `aligning` is the work that goes on after its captions show. */
 export function useImport({ session, recording }: Review) {
   const { t } = useTranslation();
   const toast = useToast();
   const confirm = useConfirm();
-  const aligning = useWork();
+  const aligning = useTask(`align/${session.id}`);
 
   const { run: pickAndImport } = useAction(async () => {
     const extensions = [...SUBTITLE_FORMATS, 'ssa', 'txt'];

@@ -5,7 +5,7 @@ import { imageOf } from '../images/generate';
 import { illustrationOf } from '../images/illustrate';
 import { cachePlan } from '../plan/testing/cachePlan';
 import { assetsOf } from './assets';
-import { toolJobsOf } from './jobs';
+import { makeAsset } from './jobs';
 import { fileNameOf } from './model';
 
 const MADE = { kind: 'voiceover', input: 'Tea', extension: 'wav', content: Uint8Array.of(1), notes: {} };
@@ -36,12 +36,12 @@ test('a file is named by the first words of its text', async () => {
 
 test.each(['image', 'parallax'])('the %s tool does not start on Free', async (kind) => {
   const make = jest.fn();
-  await expect(toolJobsOf(workspace).run(kind, make)).rejects.toThrow('needsPro');
+  await expect(makeAsset(workspace, kind, make)).rejects.toThrow('needsPro');
   expect(make).not.toHaveBeenCalled();
 });
 
 describe('on Pro', () => {
-  const run = (make) => toolJobsOf(workspace).run('image', make);
+  const run = (make) => makeAsset(workspace, 'image', make);
   const reply = (mimeType, data) => ({
     fault: 'replay',
     body: { candidates: [{ content: { parts: [{ inlineData: { mimeType, data } }] } }] },

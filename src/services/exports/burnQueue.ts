@@ -3,7 +3,7 @@ import { createStore } from '@/utils/store';
 import type { Watch } from '../media/types';
 import type { ExportRecord } from './history';
 import type { PresetId } from './presets';
-import { timeLeftEstimator } from './timeLeft';
+import { timeLeftEstimator } from '../tasks/timeLeft';
 
 export type Burn = { projectId: string; preset: PresetId } & (
   | { state: 'waiting' }

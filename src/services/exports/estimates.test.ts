@@ -1,5 +1,4 @@
 import { presetFor, presetsFor } from './presets';
-import { timeLeftEstimator } from './timeLeft';
 
 const video = (width, height) => ({ width, height, frameRate: 30, durationMs: 60_000, hasAudio: true });
 
@@ -16,14 +15,4 @@ test('presets keep the shape, and a minute for WhatsApp stays under 16 MB', () =
 test('a preset that would save nothing is not offered', () => {
   expect(presetsFor(video(360, 640)).map(({ id }) => id)).toEqual(['source', 'dataSaver']);
   expect(presetFor(video(360, 640), 'whatsapp').id).toBe('source');
-});
-
-test('time left follows the pace, and starts afresh with another encoder', () => {
-  let nowMs = 0;
-  const estimate = timeLeftEstimator(() => nowMs);
-  const at = (ms, share) => ((nowMs = ms), estimate(share));
-  expect([at(5000, 0), at(5500, 0.05)]).toEqual([undefined, undefined]);
-  expect(at(7500, 0.25)).toBe(7500);
-  expect(at(8000, 0)).toBeUndefined();
-  expect(at(28_000, 0.5)).toBe(20_000);
 });

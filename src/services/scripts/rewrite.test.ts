@@ -1,7 +1,9 @@
 import { USUAL_PACE } from '@/captions/speaking/pace';
+import { tasksOf } from '../tasks';
 import { fitOf, partMs, spokenText } from './draft';
 import { addBeat, changePart, deleteBeat } from './edits';
-import { google, library, reasons, requests, studio, write } from './testing/studio';
+import { rewriteTask } from './studio';
+import { google, library, reasons, requests, studio, workspace, write } from './testing/studio';
 import { languageFault } from './writing/language';
 
 const MINE = 'මේක මගේම වචන ටිකක්.';
@@ -97,9 +99,13 @@ test('a reply does not bring back a deleted beat', async () => {
 
 test('cancelling changes nothing', async () => {
   const { id, session, draft, now } = await written();
-  const cancelled = meanwhile(session, null, () => studio.rewriting.get()[id].cancel());
+  const cancelled = meanwhile(session, null, () => tasksOf(workspace).cancel(rewriteTask(id)));
   await expect(cancelled).rejects.toMatchObject({ name: 'AbortError' });
-  expect([now(), await reasons(id), studio.rewriting.get()[id]]).toEqual([draft, ['first'], undefined]);
+  expect([now(), await reasons(id), tasksOf(workspace).get().get(rewriteTask(id))]).toEqual([
+    draft,
+    ['first'],
+    undefined,
+  ]);
 });
 
 test.each([

@@ -1,8 +1,8 @@
 import { AppError, isCancelled, throwIfCancelled } from '@/utils/errors';
-import { createStore } from '@/utils/store';
 import { googleOf } from '../google/google';
 import { planOf } from '../plan/plan';
 import { settingsOf } from '../settings/settings';
+import { tasksOf } from '../tasks';
 import { perWorkspace } from '../workspace/workspace';
 import { voiceProblems } from './brief';
 import { findPart, sameDraft } from './draft';
@@ -22,11 +22,8 @@ import {
   writeScript,
 } from './writing/writer';
 
-export interface Rewriting {
-  /** Null for the whole script. */
-  partId: string | null;
-  cancel: () => void;
-}
+/** The rewrite under way in a script. Its stage is the id of the part that it changes, if only one. */
+export const rewriteTask = (scriptId: string): string => `rewrite/${scriptId}`;
 
 /** `late`: the user changed that text meanwhile, so the reply is kept as a version and nothing is replaced. */
 export type RewriteOutcome = { late: false } | { late: true; use: () => Promise<void> };
@@ -34,12 +31,6 @@ export type RewriteOutcome = { late: false } | { late: true; use: () => Promise<
 /** Joins the writer to the user's key, voice, pace and library. */
 export const studioOf = perWorkspace((workspace) => {
   const library = libraryOf(workspace);
-  /** The rewrite under way in each script. It carries on when the user leaves the editor. */
-  const rewriting = createStore<Readonly<Record<string, Rewriting | undefined>>>({});
-  const mark = (id: string, work?: Rewriting) => rewriting.set({ ...rewriting.get(), [id]: work });
-  workspace.closed.addEventListener('abort', () =>
-    Object.values(rewriting.get()).forEach((work) => work?.cancel()),
-  );
 
   async function contextFor(brief: Brief): Promise<WritingContext> {
     const [voice, settings, google] = [voiceOf(workspace), settingsOf(workspace), googleOf(workspace)];
@@ -78,8 +69,6 @@ export const studioOf = perWorkspace((workspace) => {
   }
 
   return {
-    rewriting: { get: rewriting.get, subscribe: rewriting.subscribe },
-
     /** Writes and stores a script. Cancelling during its repair keeps the first draft. */
     async write(brief: Brief, options: WriteOptions = {}): Promise<{ id: string; repairError?: unknown }> {
       const { draft, other, repairError } = await writeScript(await contextFor(brief), options);
@@ -91,29 +80,29 @@ export const studioOf = perWorkspace((workspace) => {
     },
 
     /** Rewrites one part, or all for a null `partId`. It replaces any rewrite under way in that script. */
-    async rewrite(session: ScriptSession, partId: string | null, change: Change): Promise<RewriteOutcome> {
-      const abort = new AbortController();
-      const work = { partId, cancel: () => abort.abort() };
-      rewriting.get()[session.id]?.cancel();
-      mark(session.id, work);
-      // A watched session stays open, so the reply still meets the latest text if the user comes back.
-      const release = session.subscribe(() => undefined);
-      try {
-        const { sent, apply, isCurrent } = await propose(session, partId, change, abort.signal);
-        throwIfCancelled(abort.signal);
-        recordUse(sent);
-        if (isCurrent(session.get().draft)) await session.keep('beforeRewrite');
-        // Storing the version took time, in which the user may have typed.
-        if (isCurrent(session.get().draft)) {
-          session.edit(apply);
-          return { late: false };
-        }
-        await library.addVersion(session.id, { reason: 'lateReply', draft: apply(session.get().draft) });
-        return { late: true, use: () => session.restore(apply(session.get().draft)) };
-      } finally {
-        release();
-        if (rewriting.get()[session.id] === work) mark(session.id);
-      }
-    },
+    rewrite: (session: ScriptSession, partId: string | null, change: Change) =>
+      tasksOf(workspace).run(
+        rewriteTask(session.id),
+        async ({ signal, onStage }): Promise<RewriteOutcome> => {
+          if (partId !== null) onStage(partId);
+          // A watched session stays open, so the reply still meets the latest text if the user comes back.
+          const release = session.subscribe(() => undefined);
+          try {
+            const { sent, apply, isCurrent } = await propose(session, partId, change, signal);
+            throwIfCancelled(signal);
+            recordUse(sent);
+            if (isCurrent(session.get().draft)) await session.keep('beforeRewrite');
+            // Storing the version took time, in which the user may have typed.
+            if (isCurrent(session.get().draft)) {
+              session.edit(apply);
+              return { late: false };
+            }
+            await library.addVersion(session.id, { reason: 'lateReply', draft: apply(session.get().draft) });
+            return { late: true, use: () => session.restore(apply(session.get().draft)) };
+          } finally {
+            release();
+          }
+        },
+      ),
   };
 });

@@ -1,7 +1,8 @@
 import { google, workspace } from '../../../tests/support/keyedAccount';
 import { memoryWorkspace } from '../../../tests/support/memoryWorkspace';
 import { assetsOf } from '../assets/assets';
-import { toolJobsOf } from '../assets/jobs';
+import { toolTask } from '../assets/jobs';
+import { tasksOf } from '../tasks';
 import { splitText } from './pieces';
 import { makeVoiceover, receiveText, voiceoverFormOf } from './voiceover';
 import { readWav } from './wav';
@@ -48,7 +49,7 @@ test('a cancel keeps finished pieces, but not for another voice', async () => {
   await google.fail({ fault: 'hold', after: 1, times: 1 });
   const job = makeVoiceover(workspace, reading(LONG));
   await google.received(2);
-  toolJobsOf(workspace).cancel('voiceover');
+  tasksOf(workspace).cancel(toolTask('voiceover'));
   await expect(job).rejects.toMatchObject({ name: 'AbortError' });
   expect(assetsOf(workspace).records.get().items.size).toBe(0);
 

@@ -2,7 +2,7 @@ import { GoogleError } from '@/api/google/errors';
 import { throwIfCancelled } from '@/utils/errors';
 import { logFailure } from '@/utils/log';
 import { checkText } from '../assets/checkText';
-import { toolJobsOf } from '../assets/jobs';
+import { makeAsset } from '../assets/jobs';
 import type { Asset } from '../assets/model';
 import { createSingleRecord } from '../storage/singleRecord';
 import { perWorkspace, type Workspace } from '../workspace/workspace';
@@ -40,7 +40,7 @@ export async function makeVoiceover(workspace: Workspace, reading: Reading): Pro
   const kept = takesOf(workspace);
   const asked: Reading[] = [];
 
-  const asset = await toolJobsOf(workspace).run('voiceover', async (client, { signal, onProgress }) => {
+  const asset = await makeAsset(workspace, 'voiceover', async (client, { signal, onProgress }) => {
     const waiting = splitText(reading.text);
     const takes: Take[] = [];
     while (waiting.length) {

@@ -1,11 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { GoogleError } from '@/api/google/errors';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import type { KeptForm } from '@/hooks/useKeptForm';
+import { useTask } from '@/hooks/useTask';
 import { useToast } from '@/hooks/useToast';
 import { describeError } from '@/i18n/i18n';
 import { haptic } from '@/services/haptics';
@@ -23,9 +24,8 @@ export function useWriting({ value: brief, change }: KeptForm<Brief>) {
   const workspace = useWorkspace();
   const navigation = useNavigation();
   const toast = useToast();
-  const [stage, setStage] = useState<Stage | null>(null);
+  const task = useTask('write-script');
   const [failed, setFailed] = useState<{ brief: Brief; error: AppError }>();
-  const abort = useRef<AbortController>(null);
 
   function open(scriptId: string) {
     change(nextBrief(brief));
@@ -36,10 +36,8 @@ export function useWriting({ value: brief, change }: KeptForm<Brief>) {
   const write = useAction(async () => {
     Keyboard.dismiss();
     setFailed(undefined);
-    abort.current = new AbortController();
     try {
-      const options = { signal: abort.current.signal, onStage: setStage };
-      const { id, repairError } = await studioOf(workspace).write(brief, options);
+      const { id, repairError } = await task.run((controls) => studioOf(workspace).write(brief, controls));
       if (repairError) toast.info(t('scripts.working.notRepaired', { reason: describeError(repairError) }));
       haptic('success');
       open(id);
@@ -48,8 +46,6 @@ export function useWriting({ value: brief, change }: KeptForm<Brief>) {
       if (!(error instanceof AppError) || (error instanceof GoogleError && error.retryAtMs)) throw error;
       haptic('error');
       setFailed({ brief, error });
-    } finally {
-      setStage(null);
     }
   });
 
@@ -60,10 +56,10 @@ export function useWriting({ value: brief, change }: KeptForm<Brief>) {
   });
 
   return {
-    stage,
+    stage: task.status?.stage as Stage | undefined,
     error: failed?.brief === brief ? failed.error : undefined,
     write: write.run,
     startEmpty: () => startEmpty.run(),
-    stop: () => abort.current?.abort(),
+    stop: task.cancel,
   };
 }

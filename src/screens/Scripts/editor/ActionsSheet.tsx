@@ -9,7 +9,8 @@ import { useToast } from '@/hooks/useToast';
 import { spokenText } from '@/services/scripts/draft';
 import { libraryOf } from '@/services/scripts/library';
 import type { ScriptSession } from '@/services/scripts/session';
-import { studioOf } from '@/services/scripts/studio';
+import { rewriteTask } from '@/services/scripts/studio';
+import { tasksOf } from '@/services/tasks';
 import { scriptSheet } from '@/services/scripts/wording';
 import { canShare, saveToFiles, shareFile, textFile } from '@/services/sharing/sharing';
 import type { Deliver } from '@/services/sharing/types';
@@ -48,7 +49,7 @@ export function ActionsSheet({ session, pace, onCaption, onVersions, onClose }: 
       destructive: true,
     });
     if (!agreed) return;
-    studioOf(workspace).rewriting.get()[session.id]?.cancel();
+    tasksOf(workspace).cancel(rewriteTask(session.id));
     onClose();
     navigation.goBack();
     await libraryOf(workspace).remove(session.id);

@@ -9,7 +9,7 @@ import { hookOf, timeParts } from '@/services/scripts/draft';
 import { addBeat } from '@/services/scripts/edits';
 import type { Draft } from '@/services/scripts/model';
 import type { ScriptSession } from '@/services/scripts/session';
-import type { Rewriting } from '@/services/scripts/studio';
+import type { TaskStatus } from '@/services/tasks';
 import { partName, spanLabel } from '@/services/scripts/wording';
 import type { OpenSheet } from './openSheet';
 import { PartCard } from './PartCard';
@@ -18,7 +18,7 @@ interface PartListProps {
   session: ScriptSession;
   draft: Draft;
   pace: Pace;
-  work?: Rewriting;
+  work?: TaskStatus;
   onOpen: (sheet: OpenSheet) => void;
 }
 
@@ -76,7 +76,7 @@ export function PartList({ session, draft, pace, work, onOpen }: PartListProps) 
           span={spanLabel(timed)}
           sinhala={draft.language !== 'english'}
           isBeat={index > 0 && !isEnding}
-          rewriting={work && (work.partId === part.id ? 'this' : 'other')}
+          rewriting={work && (work.stage === part.id ? 'this' : 'other')}
           onOpen={onOpen}
         />
         {index === 0 && <OtherHooks session={session} draft={draft} />}

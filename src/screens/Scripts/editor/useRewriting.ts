@@ -2,17 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
-import { useStore } from '@/hooks/useStore';
+import { useTask } from '@/hooks/useTask';
 import { useToast } from '@/hooks/useToast';
 import type { ScriptSession } from '@/services/scripts/session';
-import { studioOf } from '@/services/scripts/studio';
+import { rewriteTask, studioOf } from '@/services/scripts/studio';
 import type { Change } from '@/services/scripts/writing/requests';
 
 export function useRewriting(session: ScriptSession) {
   const { t } = useTranslation();
   const toast = useToast();
   const studio = studioOf(useWorkspace());
-  const work = useStore(studio.rewriting, (all) => all[session.id]);
+  const { status: work, cancel } = useTask(rewriteTask(session.id));
   // The user's own instruction outlives its sheet, so that a failure does not lose it.
   const [instruction, setInstruction] = useState('');
 
@@ -24,6 +24,6 @@ export function useRewriting(session: ScriptSession) {
     toast.info(t('scripts.rewrite.late'), { label: t('scripts.rewrite.useLate'), onPress: use });
   });
 
-  return { work, start: run, instruction, setInstruction };
+  return { work, cancel, start: run, instruction, setInstruction };
 }
 export type RewritingControls = ReturnType<typeof useRewriting>;

@@ -3,12 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { GoogleError } from '@/api/google/errors';
-import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAttempt } from '@/hooks/useAttempt';
-import { useStore } from '@/hooks/useStore';
+import { useTask } from '@/hooks/useTask';
 import { useToast } from '@/hooks/useToast';
 import type { Asset, AssetKind } from '@/services/assets/model';
-import { toolJobsOf } from '@/services/assets/jobs';
+import { toolTask } from '@/services/assets/jobs';
 import { keepRunning } from '@/services/background/keepRunning';
 import { haptic } from '@/services/haptics';
 
@@ -17,8 +16,7 @@ export function useTool(kind: AssetKind) {
   const { t } = useTranslation();
   const toast = useToast();
   const navigation = useNavigation();
-  const jobs = toolJobsOf(useWorkspace());
-  const share = useStore(jobs.progress, (shares) => shares[kind]);
+  const { status, cancel } = useTask(toolTask(kind));
   const [openId, open] = useState<string>();
 
   const { run, error, clearError } = useAttempt(async (make: () => Promise<Asset>) => {
@@ -38,6 +36,6 @@ export function useTool(kind: AssetKind) {
     }
   });
 
-  return { kind, share, error, clearError, openId, open, run, cancel: () => jobs.cancel(kind) };
+  return { kind, share: status?.share, error, clearError, openId, open, run, cancel };
 }
 export type Tool = ReturnType<typeof useTool>;

@@ -1,4 +1,4 @@
-/** The first moments of an export are set-up, and say little about its pace. */
+/** The first moments of long work are set-up, and say little about its pace. */
 const SETTLE_MS = 1500;
 
 /** Gives a function that takes the share done and estimates the milliseconds left, once it can. */
