@@ -12,6 +12,9 @@ const LEADS = /^(?:a|an|the|to|of|in|on|at|for|with|from|by|my|your|our|their|hi
 const FOLLOWS =
   /^(?:එක(?:ක්|ට|කට|ෙන්|ත්|ම|්ක)?|එකේ|වල(?:ට|ින්)?|ට|ද|ම|ය|යි|ගේ|නම්|නේ|නෙ|තමයි|කියලා|කියල|වගේ|ගැන|නිසා|සඳහා|සමඟ|සමග|විසින්|ලෙස|බව|වෙත|තුළ)[.,!?]*$/;
 
+export const endsSentence = ({ text }: Pick<Word, 'text'>): boolean =>
+  SENTENCE_END.test(text) && !ABBREVIATION.test(text);
+
 /** How much it hurts to break between two words: 0 after a sentence, 1 in mid-phrase, 2 inside a pair. */
 export function breakCost(before: Word, after: Word): number {
   if (ABBREVIATION.test(before.text)) return 2;

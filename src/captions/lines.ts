@@ -34,7 +34,7 @@ export function wrapLines(words: readonly Word[]): Word[][] {
   }).map(([from, to]) => words.slice(from, to));
 }
 
-function cutIntoSegments(words: readonly Word[], room: Span, maxWords: number) {
+function cutIntoSegments(words: readonly Word[], room: Span) {
   const steps = words.map((word) => lineSteps(word.text));
   const breaks = costsOfBreaks(words);
   return cheapestCuts(words.length, (from, segment) => {
@@ -46,10 +46,10 @@ function cutIntoSegments(words: readonly Word[], room: Span, maxWords: number) {
       const next = words[to];
       const canLastMs = (next?.startMs ?? room.endMs) - startMs;
       const load = Math.min(MAX_LINES, lines - 1 + filled / LINE_STEPS);
-      const short = maxWords === Infinity && canLastMs < MIN_SEGMENT_MS ? TOO_SHORT : 0;
+      const short = canLastMs < MIN_SEGMENT_MS ? TOO_SHORT : 0;
       segment(to, EXTRA_SEGMENT + UNEVEN_SEGMENTS * load ** 2 + breaks[to - 1]! + short);
 
-      if (!next || to - from === maxWords) return;
+      if (!next) return;
       if (next.startMs - last.endMs > MAX_GAP_MS || next.endMs - startMs > MAX_SEGMENT_MS) return;
       filled += CHARACTER_STEPS + steps[to]!;
       if (filled > LINE_STEPS || last.breakAfter) {
@@ -61,16 +61,15 @@ function cutIntoSegments(words: readonly Word[], room: Span, maxWords: number) {
 }
 
 /** Groups words that are already in order inside `room`. Neither their times nor their ids change. */
-export function groupWords(words: readonly Word[], room: Span, wordsPerCaption: number | null): Segment[] {
+export function groupWords(words: readonly Word[], room: Span): Segment[] {
   let freeFromMs = room.startMs;
-  return cutIntoSegments(words, room, wordsPerCaption ?? Infinity).map(([from, to]) => {
+  return cutIntoSegments(words, room).map(([from, to]) => {
     const held = words.slice(from, to);
     const spoken = spanOf(held);
     const freeUntilMs = words[to]?.startMs ?? room.endMs;
     const endMs = Math.min(freeUntilMs, Math.max(spoken.endMs, spoken.startMs + MIN_SEGMENT_MS));
-    // A line may also open early to last long enough. A word or two shown early would seem mistimed.
-    const earliestMs = wordsPerCaption ? spoken.startMs : freeFromMs;
-    const startMs = Math.max(earliestMs, Math.min(spoken.startMs, endMs - MIN_SEGMENT_MS));
+    // A line may also open early to last long enough.
+    const startMs = Math.max(freeFromMs, Math.min(spoken.startMs, endMs - MIN_SEGMENT_MS));
     freeFromMs = endMs;
     return createSegment(held, { startMs, endMs });
   });
@@ -83,8 +82,6 @@ export const wordsWithin = (entries: readonly TimedWord[], room: Span): Word[] =
   );
 
 export interface LineOptions {
-  /** At most this many words a caption. By default, full lines. */
-  wordsPerCaption?: number | null;
   durationMs?: number;
 }
 
@@ -94,5 +91,5 @@ export interface LineOptions {
  */
 export function buildSegments(words: readonly TimedWord[], options: LineOptions = {}): Segment[] {
   const room = { startMs: 0, endMs: options.durationMs ?? Infinity };
-  return groupWords(wordsWithin(words, room), room, options.wordsPerCaption ?? null);
+  return groupWords(wordsWithin(words, room), room);
 }

@@ -1,4 +1,5 @@
-import type { Captions, Segment } from '@/captions/model';
+import type { Layers } from '@/captions/layers';
+import type { Segment } from '@/captions/model';
 import { FALLBACK_FONT_IDS, SPARE_FONTS, type SpareKind } from '@/captions/styles/fonts';
 import type { CaptionStyle } from '@/captions/styles/schema';
 import { spareKindsIn } from './runs';
@@ -17,7 +18,7 @@ function sparesOf(segment: Segment): SpareKind[] {
 }
 
 /** The fonts that drawing these captions takes, sorted. An edit costs only a look at the segments it changed. */
-export function fontsNeededBy(...all: Pick<Captions, 'look' | 'segments'>[]): string[] {
+export function fontsNeededBy(...all: (Pick<Layers, 'look' | 'segments'> & Partial<Layers>)[]): string[] {
   const ids = new Set<string>(Object.values(FALLBACK_FONT_IDS));
   const add = (style?: CaptionStyle) => style && ids.add(style.sinhalaFontId).add(style.englishFontId);
   for (const { look, segments } of all) {

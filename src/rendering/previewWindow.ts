@@ -1,4 +1,5 @@
-import { firstEndingAfter, lookOf, type Captions, type Size, type Span } from '@/captions/model';
+import type { Layers } from '@/captions/layers';
+import { firstEndingAfter, lookOf, type Size, type Span } from '@/captions/model';
 import type { LayoutRequest } from './layoutCache';
 import type { CaptionLayout } from './types';
 
@@ -6,8 +7,8 @@ import type { CaptionLayout } from './types';
 export const AHEAD = 2;
 
 /** The captions to have laid out at a time, and the span in which the same caption, or none, goes on showing. */
-export function previewWindow(captions: Captions, frame: Size, timeMs: number) {
-  const { segments } = captions;
+export function previewWindow(layers: Layers, frame: Size, timeMs: number) {
+  const { segments } = layers;
   const index = firstEndingAfter(segments, timeMs);
   const next = segments[index];
   const steady: Span =
@@ -16,7 +17,7 @@ export function previewWindow(captions: Captions, frame: Size, timeMs: number) {
       : { startMs: segments[index - 1]?.endMs ?? -Infinity, endMs: next?.startMs ?? Infinity };
   const requests = segments
     .slice(index, index + 1 + AHEAD)
-    .map((segment): LayoutRequest => ({ segment, look: lookOf(captions, segment), frame }));
+    .map((segment): LayoutRequest => ({ segment, look: lookOf(layers, segment), frame }));
   return { requests, steady };
 }
 

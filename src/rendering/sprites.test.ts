@@ -1,3 +1,4 @@
+import { layersOf } from '@/captions/layers';
 import { ANIMATION_IDS } from '@/captions/animations';
 import { lookOf } from '@/captions/model';
 import { STYLE_PRESETS } from '@/captions/styles/presets';
@@ -19,7 +20,7 @@ beforeAll(async () => (renderer = await loadNodeRenderer()));
 const captionsWith = (look, segments = [caption(TEXT), caption('ශ්‍රී ලංකා', 4000)]) => ({
   look,
   segments,
-  wordsPerCaption: null,
+  second: [],
 });
 
 /** The times at which a sprite, repainted bit by bit, is not the preview's picture. */
@@ -165,7 +166,7 @@ it('plans a blank sprite for no captions', () => {
 });
 
 describe('over a long project', () => {
-  const captions = hourOfCaptions(600);
+  const captions = layersOf(hourOfCaptions(600));
   const living = (layouts) => layouts.filter(({ faces }) => !faces[0].resting.front.ref.isDeleted()).length;
   const picturesOf = (layouts) => [
     ...new Set(layouts.flatMap(({ pictures }) => pictures.map(([, picture]) => picture))),
@@ -176,7 +177,7 @@ describe('over a long project', () => {
   }
 
   it('measuring lets timers run, can be cancelled, and finds the same rectangle', async () => {
-    const hour = hourOfCaptions();
+    const hour = layersOf(hourOfCaptions());
     const stop = new AbortController();
     setTimeout(() => stop.abort(), 0);
     await expect(measureCaptions(renderer, hour, PORTRAIT, stop.signal)).rejects.toMatchObject({

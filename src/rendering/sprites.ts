@@ -1,13 +1,14 @@
+import type { Layers } from '@/captions/layers';
+import { lookOf, type Segment, type Size } from '@/captions/model';
 import { createPacer } from '@/utils/pacer';
-import { nextChangeMs, phaseAt, timelineOf, type Timeline } from '@/captions/animations/timeline';
-import { firstEndingAfter, lookOf, type Captions, type Segment, type Size } from '@/captions/model';
-import { damageBetween, sceneWithin } from './damage';
-import { disposeLayout, drawScene } from './draw';
 import { centreOf, moved, snapped, union } from './geometry';
-import { sceneAt, type Scene } from './scene';
-import type { CaptionLayout, CaptionRenderer, Point, Rect } from './types';
+import { followRow } from './spriteRow';
+import type { CaptionRenderer, Rect } from './types';
 
-/** A video's captions as pictures of one size, to be laid over its frames. */
+/**
+ * The captions and their second line as pictures of one size, to be laid over the frames. Titles and the logo
+ * never move and lie elsewhere, so they are `stills`, which go under this.
+ */
 export interface SpritePlan {
   /** Holds every sprite. In frame pixels, with even edges. */
   rect: Rect;
@@ -25,31 +26,28 @@ export interface SpritePlan {
   dispose(): void;
 }
 
-interface Shown {
-  index: number;
-  layout: CaptionLayout;
-  /** The caption's centre in the sprite. */
-  centre: Point;
-  scene: Scene;
-}
+const captionsIn = ({ segments, second }: Layers) => [...segments, ...second];
 
-function reachOf(renderer: CaptionRenderer, captions: Captions, frame: Size, segment: Segment): Rect {
-  const arrangement = renderer.arrange(segment, lookOf(captions, segment), frame);
+function reachOf(renderer: CaptionRenderer, layers: Layers, frame: Size, segment: Segment): Rect {
+  const arrangement = renderer.arrange(segment, lookOf(layers, segment), frame);
   return moved(arrangement.reach, centreOf(arrangement));
 }
 
-/** Where each caption's ink can reach. An hour of them takes a phone seconds, so this shares the thread. */
+/**
+ * Where each caption's ink can reach. An hour of them takes a phone seconds, so this shares the thread, and a
+ * piece of an export measures only its own `layersWithin`.
+ */
 export async function measureCaptions(
   renderer: CaptionRenderer,
-  captions: Captions,
+  layers: Layers,
   frame: Size,
   signal?: AbortSignal,
 ): Promise<Rect[]> {
   const pacer = createPacer({ signal });
   const reaches: Rect[] = [];
-  for (const segment of captions.segments) {
+  for (const segment of captionsIn(layers)) {
     await pacer.breathe();
-    reaches.push(reachOf(renderer, captions, frame, segment));
+    reaches.push(reachOf(renderer, layers, frame, segment));
   }
   return reaches;
 }
@@ -57,83 +55,40 @@ export async function measureCaptions(
 /** Without `reaches`, which come from `measureCaptions`, it measures every caption in one blocking call. */
 export function planSprites(
   renderer: CaptionRenderer,
-  captions: Captions,
+  layers: Layers,
   frame: Size,
-  reaches = captions.segments.map((segment) => reachOf(renderer, captions, frame, segment)),
+  reaches = captionsIn(layers).map((segment) => reachOf(renderer, layers, frame, segment)),
 ): SpritePlan {
-  const { segments } = captions;
   const all = reaches.reduce<Rect | undefined>(union, undefined);
   const rect = snapped(all ?? { x: 0, y: 0, width: 0, height: 0 }, frame, 2);
   const raster = renderer.createRaster(rect);
-
-  let shown: Shown | undefined;
+  const rows = [layers.second, layers.segments]
+    .filter((row) => row.length > 0)
+    .map((row) => followRow(renderer, layers, row, frame));
   let changed: Rect[] = [];
-  let timed: { index: number; timeline: Timeline } | undefined;
-
-  /** The caption that shows at a time, or else the next one. */
-  function upcoming(timeMs: number) {
-    const index = firstEndingAfter(segments, timeMs);
-    const segment = segments[index];
-    if (!segment) return undefined;
-    if (timed?.index !== index)
-      timed = { index, timeline: timelineOf(segment, lookOf(captions, segment).style) };
-    return { ...timed, segment, showing: segment.startMs <= timeMs };
-  }
-
-  const inSprite = (area: Rect, centre: Point) => snapped(moved(area, centre), rect, 2);
-
-  function advance(timeMs: number): Rect[] {
-    const next = upcoming(timeMs);
-    if (shown && next?.showing && shown.index === next.index) {
-      const { layout, centre, scene } = shown;
-      shown.scene = sceneAt(layout, timeMs);
-      return damageBetween(layout, scene, shown.scene).map((area) => inSprite(area, centre));
-    }
-    let area = shown && inSprite(shown.layout.reach, shown.centre);
-    if (shown) disposeLayout(shown.layout);
-    shown = undefined;
-    if (next?.showing) {
-      const layout = renderer.layout(next.segment, lookOf(captions, next.segment), frame);
-      const { x, y } = centreOf(layout);
-      shown = {
-        index: next.index,
-        layout,
-        centre: { x: x - rect.x, y: y - rect.y },
-        scene: sceneAt(layout, timeMs),
-      };
-      area = union(area, inSprite(layout.reach, shown.centre));
-    }
-    return area ? [area] : [];
-  }
 
   return {
     rect,
     keyAt(timeMs) {
-      const next = upcoming(timeMs);
-      return next?.showing ? `${next.index}:${phaseAt(next.timeline, timeMs)}` : null;
+      const keys = rows.map((row) => row.keyAt(timeMs));
+      return keys.some(Boolean) ? keys.join('/') : null;
     },
-    nextChangeMs(timeMs) {
-      const next = upcoming(timeMs);
-      if (!next) return Infinity;
-      return next.showing ? nextChangeMs(next.timeline, timeMs) : next.segment.startMs;
-    },
+    nextChangeMs: (timeMs) => Math.min(...rows.map((row) => row.nextChangeMs(timeMs))),
     render(timeMs) {
-      changed = advance(timeMs);
+      changed = rows
+        .flatMap((row) => row.advance(timeMs))
+        .map((area) => snapped(moved(area, { x: -rect.x, y: -rect.y }), rect, 2));
       for (const area of changed) {
         raster.repaint(area, (canvas) => {
-          if (!shown) return;
-          const { layout, centre, scene } = shown;
-          canvas.translate(centre.x, centre.y);
-          const around = moved(area, { x: -centre.x, y: -centre.y });
-          drawScene(renderer.Skia, canvas, layout, sceneWithin(layout, scene, around));
+          canvas.translate(-rect.x, -rect.y);
+          for (const row of rows) row.draw(canvas, moved(area, rect));
         });
       }
       return raster.pixels;
     },
     changed: () => changed,
     dispose() {
-      if (shown) disposeLayout(shown.layout);
-      shown = undefined;
+      for (const row of rows) row.dispose();
       raster.dispose();
     },
   };

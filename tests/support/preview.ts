@@ -1,3 +1,4 @@
+import { layersOf } from '@/captions/layers';
 import { ANIMATION_IDS } from '@/captions/animations';
 import { firstEndingAfter, lookOf } from '@/captions/model';
 import { DEFAULT_LOOK, STYLE_PRESETS } from '@/captions/styles/presets';
@@ -36,7 +37,8 @@ export async function previewOf(captions) {
   const renderer = await loadNodeRenderer(captions);
   return ({ width, height, rgba }, timeMs) => {
     const frame = { width, height, timeMs, rgba: Uint8Array.from(rgba) };
-    const segment = captions.segments[firstEndingAfter(captions.segments, timeMs)];
+    const { segments } = layersOf(captions);
+    const segment = segments[firstEndingAfter(segments, timeMs)];
     if (!segment || segment.startMs > timeMs) return frame;
     const layout = renderer.layout(segment, lookOf(captions, segment), { width, height });
     const raster = renderer.createRaster({ width, height });

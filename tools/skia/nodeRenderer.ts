@@ -4,6 +4,7 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import type { SkTypeface } from '@shopify/react-native-skia';
 import type { CanvasKit } from 'canvaskit-wasm';
+import { layersOf } from '@/captions/layers';
 import type { Captions } from '@/captions/model';
 import { ALL_FONTS, isBundledFontId, type BundledFontId } from '@/captions/styles/fonts';
 import { createCanvasKitRaster } from '@/rendering/canvasKitRaster';
@@ -41,7 +42,7 @@ const opened = new Map<string, SkTypeface>();
 /** Loads the bundled fonts that the captions use, or all of them. */
 export async function loadNodeRenderer(captions?: Captions): Promise<CaptionRenderer> {
   const graphics = await loadNodeGraphics();
-  const ids = captions ? fontsNeededBy(captions) : ALL_FONTS.map(({ id }) => id);
+  const ids = captions ? fontsNeededBy(layersOf(captions)) : ALL_FONTS.map(({ id }) => id);
   const typefaces = new Map<string, SkTypeface>();
   for (const id of ids.filter(isBundledFontId)) {
     const typeface = opened.get(id) ?? openTypeface(graphics.Skia, readFileSync(bundledFontPath(id)));

@@ -179,19 +179,6 @@ describe('segments', () => {
     expect(textsOf(replaced)).toEqual(['ශ්‍රී ලංකාව', 'new', 'හොඳයි', 'Phone, phones']);
   });
 
-  test("regrouping keeps the words and each caption's own look", () => {
-    const look = { position: { x: 0.5, y: 0.1 } };
-    const single = edit.regroup({ ...captions, segments: [first, { ...second, look }] }, 1, VIDEO_MS);
-    expect(wordsOf(single)).toEqual([...first.words, ...second.words]);
-    expect(single.segments.map((segment) => segment.look)).toEqual([
-      undefined,
-      undefined,
-      undefined,
-      look,
-      look,
-    ]);
-  });
-
   test('a late alignment is dropped once its words have been edited', () => {
     const run = [first.words[1]];
     const heard = [{ text: 'ලංකාව', startMs: 1100, endMs: 2000 }];

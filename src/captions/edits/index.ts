@@ -8,7 +8,6 @@ export {
   deleteSegment,
   freeSpanFrom,
   mergeWithNext,
-  regroup,
   replaceSpan,
   splitSegment,
 } from './segments';

@@ -4,7 +4,7 @@ import { groupWords, wordsWithin } from '../lines';
 import { type Captions, firstEndingAfter, type Segment, type Span, type TimedWord } from '../model';
 import { MIN_SEGMENT_MS, spread } from '../timing';
 import { createSegment, createWord, typedWords, withBreak } from '../words';
-import { onSegment, reshape, sameItems, splice, splicePushing } from './splice';
+import { onSegment, reshape, splice, splicePushing } from './splice';
 import { checkedSpan } from './times';
 
 /** Cuts a segment before its word at `wordIndex`. Both halves keep its look; the first keeps its id. */
@@ -77,7 +77,7 @@ export function replaceSpan(captions: Captions, span: Span, heard: readonly Time
     startMs: Math.max(span.startMs, head.at(-1)?.endMs ?? 0),
     endMs: Math.min(span.endMs, tail[0]?.startMs ?? Infinity),
   };
-  const fresh = groupWords(wordsWithin(heard, room), room, captions.wordsPerCaption);
+  const fresh = groupWords(wordsWithin(heard, room), room);
 
   const added = fresh.map((segment) => withLookOf(first, segment));
   if (first && head.length > 0)
@@ -87,19 +87,4 @@ export function replaceSpan(captions: Captions, span: Span, heard: readonly Time
     added.push(last === first && head.length > 0 ? { ...rest, id: newId() } : rest);
   }
   return splice(captions, from, to, added);
-}
-
-/** Groups the same words anew. A segment takes the look of the one that held its first word. */
-export function regroup(captions: Captions, wordsPerCaption: number | null, durationMs: number): Captions {
-  if (wordsPerCaption === captions.wordsPerCaption) return captions;
-  const old = captions.segments;
-  const room = { startMs: 0, endMs: Math.max(durationMs, old.at(-1)?.endMs ?? 0) };
-  const words = old.flatMap((segment) => segment.words);
-  const segments = groupWords(words, room, wordsPerCaption).map((segment) => {
-    const source = old[firstEndingAfter(old, segment.words[0]!.startMs)]!;
-    return sameItems(source.words, segment.words)
-      ? reshape(source, source.words, segment)
-      : withLookOf(source, segment);
-  });
-  return { ...captions, segments, wordsPerCaption };
 }

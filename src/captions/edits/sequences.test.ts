@@ -51,7 +51,6 @@ const EDITS = {
     (c, o) =>
       o.word.text === 'එක' ? c : edit.replaceAll(c, { text: o.word.text, wholeWords: true }, o.text),
   ],
-  regroup: [Infinity, (c, o) => edit.regroup(c, o.n % 5 || null, o.durationMs)],
   passage: [
     Infinity,
     (c, o) => {

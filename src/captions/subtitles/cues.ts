@@ -68,5 +68,5 @@ export function segmentsOf(cue: Cue): Segment[] {
       )
     : spread(cue.words, cue);
   const words = timed.map(createWord);
-  return words.length > MAX_CUE_WORDS ? groupWords(words, cue, null) : [createSegment(words, cue)];
+  return words.length > MAX_CUE_WORDS ? groupWords(words, cue) : [createSegment(words, cue)];
 }

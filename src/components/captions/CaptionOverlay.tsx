@@ -3,6 +3,7 @@ import { useCallback, useEffect, useLayoutEffect, useMemo, useRef } from 'react'
 import { View } from 'react-native';
 import { type SharedValue, useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { type Layers, layersOf } from '@/captions/layers';
 import { phaseAt } from '@/captions/animations/timeline';
 import type { Captions, Size, Span } from '@/captions/model';
 import { useCaptionRenderer } from '@/hooks/useCaptionRenderer';
@@ -40,13 +41,14 @@ export function CaptionOverlay({
   onBounds,
   offset,
 }: CaptionOverlayProps) {
-  const renderer = useCaptionRenderer(useMemo(() => fontsNeededBy(captions), [captions]));
+  const layers = layersOf(captions);
+  const renderer = useCaptionRenderer(useMemo(() => fontsNeededBy(layers), [layers]));
   const { staged, stage } = useLayouts();
   const { canvas, paint } = usePainting(width, height);
   /** While the time stays in here, the JavaScript thread has nothing to do. */
   const steady = useSharedValue(ALWAYS);
   const latest = useRef<{
-    captions: Captions;
+    layers: Layers;
     frame: Size;
     renderer: typeof renderer;
     onBounds: typeof onBounds;
@@ -56,9 +58,9 @@ export function CaptionOverlay({
   const refresh = useCallback(
     (urgent?: number) => {
       if (!latest.current?.renderer) return;
-      const { renderer, captions, frame, onBounds } = latest.current;
+      const { renderer, layers, frame, onBounds } = latest.current;
       const now = Math.floor(timeMs.get());
-      const window = previewWindow(captions, frame, now);
+      const window = previewWindow(layers, frame, now);
       const showing = layoutAt(stage(renderer, window.requests, urgent), now);
       steady.set(window.steady);
       const bounds = showing ? boxInShares(showing) : null;
@@ -70,7 +72,7 @@ export function CaptionOverlay({
   );
 
   useLayoutEffect(() => {
-    latest.current = { captions, frame, renderer, onBounds };
+    latest.current = { layers, frame, renderer, onBounds };
     return () => {
       latest.current = null;
     };
@@ -78,7 +80,7 @@ export function CaptionOverlay({
   const wantsBounds = onBounds !== undefined;
   useEffect(
     () => inSteps(1 + AHEAD, LOOK_AHEAD_AFTER_MS, refresh),
-    [refresh, renderer, captions, frame.width, frame.height, wantsBounds],
+    [refresh, renderer, layers, frame.width, frame.height, wantsBounds],
   );
 
   useAnimatedReaction(

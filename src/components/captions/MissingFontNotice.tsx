@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { layersOf } from '@/captions/layers';
 import type { Captions } from '@/captions/model';
 import { FALLBACK_FONT_IDS, isBundledFontId } from '@/captions/styles/fonts';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
@@ -8,12 +9,12 @@ import { fontsOf } from '@/services/fonts/fonts';
 import { Notice } from '../Notice';
 
 /** Says so when captions use a font that was removed. Otherwise it shows nothing. */
-export function MissingFontNotice({ captions }: { captions: Pick<Captions, 'look' | 'segments'> }) {
+export function MissingFontNotice({ captions }: { captions: Captions }) {
   const { t } = useTranslation();
   const library = fontsOf(useWorkspace());
   const { loaded, fonts } = useStore(library);
   const isMissing = (id: string) => !isBundledFontId(id) && !fonts.some((font) => font.id === id);
-  if (!loaded || !fontsNeededBy(captions).some(isMissing)) return null;
+  if (!loaded || !fontsNeededBy(layersOf(captions)).some(isMissing)) return null;
   return (
     <Notice
       tone="warning"

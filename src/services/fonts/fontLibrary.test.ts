@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
+import { layersOf } from '@/captions/layers';
 import { planSprites } from '@/rendering/sprites';
 import { caption, differing, lookWith, PORTRAIT, preview } from '@/rendering/testing/pictures';
 import { AppError } from '@/utils/errors';
@@ -142,7 +143,7 @@ it('either refuses a corrupted font with a cause or exports with it', async () =
       if (!font) return;
       const captions = captionsIn(font.id, 'Hello jumping ලංකා');
       const renderer = await library.rendererFor(captions);
-      const plan = planSprites(renderer, captions, PORTRAIT);
+      const plan = planSprites(renderer, layersOf(captions), PORTRAIT);
       expect(plan.render(700).some((value) => value > 0)).toBe(true);
       plan.dispose();
       renderer.dispose();

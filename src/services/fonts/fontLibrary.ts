@@ -1,5 +1,6 @@
 import type { SkTypeface } from '@shopify/react-native-skia';
 import { z } from 'zod';
+import { layersOf } from '@/captions/layers';
 import type { Captions } from '@/captions/model';
 import {
   BUNDLED_FONTS,
@@ -97,7 +98,7 @@ export function createFontLibrary(workspace: Workspace, { graphics, bundledBytes
     subscribe: list.subscribe,
     ready: added.ready,
     rendererWith,
-    rendererFor: (captions: Captions) => rendererWith(fontsNeededBy(captions)),
+    rendererFor: (captions: Captions) => rendererWith(fontsNeededBy(layersOf(captions))),
 
     /** The family that draws a font id: the fallback's, for a font that was removed. */
     familyOf: (id: string): string => (find(id) ?? bundledFont(FALLBACK_FONT_IDS.latin)!).family,

@@ -1,3 +1,4 @@
+import { layersOf } from '@/captions/layers';
 import { createCaptions } from '@/captions/create';
 import { planSprites } from '@/rendering/sprites';
 import { createPacer } from '@/utils/pacer';
@@ -18,7 +19,7 @@ export async function warmUpRenderer(workspace: Workspace): Promise<void> {
   const captions = createCaptions(WORDS, {});
   const renderer = await fontsOf(workspace).rendererFor(captions);
   const pacer = createPacer();
-  const sprites = planSprites(renderer, captions, FRAME);
+  const sprites = planSprites(renderer, layersOf(captions), FRAME);
   await pacer.breathe();
   sprites.render(0);
   sprites.dispose();

@@ -1,5 +1,4 @@
 import { createCaptions } from '@/captions/create';
-import { regroup } from '@/captions/edits';
 import type { Project } from '@/types/project';
 import { AppError, throwIfCancelled } from '@/utils/errors';
 import { logFailure } from '@/utils/log';
@@ -47,7 +46,10 @@ export async function runJob(context: QueueContext, { id, projectId }: ActiveJob
   async function saveCaptions({ words }: Transcript, { video: { durationMs } }: Project) {
     const earlier = await projects.readCaptions(projectId).catch(() => null);
     const captions = createCaptions(words, { durationMs, look: earlier?.look });
-    await projects.saveCaptions(projectId, regroup(captions, earlier?.wordsPerCaption ?? null, durationMs));
+    await projects.saveCaptions(projectId, {
+      ...captions,
+      wordsPerCaption: earlier?.wordsPerCaption ?? null,
+    });
   }
 
   const finish = (transcript: Transcript) =>

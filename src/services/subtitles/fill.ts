@@ -45,10 +45,7 @@ export async function timeTranscript(
 
   const { words, straying } = await timeText(readAudio, durationMs, text, options);
   throwIfCancelled(options.signal);
-  session.edit((captions) => {
-    const { wordsPerCaption } = captions;
-    return { ...captions, segments: buildSegments(words, { durationMs, wordsPerCaption }) };
-  });
+  session.edit((captions) => ({ ...captions, segments: buildSegments(words, { durationMs }) }));
   return { straying };
 }
 

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { regroup } from '@/captions/edits';
 import { ChipGroup, ToggleRow } from '@/components';
 import { useStore } from '@/hooks/useStore';
 import { useEditor } from '../editor';
@@ -8,7 +7,7 @@ import { useStyling } from './useStyling';
 
 export function SizeSection() {
   const { t } = useTranslation();
-  const { session, durationMs } = useEditor();
+  const { session } = useEditor();
   const { style, patch } = useStyling();
   const wordsPerCaption = useStore(session, ({ captions }) => captions.wordsPerCaption);
   return (
@@ -28,7 +27,11 @@ export function SizeSection() {
           label: value ? String(value) : t('editor.style.fullLines'),
         }))}
         value={wordsPerCaption}
-        onChange={(count) => session.edit((captions) => regroup(captions, count, durationMs))}
+        onChange={(count) =>
+          session.edit((captions) =>
+            count === captions.wordsPerCaption ? captions : { ...captions, wordsPerCaption: count },
+          )
+        }
       />
       <ToggleRow
         label={t('editor.style.uppercase')}

@@ -1,3 +1,4 @@
+import { layersOf } from '@/captions/layers';
 import { measureCaptions, planSprites } from '@/rendering/sprites';
 import type { LocalFile } from '@/types/files';
 import { planOutput } from '../outputPlan';
@@ -38,9 +39,9 @@ export function createFFmpegEngine(runner: FFmpegRunner): MediaEngine {
       // Captions are measured while FFprobe reads the file: both take seconds for a long video.
       const [frames, reaches] = await Promise.all([
         listFrames(runner, source, signal),
-        measureCaptions(renderer, captions, plan.picture, signal),
+        measureCaptions(renderer, layersOf(captions), plan.picture, signal),
       ]);
-      const sprites = planSprites(renderer, captions, plan.picture, reaches);
+      const sprites = planSprites(renderer, layersOf(captions), plan.picture, reaches);
       try {
         return await burnSprites(runner, source, frames, plan, sprites, { signal, onProgress });
       } finally {

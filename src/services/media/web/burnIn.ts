@@ -1,4 +1,5 @@
 import { EncodedPacketSink, type Input, IsobmffInputFormat, VideoSampleSink } from 'mediabunny';
+import { layersOf } from '@/captions/layers';
 import { measureCaptions, planSprites, type SpritePlan } from '@/rendering/sprites';
 import { AppError, throwIfCancelled } from '@/utils/errors';
 import { AUDIO_BITS_PER_SECOND, type OutputPlan, planOutput } from '../outputPlan';
@@ -110,8 +111,8 @@ export const burnIn = (job: BurnJob): Promise<EncodedVideo> =>
     const source = await readSource(input, blob);
     const { start, videoEnd: end, info } = source;
     const plan = planOutput(info, job.shrink);
-    const reaches = await measureCaptions(job.renderer, job.captions, plan.picture, job.signal);
-    const openSprites = () => planSprites(job.renderer, job.captions, plan.picture, reaches);
+    const reaches = await measureCaptions(job.renderer, layersOf(job.captions), plan.picture, job.signal);
+    const openSprites = () => planSprites(job.renderer, layersOf(job.captions), plan.picture, reaches);
     const { keyTimes, packets, shown } = await indexFrames(source);
     await refuseCutShort(input, blob, source);
     const buffer = Math.ceil((LANE_BUFFER_BYTES * 8 * info.frameRate) / plan.bitsPerSecond);
