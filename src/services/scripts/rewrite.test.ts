@@ -2,9 +2,9 @@ import { USUAL_PACE } from '@/captions/speaking/pace';
 import { tasksOf } from '../tasks';
 import { fitOf, partMs, spokenText } from './draft';
 import { addBeat, changePart, deleteBeat } from './edits';
-import { rewriteTask } from './studio';
 import { google, library, reasons, requests, studio, workspace, write } from './testing/studio';
 import { languageFault } from './writing/language';
+import { rewriteTask } from './studio';
 
 const MINE = 'මේක මගේම වචන ටිකක්.';
 
