@@ -89,7 +89,7 @@ test('projects and the key wait for their account, and no other sees them', asyn
 
   await signIn(page, email);
   await openTab(page, 'Settings');
-  await expect(button(page, 'AI key')).toContainText('Saved on this device');
+  await expect(button(page, 'AI key')).toContainText('Kept until you close this tab');
   await page.goto(`/projects/${project}/editor`);
   await expect(choice(page, 'Style')).toBeVisible();
 });
@@ -111,9 +111,9 @@ test('a signed-in user carries on with the server down, and through an ended ses
 
   await asDevice(page, 'POST', '/auth/sign-out', await sessionToken(page));
   await page.goto('/');
-  await expect(page.getByText('Your session has ended')).toBeVisible();
+  await expect(page.getByText('signed out of our server')).toBeVisible();
   await answerIssuer(page, button(page, 'Sign in again'), email);
-  await expect(page.getByText('Your session has ended')).toBeHidden();
+  await expect(page.getByText('signed out of our server')).toBeHidden();
   await expect(page.getByText('No projects yet')).toBeHidden();
 });
 

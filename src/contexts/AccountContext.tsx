@@ -7,7 +7,8 @@ import { networkState } from '@/services/queue/network';
 import type { Workspace } from '@/services/workspace/workspace';
 import { clearOverlays } from './overlays';
 
-export type AccountValue = AccountState & Pick<Accounts, 'signIn' | 'signOut' | 'deleteAccount'>;
+export type AccountValue = AccountState &
+  Pick<Accounts, 'signIn' | 'signOut' | 'deleteAccount' | 'eraseDevice'>;
 
 export const AccountContext = createContext<AccountValue | null>(null);
 
@@ -32,15 +33,15 @@ function keepPlanFresh(workspace: Workspace) {
 }
 
 export function AccountProvider({ children }: { children: ReactNode }) {
-  const { get, subscribe, signIn, signOut, deleteAccount } = deviceAccounts();
+  const { get, subscribe, signIn, signOut, deleteAccount, eraseDevice } = deviceAccounts();
   const state = useSyncExternalStore(subscribe, get);
   const { workspace } = state;
   useEffect(() => (workspace ? keepPlanFresh(workspace) : undefined), [workspace]);
   useEffect(() => workspace?.closed.addEventListener('abort', clearOverlays), [workspace]);
 
   const value = useMemo(
-    () => ({ ...state, signIn, signOut, deleteAccount }),
-    [state, signIn, signOut, deleteAccount],
+    () => ({ ...state, signIn, signOut, deleteAccount, eraseDevice }),
+    [state, signIn, signOut, deleteAccount, eraseDevice],
   );
   return <AccountContext.Provider value={value}>{children}</AccountContext.Provider>;
 }

@@ -8,15 +8,18 @@ import { useEnsureConsent } from '@/hooks/useEnsureConsent';
 import { useHasKey } from '@/hooks/useHasKey';
 import { useStore } from '@/hooks/useStore';
 import { formatDate } from '@/i18n/dates';
+import { aiKeyOf } from '@/services/settings/aiKey';
 import { settingsOf } from '@/services/settings/settings';
 import { Section } from './Section';
 
 export function GoogleSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const settings = settingsOf(useWorkspace());
+  const workspace = useWorkspace();
+  const settings = settingsOf(workspace);
   const { consentAt } = useStore(settings);
   const hasKey = useHasKey();
+  const keyPlace = useStore(aiKeyOf(workspace).endsWithTab) ? 'keyForTab' : 'keySaved';
   const confirm = useConfirm();
 
   const agree = useAction(useEnsureConsent());
@@ -33,7 +36,7 @@ export function GoogleSection() {
         icon="key"
         tone="ai"
         label={t('account.settings.key')}
-        description={t(hasKey ? 'account.settings.keySaved' : 'account.settings.keyMissing')}
+        description={t(`account.settings.${hasKey ? keyPlace : 'keyMissing'}`)}
         onPress={() => navigation.navigate('KeySetup')}
       />
       <ListRow

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { ListRow, Screen } from '@/components';
 import { SessionBanner } from '@/components/SessionBanner';
-import { colors } from '@/constants/theme';
 import { useAccount } from '@/contexts/AccountContext';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { usePlan } from '@/hooks/usePlan';
-import { useToast } from '@/hooks/useToast';
 import { formatDate } from '@/i18n/dates';
 import { CaptionsSection } from './CaptionsSection';
+import { DeleteSection } from './DeleteSection';
 import { DeviceSection } from './DeviceSection';
 import { GoogleSection } from './GoogleSection';
 import { Section } from './Section';
@@ -28,27 +26,13 @@ function usePlanSummary(): string {
 export function SettingsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { account, signOut, deleteAccount } = useAccount();
+  const { account, signOut } = useAccount();
   const planSummary = usePlanSummary();
   const confirm = useConfirm();
-  const toast = useToast();
 
   const leave = useAction(async () => {
     const question = { title: t('account.signOut.title'), text: t('account.signOut.text') };
     if (await confirm({ ...question, confirmLabel: t('account.signOut.action') })) await signOut();
-  });
-
-  const erase = useAction(async () => {
-    const sure = await confirm({
-      title: t('account.delete.title'),
-      text: t('account.delete.text', { email: account?.email }),
-      points: [t('account.delete.server'), t('account.delete.device')],
-      confirmLabel: t('account.delete.confirm'),
-      destructive: true,
-    });
-    if (!sure) return;
-    await deleteAccount();
-    toast.success(t('account.delete.done'));
   });
 
   return (
@@ -76,16 +60,7 @@ export function SettingsScreen() {
           onPress={leave.run}
         />
       </Section>
-      <Section>
-        <ListRow
-          icon="trash"
-          tone="danger"
-          label={t('account.delete.action')}
-          description={t('account.delete.summary')}
-          onPress={erase.run}
-          trailing={erase.busy ? <ActivityIndicator color={colors.dangerText} aria-hidden /> : undefined}
-        />
-      </Section>
+      <DeleteSection />
     </Screen>
   );
 }

@@ -181,6 +181,24 @@ describe('leaving', () => {
     expect(isEmpty(disk)).toBe(true);
   });
 
+  it('ends Pro on a device whose account was deleted elsewhere, and lets it erase its data', async () => {
+    const phone = await signedIn();
+    await phone.billing.purchase('yearly');
+    const laptop = await signedIn(phone.email);
+    await laptop.workspace.files.write('projects/1/video', 'mine');
+    expect(laptop.plan.get().isPro).toBe(true);
+
+    await phone.accounts.deleteAccount();
+    expect(await laptop.plan.current()).toMatchObject({ isPro: false, expiresAt: null });
+    laptop.network.mode = 'down';
+    const { accounts, workspace, plan } = await opened(await laptop.launch());
+    expect([plan.get().isPro, accounts.get().sessionExpired]).toEqual([false, true]);
+    expect(await workspace.files.readText('projects/1/video')).toBe('mine');
+
+    await accounts.eraseDevice();
+    expect([accounts.get().status, isEmpty(laptop.diskOf(workspace.accountId))]).toEqual(['signedOut', true]);
+  });
+
   it('deletes an account from a full device', async () => {
     const device = await signedIn();
     const [own, shared] = [device.diskOf(device.workspace.accountId), device.diskOf('device')];
@@ -236,6 +254,17 @@ describe('usage', () => {
     expect(await rowsOf('usage_events', laptop.workspace)).toHaveLength(4);
   });
 
+  it("learns another device's count when asked, and goes by its own when the server is silent", async () => {
+    const phone = await signedIn();
+    const laptop = await signedIn(phone.email);
+    for (let i = 0; i < 3; i++) await phone.plan.recordUsage('transcribe', 10);
+    await phone.plan.refresh();
+    expect(laptop.plan.get().transcriptionsToday).toBe(0);
+    expect((await laptop.plan.current()).transcriptionsToday).toBe(3);
+    laptop.network.mode = 'silent';
+    expect((await laptop.plan.current()).transcriptionsToday).toBe(3);
+  });
+
   it('never throws, even on a full disk', async () => {
     const device = await signedIn();
     const warn = jest.spyOn(console, 'warn').mockImplementation();
@@ -265,6 +294,28 @@ describe('billing', () => {
     expect(plan.get().isPro).toBe(false);
     network.mode = 'up';
     expect(await billing.restore()).toMatchObject({ isPro: true, plan: 'yearly' });
+  });
+
+  it.each(['down', 'loseReplies'])(
+    'sells nothing more after a purchase met a network that is %s',
+    async (mode) => {
+      const { billing, network, workspace } = await signedIn();
+      Object.assign(network, { mode, only: '/entitlement/verify' });
+      await expect(billing.purchase('monthly')).rejects.toThrow();
+      await expect(billing.purchase('monthly')).rejects.toThrow();
+      network.mode = 'up';
+      expect(await billing.purchase('yearly')).toMatchObject({ isPro: true, plan: 'monthly' });
+      expect(JSON.parse(await workspace.records.get('receipts')).data).toHaveLength(1);
+      expect(await rowsOf('purchases', workspace)).toHaveLength(1);
+    },
+  );
+
+  it('sells no other plan to an account that bought Pro on another device', async () => {
+    const phone = await signedIn();
+    const laptop = await signedIn(phone.email);
+    await phone.billing.purchase('yearly');
+    expect(await laptop.billing.purchase('monthly')).toMatchObject({ isPro: true, plan: 'yearly' });
+    expect(await rowsOf('purchases', phone.workspace)).toHaveLength(1);
   });
 
   it("stays on Free, with the reason, for another account's receipt", async () => {

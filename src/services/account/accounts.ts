@@ -131,6 +131,16 @@ export function createAccounts({ backend, openStorage, newId, requestIdToken }: 
     }));
   }
 
+  async function eraseDevice(): Promise<void> {
+    const { workspace } = state.get();
+    if (!workspace) return;
+    const markDeleted = () =>
+      device.update((was) => ({ current: null, deletedIds: [...was.deletedIds, workspace.accountId] }));
+    // On a full disk, only the wipe makes room for the mark.
+    await markDeleted().catch(() => wipe(workspace).then(markDeleted));
+    await wiping;
+  }
+
   return {
     get: state.get,
     subscribe: state.subscribe,
@@ -164,12 +174,11 @@ export function createAccounts({ backend, openStorage, newId, requestIdToken }: 
       const { workspace } = state.get();
       if (!workspace) return;
       await sessionOf(workspace).call((api) => api.deleteAccount());
-      const markDeleted = () =>
-        device.update((was) => ({ current: null, deletedIds: [...was.deletedIds, workspace.accountId] }));
-      // On a full disk, only the wipe makes room for the mark.
-      await markDeleted().catch(() => wipe(workspace).then(markDeleted));
-      await wiping;
+      await eraseDevice();
     },
+
+    /** Wipes this device alone and signs out, for when the server no longer knows it. */
+    eraseDevice,
   };
 }
 

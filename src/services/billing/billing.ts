@@ -34,6 +34,20 @@ export const billingOf = perWorkspace((workspace): Billing => {
     }
   }
 
+  /** Shows the server every kept receipt and reads the plan. Gives the last refusal, if there was one. */
+  async function settle(): Promise<Error | undefined> {
+    await receipts.ready;
+    let refusal: Error | undefined;
+    for (const receipt of receipts.get()) {
+      await redeem(receipt).catch((error: Error) => {
+        if (!isRefusal(error)) throw error;
+        refusal = error;
+      });
+    }
+    await readPlan();
+    return refusal;
+  }
+
   return {
     currentStatus,
 
@@ -50,9 +64,9 @@ export const billingOf = perWorkspace((workspace): Billing => {
 
     purchase: (name) =>
       workspace.withLock('billing', async () => {
-        // Nothing is sold while the server is away, or to an account that has just bought it elsewhere.
-        await readPlan();
-        if (plan.get().plan === name) return currentStatus();
+        // Nothing is sold while the server is away, or to an account that has paid already, here or elsewhere.
+        await settle();
+        if (plan.get().isPro) return currentStatus();
         const receipt = writeLocalReceipt({
           id: workspace.newId(),
           plan: name,
@@ -67,15 +81,7 @@ export const billingOf = perWorkspace((workspace): Billing => {
 
     restore: () =>
       workspace.withLock('billing', async () => {
-        await receipts.ready;
-        let refusal: Error | undefined;
-        for (const receipt of receipts.get()) {
-          await redeem(receipt).catch((error: Error) => {
-            if (!isRefusal(error)) throw error;
-            refusal = error;
-          });
-        }
-        await readPlan();
+        const refusal = await settle();
         if (refusal && !plan.get().isPro) throw refusal;
         return currentStatus();
       }),

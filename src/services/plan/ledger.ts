@@ -55,6 +55,12 @@ export const withEvent = (ledger: Ledger, event: Ledger['unsent'][number]): Ledg
     ? ledger
     : { ...ledger, unsent: [...ledger.unsent, event] };
 
+/** For a device that the server no longer knows. The day's count stands, so that this frees no transcription. */
+export const withoutPro = ({ entitlement, ...ledger }: Ledger): Ledger => ({
+  ...ledger,
+  entitlement: entitlement && { ...entitlement, isPro: false, plan: 'none', expiresAt: null },
+});
+
 export const withSettled = (ledger: Ledger, id: string, entitlement: Entitlement): Ledger => ({
   entitlement,
   unsent: ledger.unsent.filter((event) => event.id !== id),

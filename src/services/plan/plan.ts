@@ -15,10 +15,14 @@ import {
   planAt,
   type PlanState,
   withEvent,
+  withoutPro,
   withSettled,
 } from './ledger';
 
 export type { PlanState };
+
+/** How long an action waits for the server's count before it goes by the last one heard. */
+const PATIENCE_MS = 3000;
 
 const isSame = (a: PlanState, b: PlanState) =>
   (Object.keys(a) as (keyof PlanState)[]).every((key) => a[key] === b[key]);
@@ -41,14 +45,21 @@ export const planOf = perWorkspace((workspace) => {
     if (!workspace.closed.aborted) await ledger.update(change);
   }
 
+  /** An ended session may mean a deleted account, so Pro waits for the next sign-in. */
+  const ask = (request: (api: SignedInBackend) => Promise<Entitlement>) =>
+    session.call(request).catch(async (error: unknown) => {
+      if (failedWith(error, 'invalid_session') && ledger.get().entitlement?.isPro) await save(withoutPro);
+      throw error;
+    });
+
   async function fetchEntitlement(request: (api: SignedInBackend) => Promise<Entitlement>) {
-    const entitlement = await session.call(request);
+    const entitlement = await ask(request);
     await save((was) => ({ ...was, entitlement }));
   }
 
   async function sendUnsent() {
     for (const event of ledger.get().unsent) {
-      const entitlement = await session.call((api) =>
+      const entitlement = await ask((api) =>
         api.postUsage(event).catch((error: unknown) => {
           // The server will never take this event, and it must not hold up the rest.
           if (failedWith(error, 'daily_limit', 'bad_request')) return api.entitlement();
@@ -74,13 +85,26 @@ export const planOf = perWorkspace((workspace) => {
   /** Sends what is unsent and reads the plan. Never throws: it gives false where that failed. */
   const refresh = (): Promise<boolean> => (nextRefresh ??= inTurn(exchange));
 
+  const get = (): PlanState => {
+    const now = planAt(ledger.get(), Date.now());
+    return (latest = isSame(latest, now) ? latest : now);
+  };
+
   return {
     ready: ledger.ready,
     refresh,
+    get,
 
-    get: (): PlanState => {
-      const now = planAt(ledger.get(), Date.now());
-      return (latest = isSame(latest, now) ? latest : now);
+    /** The plan with what other devices have used or bought, if the server says so promptly. Never throws. */
+    current: async (): Promise<PlanState> => {
+      await ledger.ready;
+      await new Promise((resolve) => {
+        const timer = setTimeout(resolve, PATIENCE_MS);
+        void refresh()
+          .then(resolve)
+          .finally(() => clearTimeout(timer));
+      });
+      return get();
     },
 
     subscribe: (listener: () => void) => {

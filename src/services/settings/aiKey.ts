@@ -6,19 +6,25 @@ const SECRET = 'ai-key';
 /** The user's Google key, or null. It goes to Google and nowhere else. */
 export const aiKeyOf = perWorkspace(({ secrets }) => {
   const key = createStore<string | null>(null);
-  const read = () => secrets.get(SECRET).then(key.set);
+  const endsWithTab = createStore(false);
+  const hold = (value: string | null) => {
+    endsWithTab.set(secrets.endsWithTab?.(SECRET) ?? false);
+    key.set(value);
+  };
+  const read = () => secrets.get(SECRET).then(hold);
   secrets.watch(SECRET, () => void read());
   return {
     get: key.get,
     subscribe: key.subscribe,
+    endsWithTab: { get: endsWithTab.get, subscribe: endsWithTab.subscribe },
     ready: read(),
     async save(value: string, options: { remember: boolean }) {
       await secrets.set(SECRET, value, options);
-      key.set(value);
+      hold(value);
     },
     async remove() {
       await secrets.remove(SECRET);
-      key.set(null);
+      hold(null);
     },
   };
 });

@@ -119,6 +119,7 @@ function browserSecrets(scope: string): Secrets {
       (remember ? sessionStorage : localStorage).removeItem(keyOf(name));
     },
     remove,
+    endsWithTab: (name) => sessionStorage.getItem(keyOf(name)) !== null,
     watch: (name, listener) => addEventListener('storage', ({ key }) => key === keyOf(name) && listener()),
   };
 }

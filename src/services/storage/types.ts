@@ -33,6 +33,8 @@ export interface Secrets {
   /** In a browser a secret lasts for the tab unless `remember` is set. A phone always keeps it. */
   set(name: string, value: string, options: { remember: boolean }): Promise<void>;
   remove(name: string): Promise<void>;
+  /** Whether a secret goes when this browser tab closes. */
+  endsWithTab?(name: string): boolean;
   /** Reports that another browser tab changed a remembered secret. */
   watch(name: string, listener: () => void): void;
 }
