@@ -62,7 +62,7 @@ export async function runJob(context: QueueContext, { id, projectId }: ActiveJob
         throw new AppError('queue.errors.editedMeanwhile');
       }
       await plan.recordUsage('transcribe', project.video.durationMs / 1000, id);
-      const { lighter, missing } = transcript;
+      const { lighter, gaps: missing } = transcript;
       return { ...job, state: 'done', progress: 1, endedMs: clock.now(), lighter, missing };
     });
 

@@ -15,6 +15,7 @@ const chunkSchema = spanSchema.extend({
     }),
   ),
   missing: z.array(spanSchema),
+  dropped: z.array(z.array(spanSchema.extend({ text: z.string() }))).optional(),
   /** Why speech is missing. */
   problem: z.enum([...replySchema.shape.problem.unwrap().options, 'wrongScript']).optional(),
   repairs: z.number(),

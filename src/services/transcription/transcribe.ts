@@ -1,17 +1,17 @@
 import { GoogleError } from '@/api/google/errors';
-import type { Span, TimedWord } from '@/captions/model';
+import { type Gap, gapsAmong } from '@/captions/gaps';
+import type { TimedWord } from '@/captions/model';
 import { confine, lengthOf } from '@/captions/timing';
 import { AppError, throwIfCancelled } from '@/utils/errors';
 import { plain } from './replies/loops';
 import { nextChunk, type TranscribeJob } from './chunks/nextChunk';
 import type { Chunk } from './checkpoints';
-import { joined } from '@/captions/spans';
 
 export interface Transcript {
   /** In order and never overlapping, in the recording's time. */
   words: TimedWord[];
-  /** Speech that Google gave no words for, however it was asked. */
-  missing: Span[];
+  /** Speech that Google gave no words for, however it was asked, and lines that were dropped as invented. */
+  gaps: Gap[];
   /** A lighter model did some of the work. */
   lighter: boolean;
 }
@@ -57,11 +57,13 @@ export async function transcribe(job: TranscribeJob): Promise<Transcript> {
     await checkpoints?.clear();
     throw failureOf(chunks.find(({ problem }) => problem)?.problem);
   }
+  const timed = confine(words, span);
   return {
-    words: confine(words, span),
-    missing: joined(
+    words: timed,
+    gaps: gapsAmong(
+      timed,
       chunks.flatMap(({ missing }) => missing),
-      2000,
+      chunks.flatMap(({ dropped = [] }) => dropped),
     ),
     lighter: chunks.some(({ lighter }) => lighter),
   };

@@ -10,7 +10,7 @@ import {
   piecesToRepair,
   type Seams,
 } from './coverage';
-import { fitToAudio } from './fit';
+import { type Fit, fitToAudio } from './fit';
 import type { RoughTranscript, RoughWord } from '../replies/roughWords';
 import { mergeRepair } from './merge';
 import { holds, middleOf, padded, totalLength, within } from '@/captions/spans';
@@ -31,6 +31,8 @@ export interface ChunkWords {
   words: TimedWord[];
   /** Speech that Google gave no words for. */
   missing: Span[];
+  /** Lines that were dropped as invented. One that was heard again, in a repair, may be in `words` too. */
+  dropped: TimedWord[][];
   problem?: RoughTranscript['problem'];
   repairs: number;
 }
@@ -44,19 +46,8 @@ function halves(audio: Audio, pieces: Span[]): Attempt[] {
     .map((half) => ({ pieces: half, isRepair: true }));
 }
 
-/** A repair is aligned by itself first, which tells exactly which piece each of its words belongs to. */
-async function withRepair(
-  words: RoughWord[],
-  heard: RoughTranscript,
-  sent: Splice,
-  pieces: Span[],
-  watch: Watch,
-) {
-  const holes = holesInRough(sent, heard.words, heard.problem === 'cutShort');
-  const fresh = (await fitToAudio(sent, heard.words, holes, watch)).map(sent.restore);
-  const heardIn = (piece: Span) => fresh.filter((word) => holds(piece, word));
-  return pieces.reduce((merged, piece) => mergeRepair(merged, heardIn(piece)), words);
-}
+const doubtsIn = ({ words, dropped }: Fit) =>
+  words.filter(({ unsure }) => unsure).length + dropped.flat().length;
 
 /** Transcribes one chunk, then asks again for only the stretches that came back without words. */
 export async function transcribeChunk(
@@ -67,20 +58,30 @@ export async function transcribeChunk(
   let rough: RoughWord[] = [];
   let problem: RoughTranscript['problem'];
   let requests = 0;
-  /** Asked about twice, and soundly answered with no words: a laugh, a song, a crowd. */
-  const wordless: Span[] = [];
-  const isOpen = (hole: Span) => !wordless.some((span) => holds(span, hole));
+  const dropped: TimedWord[][] = [];
+  /** Asked about again, with nothing gained. Asking a third time would only spend the quota. */
+  const exhausted: Span[] = [];
+  const isOpen = (hole: Span) => !exhausted.some((span) => holds(span, hole));
   const roughHoles = () => holesInRough(audio, rough, problem === 'cutShort');
+
+  /** A repair is aligned by itself first, which tells exactly which piece each of its words belongs to. */
+  async function withRepair(heard: RoughTranscript, sent: Splice, pieces: Span[]) {
+    const holes = holesInRough(sent, heard.words, heard.problem === 'cutShort');
+    const fresh = await fitToAudio(sent, heard.words, holes, watch);
+    dropped.push(...fresh.dropped.map((line) => line.map(sent.restore)));
+    const heardIn = (piece: Span) => fresh.words.map(sent.restore).filter((word) => holds(piece, word));
+    return pieces.reduce((merged, piece) => mergeRepair(merged, heardIn(piece)), rough);
+  }
 
   /** Makes one attempt, and gives those that should follow from it. */
   async function attempt({ pieces, isRepair, isLastTry }: Attempt): Promise<Attempt[]> {
     const sent = splice(audio, pieces);
     const heard = await ask(sent, { pieces, isRepair, isLastTry });
     const before = rough.length;
-    rough = isRepair ? await withRepair(rough, heard, sent, pieces, watch) : heard.words;
+    rough = isRepair ? await withRepair(heard, sent, pieces) : heard.words;
     problem = heard.problem ?? problem;
     const gained = rough.length > before;
-    if (!gained && !heard.problem && isRepair) wordless.push(...pieces);
+    if (!gained && !heard.problem && isRepair) exhausted.push(...pieces);
 
     const asked = spanOf(pieces);
     const holes = within(roughHoles().filter(isOpen), asked);
@@ -101,7 +102,17 @@ export async function transcribeChunk(
     }
   }
 
-  const fit = () => fitToAudio(audio, rough, roughHoles().filter(isOpen), watch);
+  /** A hole that a repair did not fill is either speech that Google skips, or a slip in its times. The audio tells. */
+  async function fit() {
+    const holes = roughHoles();
+    let best = await fitToAudio(audio, rough, holes, watch);
+    if (!holes.every(isOpen)) {
+      const acrossHoles = await fitToAudio(audio, rough, holes.filter(isOpen), watch);
+      if (doubtsIn(acrossHoles) < doubtsIn(best)) best = acrossHoles;
+    }
+    dropped.push(...best.dropped);
+    return best.words;
+  }
 
   await follow({ pieces: [audio.bounds], isRepair: false });
   let words = await fit();
@@ -119,7 +130,8 @@ export async function transcribeChunk(
 
   return {
     words: words.map(({ line, ...word }) => word),
-    missing: holesInAligned(audio, words, NO_SEAMS).filter(isOpen),
+    missing: holesInAligned(audio, words, NO_SEAMS),
+    dropped,
     problem,
     repairs: requests - 1,
   };

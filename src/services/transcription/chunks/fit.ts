@@ -1,5 +1,5 @@
 import { alignWords } from '@/captions/alignment';
-import type { Span } from '@/captions/model';
+import type { Span, TimedWord } from '@/captions/model';
 import type { Watch } from '../../media/types';
 import { type Audio, splice } from '../audio';
 import type { RoughWord } from '../replies/roughWords';
@@ -8,6 +8,12 @@ import { gapsIn, padded } from '@/captions/spans';
 
 /** The edges of a hole in rough times are not exact, so this much of it stays in reach of its neighbours. */
 const HOLE_EDGE_MS = 400;
+
+export interface Fit {
+  words: RoughWord[];
+  /** The lines that were dropped as invented, each where the aligner would have put it. */
+  dropped: TimedWord[][];
+}
 
 /**
  * Times words by the audio, drops invented lines and marks doubtful ones as unsure. Speech that is known to have no
@@ -18,9 +24,9 @@ export async function fitToAudio(
   rough: readonly RoughWord[],
   wordless: readonly Span[],
   watch: Watch,
-): Promise<RoughWord[]> {
+): Promise<Fit> {
   const pieces = gapsIn(padded(wordless, -HOLE_EDGE_MS), audio.bounds);
-  if (!rough.length || !pieces.length) return [];
+  if (!rough.length || !pieces.length) return { words: [], dropped: [] };
   const { samples, restore, timeOf } = splice(audio, pieces);
 
   async function align(words: readonly RoughWord[]) {
@@ -36,5 +42,12 @@ export async function fitToAudio(
   const words = await align(rough);
   const { invented, doubtful } = judgeLines(rough, words, audio);
   const kept = invented.size ? await align(rough.filter(({ line }) => !invented.has(line))) : words;
-  return kept.map((word) => (doubtful.has(word.line) ? { ...word, unsure: true } : word));
+  return {
+    words: kept.map((word) => (doubtful.has(word.line) ? { ...word, unsure: true } : word)),
+    dropped: [...invented].map((line) =>
+      words
+        .filter((word) => word.line === line)
+        .map(({ text, startMs, endMs }) => ({ text, startMs, endMs })),
+    ),
+  };
 }

@@ -111,6 +111,10 @@ export async function nextChunk(
       startMs,
     ),
     missing: shifted(missing, startMs),
+    dropped: result.dropped
+      .map((line) => line.map(audio.restore))
+      .filter((line) => !unsafe || line[0]!.startMs < endMs)
+      .map((line) => shifted(line, startMs)),
     problem: missing.length || !words.length ? problem : undefined,
     repairs,
     lighter,

@@ -1,0 +1,3 @@
+export { dismissGap, fillGap, restoreDropped } from './edits';
+export { gapsAmong, openGaps } from './find';
+export type { Gap } from './schema';
