@@ -1,4 +1,5 @@
 import account from './account.json';
+import browser from './browser.json';
 import common from './common.json';
 import cuts from './cuts.json';
 import editor from './editor.json';
@@ -18,6 +19,7 @@ import transcription from './transcription.json';
 
 export const si = {
   account,
+  browser,
   common,
   cuts,
   editor,

@@ -25,6 +25,7 @@ export interface FileStore {
   /** Removes a file, or a folder with all it holds. The empty path is the whole store. */
   remove(path: string): Promise<void>;
   usedBytes(): Promise<number>;
+  /** Infinity where a browser does not tell. */
   freeBytes(): Promise<number>;
 }
 

@@ -7,6 +7,7 @@ export async function explainingFailure<T>(write: () => Promise<T>): Promise<T> 
   try {
     return await write();
   } catch (cause) {
+    if (cause instanceof AppError) throw cause;
     const code = FULL.test(String(cause)) ? 'common.errors.storageFull' : 'common.errors.saveFailed';
     throw new AppError(code, {}, { cause });
   }
