@@ -18,6 +18,8 @@ module.exports = defineConfig({
     baseURL,
     viewport: { width: 390, height: 844 },
     actionTimeout: 60_000,
+    // Each test would otherwise download the whole app. The offline tests allow it.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: ['--enable-unsafe-swiftshader', '--mute-audio'] },
   },

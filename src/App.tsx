@@ -1,18 +1,16 @@
-import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ICON_FONT } from '@/components/Icon';
 import { Floating } from '@/components/overlays/Floating';
 import { colors } from '@/constants/theme';
-import { INTERFACE_FONTS } from '@/constants/typography';
 import { AccountProvider } from '@/contexts/AccountContext';
 import { useLoaded } from '@/hooks/useLoaded';
 import { i18n } from '@/i18n/i18n';
-import { RootNavigator } from '@/navigation/RootNavigator';
+import { AccountGate } from '@/navigation/AccountGate';
+import { loadForSignIn } from '@/navigation/loading';
 import { CrashBoundary } from '@/providers/CrashBoundary';
 import { StandInFrame } from '@/providers/StandInFrame';
 import { loadInterfaceLanguage } from '@/services/settings/interfaceLanguage';
@@ -20,8 +18,7 @@ import { loadInterfaceLanguage } from '@/services/settings/interfaceLanguage';
 void SplashScreen.preventAutoHideAsync();
 
 /** The app can run without either, in the system's font and in English. */
-const prepare = () =>
-  Promise.allSettled([loadAsync({ ...INTERFACE_FONTS, ...ICON_FONT }), loadInterfaceLanguage()]);
+const prepare = () => Promise.allSettled([loadForSignIn(), loadInterfaceLanguage()]);
 
 export function App() {
   if (!useLoaded(prepare).value) return null;
@@ -34,7 +31,7 @@ export function App() {
             <CrashBoundary>
               <AccountProvider>
                 <StandInFrame>
-                  <RootNavigator />
+                  <AccountGate />
                 </StandInFrame>
               </AccountProvider>
             </CrashBoundary>

@@ -5,5 +5,6 @@ export const deployment: Deployment = { apiUrl: '', geminiUrl: GOOGLE_GEMINI_URL
 
 export async function loadDeployment(): Promise<void> {
   const response = await fetch('/settings.json');
+  if (!response.ok) throw new Error(`HTTP ${response.status}`);
   Object.assign(deployment, await response.json());
 }

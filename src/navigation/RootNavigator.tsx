@@ -1,15 +1,8 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useReducedMotion } from 'react-native-reanimated';
 import { Pending } from '@/components';
-import { colors } from '@/constants/theme';
-import { useAccount } from '@/contexts/AccountContext';
 import { WorkspaceContext } from '@/contexts/WorkspaceContext';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useStore } from '@/hooks/useStore';
-import { CrashBoundary } from '@/providers/CrashBoundary';
 import { ExportHost } from '@/providers/ExportHost';
 import { ProjectsHost } from '@/providers/ProjectsHost';
 import { QueueHost } from '@/providers/QueueHost';
@@ -26,7 +19,6 @@ import { ScriptEditorScreen } from '@/screens/Scripts/ScriptEditorScreen';
 import { ScriptsScreen } from '@/screens/Scripts/ScriptsScreen';
 import { ScriptVoiceScreen } from '@/screens/Scripts/ScriptVoiceScreen';
 import { TeleprompterScreen } from '@/screens/Scripts/teleprompter/TeleprompterScreen';
-import { SignInScreen } from '@/screens/SignIn/SignInScreen';
 import { ImagesScreen } from '@/screens/Tools/ImagesScreen';
 import { ParallaxScreen } from '@/screens/Tools/ParallaxScreen';
 import { VoiceoverScreen } from '@/screens/Tools/VoiceoverScreen';
@@ -34,49 +26,14 @@ import { TranscriptScreen } from '@/screens/Transcript/TranscriptScreen';
 import { aiKeyOf } from '@/services/settings/aiKey';
 import { settingsOf } from '@/services/settings/settings';
 import type { Workspace } from '@/services/workspace/workspace';
-import { Coverable, coveringOptions } from './covering';
-import { linking } from './linking';
-import type { Routes } from './routes';
+import { Screens, Stack } from './Screens';
 import { Tabs } from './Tabs';
-
-const Stack = createStackNavigator<Routes>();
-
-const THEME = {
-  ...DarkTheme,
-  colors: { ...DarkTheme.colors, background: colors.ground, primary: colors.accent },
-};
 
 /** iOS goes back at a swipe from the first 50 points, where the editor has handles and sliders. */
 const NARROW_SWIPE = { gestureResponseDistance: 12 };
 
-/** The headerless stack, with each screen's faults kept to itself. */
-function Screens({ children, hosts }: { children: React.ReactNode; hosts?: React.ReactNode }) {
-  const { t } = useTranslation();
-  const covering = coveringOptions(useReducedMotion());
-  return (
-    <NavigationContainer
-      theme={THEME}
-      linking={linking}
-      documentTitle={{ formatter: () => t('common.appName') }}
-    >
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, ...covering }}
-        screenLayout={({ children: screen, navigation }) => (
-          <Coverable>
-            <CrashBoundary onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
-              {screen}
-            </CrashBoundary>
-          </Coverable>
-        )}
-      >
-        {children}
-      </Stack.Navigator>
-      {hosts}
-    </NavigationContainer>
-  );
-}
-
-function SignedIn({ workspace }: { workspace: Workspace }) {
+/** Every screen of a signed-in account. */
+export function RootNavigator({ workspace }: { workspace: Workspace }) {
   const settings = settingsOf(workspace);
   const keySetupSeen = useStore(settings, (value) => value.keySetupSeen);
   const opened = useLoaded(
@@ -120,16 +77,5 @@ function SignedIn({ workspace }: { workspace: Workspace }) {
         )}
       </Screens>
     </WorkspaceContext>
-  );
-}
-
-export function RootNavigator() {
-  const { status, workspace } = useAccount();
-  if (status === 'loading') return <Pending />;
-  if (workspace) return <SignedIn key={workspace.accountId} workspace={workspace} />;
-  return (
-    <Screens>
-      <Stack.Screen name="SignIn" component={SignInScreen} />
-    </Screens>
   );
 }

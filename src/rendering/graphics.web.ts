@@ -3,7 +3,7 @@ import type { CanvasKit } from 'canvaskit-wasm';
 import { createCanvasKitRaster } from './canvasKitRaster';
 import type { Graphics } from './types';
 
-/** `LoadSkiaWeb` leaves it there before the app starts. */
+/** `loadCanvasKit` leaves it there before any screen that draws opens. */
 const loadedKit = () => (globalThis as unknown as { CanvasKit: CanvasKit }).CanvasKit;
 
 export const graphics: Graphics = {

@@ -12,22 +12,29 @@ const MARK = `
 
 const TILE = `<rect x="12" y="12" width="1000" height="1000" rx="250" fill="${colors.panel}" stroke="${colors.accent}" stroke-width="24"/>`;
 
+const SQUARE = `<rect width="1024" height="1024" fill="${colors.ground}"/>${MARK}`;
+
 const PICTURES = {
-  icon: { size: 1024, body: `<rect width="1024" height="1024" fill="${colors.ground}"/>${MARK}` },
+  'src/assets/images/icon.png': { size: 1024, body: SQUARE },
   // Android crops an adaptive icon to its middle two thirds.
-  'adaptive-icon': { size: 1024, body: `<g transform="translate(128 128) scale(.75)">${MARK}</g>` },
-  mark: { size: 384, body: TILE + MARK },
+  'src/assets/images/adaptive-icon.png': {
+    size: 1024,
+    body: `<g transform="translate(128 128) scale(.75)">${MARK}</g>`,
+  },
+  'src/assets/images/mark.png': { size: 384, body: TILE + MARK },
+  'public/icons/square.png': { size: 512, body: SQUARE },
+  'public/icons/tile.png': { size: 512, body: TILE + MARK },
 };
 
 async function main() {
   const browser = await chromium.launch({ executablePath: findChromium() });
-  for (const [name, { size, body }] of Object.entries(PICTURES)) {
+  for (const [path, { size, body }] of Object.entries(PICTURES)) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
     await page.setContent(
       `<body style="margin:0"><svg style="display:block" viewBox="0 0 1024 1024">${body}</svg>`,
     );
     await page.screenshot({
-      path: join(__dirname, '../../src/assets/images', `${name}.png`),
+      path: join(__dirname, '../..', path),
       omitBackground: true,
     });
   }

@@ -1,7 +1,7 @@
 import { cpSync, existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { brotliCompressSync, constants } from 'node:zlib';
 import { buildSync } from 'esbuild';
+import { compressWeb } from './compressWeb';
 import { buildWeb, filesUnder, WEB_BUILD } from './webBuild';
 
 const OUT = process.argv[2] ?? 'dist';
@@ -26,12 +26,7 @@ rmSync(OUT, { recursive: true, force: true });
 
 buildWeb();
 cpSync(WEB_BUILD, join(OUT, 'web'), { recursive: true });
-for (const file of filesUnder(join(OUT, 'web')).filter((each) => /\.(js|wasm|ttf)$/.test(each))) {
-  writeFileSync(
-    `${file}.br`,
-    brotliCompressSync(readFileSync(file), { params: { [constants.BROTLI_PARAM_QUALITY]: 7 } }),
-  );
-}
+compressWeb(join(OUT, 'web'));
 
 buildSync({
   entryPoints: {

@@ -1,7 +1,9 @@
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { copyFileSync, existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join, relative, resolve } from 'node:path';
+import { buildSync } from 'esbuild';
+import { isHashedPath } from '../../server/web/webServer';
 
 export const EXPO_CLI = require.resolve('expo/bin/cli');
 /** Expo then calls no server, downloads no debugger and announces nothing on the network. */
@@ -18,9 +20,12 @@ const INPUTS = [
   'src',
   'contract',
   'modules',
-  'public/index.html',
+  'public',
+  'service-worker',
   'index.web.ts',
   'app.config.ts',
+  'metro.config.js',
+  'tools/build',
   'tools/fonts',
   'package-lock.json',
 ];
@@ -36,20 +41,43 @@ function inputsHash(): string {
   return hash.digest('hex');
 }
 
-/** Skia's engine is served from our own origin. */
-export const copyCanvasKit = (): void =>
-  copyFileSync(require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm'), 'public/canvaskit.wasm');
+/**
+ * Expo puts what its lazy chunks share into one more script of the page. Sign-in needs none of it, so the page
+ * only names it, and `src/navigation/loading.web.ts` fetches it with the rest.
+ */
+function postponeSharedCode() {
+  const page = join(WEB_BUILD, 'index.html');
+  const script = /<script src="([^"]*\/__common[^"]*)" defer><\/script>/;
+  writeFileSync(page, readFileSync(page, 'utf8').replace(script, '<meta name="shared-code" content="$1">'));
+}
+
+/** Bundles the service worker with the list of every file that the app can ask for. */
+function buildServiceWorker(hash: string) {
+  const files = filesUnder(WEB_BUILD)
+    .map((file) => `/${relative(WEB_BUILD, file).replaceAll('\\', '/')}`)
+    .filter((url) => !['/metadata.json', '/settings.json'].includes(url))
+    .map((url) => ({ url, revision: isHashedPath(url) ? null : hash }));
+  buildSync({
+    entryPoints: ['service-worker/main.ts'],
+    outfile: join(WEB_BUILD, 'service-worker.js'),
+    bundle: true,
+    minify: true,
+    define: { APP_FILES: JSON.stringify(files) },
+    logLevel: 'warning',
+  });
+}
 
 /** Exports the web app, unless it is already there for this source. */
 export function buildWeb(): void {
   const [stamp, hash] = [`${WEB_BUILD}.hash`, inputsHash()];
   if (existsSync(WEB_BUILD) && existsSync(stamp) && readFileSync(stamp, 'utf8') === hash) return;
-  copyCanvasKit();
   const args = [EXPO_CLI, 'export', '--platform', 'web', '--output-dir', WEB_BUILD];
   const { status, stdout } = spawnSync(process.execPath, args, {
     env: EXPO_ENV,
     stdio: ['ignore', 'pipe', 2],
   });
   if (status !== 0) throw new Error(`The web build failed.\n${stdout.toString()}`);
+  postponeSharedCode();
+  buildServiceWorker(hash);
   writeFileSync(stamp, hash);
 }

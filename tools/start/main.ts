@@ -1,7 +1,7 @@
 import { rmSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { createWebServer, type PageSettings } from '../../server/web/webServer';
-import { buildWeb, copyCanvasKit, EXPO_CLI, EXPO_ENV, WEB_BUILD } from '../build/webBuild';
+import { buildWeb, EXPO_CLI, EXPO_ENV, WEB_BUILD } from '../build/webBuild';
 import { startGoogleStandIn } from '../google-stand-in/server';
 import { startLocalIssuer } from '../local-issuer/issuer';
 import { freePort, LOOPBACK, runAlongside, startBackend, untilAnswering } from './backend';
@@ -15,7 +15,6 @@ async function serveBuild(port: number, settings: PageSettings) {
 
 /** Metro serves the source as it changes, to the browser and to a phone's development build. */
 async function serveSource(port: number, settings: PageSettings) {
-  copyCanvasKit();
   await untilAnswering(`${settings.apiUrl}/health`);
   writeFileSync('public/settings.json', JSON.stringify(settings));
   process.on('exit', () => rmSync('public/settings.json', { force: true }));

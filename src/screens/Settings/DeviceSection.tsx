@@ -29,7 +29,9 @@ export function DeviceSection() {
         label={t('account.settings.storage')}
         description={
           bytes &&
-          (Number.isFinite(bytes[1]) ? t('account.settings.storageText', { used: formatBytes(bytes[0]), free: formatBytes(bytes[1]) }) : formatBytes(bytes[0]))
+          (Number.isFinite(bytes[1])
+            ? t('account.settings.storageText', { used: formatBytes(bytes[0]), free: formatBytes(bytes[1]) })
+            : formatBytes(bytes[0]))
         }
       />
     </Section>
