@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { logoSchema, titleSchema, type WordEmphasis, wordEmphasisSchema } from './branding/schema';
 import { cutSchema } from './cuts/schema';
 import { msSchema, pointSchema, shareSchema } from './fields';
-import { shapeSchema, soundSchema } from './framing/schema';
+import { backdropSchema, shapeSchema, soundSchema } from './framing/schema';
 import { gapSchema } from './gaps/schema';
 import { captionStyleSchema } from './styles/schema';
 import { showSchema, trackSchema } from './tracks/schema';
@@ -99,6 +99,7 @@ export const captionsSchema = z.object({
   cuts: z.array(cutSchema).optional(),
   shape: shapeSchema.optional(),
   sound: soundSchema.optional(),
+  backdrop: backdropSchema.optional(),
   titles: z.array(titleSchema).optional(),
   logo: logoSchema.optional(),
   tracks: z.array(trackSchema).optional(),

@@ -7,6 +7,10 @@ export const videoInfoSchema = z.object({
   height: z.int().positive(),
   frameRate: z.number().positive(),
   hasAudio: z.boolean(),
+  /** How many sound tracks there are, where there is more than one. */
+  soundTracks: z.int().optional(),
+  /** The file has no picture. The size and frame rate are those of the video that is made from it. */
+  soundOnly: z.boolean().optional(),
   /** Where our time 0 lies on the file's own clock, which players keep. */
   startMs: z.int().optional(),
 });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { pointSchema, spanSchema } from '../fields';
+import { colourSchema, msSchema, pointSchema, spanSchema } from '../fields';
 
 export const RATIOS = ['9:16', '4:5', '1:1', '16:9'] as const;
 
@@ -21,3 +21,19 @@ export const soundSchema = z.object({
   track: z.int().nonnegative().optional(),
 });
 export type Sound = z.infer<typeof soundSchema>;
+
+/** What shows behind the captions of a source that has only sound. */
+export const backdropSchema = z.object({
+  color: colourSchema,
+  /** In time order. Each shows from its start until the next one's, and the first from the very beginning. */
+  photos: z.array(
+    z.object({
+      /** Names the picture by its content. */
+      imageId: z.string(),
+      /** The upright picture's width over its height. */
+      aspect: z.number().positive(),
+      startMs: msSchema,
+    }),
+  ),
+});
+export type Backdrop = z.infer<typeof backdropSchema>;

@@ -1,7 +1,6 @@
 import type { Size } from '@/captions/model';
 import type { VideoInfo } from '@/types/video';
 import { clamp } from '@/utils/numbers';
-import type { BurnJob } from './types';
 
 export const KEY_FRAME_SECONDS = 2;
 export const AUDIO_BITS_PER_SECOND = 128_000;
@@ -9,6 +8,12 @@ export const THUMBNAIL_SIDE = 480;
 
 /** Hardware encoders need about this much for 1080p at 30 frames a second to look like its source. */
 const FULL_HD = { pixels: 1920 * 1080, frameRate: 30, bitsPerSecond: 10_000_000 };
+
+/** A smaller export: its shorter side, and its video bit rate. */
+export interface Shrink {
+  shortSide: number;
+  bitsPerSecond: number;
+}
 
 type Footage = Pick<VideoInfo, 'width' | 'height' | 'frameRate'>;
 
@@ -39,7 +44,7 @@ function fullQualityRate({ width, height, frameRate }: Footage): number {
   return Math.round(clamp(FULL_HD.bitsPerSecond * area * pace, 400_000, 60_000_000));
 }
 
-export function planOutput(video: Footage, shrink?: BurnJob['shrink']): OutputPlan {
+export function planOutput(video: Footage, shrink?: Shrink): OutputPlan {
   const picture = reduced(video, shrink ? shrink.shortSide / Math.min(video.width, video.height) : 1);
   const fullRate = fullQualityRate({ ...picture, frameRate: video.frameRate });
   return {
@@ -53,7 +58,7 @@ export function planOutput(video: Footage, shrink?: BurnJob['shrink']): OutputPl
 }
 
 /** The export's size if the encoder spends its whole bit rate. */
-export function estimateBytes(video: VideoInfo, shrink?: BurnJob['shrink']): number {
+export function estimateBytes(video: VideoInfo, shrink?: Shrink): number {
   const bitsPerSecond =
     planOutput(video, shrink).bitsPerSecond + (video.hasAudio ? AUDIO_BITS_PER_SECOND : 0);
   return Math.round((bitsPerSecond / 8) * (video.durationMs / 1000));

@@ -1,7 +1,9 @@
-import type { Captions, Size, Span } from '@/captions/model';
+import type { Size, Span } from '@/captions/model';
 import type { CaptionRenderer } from '@/rendering/types';
 import type { LocalFile } from '@/types/files';
 import type { VideoInfo } from '@/types/video';
+import type { PieceCache } from './burnIn/pieceCache';
+import type { ExportRequest } from './plan';
 
 /** What long media work takes to report and to stop. */
 export interface Watch {
@@ -10,12 +12,12 @@ export interface Watch {
   onProgress?: (share: number) => void;
 }
 
-export interface BurnJob extends Watch {
+/** The engine reads the source's size and length for itself. */
+export interface BurnJob extends Watch, Omit<ExportRequest, 'video'> {
   source: LocalFile;
-  captions: Captions;
   renderer: CaptionRenderer;
-  /** A smaller export: its shorter side, and its video bit rate. Absent for the source's size and quality. */
-  shrink?: { shortSide: number; bitsPerSecond: number };
+  /** Keeps the pieces, so that a later or a resumed export encodes only those that it lacks. */
+  cache?: PieceCache;
 }
 
 export interface EncodedVideo extends Size {
@@ -41,8 +43,11 @@ export interface MediaEngine {
   probe(file: LocalFile): Promise<VideoInfo>;
   /** An upright JPEG, at most 480 pixels on its longer side. */
   thumbnail(file: LocalFile): Promise<Uint8Array>;
-  /** Exactly the span's length of mono 16 kHz samples, silent where the file has no sound. */
-  decodeAudio(file: LocalFile, span: Span, signal?: AbortSignal): Promise<Int16Array>;
+  /**
+   * Exactly the span's length of mono 16 kHz samples, silent where the file has no sound. It is the mix of all
+   * sound tracks, unless `track` names one.
+   */
+  decodeAudio(file: LocalFile, span: Span, signal?: AbortSignal, track?: number): Promise<Int16Array>;
   /** Compresses mono 16 kHz samples for upload. */
   encodeSpeech(samples: Int16Array, signal?: AbortSignal): Promise<{ bytes: Uint8Array; mimeType: string }>;
   burnIn(job: BurnJob): Promise<EncodedVideo>;
