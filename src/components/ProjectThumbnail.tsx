@@ -3,12 +3,12 @@ import { Image, StyleSheet, View } from 'react-native';
 import { colors, radii } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useLoaded } from '@/hooks/useLoaded';
-import { thumbnailPath } from '@/services/projects/projects';
+import { projectsOf } from '@/services/projects/projects';
 import { Icon } from './Icon';
 
 export function ProjectThumbnail({ projectId, size }: { projectId: string; size: number }) {
-  const { files } = useWorkspace();
-  const file = useLoaded(useCallback(() => files.open(thumbnailPath(projectId)), [files, projectId])).value;
+  const projects = projectsOf(useWorkspace());
+  const file = useLoaded(useCallback(() => projects.openThumbnail(projectId), [projects, projectId])).value;
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
       {file ? (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { describeError } from '@/i18n/i18n';
-import { pickVideos, replaceVideo } from '@/services/projects/importVideo';
+import { pickVideos, restoreVideo } from '@/services/projects/importVideo';
 import { AppError } from '@/utils/errors';
 import { Button } from './Button';
 import { EmptyState, Pending } from './EmptyState';
@@ -22,7 +22,7 @@ export function UnopenedProject({ title, projectId, error }: UnopenedProjectProp
   const workspace = useWorkspace();
   const pickAgain = useAction(async () => {
     const [file] = await pickVideos({ multiple: false });
-    if (file) await replaceVideo(workspace, projectId, file);
+    if (file) await restoreVideo(workspace, projectId, file);
   });
   return (
     <Screen title={title}>

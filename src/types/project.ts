@@ -2,24 +2,34 @@ import { z } from 'zod';
 import { languageModeSchema } from '@/captions/model';
 import { videoInfoSchema } from './video';
 
+/** What lists need to know of a project. All that the user edits is in its document, `Captions`. */
 export const projectSchema = z.object({
   id: z.string(),
   name: z.string(),
-  /** The copy of the video, as a path in the account's files. */
+  /** The source, as a path in the account's files. Clips and duplicates share one, which is never changed. */
   videoPath: z.string(),
   video: videoInfoSchema,
   languageMode: languageModeSchema,
-  status: z.enum(['queued', 'uploading', 'transcribing', 'ready', 'failed']),
-  /** The key of the message that explains a failure. */
-  error: z.string().optional(),
-  errorParams: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
   /** Text that the speaker meant to say, which guides Google's spelling. */
   spellingHint: z.string().optional(),
   /** Our own sample, whose voice says nothing about the user's pace. */
   sample: z.boolean().optional(),
-  /** Counts saves of the captions, so that another tab knows to read them again. */
+  /** The brand kit whose glossary applies, and the script that was read. Either may have been deleted since. */
+  kitId: z.string().optional(),
+  scriptId: z.string().optional(),
+  /** Whether the document holds any caption. */
+  captioned: z.boolean(),
+  /** Counts saves of the document, for compare-and-save alone. */
   revision: z.int(),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
 });
 export type Project = z.infer<typeof projectSchema>;
+
+export type ProjectSource = Pick<Project, 'videoPath' | 'video'>;
+
+/** The fields that are the user's to set. */
+export type ProjectDetails = Pick<
+  Project,
+  'name' | 'languageMode' | 'spellingHint' | 'sample' | 'kitId' | 'scriptId'
+>;

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import './withoutDevice';
 import { captionsOf } from '@/captions/testing/captions';
 import { captionSessionsOf } from '@/services/projects/captionSession';
-import { replaceVideo } from '@/services/projects/importVideo';
+import { restoreVideo } from '@/services/projects/importVideo';
 import { projectsOf } from '@/services/projects/projects';
 import { guardedDocuments } from '@/services/storage/documents';
 import { memoryDisk, memoryWorkspace } from '../support/memoryWorkspace';
@@ -200,7 +200,7 @@ describe('captions', () => {
       files.delete(`projects/${id}/video.mp4`);
     });
     await expect(openAccount(workspace)).rejects.toMatchObject({ code: 'common.errors.videoMissing' });
-    await replaceVideo(workspace, id, { name: 'again.mov', uri: 'a video', sizeBytes: 7 });
+    await restoreVideo(workspace, id, { name: 'again.mov', uri: 'a video', sizeBytes: 7 });
     expect((await openAccount(workspace)).captions).toEqual(WHOLE.captions);
     expect((await open()).get().recovered).toBeUndefined();
   });
@@ -211,7 +211,7 @@ describe('captions', () => {
     const canUndo = [];
     await captionSessionsOf(workspace).open(id);
     for (const text of ['first', 'second']) {
-      await projectsOf(workspace).saveCaptions(id, captionsOf([[text, 0, 900]]));
+      await projectsOf(workspace).changeCaptions(id, () => captionsOf([[text, 0, 900]]));
       canUndo.push((await captionSessionsOf(workspace).open(id)).get().canUndo);
     }
     expect(canUndo).toEqual([false, true]);

@@ -14,7 +14,6 @@ import { cachePlan } from '@/services/plan/testing/cachePlan';
 import { importVideo } from '@/services/projects/importVideo';
 import { projectsOf } from '@/services/projects/projects';
 import { savedStylesOf } from '@/services/projects/savedStyles';
-import { showOnProject } from '@/services/queue/changeJob';
 import { jobRecordsOf } from '@/services/queue/jobs';
 import { libraryOf } from '@/services/scripts/library';
 import { FIRST_BRIEF } from '@/services/scripts/model';
@@ -56,7 +55,7 @@ async function addCaptionedProject(workspace) {
   await savedStylesOf(workspace).put({ ...captions.look.style, id: workspace.newId(), name: 'Mine' });
 
   const { id } = await importVideo(workspace, picked('ගාල්ල'), { languageMode: 'mixed' });
-  const project = await projectsOf(workspace).saveCaptions(id, captions);
+  const project = await projectsOf(workspace).changeCaptions(id, () => captions);
   const history = exportHistoryOf(workspace);
   await history.add(project, 'srt', '1\n00:00:00,000 --> 00:00:00,900\nශ්‍රී ලංකාව\n');
   const video = { preset: 'source', width: 360, height: 640, lastResortEncoder: false };
@@ -69,9 +68,8 @@ async function addQueuedProject(workspace) {
     spellingHint: 'Kandy',
   });
   const pause = { reason: 'backoff', fromMs: 1, untilMs: 10_001, code: 'google.errors.outage' };
-  const job = { id: workspace.newId(), projectId: id, position: 1, attempts: 1, progress: 0.5, revision: 0 };
+  const job = { id: workspace.newId(), projectId: id, position: 1, attempts: 1, progress: 0.5, replaces: 0 };
   await jobRecordsOf(workspace).put({ ...job, state: 'waiting', pause });
-  await showOnProject(workspace, { ...job, state: 'waiting' });
   const span = { startMs: 0, endMs: 2000 };
   await projectCheckpoints(workspace, id, 'si').write(0, {
     replies: { first: { lines: [{ text: 'හරි', start: '00:00.0', end: '00:02.0' }], model: 'a-model' } },

@@ -9,7 +9,7 @@ import { imageFormOf } from '@/services/images/request';
 import { invoicesOf } from '@/services/invoices/invoices';
 import { planOf } from '@/services/plan/plan';
 import { captionSessionsOf } from '@/services/projects/captionSession';
-import { projectsOf, thumbnailPath } from '@/services/projects/projects';
+import { projectsOf } from '@/services/projects/projects';
 import { savedStylesOf } from '@/services/projects/savedStyles';
 import { recoverProject, sweepProjects } from '@/services/projects/upkeep';
 import { jobRecordsOf } from '@/services/queue/jobs';
@@ -41,7 +41,7 @@ export async function openAccount(workspace) {
 
   return {
     projects: await each(projects.records, async (project) => {
-      await Promise.all([projects.openVideo(project), workspace.files.open(thumbnailPath(project.id))]);
+      await Promise.all([projects.openVideo(project), projects.openThumbnail(project.id)]);
       return project.name;
     }),
     captions: await each(projects.records, async ({ id }) => {

@@ -22,7 +22,7 @@ export function ExportBatchScreen() {
   const [preset, setPreset] = useState<PresetId>('source');
 
   const captioned = [...items.values()]
-    .filter(({ status, revision }) => status === 'ready' && revision > 0)
+    .filter((project) => project.captioned)
     .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
   const chosen = captioned.filter(({ id }) => selected.includes(id));
   const allChosen = chosen.length === captioned.length;

@@ -73,10 +73,10 @@ export function HomeScreen() {
   );
 
   const open = useCallback(
-    ({ id, status }: Project) =>
-      status === 'ready' || status === 'failed'
-        ? navigation.navigate('Transcript', { projectId: id })
-        : navigation.navigate('Tabs', { screen: 'Queue' }),
+    ({ id }: Project, isQueued: boolean) =>
+      isQueued
+        ? navigation.navigate('Tabs', { screen: 'Queue' })
+        : navigation.navigate('Transcript', { projectId: id }),
     [navigation],
   );
 

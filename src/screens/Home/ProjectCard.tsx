@@ -4,7 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Badge, Card, IconButton, Row, Tappable } from '@/components';
 import { ProjectThumbnail } from '@/components/ProjectThumbnail';
 import { space, type Tone } from '@/constants/theme';
+import { useProjectJob } from '@/hooks/useProjectJob';
 import { formatDate } from '@/i18n/dates';
+import { isActive } from '@/services/queue/jobs';
+import { type ProjectStatus, projectStatus } from '@/services/queue/projectStatus';
 import type { Project } from '@/types/project';
 import { formatDuration } from '@/utils/format';
 
@@ -15,22 +18,23 @@ const TONES = {
   ready: 'success',
   failed: 'danger',
   empty: 'neutral',
-} satisfies Record<string, Tone>;
+} satisfies Record<ProjectStatus, Tone>;
 
 interface ProjectCardProps {
   project: Project;
-  onOpen: (project: Project) => void;
+  onOpen: (project: Project, isQueued: boolean) => void;
   onMenu: (project: Project) => void;
 }
 
 export const ProjectCard = memo(function ProjectCard({ project, onOpen, onMenu }: ProjectCardProps) {
   const { t } = useTranslation();
-  const status = project.status === 'ready' && project.revision === 0 ? 'empty' : project.status;
+  const job = useProjectJob(project.id);
+  const status = projectStatus(project, job);
   return (
     <Card testID="project-card" style={styles.card}>
       <Tappable
         label={`${project.name}, ${t(`home.status.${status}`)}`}
-        onPress={() => onOpen(project)}
+        onPress={() => onOpen(project, job !== undefined && isActive(job))}
         style={styles.open}
       >
         <ProjectThumbnail projectId={project.id} size={76} />

@@ -24,6 +24,7 @@ import { useToast } from '@/hooks/useToast';
 import { isActive, type Job } from '@/services/queue/jobs';
 import { queueOf } from '@/services/queue/queue';
 import { JobCard } from './JobCard';
+import { LostJobsNotice } from './LostJobsNotice';
 import { WaitingJobCard } from './WaitingJobCard';
 
 /** The waiting jobs, shown in their new order from the moment of the drop until that has been stored. */
@@ -79,6 +80,7 @@ export function QueueScreen() {
     return (
       <Screen title={t('queue.title')}>
         <NoKeyBanner />
+        <LostJobsNotice />
         {loaded.value ? (
           <EmptyState icon="layers" title={t('queue.empty.title')} text={t('queue.empty.text')}>
             <Button
@@ -98,6 +100,7 @@ export function QueueScreen() {
   const header = (
     <View style={[styles.header, !running && (hold === 'key' || hold === 'consent') && styles.afterBanner]}>
       <NoKeyBanner />
+      <LostJobsNotice />
       {hold === 'consent' && waiting.length > 0 && (
         <Notice
           tone="warning"

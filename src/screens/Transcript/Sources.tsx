@@ -9,10 +9,12 @@ import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useHasKey } from '@/hooks/useHasKey';
+import { useProjectJob } from '@/hooks/useProjectJob';
 import { useStartTranscription } from '@/hooks/useStartTranscription';
 import { useStore } from '@/hooks/useStore';
 import { messageFor } from '@/i18n/i18n';
 import { projectsOf } from '@/services/projects/projects';
+import { isActive } from '@/services/queue/jobs';
 import { spanToOffer } from './AddSheet';
 import type { Review } from './review';
 
@@ -88,10 +90,11 @@ export function NoCaptions({ review, onImport }: SourcesProps) {
   const setLanguage = useAction((languageMode: LanguageMode) =>
     projects.update(project.id, { languageMode }),
   );
-  const { status, error, errorParams, languageMode } =
-    useStore(projects.records, ({ items }) => items.get(project.id)) ?? project;
+  const { languageMode } = useStore(projects.records, ({ items }) => items.get(project.id)) ?? project;
+  const job = useProjectJob(project.id);
+  const error = job?.state === 'failed' ? job.failure : undefined;
 
-  if (status === 'queued' || status === 'uploading' || status === 'transcribing') {
+  if (job && isActive(job)) {
     return (
       <EmptyState
         icon="sparkles"
@@ -114,7 +117,7 @@ export function NoCaptions({ review, onImport }: SourcesProps) {
       <AppText role="heading" aria-level={2} variant="heading">
         {t('transcript.noCaptions')}
       </AppText>
-      {error && <Notice tone="warning" text={messageFor(error, errorParams)} />}
+      {error && <Notice tone="warning" text={messageFor(error.code, error.params)} />}
       {error && (
         <LanguageModePicker label={t('home.new.language')} value={languageMode} onChange={setLanguage.run} />
       )}

@@ -18,10 +18,10 @@ async function setUp({ isPro = false, captions = FREE } = {}) {
   for (const id of ['a', 'b']) {
     const [createdAt, videoPath] = [new Date().toISOString(), `projects/${id}/video.mp4`];
     const video = { durationMs: 4000, width: 1080, height: 1920, frameRate: 30, hasAudio: true };
-    const fields = { languageMode: 'si', status: 'ready', revision: 0, createdAt, updatedAt: createdAt };
+    const fields = { languageMode: 'si', captioned: false, revision: 0, createdAt, updatedAt: createdAt };
     await projects.records.put({ id, name: `Clip: ${id}`, videoPath, video, ...fields });
     await workspace.files.write(videoPath, id);
-    await projects.saveCaptions(id, captions);
+    await projects.saveCaptions(id, captions, 0);
   }
 
   /** The burns that have reached the engine, which each test ends by hand. */
@@ -127,7 +127,7 @@ test('too little space is refused before any work, with both amounts', async () 
 test('the same export replaces its twin, while other sizes and older captions are kept', async () => {
   const app = await setUp();
   for (const preset of ['source', 'source', 'whatsapp']) await app.burn('a', preset);
-  await app.projects.saveCaptions('a', FREE);
+  await app.projects.changeCaptions('a', () => FREE);
   await app.burn('a');
   expect(app.records().map(({ revision, video }) => `${revision} ${video.preset}`)).toEqual([
     '1 source',

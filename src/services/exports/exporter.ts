@@ -60,19 +60,8 @@ export function createExporter(workspace: Workspace, tools: ExportTools) {
     }
   }
 
-  /** The lock keeps a save from landing between the project's revision and its captions. */
-  const readSaved = (projectId: string) =>
-    workspace.withLock(`project:${projectId}`, async () => {
-      await projects.records.ready;
-      const project = projects.records.get().items.get(projectId);
-      if (!project) throw new AppError('common.errors.projectMissing');
-      const captions = await projects.readCaptions(projectId);
-      if (!captions) throw new AppError('exports.errors.noCaptions');
-      return { project, captions };
-    });
-
   async function burn(projectId: string, preset: PresetId, watch: Watch): Promise<ExportRecord> {
-    const { project, captions } = await readSaved(projectId);
+    const { project, captions } = await projects.read(projectId);
     await checkAllowed(captions, 'mp4');
     await checkRoom(project, preset);
     const source = await projects.openVideo(project);

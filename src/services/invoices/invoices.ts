@@ -3,7 +3,8 @@ import { dayOf } from '@/utils/days';
 import { AppError } from '@/utils/errors';
 import { createCollection } from '../storage/collection';
 import { guardedDocuments, readDocument, readIfWhole } from '../storage/documents';
-import { createEditSessions, type EditSession, type Recovery } from '../storage/editSession';
+import { type Recovery, STALE } from '../storage/documentSource';
+import { createEditSessions, type EditSession } from '../storage/editSession';
 import { createSingleRecord } from '../storage/singleRecord';
 import { perWorkspace } from '../workspace/workspace';
 import { checkDraft } from './check';
@@ -79,10 +80,11 @@ export const invoicesOf = perWorkspace((workspace) => {
     return record.revision;
   }
 
-  const save = (id: string, draft: Draft) =>
+  const save = (id: string, draft: Draft, basedOn: number | undefined) =>
     locked(async () => {
-      const summary = summaries.get().items.get(id);
+      const summary = await summaries.read(id);
       if (!summary) return undefined;
+      if (summary.revision !== basedOn) return STALE;
       const before = await readIfWhole(files, pathOf(id), DRAFT);
       if (before?.sender !== draft.sender || before.senderDetails !== draft.senderDetails) {
         await lastSender.update(() => draft);

@@ -1,36 +1,108 @@
-import { type Captions, captionsSchema } from '@/captions/model';
+import type { Captions } from '@/captions/model';
+import { DEFAULT_LOOK } from '@/captions/styles/presets';
 import type { LocalFile } from '@/types/files';
-import { type Project, projectSchema } from '@/types/project';
+import type { Project, ProjectDetails, ProjectSource } from '@/types/project';
 import { AppError } from '@/utils/errors';
-import { createCollection } from '../storage/collection';
+import { type Collection, createCollection } from '../storage/collection';
 import { guardedDocuments, readDocument } from '../storage/documents';
+import { type Replacement, type SaveResult, STALE } from '../storage/documentSource';
+import { isDamage } from '../storage/format';
 import { createListEncoder } from '../storage/listEncoder';
 import { perWorkspace } from '../workspace/workspace';
+import { earlierCaptions } from './earlierCaptions';
+import { CAPTIONS_FORMAT, PROJECT_FORMAT } from './formats';
+import { captionsPath, isSourceName, projectFolder, sourceLinkPath, thumbnailPath } from './paths';
+import { projectFiles } from './projectFiles';
+import { sharedSources } from './sources';
 
-const CAPTIONS_FORMAT = { schema: captionsSchema };
+export const NO_CAPTIONS: Captions = { segments: [], look: DEFAULT_LOOK, wordsPerCaption: null };
 
-/** Everything a project holds lies in this folder, and goes with it. */
-export const projectFolder = (projectId: string): string => `projects/${projectId}`;
-export const thumbnailPath = (projectId: string): string => `${projectFolder(projectId)}/thumbnail.jpg`;
-const captionsPath = (projectId: string) => `${projectFolder(projectId)}/captions.json`;
+/** A project to add. It is dated now, unless it comes with its own dates. */
+export type NewProject = ProjectDetails & ProjectSource & Partial<Pick<Project, 'createdAt' | 'updatedAt'>>;
 
+/** The one owner of projects: nothing else takes a project's lock, or writes its record or its document. */
 export const projectsOf = perWorkspace((workspace) => {
-  const { files, withLock } = workspace;
-  const records = createCollection(workspace, 'projects', { schema: projectSchema });
+  const { files } = workspace;
+  const records = createCollection(workspace, 'projects', PROJECT_FORMAT);
   const documents = guardedDocuments(files, CAPTIONS_FORMAT, createListEncoder(CAPTIONS_FORMAT, 'segments'));
+  const sources = sharedSources(workspace, records);
+  const locked = <T>(id: string, work: () => Promise<T>) => workspace.withLock(`project:${id}`, work);
+  const filesOf = (id: string, folder: string) =>
+    projectFiles(files, `${projectFolder(id)}/${folder}`, () => records.isStored(id));
+  const earlier = (id: string) => earlierCaptions(filesOf(id, 'earlier'));
+  const pathsIn = async (id: string, chosen: (name: string) => boolean = () => true) =>
+    (await files.list(projectFolder(id))).filter(chosen).map((name) => `${projectFolder(id)}/${name}`);
 
-  const change = (id: string, fields: (project: Project) => Partial<Project>) =>
-    records.update(id, (project) => ({
-      ...project,
-      ...fields(project),
-      updatedAt: new Date().toISOString(),
-    }));
+  async function stored(id: string): Promise<Project> {
+    const project = await records.read(id);
+    if (!project) throw new AppError('common.errors.projectMissing');
+    return project;
+  }
+
+  const change = (id: string, fields: Partial<Project>) =>
+    records.update(id, (project) => ({ ...project, ...fields, updatedAt: new Date().toISOString() }));
+
+  async function readCaptions(id: string): Promise<Captions> {
+    // The record is looked at first, since it is written last.
+    const wasSaved = Boolean(records.get().items.get(id)?.revision);
+    const captions = await readDocument(files, captionsPath(id), CAPTIONS_FORMAT);
+    if (!captions && wasSaved) throw new AppError('common.errors.damagedRecord');
+    return captions ?? NO_CAPTIONS;
+  }
+
+  const readOrRecover = (id: string) =>
+    readCaptions(id).catch(async (error: unknown) => {
+      if (!isDamage(error)) throw error;
+      return (await documents.recover(captionsPath(id))) ?? NO_CAPTIONS;
+    });
+
+  async function write({ id, revision }: Project, captions: Captions, source?: ProjectSource) {
+    await documents.write(captionsPath(id), captions);
+    return (await change(id, {
+      ...source,
+      revision: revision + 1,
+      captioned: captions.segments.length > 0,
+    }))!;
+  }
+
+  async function freeFolder(id: string) {
+    if (await sources.free(await pathsIn(id))) await files.remove(projectFolder(id));
+  }
+
+  /** Files come before the record, so a kill leaves either a whole project or a folder that `sweep` frees. */
+  async function put(id: string, fields: NewProject, captions: Captions): Promise<Project> {
+    const now = new Date().toISOString();
+    const captioned = captions.segments.length > 0;
+    const project = { createdAt: now, updatedAt: now, ...fields, id, captioned, revision: 1 };
+    if (!fields.videoPath.startsWith(`${projectFolder(id)}/`))
+      await files.write(sourceLinkPath(id), fields.videoPath);
+    await documents.write(captionsPath(id), captions);
+    await records.put(project);
+    return project;
+  }
+
+  const adding = (id: string, work: () => Promise<Project>) =>
+    locked(id, () =>
+      work().catch(async (error: unknown) => {
+        if (!(await records.isStored(id))) await freeFolder(id);
+        throw error;
+      }),
+    );
 
   return {
-    records,
+    records: records as Omit<Collection<Project>, 'put' | 'update' | 'remove'>,
+    /** A folder of the project's own, for what belongs to it but is not its document. It goes with the project. */
+    filesOf,
+    /** The captions that were there before each wholesale replacement. */
+    earlier,
+    readCaptions,
 
-    /** Gives undefined when the project has been deleted. */
-    update: (id: string, fields: Partial<Project>) => change(id, () => fields),
+    /** The record and the document, as they were stored together. */
+    read: (id: string) =>
+      locked(id, async () => ({ project: await stored(id), captions: await readOrRecover(id) })),
+
+    /** The spare copy of captions that are damaged or lost, or null. */
+    recoverCaptions: (id: string) => documents.recover(captionsPath(id)),
 
     async openVideo(project: Pick<Project, 'videoPath'>): Promise<LocalFile> {
       const file = await files.open(project.videoPath);
@@ -38,25 +110,87 @@ export const projectsOf = perWorkspace((workspace) => {
       return file;
     },
 
-    /** Null until the project has captions. */
-    readCaptions: (id: string) => readDocument(files, captionsPath(id), CAPTIONS_FORMAT),
+    openThumbnail: (id: string) => files.open(thumbnailPath(id)),
 
-    /** The spare copy of captions that are damaged or lost, or null. */
-    recoverCaptions: (id: string) => documents.recover(captionsPath(id)),
+    /** Adds a project, once `storeFiles` has put its source and thumbnail in place. A failure leaves nothing. */
+    add: (id: string, fields: NewProject, captions: Captions, storeFiles?: () => Promise<void>) =>
+      adding(id, async () => {
+        await storeFiles?.();
+        return put(id, fields, captions);
+      }),
 
-    /** Stores the captions and makes the project ready. Gives undefined when it has been deleted. */
-    saveCaptions: (id: string, captions: Captions) =>
-      withLock(`project:${id}`, async () => {
-        await records.ready;
-        if (!records.get().items.has(id)) return undefined;
-        await documents.write(captionsPath(id), captions);
-        return change(id, ({ revision }) => ({ revision: revision + 1, status: 'ready', error: undefined }));
+    /** Adds a project that shares another's source, as a clip or a duplicate does. Other details are inherited. */
+    addFrom(originId: string, details: Partial<ProjectDetails>, captions: Captions): Promise<Project> {
+      const id = workspace.newId();
+      return adding(id, () =>
+        sources.holding(async () => {
+          const now = new Date().toISOString();
+          const fields = { ...(await stored(originId)), ...details, createdAt: now, updatedAt: now };
+          const thumbnail = await files.readBytes(thumbnailPath(originId));
+          if (thumbnail) await files.write(thumbnailPath(id), thumbnail);
+          return put(id, fields, captions);
+        }),
+      );
+    },
+
+    /** Gives undefined when the project has been deleted. */
+    update: (id: string, details: Partial<ProjectDetails>) => change(id, details),
+
+    /** Compare-and-save, for edit sessions: it writes only over the revision that the captions were made from. */
+    saveCaptions: (id: string, captions: Captions, basedOn: number | undefined): Promise<SaveResult> =>
+      locked(id, async () => {
+        const project = await records.read(id);
+        if (!project) return undefined;
+        return project.revision === basedOn ? (await write(project, captions)).revision : STALE;
+      }),
+
+    /** Changes the stored document, from outside a session. Open sessions join the change with their own. */
+    changeCaptions: (id: string, how: (captions: Captions) => Captions, replaces?: Replacement) =>
+      locked(id, async (): Promise<Project> => {
+        const [project, before] = [await stored(id), await readOrRecover(id)];
+        const captions = how(before);
+        if (replaces && captions !== before) await earlier(id).keep(before, replaces);
+        return write(project, captions);
+      }),
+
+    /** Gives a project another source, once `storeFiles` has put it in place, and the document that fits it. */
+    changeSource: (
+      id: string,
+      source: ProjectSource,
+      fit: (captions: Captions) => Captions,
+      storeFiles: () => Promise<void>,
+    ) =>
+      locked(id, async (): Promise<Project> => {
+        const [project, before] = [await stored(id), await readOrRecover(id)];
+        const captions = fit(before);
+        try {
+          await storeFiles();
+          if (captions !== before) await earlier(id).keep(before, 'replaceVideo');
+          const changed = await write(project, captions, source).catch(async (error: unknown) => {
+            await documents.write(captionsPath(id), before);
+            throw error;
+          });
+          await files.remove(sourceLinkPath(id));
+          return changed;
+        } finally {
+          await sources.free([project.videoPath, source.videoPath]);
+        }
       }),
 
     remove: (id: string) =>
-      withLock(`project:${id}`, async () => {
+      locked(id, async () => {
+        const videoPath = records.get().items.get(id)?.videoPath;
         await records.remove(id);
-        await files.remove(projectFolder(id));
+        await freeFolder(id);
+        if (videoPath) await sources.free([videoPath]);
+      }),
+
+    /** Frees what a kill left in one folder: a project that was half made or half deleted, or an unused source. */
+    sweep: (id: string) =>
+      locked(id, async () => {
+        if (!(await records.isStored(id))) return freeFolder(id);
+        const own = records.get().items.get(id)?.videoPath;
+        await sources.free((await pathsIn(id, isSourceName)).filter((path) => path !== own));
       }),
   };
 });

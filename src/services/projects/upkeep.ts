@@ -1,19 +1,16 @@
 import type { VideoInfo } from '@/types/video';
+import { isDamage } from '../storage/format';
 import { media } from '../media/engine';
 import type { Workspace } from '../workspace/workspace';
-import { IMPORT_LOCK, newProject } from './importVideo';
-import { projectFolder, projectsOf } from './projects';
+import { isSourceName, projectFolder, PROJECTS_FOLDER, sourceLinkPath } from './paths';
+import { NO_CAPTIONS, projectsOf } from './projects';
 
-/** Frees what a kill left behind: folders of projects that were never finished, or only half deleted. */
-export const sweepProjects = (workspace: Workspace): Promise<void> =>
-  workspace.withLock(IMPORT_LOCK, async () => {
-    const { records } = projectsOf(workspace);
-    await records.ready;
-    for (const id of await workspace.files.list('projects')) {
-      if (!records.get().items.has(id) && !(await records.isStored(id)))
-        await workspace.files.remove(projectFolder(id));
-    }
-  });
+/** Frees what a kill left behind. */
+export async function sweepProjects(workspace: Workspace): Promise<void> {
+  const projects = projectsOf(workspace);
+  await projects.records.ready;
+  for (const id of await workspace.files.list(PROJECTS_FOLDER)) await projects.sweep(id);
+}
 
 /** Stands in for the shape of a video that is gone or unreadable, until the user picks it again. */
 const UNKNOWN_VIDEO: VideoInfo = { durationMs: 1, width: 1, height: 1, frameRate: 1, hasAudio: false };
@@ -23,13 +20,20 @@ export async function recoverProject(workspace: Workspace, id: string, name: str
   const projects = projectsOf(workspace);
   const names = await workspace.files.list(projectFolder(id));
   if (names.length === 0) return projects.remove(id);
+  const link = await workspace.files.readText(sourceLinkPath(id));
+  const own = names.filter(isSourceName).map((each) => `${projectFolder(id)}/${each}`);
   let found = { videoPath: `${projectFolder(id)}/lost-video`, video: UNKNOWN_VIDEO };
-  for (const videoName of names.filter((each) => each.startsWith('video.'))) {
-    const videoPath = `${projectFolder(id)}/${videoName}`;
-    const video = await media.probe(await projects.openVideo({ videoPath })).catch(() => undefined);
+  // A replacement's name holds its time, so the longest and latest is the one in use.
+  for (const videoPath of link ? [link] : own.sort((a, b) => a.length - b.length || a.localeCompare(b))) {
+    const video = await projects
+      .openVideo({ videoPath })
+      .then(media.probe)
+      .catch(() => undefined);
     if (video) found = { videoPath, video };
   }
-  // The count of saves went with the record, and a repeated one would pass an old export off as current.
-  const revision = names.some((each) => each.startsWith('captions.')) ? Date.now() : 0;
-  await projects.records.put({ ...newProject({ id, name, languageMode: 'mixed', ...found }), revision });
+  const captions = await projects.readCaptions(id).catch(async (error: unknown) => {
+    if (!isDamage(error)) throw error;
+    return (await projects.recoverCaptions(id)) ?? NO_CAPTIONS;
+  });
+  await projects.add(id, { name, languageMode: 'mixed', ...found }, captions);
 }

@@ -1,29 +1,29 @@
 import type { VideoInfo } from '@/types/video';
-import { AppError } from '@/utils/errors';
 import { logFailure } from '@/utils/log';
 import { createStore, type Store } from '@/utils/store';
 import { projectsOf } from '../projects/projects';
 import { aiKeyOf } from '../settings/aiKey';
 import { settingsOf } from '../settings/settings';
 import { projectCheckpoints } from '../transcription/checkpoints';
-import { changeJob, JOBS_LOCK, showOnProject } from './changeJob';
+import { changeJob, JOBS_LOCK } from './changeJob';
 import type { QueueContext } from './context';
 import { inQueueOrder, isActive, type Job, jobRecordsOf, pauseOf } from './jobs';
 import { checkPlan, PlanRefusal } from './limits';
 import { createScheduler } from './scheduler';
+import { mayReplace, wordingOf } from './wording';
 
 /** The transcription queue of one account. A project has at most one job. */
 export function createQueue(context: QueueContext) {
   const { workspace, plan, clock } = context;
   const records = jobRecordsOf(workspace);
-  const projects = projectsOf(workspace).records;
+  const projects = projectsOf(workspace);
   const aiKey = aiKeyOf(workspace);
   const jobs = createStore<readonly Job[]>(inQueueOrder(records.get().items.values()));
   records.subscribe(() => jobs.set(inQueueOrder(records.get().items.values())));
   const scheduler = createScheduler(context, jobs);
   const ready = Promise.all([
     records.ready,
-    projects.ready,
+    projects.records.ready,
     plan.ready,
     settingsOf(workspace).ready,
     aiKey.ready,
@@ -43,8 +43,7 @@ export function createQueue(context: QueueContext) {
   /** Adds a project's job at the end. Saved chunks of a job that failed or was cancelled are used again. */
   const enqueue = (projectId: string): Promise<void> =>
     locked(async () => {
-      const project = projects.get().items.get(projectId);
-      if (!project) throw new AppError('common.errors.projectMissing');
+      const { project, captions } = await projects.read(projectId);
       const earlier = jobs.get().find((job) => job.projectId === projectId);
       if (earlier && isActive(earlier)) return;
       check([project.video]);
@@ -60,10 +59,9 @@ export function createQueue(context: QueueContext) {
         position: Math.max(0, ...jobs.get().map(({ position }) => position)) + 1,
         attempts: 0,
         progress: 0,
-        revision: project.revision,
+        replaces: wordingOf(captions),
       };
       await records.put(job);
-      await showOnProject(workspace, job);
     });
 
   /** Queues a failed or cancelled job again, or ends a job's wait for its next try. */
@@ -81,27 +79,14 @@ export function createQueue(context: QueueContext) {
     for (const job of [...jobs.get()].sort((a, b) => a.position - b.position)) {
       const wasRejected = job.state === 'failed' && job.failure.keyInvalid;
       // Captions made since then are the user's work: only Retry may replace them.
-      const isUntouched = projects.get().items.get(job.projectId)?.revision === job.revision;
-      if (!pauseOf(job) && !(wasRejected && isUntouched)) continue;
+      const isUntouched = wasRejected && mayReplace(job, await projects.readCaptions(job.projectId));
+      if (!pauseOf(job) && !isUntouched) continue;
       await retry(job.id).catch((error) => error instanceof PlanRefusal || logFailure('resume a job', error));
     }
   }
 
-  /** A project whose job was damaged or lost would say that it is queued for ever. Its saved chunks stay. */
-  const releaseStranded = () =>
-    locked(async () => {
-      for (const id of records.get().damaged) await records.remove(id);
-      const queued = new Set(jobs.get().map(({ projectId }) => projectId));
-      for (const { id, status, revision } of projects.get().items.values()) {
-        if (queued.has(id) || status === 'ready' || status === 'failed') continue;
-        const failed = { status: 'failed', error: 'queue.errors.jobLost' } as const;
-        await projectsOf(workspace).update(id, revision === 0 ? failed : { status: 'ready' });
-      }
-    });
-
   const start = (): Promise<void> =>
-    (started ??= ready.then(async () => {
-      await releaseStranded().catch((error) => logFailure('release projects', error));
+    (started ??= ready.then(() => {
       aiKey.subscribe(() => void resumeWithNewKey());
       scheduler.start();
     }));
@@ -111,6 +96,12 @@ export function createQueue(context: QueueContext) {
     jobs: jobs as Store<readonly Job[]>,
     /** Why no job can run, or null. */
     hold: scheduler.hold,
+    /** How many jobs' records cannot be read. Their projects keep the chunks that were finished. */
+    lost: { get: () => records.get().damaged.length, subscribe: records.subscribe },
+    dismissLost: () =>
+      locked(async () => {
+        for (const id of records.get().damaged) await records.remove(id);
+      }),
     ready,
     start,
     enqueue,

@@ -18,8 +18,8 @@ const base = z.object({
   /** Failed tries since Google last answered. */
   attempts: z.int(),
   progress: z.number().min(0).max(1),
-  /** The revision of the project's captions that the job may replace. */
-  revision: z.int(),
+  /** The wording of the captions that the job may replace, or null for any. */
+  replaces: z.int().nullable(),
   /** Set just before the job saves captions: after a kill, newer ones are then its own, not the user's. */
   saving: z.boolean().optional(),
 });
@@ -58,8 +58,14 @@ export type JobIn<State extends Job['state']> = Extract<Job, { state: State }>;
 export type ActiveJob = JobIn<'waiting' | 'running'>;
 export type Pause = NonNullable<JobIn<'waiting'>['pause']>;
 
+/** Version 1 named a revision, which says nothing of the wording. Revision 0 had no captions. */
+const fromVersion1 = (job: unknown) => ({
+  ...(job as object),
+  replaces: (job as { revision: number }).revision === 0 ? 0 : null,
+});
+
 export const jobRecordsOf = perWorkspace((workspace) =>
-  createCollection(workspace, 'jobs', { schema: jobSchema }),
+  createCollection(workspace, 'jobs', { schema: jobSchema, migrations: [fromVersion1] }),
 );
 
 export const isActive = (job: Job): job is ActiveJob => job.state === 'waiting' || job.state === 'running';

@@ -3,6 +3,7 @@ import { describeError, messageFor } from '@/i18n/i18n';
 import { makeSpeech } from '../../../tests/support/speech';
 import { withStandIn } from '../../../tests/support/standIn';
 import { textsOf } from '../transcription/testing/recordings';
+import { captionSessionsOf } from '../projects/captionSession';
 import { PlanRefusal } from './limits';
 import { describeResult, onResult } from './results';
 import { stayAwake } from './stayAwake';
@@ -30,16 +31,14 @@ describe('running jobs', () => {
   test('a job goes through its stages, saves captions, counts once and is announced once', async () => {
     const app = await setUp();
     const id = await app.addProject('a', speech);
-    const [statuses, shares, results] = [['ready'], [], []];
-    app.projects.records.subscribe(
-      () => statuses.at(-1) === app.project(id).status || statuses.push(app.project(id).status),
-    );
+    const [statuses, shares, results] = [['empty'], [], []];
+    app.queue.jobs.subscribe(() => statuses.at(-1) === app.status(id) || statuses.push(app.status(id)));
     app.queue.jobs.subscribe(() => shares.push(app.job(id)?.progress ?? 0));
     onResult(app.queue.jobs, (job) => results.push(job.state));
     await Promise.all([app.queue.enqueue(id), app.queue.enqueue(id)]);
     await app.queue.drain();
 
-    expect(statuses).toEqual(['ready', 'queued', 'uploading', 'transcribing', 'ready']);
+    expect(statuses).toEqual(['empty', 'queued', 'uploading', 'transcribing', 'ready']);
     expect(shares).toEqual([...shares].sort((a, b) => a - b));
     expect(app.queue.jobs.get()).toMatchObject([{ state: 'done', progress: 1 }]);
     expect(await app.captionWords(id)).toEqual(textsOf(speech.words));
@@ -76,7 +75,7 @@ describe('running jobs', () => {
     await app.queue.cancel(app.job(id).id);
     await app.queue.drain();
     expect((await app.google.generations())[0].abandoned).toBe(true);
-    expect([app.job(id).state, await app.captionWords(id), app.used()]).toEqual(['cancelled', undefined, 1]);
+    expect([app.job(id).state, await app.captionWords(id), app.used()]).toEqual(['cancelled', [], 1]);
 
     await app.queue.retry(app.job(id).id);
     await app.queue.drain();
@@ -89,11 +88,7 @@ describe('running jobs', () => {
     await until(app.queue.jobs, ([job]) => job.stage === 'aligning');
     await app.queue.cancel(app.job(id).id);
     await app.queue.drain();
-    expect([app.job(id).state, await app.captionWords(id), app.announced]).toEqual([
-      'cancelled',
-      undefined,
-      [],
-    ]);
+    expect([app.job(id).state, await app.captionWords(id), app.announced]).toEqual(['cancelled', [], []]);
   });
 
   test('deleting a project stops its job and leaves nothing behind', async () => {
@@ -111,16 +106,33 @@ describe('running jobs', () => {
     await app.google.received(1);
     const typed = createCaptions([{ text: 'mine', startMs: 0, endMs: 900 }], { durationMs: 4000 });
     const look = { ...typed.look, position: { x: 0.5, y: 0.1 } };
-    await app.projects.saveCaptions(id, { ...typed, look });
+    await app.projects.changeCaptions(id, () => ({ ...typed, look }));
     await app.google.release();
     await app.queue.drain();
     expect(app.job(id).failure.code).toBe('queue.errors.editedMeanwhile');
-    expect([await app.captionWords(id), app.project(id).status]).toEqual([['mine'], 'ready']);
+    expect([await app.captionWords(id), app.status(id)]).toEqual([['mine'], 'ready']);
 
     await app.queue.retry(app.job(id).id);
     await app.queue.drain();
     expect([await app.captionWords(id), await app.sent()]).toEqual([textsOf(speech.words), 1]);
     expect((await app.projects.readCaptions(id)).look).toEqual(look);
+    const earlier = app.projects.earlier(id);
+    expect((await earlier.read((await earlier.list())[0])).segments).toEqual(typed.segments);
+  });
+
+  test('captions arrive in a style that was chosen while the job ran, under the new name', async () => {
+    const app = await setUp([{ fault: 'hold', times: 1 }]);
+    const id = await app.add('a', speech);
+    await app.google.received(1);
+    const session = await captionSessionsOf(app.workspace).open(id);
+    const look = { ...session.get().captions.look, position: { x: 0.5, y: 0.1 } };
+    session.edit((captions) => ({ ...captions, look }));
+    await app.projects.update(id, { name: 'renamed' });
+    await app.google.release();
+    await app.queue.drain();
+    expect([app.status(id), app.announced]).toEqual(['ready', ['renamed done']]);
+    expect(session.get()).toMatchObject({ canUndo: false, captions: { look } });
+    expect(await app.captionWords(id)).toEqual(textsOf(speech.words));
   });
 
   test('the result says when a lighter model was used', async () => {
@@ -149,11 +161,7 @@ describe('setbacks', () => {
       expect(await app.sent()).toBeGreaterThan(before);
     }
     expect(app.job(id)).toMatchObject({ state: 'failed', attempts: 3, failure: { code } });
-    expect([app.project(id), app.used(), app.announced]).toMatchObject([
-      { status: 'failed', error: code },
-      0,
-      ['a failed'],
-    ]);
+    expect([app.status(id), app.used(), app.announced]).toEqual(['failed', 0, ['a failed']]);
   });
 
   test('a per-minute 429 pauses the whole queue for 60 s, spends no attempt, and ends by itself', async () => {

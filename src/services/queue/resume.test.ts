@@ -41,7 +41,7 @@ test('killed after any write, a job resumes with nothing lost, sent twice or cou
     disk.secrets.set('ai-key', google.key);
     const next = await openApp(google, { disk });
     await next.queue.drain();
-    expect([next.job(id).state, next.project(id).status, next.used()]).toEqual(['done', 'ready', 1]);
+    expect([next.job(id).state, next.status(id), next.used()]).toEqual(['done', 'ready', 1]);
     expect(await next.captionWords(id)).toEqual(textsOf(twoChunks.words));
     resent.push((await google.generations()).length);
     expect(resent.at(-1)).toBe(isSaved ? 0 : 2 - saved);
@@ -49,7 +49,7 @@ test('killed after any write, a job resumes with nothing lost, sent twice or cou
   expect(new Set(resent)).toEqual(new Set([2, 1, 0]));
 });
 
-test('a project whose job is damaged says so, and can be queued again', async () => {
+test('a damaged job is counted as lost, and its project can be queued again', async () => {
   const google = newKey();
   const app = await openApp(google);
   app.online.set(false);
@@ -60,7 +60,7 @@ test('a project whose job is damaged says so, and can be queued again', async ()
 
   const next = await openApp(google, { disk });
   await next.queue.drain();
-  expect(next.project(damaged)).toMatchObject({ status: 'failed', error: 'queue.errors.jobLost' });
+  expect([next.status(damaged), next.queue.lost.get()]).toEqual(['empty', 1]);
   expect(next.job(whole).state).toBe('done');
   await next.queue.enqueue(damaged);
   await next.queue.drain();

@@ -1,7 +1,8 @@
-import { createCaptions } from '@/captions/create';
-import type { Project } from '@/types/project';
+import { buildSegments } from '@/captions/lines';
+import type { Captions } from '@/captions/model';
 import { AppError, throwIfCancelled } from '@/utils/errors';
 import { logFailure } from '@/utils/log';
+import { captionSessionsOf } from '../projects/captionSession';
 import { projectsOf } from '../projects/projects';
 import { projectCheckpoints } from '../transcription/checkpoints';
 import { transcribeProject } from '../transcription/project';
@@ -11,6 +12,7 @@ import { changeJob } from './changeJob';
 import type { QueueContext } from './context';
 import { type ActiveJob, isActive, type Job, type JobIn, jobRecordsOf } from './jobs';
 import { afterSetback } from './setback';
+import { mayReplace } from './wording';
 
 /** Progress is stored, for other tabs and restarts, in steps of at least this much. */
 const PROGRESS_STEP = 0.03;
@@ -43,24 +45,24 @@ export async function runJob(context: QueueContext, { id, projectId }: ActiveJob
       note((noted = { stage, progress }));
   }
 
-  async function saveCaptions({ words }: Transcript, { video: { durationMs } }: Project) {
-    const earlier = await projects.readCaptions(projectId).catch(() => null);
-    const captions = createCaptions(words, { durationMs, look: earlier?.look });
-    await projects.saveCaptions(projectId, {
-      ...captions,
-      wordsPerCaption: earlier?.wordsPerCaption ?? null,
-    });
-  }
+  /** Only the captions are replaced: a look, cuts or titles that were chosen meanwhile stay. */
+  const withTranscript = (job: Job, captions: Captions, { words, gaps }: Transcript): Captions => {
+    if (mayReplace(job, captions))
+      return { ...captions, segments: buildSegments(words, project.video), gaps };
+    if (job.saving) return captions;
+    throw new AppError('queue.errors.editedMeanwhile');
+  };
 
   const finish = (transcript: Transcript) =>
     change(async (job) => {
-      await projects.records.reload();
-      if (projects.records.get().items.get(projectId)?.revision === job.revision) {
-        await records.put({ ...job, stage: 'saving', saving: true });
-        await saveCaptions(transcript, project);
-      } else if (!job.saving) {
-        throw new AppError('queue.errors.editedMeanwhile');
-      }
+      await captionSessionsOf(workspace).flush();
+      await records.put({ ...job, stage: 'saving', saving: true });
+      await projects
+        .changeCaptions(projectId, (captions) => withTranscript(job, captions, transcript), 'transcribe')
+        .catch(async (error: unknown) => {
+          await records.put(job);
+          throw error;
+        });
       await plan.recordUsage('transcribe', project.video.durationMs / 1000, id);
       const { lighter, gaps: missing } = transcript;
       return { ...job, state: 'done', progress: 1, endedMs: clock.now(), lighter, missing };
@@ -93,5 +95,7 @@ export async function runJob(context: QueueContext, { id, projectId }: ActiveJob
   }
 
   if (ended?.state === 'done') await checkpoints.clear();
-  if (ended?.state === 'done' || ended?.state === 'failed') await context.announce(ended, project);
+  // The project may have been renamed meanwhile.
+  if (ended?.state === 'done' || ended?.state === 'failed')
+    await context.announce(ended, projects.records.get().items.get(projectId) ?? project);
 }

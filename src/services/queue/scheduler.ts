@@ -41,9 +41,9 @@ export function createScheduler(context: QueueContext, jobs: Store<readonly Job[
     const isGone = ({ projectId }: Job) => !projects.get().items.has(projectId);
     for (const job of jobs.get().filter(isGone)) {
       // Another tab may have made the project a moment ago, so storage has the last word.
-      workspace.records
-        .get(`projects/${job.projectId}`)
-        .then((stored) => (stored === null ? records.remove(job.id) : undefined))
+      projects
+        .isStored(job.projectId)
+        .then((exists) => (exists ? undefined : records.remove(job.id)))
         .catch((error) => logFailure('drop a job', error));
     }
   }

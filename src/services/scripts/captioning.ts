@@ -1,5 +1,5 @@
 import { timeText } from '@/captions/alignment';
-import { createCaptions } from '@/captions/create';
+import { buildSegments } from '@/captions/lines';
 import type { Span } from '@/captions/model';
 import type { PickedFile } from '@/types/files';
 import type { Project } from '@/types/project';
@@ -39,8 +39,9 @@ export async function captionFromScript(
     const readAudio = readAudioOf(workspace, project, watch.signal);
     const { words, straying, strays } = await timeText(readAudio, video.durationMs, text, watch);
     throwIfCancelled(watch.signal);
-    const saved = await projects.saveCaptions(project.id, createCaptions(words, video));
-    return { project: saved ?? project, straying, strays };
+    const segments = buildSegments(words, video);
+    const saved = await projects.changeCaptions(project.id, (blank) => ({ ...blank, segments }));
+    return { project: saved, straying, strays };
   } catch (error) {
     await projects.remove(project.id);
     throw error;

@@ -98,10 +98,13 @@ test('another tab’s edit arrives, and one that is overwritten becomes a versio
   await other.flush();
   await until(session, ({ draft }) => draft.beats[0].spoken === 'theirs');
 
-  await library.save(id, say('stale')(draftWith()), 1);
+  other.edit(say('theirs again'));
+  session.edit(say('mine'));
+  await Promise.all([other.flush(), session.flush()]);
+  expect((await library.readDraft(id)).beats[0].spoken).toBe('mine');
   expect((await library.readVersions(id)).at(-1)).toMatchObject({
     reason: 'otherTab',
-    draft: say('theirs')(draftWith()),
+    draft: say('theirs again')(draftWith()),
   });
 });
 

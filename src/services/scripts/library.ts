@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { AppError } from '@/utils/errors';
 import { createCollection } from '../storage/collection';
 import { guardedDocuments, readDocument, readIfWhole, writeDocument } from '../storage/documents';
-import type { Recovery } from '../storage/editSession';
+import { type Recovery, STALE } from '../storage/documentSource';
 import { perWorkspace } from '../workspace/workspace';
 import { draftSyllables, spokenText } from './draft';
 import { emptyDraft } from './edits';
@@ -86,8 +86,7 @@ export const libraryOf = perWorkspace((workspace) => {
   /** Runs `work` on a script that still exists, with its current revision. Else it gives undefined. */
   const withScript = <T>(id: string, work: (revision: number) => Promise<T>) =>
     workspace.withLock(`script:${id}`, async () => {
-      await summaries.ready;
-      const summary = summaries.get().items.get(id);
+      const summary = await summaries.read(id);
       return summary && work(summary.revision);
     });
 
@@ -112,13 +111,11 @@ export const libraryOf = perWorkspace((workspace) => {
       return id;
     },
 
-    /** Gives the new revision. Text that another tab has saved since `basedOn` is kept as a version. */
+    /** Writes only over the revision that the text was made from. */
     save: (id: string, draft: Draft, basedOn: number | undefined) =>
-      withScript(id, async (revision) => {
-        const theirs = revision === basedOn ? null : await readIfWhole(files, path(id, 'draft'), DRAFT);
-        if (theirs) await appendVersions(id, [{ reason: 'otherTab', draft: theirs }]);
-        return writeDraft(id, draft, revision + 1);
-      }),
+      withScript(id, async (revision) =>
+        revision === basedOn ? writeDraft(id, draft, revision + 1) : STALE,
+      ),
 
     /** Lists again the scripts whose records are damaged. A record holds nothing that the text does not. */
     async relist(): Promise<void> {

@@ -20,6 +20,7 @@ export const scriptSessionsOf = perWorkspace((workspace) => {
       read: library.readDraft,
       recover: library.recoverDraft,
       save: library.save,
+      keep: (id, draft) => library.addVersion(id, { reason: 'otherTab', draft }),
     },
     workspace.closed,
   );

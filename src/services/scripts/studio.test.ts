@@ -68,11 +68,11 @@ describe('a new script', () => {
       videoPath: 'v',
       video,
       languageMode: 'si',
-      status: 'ready',
+      captioned: false,
       revision: 0,
     };
     await projectsOf(workspace).records.put({ ...project, createdAt: now, updatedAt: now });
-    await projectsOf(workspace).saveCaptions('p', createCaptions(words, video));
+    await projectsOf(workspace).saveCaptions('p', createCaptions(words, video), 0);
     await write({ language: 'spoken' });
 
     const [usual, slow] = (await google.generations()).map(({ prompt }) =>

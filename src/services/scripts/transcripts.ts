@@ -16,7 +16,7 @@ const WORDS_HEARD = 1500;
 /** The user's own captioned projects, newest first. */
 export const ownTranscripts = (projects: Iterable<Project>): Project[] =>
   [...projects]
-    .filter((project) => project.status === 'ready' && project.revision > 0 && !project.sample)
+    .filter((project) => project.captioned && !project.sample)
     .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
 
 /** A transcript as material for a script. One past the limit on text is refused, never cut unseen. */
@@ -25,7 +25,7 @@ export async function readSource(
   project: Project,
 ): Promise<NonNullable<Brief['source']>> {
   const captions = await projectsOf(workspace).readCaptions(project.id);
-  const text = captions?.segments.map(textOf).join(' ') ?? '';
+  const text = captions.segments.map(textOf).join(' ');
   const limit = INPUT_LIMITS.textCharacters;
   if (!text) throw new AppError('scripts.errors.emptyTranscript');
   if (text.length > limit) throw new AppError('scripts.errors.longTranscript', { n: text.length, limit });
@@ -39,7 +39,7 @@ export const paceOf = perWorkspace((workspace) => {
   let heard = new Map<string, PaceSample>();
 
   async function hear(project: Project): Promise<[key: string, sample: PaceSample]> {
-    const key = `${project.id}@${project.revision}`;
+    const key = `${project.id}@${project.updatedAt}`;
     const known = heard.get(key);
     if (known) return [key, known];
     const captions = await projects

@@ -17,6 +17,8 @@ export interface Collection<T> extends Store<CollectionState<T>> {
   /** Changes the stored record under a lock. Gives undefined, and writes nothing, when it is gone. */
   update(id: string, change: (item: T) => T): Promise<T | undefined>;
   remove(id: string): Promise<void>;
+  /** The record as it is stored now, which another tab may just have changed. */
+  read(id: string): Promise<T | undefined>;
   /** Whether storage holds the record now, readable or not. */
   isStored(id: string): Promise<boolean>;
   /** Reads every record again, for work that another tab may just have changed. */
@@ -72,6 +74,10 @@ export function createCollection<T extends { id: string }>(
     subscribe: state.subscribe,
     ready: reload(),
     reload,
+    async read(id) {
+      const text = await records.get(prefix + id);
+      return text === null ? undefined : decodeStored(format, text);
+    },
     isStored: async (id) => (await records.get(prefix + id)) !== null,
     put: (item) => locked(() => write(item)),
     update: (id, change) =>

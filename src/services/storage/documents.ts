@@ -2,26 +2,24 @@ import { logFailure } from '@/utils/log';
 import { decodeStored, encodeStored, type Format, isDamage } from './format';
 import type { FileStore } from './types';
 
+type Files = Pick<FileStore, 'readText' | 'write'>;
+
 /** Reads a versioned value that is too large for a record. Null when there is none. */
-export async function readDocument<T>(files: FileStore, path: string, format: Format<T>): Promise<T | null> {
+export async function readDocument<T>(files: Files, path: string, format: Format<T>): Promise<T | null> {
   const text = await files.readText(path);
   return text === null ? null : decodeStored(format, text);
 }
 
 /** As `readDocument`, for a value that can be done without: a damaged one reads as none. */
-export const readIfWhole = <T>(files: FileStore, path: string, format: Format<T>): Promise<T | null> =>
+export const readIfWhole = <T>(files: Files, path: string, format: Format<T>): Promise<T | null> =>
   readDocument(files, path, format).catch((error: unknown) => {
     if (!isDamage(error)) throw error;
     logFailure('read document', error);
     return null;
   });
 
-export const writeDocument = <T>(
-  files: FileStore,
-  path: string,
-  format: Format<T>,
-  value: T,
-): Promise<void> => files.write(path, encodeStored(format, value));
+export const writeDocument = <T>(files: Files, path: string, format: Format<T>, value: T): Promise<void> =>
+  files.write(path, encodeStored(format, value));
 
 /** Writing a longer document twice at every autosave would be felt. */
 const SHORT_LENGTH = 100_000;

@@ -2,7 +2,10 @@ import { type History, record, redo, startHistory, undo } from '@/captions/histo
 import { logFailure } from '@/utils/log';
 import { createMutex } from '@/utils/mutex';
 import { createStore, type Store } from '@/utils/store';
+import { createAutosave } from './autosave';
+import { type DocumentSource, type Recovery, type Replacement, STALE } from './documentSource';
 import { isDamage } from './format';
+import { merge } from './merge';
 
 export interface EditStatus {
   canUndo: boolean;
@@ -13,17 +16,18 @@ export interface EditStatus {
   recovered?: Recovery<unknown>['from'];
 }
 
-export interface Recovery<T> {
-  value: T;
-  from: 'copy' | 'nothing';
+export interface EditOptions {
+  /** Edits that follow each other with the same group make one undo step. */
+  group?: string;
+  /** The edit replaces the user's work wholesale, so what was there is stored, to be restored after a restart. */
+  replaces?: Replacement;
 }
 
 /** A stored document while screens edit it, with undo and autosave. The document is at `Key` in the state. */
 export interface EditSession<Key extends string, T> extends Store<EditStatus & Record<Key, T>> {
   /** The document's id. */
   id: string;
-  /** Edits that follow each other with the same `group` make one undo step. */
-  edit: (change: (value: T) => T, options?: { group?: string }) => void;
+  edit: (change: (value: T) => T, options?: EditOptions) => void;
   /** Changes the present without an undo step, as late alignment does. */
   amend: (change: (value: T) => T) => void;
   undo: () => void;
@@ -34,19 +38,6 @@ export interface EditSession<Key extends string, T> extends Store<EditStatus & R
   dismissRecovery: () => void;
 }
 
-export interface DocumentSource<Key extends string, T> {
-  key: Key;
-  /** The small records that count each document's saves. */
-  records: Store<{ items: ReadonlyMap<string, { revision: number }> }> & { ready: Promise<void> };
-  read(id: string): Promise<T>;
-  /** The best that is left of a document that `read` found damaged. */
-  recover(id: string): Promise<Recovery<T>>;
-  /** Gives the new revision, or undefined when the document has been deleted. */
-  save(id: string, value: T, basedOn: number | undefined): Promise<number | undefined>;
-}
-
-const AUTOSAVE_MS = 400;
-const RETRY_MS = 5000;
 const KEPT_SESSIONS = 3;
 
 async function openSession<Key extends string, T>(
@@ -54,7 +45,6 @@ async function openSession<Key extends string, T>(
   id: string,
   closed: AbortSignal,
 ) {
-  const storedRevision = () => source.records.get().items.get(id)?.revision;
   let recovered: EditStatus['recovered'];
   const stateOf = ({ past, present, future }: History<T>, saveError?: unknown) =>
     ({
@@ -66,8 +56,9 @@ async function openSession<Key extends string, T>(
     }) as EditStatus & Record<Key, T>;
 
   await source.records.ready;
-  let revision = storedRevision();
-  /** Undefined while storage holds nothing readable. */
+  const listedRevision = () => source.records.get().items.get(id)?.revision;
+  let revision = listedRevision();
+  /** What storage held at `revision`. Undefined while that is nothing readable. */
   let saved: T | undefined;
   let history: History<T>;
   try {
@@ -78,59 +69,65 @@ async function openSession<Key extends string, T>(
     history = startHistory(recovery.value);
     recovered = recovery.from;
   }
-  let timer: ReturnType<typeof setTimeout> | undefined;
   let watchers = 0;
+  const toKeep: [T, Replacement][] = [];
   const state = createStore(stateOf(history));
   const inTurn = createMutex();
-  const isSaved = () => history.present === saved;
-
-  function saveIn(ms: number) {
-    clearTimeout(timer);
-    timer = setTimeout(() => void flush(), ms);
-  }
+  const autosave = createAutosave(() => void flush());
+  const isSaved = () => history.present === saved && toKeep.length === 0;
 
   function move(next: History<T>) {
-    if (next === history) return;
-    history = next;
-    state.set(stateOf(history, state.get().saveError));
-    if (!isSaved()) saveIn(AUTOSAVE_MS);
+    if (next !== history) state.set(stateOf((history = next), state.get().saveError));
+    if (!isSaved()) autosave.soon();
+  }
+
+  /** What the queue or another tab saved is joined with the edits here, and arrives as a step that Undo can take back. */
+  async function catchUp(stored: number | undefined) {
+    if (stored === revision || stored === undefined) return;
+    const theirs: T | undefined = await source.read(id).catch((error: unknown) => {
+      if (!isDamage(error)) throw error;
+      return undefined;
+    });
+    revision = stored;
+    if (theirs === undefined) {
+      // What is here is the best copy left.
+      saved = undefined;
+      return autosave.soon();
+    }
+    const mine = history.present;
+    const { value, conflict } = (source.merge ?? merge<T>)(saved ?? mine, mine, theirs);
+    if (conflict) toKeep.push([theirs, 'otherTab']);
+    saved = mine === saved ? value : theirs;
+    // Undo must not take a first transcription back to nothing.
+    const isFirst = source.isBlank?.(mine) && !source.isBlank(value);
+    move(isFirst ? startHistory(value) : record(history, value));
+  }
+
+  async function save() {
+    while (!isSaved()) {
+      for (; toKeep[0]; toKeep.shift()) await source.keep?.(id, ...toKeep[0]);
+      const value = history.present;
+      const result = value === saved ? revision : await source.save(id, value, revision);
+      if (result !== STALE) return void ([saved, revision] = [value, result]);
+      await catchUp((await source.records.read(id))?.revision);
+    }
   }
 
   const flush = () =>
     inTurn('storage', async () => {
-      clearTimeout(timer);
-      const value = history.present;
+      autosave.cancel();
       try {
-        if (value !== saved) revision = await source.save(id, value, revision);
-        saved = value;
+        await save();
         if (state.get().saveError) state.set(stateOf(history));
         // An undo during the save can bring back what was stored before it.
-        if (!isSaved()) saveIn(AUTOSAVE_MS);
+        if (!isSaved()) autosave.soon();
       } catch (saveError) {
         state.set(stateOf(history, saveError));
-        if (!closed.aborted) saveIn(RETRY_MS);
+        if (!closed.aborted) autosave.retry();
       }
     });
 
-  /** What something else saved, such as the queue or another tab, arrives as an edit, so Undo brings back what was here. */
-  const follow = () =>
-    inTurn('storage', async () => {
-      const stored = storedRevision();
-      if (stored === revision || stored === undefined) return;
-      try {
-        const theirs = await source.read(id);
-        // Undo must not take a first transcription back to nothing.
-        const isFirst = revision === 0 && isSaved();
-        saved = theirs;
-        move(isFirst ? startHistory(theirs) : record(history, theirs));
-      } catch (error) {
-        if (!isDamage(error)) throw error;
-        // What is here is the best copy left.
-        saved = undefined;
-        saveIn(AUTOSAVE_MS);
-      }
-      revision = stored;
-    });
+  const follow = () => inTurn('storage', () => catchUp(listedRevision()));
   const close = source.records.subscribe(() => void follow().catch((error) => logFailure('follow', error)));
 
   const session: EditSession<Key, T> = {
@@ -144,7 +141,11 @@ async function openSession<Key extends string, T>(
         unsubscribe();
       };
     },
-    edit: (change, options) => move(record(history, change(history.present), options?.group)),
+    edit(change, { group, replaces } = {}) {
+      const next = record(history, change(history.present), group);
+      if (replaces && next !== history) toKeep.push([history.present, replaces]);
+      move(next);
+    },
     amend(change) {
       const present = change(history.present);
       if (present !== history.present) move({ ...history, present });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { projectFolder, projectsOf } from '../projects/projects';
+import { projectsOf } from '../projects/projects';
 import { readIfWhole, writeDocument } from '../storage/documents';
 import type { Workspace } from '../workspace/workspace';
 import { replySchema } from './replies/reply';
@@ -39,17 +39,15 @@ export interface Checkpoints {
 
 /** Checkpoints in the project's folder. Those of another language mode are not used. */
 export function projectCheckpoints(workspace: Workspace, projectId: string, languageMode = ''): Checkpoints {
-  const { files, withLock } = workspace;
-  const folder = `${projectFolder(projectId)}/transcription`;
-  const pathOf = (startMs: number) => `${folder}/${languageMode}-${startMs}.json`;
+  const files = projectsOf(workspace).filesOf(projectId, 'transcription');
+  const pathOf = (startMs: number) => `${languageMode}-${startMs}.json`;
   return {
     // A damaged checkpoint costs one request to replace.
     read: (startMs) => readIfWhole(files, pathOf(startMs), { schema: checkpointSchema }),
-    write: (startMs, checkpoint) =>
-      withLock(`project:${projectId}`, async () => {
-        if (workspace.closed.aborted || !projectsOf(workspace).records.get().items.has(projectId)) return;
+    async write(startMs, checkpoint) {
+      if (!workspace.closed.aborted)
         await writeDocument(files, pathOf(startMs), { schema: checkpointSchema }, checkpoint);
-      }),
-    clear: () => files.remove(folder),
+    },
+    clear: () => files.remove(''),
   };
 }

@@ -8,6 +8,7 @@ import { aiKeyOf } from '../../settings/aiKey';
 import { settingsOf } from '../../settings/settings';
 import { memoryMedia } from '../../transcription/testing/recordings';
 import { createQueue } from '../createQueue';
+import { projectStatus } from '../projectStatus';
 
 /** A clock that moves only when it is told to. */
 export function manualClock(nowMs = Date.parse('2027-01-06T20:00:00Z')) {
@@ -72,7 +73,7 @@ export async function openApp(
     recordings.set(`memory:${videoPath}`, samples);
     const video = { durationMs: samples.length / 16, width: 360, height: 640, frameRate: 30, hasAudio: true };
     const at = new Date().toISOString();
-    const project = { id, name, videoPath, video, languageMode: 'mixed', status: 'ready', revision: 0 };
+    const project = { id, name, videoPath, video, languageMode: 'mixed', captioned: false, revision: 0 };
     await projects.records.put({ ...project, createdAt: at, updatedAt: at, ...fields });
     return id;
   }
@@ -86,11 +87,12 @@ export async function openApp(
     },
     job: (projectId) => queue.jobs.get().find((job) => job.projectId === projectId),
     project: (projectId) => projects.records.get().items.get(projectId),
+    status(projectId) {
+      return projectStatus(this.project(projectId), this.job(projectId));
+    },
     used: () => planOf(workspace).get().transcriptionsToday,
     captionWords: async (projectId) =>
-      (await projects.readCaptions(projectId))?.segments.flatMap(({ words }) =>
-        words.map(({ text }) => text),
-      ),
+      (await projects.readCaptions(projectId)).segments.flatMap(({ words }) => words.map(({ text }) => text)),
     /** Moves the clock, and waits for whatever that sets off. */
     async after(ms) {
       clock.advance(ms);

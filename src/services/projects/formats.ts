@@ -1,0 +1,25 @@
+import { type Captions, captionsSchema } from '@/captions/model';
+import { type Project, projectSchema } from '@/types/project';
+import type { Format } from '../storage/format';
+
+/** Version 1 held a copy of its job's status, which the schema drops. */
+const recordFromVersion1 = (data: unknown) => ({
+  ...(data as object),
+  captioned: (data as Project).revision > 0,
+});
+
+/**
+ * In version 1, words at once regrouped the captions themselves, and they keep that grouping. Now that it pages
+ * through a caption, it is turned off where it would divide one that the user had made longer.
+ */
+function documentFromVersion1(data: unknown) {
+  const { segments, wordsPerCaption } = data as Captions;
+  const wouldDivide = segments.some(({ words }) => words.length > (wordsPerCaption ?? Infinity));
+  return { ...(data as object), wordsPerCaption: wouldDivide ? null : wordsPerCaption };
+}
+
+export const PROJECT_FORMAT: Format<Project> = { schema: projectSchema, migrations: [recordFromVersion1] };
+export const CAPTIONS_FORMAT: Format<Captions> = {
+  schema: captionsSchema,
+  migrations: [documentFromVersion1],
+};
