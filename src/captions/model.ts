@@ -85,6 +85,14 @@ const segmentSchema = z.object({
 });
 export type Segment = z.infer<typeof segmentSchema>;
 
+const freeSpanSchema = z.object({ startMs: z.int(), endMs: z.int() });
+
+/** How far all captions have been shifted, and the times that those at the video's edges would have had. */
+const shiftSchema = z.object({
+  totalMs: z.int(),
+  squeezed: z.array(z.object({ id: z.string(), wanted: freeSpanSchema, shown: freeSpanSchema })),
+});
+
 /**
  * A project's one document: all that the user decides about it, under one undo history. Its times are the
  * source's. A part that is absent is at its default.
@@ -95,6 +103,7 @@ export const captionsSchema = z.object({
   look: lookSchema,
   /** Null for full lines; else at most this many words show at once. */
   wordsPerCaption: z.int().min(1).max(4).nullable(),
+  shift: shiftSchema.optional(),
   gaps: z.array(gapSchema).optional(),
   cuts: z.array(cutSchema).optional(),
   shape: shapeSchema.optional(),

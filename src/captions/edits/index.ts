@@ -8,8 +8,11 @@ export {
   deleteSegment,
   freeSpanFrom,
   mergeWithNext,
+  rebuildLines,
   replaceSpan,
+  spanForNewSegment,
   splitSegment,
 } from './segments';
-export { confirmSegment, retypeSegment, roomAround, setSegmentText } from './text';
-export { moveWord, moveWordEdge, retimeWords, roomFor, setSegmentTimes, shiftAll } from './times';
+export { shiftAll } from './shift';
+export { confirmSegment, retypeSegment, roomAround, setSegmentText, touchSegment } from './text';
+export { moveWord, moveWordEdge, retimeWords, roomFor, setSegmentTimes } from './times';

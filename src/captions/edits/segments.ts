@@ -2,9 +2,9 @@ import { AppError } from '@/utils/errors';
 import { newId } from '../ids';
 import { groupWords, wordsWithin } from '../lines';
 import { type Captions, firstEndingAfter, type Segment, type Span, type TimedWord } from '../model';
-import { MIN_SEGMENT_MS, spread } from '../timing';
+import { MIN_SEGMENT_MS, MIN_WORD_MS, spread } from '../timing';
 import { createSegment, createWord, typedWords, withBreak } from '../words';
-import { onSegment, reshape, splice, splicePushing } from './splice';
+import { onSegment, reshape, sameItems, splice, splicePushing } from './splice';
 import { checkedSpan } from './times';
 
 /** Cuts a segment before its word at `wordIndex`. Both halves keep its look; the first keeps its id. */
@@ -56,6 +56,23 @@ export function freeSpanFrom({ segments }: Captions, fromMs: number, durationMs:
   return null;
 }
 
+/**
+ * Times that `addSegment` accepts, as near `fromMs` as may be: the silence there, or the start of the next word
+ * where two captions touch, or else any silence. Null when captions fill the video.
+ */
+export function spanForNewSegment(captions: Captions, fromMs: number, durationMs: number): Span | null {
+  const { segments } = captions;
+  const index = firstEndingAfter(segments, fromMs);
+  const under = (segments[index]?.startMs ?? Infinity) < fromMs ? segments[index] : undefined;
+  const startMs = under?.endMs ?? Math.floor(fromMs);
+  const free = freeSpanFrom(captions, startMs, durationMs);
+  if (free?.startMs === startMs) return free;
+  const next = segments[under ? index + 1 : index]?.words[0];
+  const endMs = next ? Math.min(Math.floor(middleOf(next)), next.endMs - MIN_WORD_MS) : 0;
+  if (endMs - startMs >= NEW_SEGMENT.leastMs) return { startMs, endMs: startMs + NEW_SEGMENT.leastMs };
+  return free ?? freeSpanFrom(captions, segments[index - 1]?.endMs ?? 0, durationMs) ?? freeSpanFrom(captions, 0, durationMs);
+}
+
 const middleOf = (span: Span) => (span.startMs + span.endMs) / 2;
 
 const withLookOf = (source: Segment | undefined, segment: Segment): Segment =>
@@ -87,4 +104,18 @@ export function replaceSpan(captions: Captions, span: Span, heard: readonly Time
     added.push(last === first && head.length > 0 ? { ...rest, id: newId() } : rest);
   }
   return splice(captions, from, to, added);
+}
+
+/** Groups the same words into full lines again, which discards splits and merges. Words keep their times. */
+export function rebuildLines(captions: Captions, durationMs: number): Captions {
+  const old = captions.segments;
+  const room = { startMs: 0, endMs: Math.max(durationMs, old.at(-1)?.endMs ?? 0) };
+  const words = old.flatMap((segment) => segment.words);
+  const segments = groupWords(words, room).map((segment) => {
+    const source = old[firstEndingAfter(old, segment.words[0]!.startMs)]!;
+    return sameItems(source.words, segment.words)
+      ? reshape(source, source.words, segment)
+      : withLookOf(source, segment);
+  });
+  return splice(captions, 0, old.length, segments);
 }

@@ -51,6 +51,7 @@ const EDITS = {
     (c, o) =>
       o.word.text === 'එක' ? c : edit.replaceAll(c, { text: o.word.text, wholeWords: true }, o.text),
   ],
+  rebuild: [Infinity, (c, o) => edit.rebuildLines(c, o.durationMs)],
   passage: [
     Infinity,
     (c, o) => {
@@ -141,6 +142,20 @@ test('after a text edit the text is as typed, joiners included, and untouched wo
       expect(shifted.length).toBeLessThanOrEqual(roomMs >= fresh.length * 40 ? 0 : 1 + fresh.length);
     }),
     { numRuns: 500 },
+  );
+});
+
+test('the times offered for a new caption are accepted', () => {
+  fc.assert(
+    fc.property(anySpeech, fc.double({ min: 0, max: 1, noNaN: true }), fc.nat(400), (words, share, tailMs) => {
+      const durationMs = (words.at(-1)?.endMs ?? 1000) + tailMs;
+      const captions = createCaptions(words, { durationMs });
+      const span = edit.spanForNewSegment(captions, share * durationMs, durationMs);
+      fc.pre(span !== null);
+      const added = edit.addSegment(captions, span, 'අලුත් caption එකක්', durationMs);
+      expect(timingFaults(added, durationMs)).toEqual([]);
+    }),
+    { numRuns: 300 },
   );
 });
 

@@ -26,7 +26,7 @@ export const reshape = (segment: Segment, words: Segment['words'], span: Span = 
   withTimes(sameItems(segment.words, words) ? segment : { ...segment, words }, span.startMs, span.endMs);
 
 /** Makes the segment start no earlier than `timeMs`, and its first word with it. */
-export const pushStart = (segment: Segment, timeMs: number): Segment =>
+const pushStart = (segment: Segment, timeMs: number): Segment =>
   segment.startMs >= timeMs
     ? segment
     : reshape(
@@ -36,7 +36,7 @@ export const pushStart = (segment: Segment, timeMs: number): Segment =>
       );
 
 /** Makes the segment end no later than `timeMs`, and its last word with it. */
-export const pushEnd = (segment: Segment, timeMs: number): Segment =>
+const pushEnd = (segment: Segment, timeMs: number): Segment =>
   segment.endMs <= timeMs
     ? segment
     : reshape(

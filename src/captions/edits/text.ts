@@ -14,6 +14,9 @@ export const roomAround = (segments: readonly Segment[], index: number, duration
   endMs: segments[index + 1]?.startMs ?? Math.max(durationMs, segments[index]!.endMs),
 });
 
+/** A word is the same word, with its time and emphasis, whatever its capitals and the punctuation around it. */
+export const bareText = ({ text }: TypedWord): string => text.replace(/^\p{P}+|\p{P}+$/gu, '').toLowerCase();
+
 function respell(word: Word, typed: TypedWord): Word {
   const { unsure, ...sure } = word;
   return withBreak({ ...sure, text: typed.text, script: scriptOf(typed.text) }, typed.breakAfter);
@@ -32,10 +35,7 @@ function spanForNew(count: number, old: readonly Word[], gap: Span, opensSegment
 export function retype(segment: Segment, typed: readonly TypedWord[], room: Span): Segment | null {
   if (typed.length === 0) return null;
   const old = segment.words;
-  const kept = keptIndexes(
-    old.map((word) => word.text),
-    typed.map((word) => word.text),
-  );
+  const kept = keptIndexes(old.map(bareText), typed.map(bareText));
 
   const words: Word[] = [];
   const changeRun = (replaced: Word[], fresh: TypedWord[], next: Word | undefined) => {
@@ -64,7 +64,8 @@ export function retype(segment: Segment, typed: readonly TypedWord[], room: Span
     const word = old[oldIndex];
     if (!word) return;
     changeRun(old.slice(oldFrom, oldIndex), typed.slice(newFrom, index), word);
-    words.push(withBreak(word, typed[index]!.breakAfter));
+    const fresh = typed[index]!;
+    words.push(fresh.text === word.text ? withBreak(word, fresh.breakAfter) : respell(word, fresh));
     [oldFrom, newFrom] = [oldIndex + 1, index + 1];
   });
   changeRun(old.slice(oldFrom), typed.slice(newFrom), undefined);
@@ -106,6 +107,10 @@ export const retypeSegment = (captions: Captions, original: Segment, text: strin
     const changed = retype(original, typed, roomAround(captions.segments, index, durationMs));
     return splice(captions, index, index + 1, changed ? [changed] : []);
   });
+
+/** The same captions with this segment renewed, which makes an undo step for a change that is still pending. */
+export const touchSegment = (captions: Captions, segmentId: string) =>
+  onSegment(captions, segmentId, (segment, index) => splice(captions, index, index + 1, [{ ...segment }]));
 
 /** Clears the unsure marks of a segment that the user has listened to. */
 export const confirmSegment = (captions: Captions, segmentId: string) =>

@@ -5,8 +5,6 @@ import type { Captions, Segment, Span, TimedWord, Word } from '../model';
 import { confine, lengthOf, MIN_WORD_MS, spanOf, withTimes } from '../timing';
 import {
   onSegment,
-  pushEnd,
-  pushStart,
   reachBetween,
   reshape,
   sameItems,
@@ -111,18 +109,6 @@ export const moveWord = (
     const startMs = clamp(Math.round(toStartMs), reach.startMs, reach.endMs - lengthOf(word));
     return withTimes(word, startMs, startMs + lengthOf(word));
   });
-
-/** Moves every caption. The video's edges push the first or last word down to 40 ms; then the move stops. */
-export function shiftAll(captions: Captions, byMs: number, durationMs: number): Captions {
-  const { segments } = captions;
-  if (segments.length === 0) return captions;
-  const reach = reachBetween(segments.at(-1)!.words.at(-1), segments[0]!.words[0], durationMs);
-  const by = clamp(Math.round(byMs), -reach.endMs, durationMs - reach.startMs);
-  if (by === 0) return captions;
-  const shift = <T extends Span>(item: T) => withTimes(item, item.startMs + by, item.endMs + by);
-  const shifted = segments.map((segment) => shift({ ...segment, words: segment.words.map(shift) }));
-  return { ...captions, segments: shifted.map((segment) => pushEnd(pushStart(segment, 0), durationMs)) };
-}
 
 /** The time that words `from` up to `to` may fill without moving another word or the segment's edges. */
 export const roomFor = (segment: Segment, from: number, to: number): Span => ({

@@ -1,22 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addSegment, freeSpanFrom } from '@/captions/edits';
+import { addSegment, freeSpanFrom, spanForNewSegment } from '@/captions/edits';
 import { firstEndingAfter, type Span } from '@/captions/model';
-import { MIN_SEGMENT_MS } from '@/captions/timing';
 import { Button, IconButton, Sheet } from '@/components';
 import { CaptionInput } from '@/components/captions/CaptionInput';
+import { showToast } from '@/contexts/overlays';
+import { i18n } from '@/i18n/i18n';
 import { alignSegments } from '@/services/subtitles/realign';
 import { logFailure } from '@/utils/log';
 import type { Review } from './review';
 import { readSpan, SpanFields, textOfSpan } from './SpanFields';
 
-/** Times for a new caption at `fromMs`, or with `orLater` in the first silence from there on. */
-export function spanToOffer({ session, recording }: Review, fromMs: number, orLater = false): Span {
-  const free = freeSpanFrom(session.get().captions, fromMs, recording.durationMs);
-  if (free && (orLater || free.startMs === fromMs)) return free;
-  const endMs = Math.min(recording.durationMs, Math.round(fromMs) + MIN_SEGMENT_MS);
-  return { startMs: Math.max(0, endMs - MIN_SEGMENT_MS), endMs };
+/** Opens the sheet on times near `fromMs` that a new caption can have. */
+export function offerNewCaption({ session, recording, open }: Review, fromMs: number): void {
+  const span = spanForNewSegment(session.get().captions, fromMs, recording.durationMs);
+  if (span) open({ kind: 'add', span });
+  else showToast({ kind: 'info', text: i18n.t('editor.text.noRoom') });
 }
+
+/** Times for a project's first caption. */
+export const spanToOffer = ({ session, recording: { durationMs } }: Review, fromMs: number): Span =>
+  spanForNewSegment(session.get().captions, fromMs, durationMs) ?? { startMs: 0, endMs: durationMs };
 
 interface AddSheetProps {
   review: Review;

@@ -10,7 +10,7 @@ import { space } from '@/constants/theme';
 import { useStore } from '@/hooks/useStore';
 import { useWide } from '@/hooks/useWide';
 import { clamp, sum } from '@/utils/numbers';
-import { spanToOffer } from './AddSheet';
+import { offerNewCaption } from './AddSheet';
 import type { Review } from './review';
 import { isUnsure } from './SegmentRow';
 
@@ -76,7 +76,7 @@ export function ReviewTools({ review, selectedId }: { review: Review; selectedId
                 icon="add"
                 color="accentBright"
                 label={t('transcript.add.title')}
-                onPress={() => open({ kind: 'add', span: spanToOffer(review, playback.timeMs.get(), true) })}
+                onPress={() => offerNewCaption(review, playback.timeMs.get())}
               />
             </>
           )}

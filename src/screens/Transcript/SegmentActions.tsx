@@ -7,7 +7,7 @@ import { type ColorName, sizes, space } from '@/constants/theme';
 import { useHasKey } from '@/hooks/useHasKey';
 import { useToast } from '@/hooks/useToast';
 import { segmentIn } from '@/services/subtitles/realign';
-import { spanToOffer } from './AddSheet';
+import { offerNewCaption } from './AddSheet';
 import { MARGIN_MS, type Review } from './review';
 
 interface ActionProps {
@@ -52,7 +52,7 @@ export const SegmentActions = memo(function SegmentActions({
 
   function addAfter() {
     const segment = segmentIn(session.get().captions, segmentId);
-    if (segment) open({ kind: 'add', span: spanToOffer(review, segment.endMs) });
+    if (segment) offerNewCaption(review, segment.endMs);
   }
 
   function askAgain() {

@@ -77,7 +77,7 @@ export function SegmentEditor({ review, segment, isLast }: PartProps & { isLast:
       ) : (
         <>
           <SegmentTimes review={review} segment={segment} />
-          <SegmentTextField session={review.session} segment={segment} />
+          <SegmentTextField session={review.session} segment={segment} playback={review.playback} />
           {isUnsure(segment) && <UnsureWords review={review} segment={segment} />}
           <SegmentActions
             review={review}

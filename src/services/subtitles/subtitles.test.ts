@@ -109,6 +109,17 @@ describe('typing', () => {
     expect(wordsOf(now()).slice(3)).toEqual(rest);
   });
 
+  test('Undo inside an emptied field brings its text back, and leaves the edit before it', async () => {
+    start(spoken);
+    const second = spoken.segments[1];
+    session.edit((captions) => setSegmentText(captions, first.id, 'corrected'));
+    const typist = createTypist(session, recording, second.id);
+    typist.type('');
+    session.undo();
+    await typist.finish();
+    expect(textsOf(now()).slice(0, 2)).toEqual(['corrected', textOf(second)]);
+  });
+
   test('an edit made between two keys survives the second', () => {
     start(spoken);
     const typist = createTypist(session, recording, first.id);

@@ -1,4 +1,4 @@
-import { deleteSegment, retypeSegment } from '@/captions/edits';
+import { deleteSegment, retypeSegment, touchSegment } from '@/captions/edits';
 import { newId } from '@/captions/ids';
 import type { Segment } from '@/captions/model';
 import { splitWords } from '@/captions/units';
@@ -21,7 +21,7 @@ export function createTypist(session: CaptionSession, recording: Recording, segm
   let run: TypingRun | undefined;
 
   return {
-    /** Throws when the caption has no time for so many words. An empty field changes nothing yet. */
+    /** Throws when the caption has no time for so many words. An empty field is an undo step, but deletes nothing yet. */
     type(text: string): void {
       const segment = current();
       if (!segment) return;
@@ -31,8 +31,12 @@ export function createTypist(session: CaptionSession, recording: Recording, segm
       }
       const { original, group } = run;
       run.emptied = splitWords(text).length === 0;
-      if (run.emptied) return;
-      session.edit((captions) => retypeSegment(captions, original, text, recording.durationMs), { group });
+      const { emptied } = run;
+      session.edit(
+        (captions) =>
+          emptied ? touchSegment(captions, segmentId) : retypeSegment(captions, original, text, recording.durationMs),
+        { group },
+      );
       run.written = current() ?? segment;
     },
 

@@ -62,12 +62,12 @@ const Actions = memo(function Actions() {
 
 export function TextPanel() {
   const { t } = useTranslation();
-  const { session, selection } = useEditor();
+  const { session, selection, playback } = useEditor();
   const segment = useStore(selection, (selected) => selected?.segment);
   return (
     <>
       {segment ? (
-        <SegmentTextField session={session} segment={segment} />
+        <SegmentTextField session={session} segment={segment} playback={playback} />
       ) : (
         <AppText variant="small" color="textSoft">
           {t('editor.noCaptionHere')}
