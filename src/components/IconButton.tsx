@@ -11,6 +11,8 @@ interface IconButtonProps {
   /** Sits on a tinted square. */
   filled?: boolean;
   disabled?: boolean;
+  /** Quick taps each count. */
+  repeats?: boolean;
 }
 
 export function IconButton({ icon, color = 'text', filled, ...props }: IconButtonProps) {

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '@/constants/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { ScreenToasts } from './overlays/Toasts';
 
 interface ScreenProps {
   /** Without one there is no header. */
@@ -21,18 +22,28 @@ interface ScreenProps {
    * own list or layout: it gets the bare space, which shrinks when the keyboard opens.
    */
   layout?: 'scroll' | 'fill';
-  /** Uses more of a desktop window. */
-  wide?: boolean;
+  /** Uses more of a desktop window, or all of it. */
+  wide?: boolean | 'full';
+  /** The edge of the content that has no controls for a toast to cover. */
+  toasts?: 'top' | 'bottom';
   children: ReactNode;
 }
 
-export function Screen({ title, actions, footer, layout = 'scroll', wide, children }: ScreenProps) {
+export function Screen({
+  title,
+  actions,
+  footer,
+  layout = 'scroll',
+  wide,
+  toasts = 'bottom',
+  children,
+}: ScreenProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const hasBack = !inTabs && navigation.canGoBack();
-  const column = [styles.column, { maxWidth: wide ? sizes.wideColumn : sizes.column }];
+  const column = [styles.column, wide !== 'full' && { maxWidth: wide ? sizes.wideColumn : sizes.column }];
   const edges = {
     paddingTop: insets.top,
     paddingBottom: inTabs ? 0 : insets.bottom,
@@ -62,20 +73,23 @@ export function Screen({ title, actions, footer, layout = 'scroll', wide, childr
           {actions}
         </View>
       )}
-      {layout === 'scroll' ? (
-        <KeyboardAwareScrollView
-          bottomOffset={space.xxl}
-          keyboardShouldPersistTaps="handled"
-          style={styles.fill}
-          contentContainerStyle={[column, styles.content]}
-        >
-          {children}
-        </KeyboardAwareScrollView>
-      ) : (
-        <KeyboardAvoidingView behavior="padding" style={[column, styles.fill]}>
-          {children}
-        </KeyboardAvoidingView>
-      )}
+      <View style={styles.fill}>
+        {layout === 'scroll' ? (
+          <KeyboardAwareScrollView
+            bottomOffset={space.xxl}
+            keyboardShouldPersistTaps="handled"
+            style={styles.fill}
+            contentContainerStyle={[column, styles.content]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          <KeyboardAvoidingView behavior="padding" style={[column, styles.fill]}>
+            {children}
+          </KeyboardAvoidingView>
+        )}
+        <ScreenToasts edge={toasts} />
+      </View>
       {footer ? (
         <View style={title !== undefined && styles.ruled}>
           <View style={[styles.column, styles.footer]}>{footer}</View>

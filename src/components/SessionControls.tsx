@@ -13,8 +13,20 @@ export function UndoButtons({ session }: { session: AnySession }) {
   const canRedo = useStore(session, (state) => state.canRedo);
   return (
     <>
-      <IconButton icon="arrow-undo" label={t('common.undo')} disabled={!canUndo} onPress={session.undo} />
-      <IconButton icon="arrow-redo" label={t('common.redo')} disabled={!canRedo} onPress={session.redo} />
+      <IconButton
+        repeats
+        icon="arrow-undo"
+        label={t('common.undo')}
+        disabled={!canUndo}
+        onPress={session.undo}
+      />
+      <IconButton
+        repeats
+        icon="arrow-redo"
+        label={t('common.redo')}
+        disabled={!canRedo}
+        onPress={session.redo}
+      />
     </>
   );
 }

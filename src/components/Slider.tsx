@@ -62,6 +62,7 @@ export function Slider(props: SliderProps) {
         <AppText variant="smallStrong">{`${value}${unit}`}</AppText>
       </View>
       <IconButton
+        repeats
         icon="remove"
         color="textSoft"
         label={t('common.decrease', { name: label })}
@@ -81,6 +82,7 @@ export function Slider(props: SliderProps) {
         </View>
       </GestureDetector>
       <IconButton
+        repeats
         icon="add"
         color="textSoft"
         label={t('common.increase', { name: label })}

@@ -20,6 +20,7 @@ export function Stepper({ label, text, onStep }: StepperProps) {
       </AppText>
       <IconButton
         filled
+        repeats
         icon="remove"
         label={t('common.decrease', { name: label })}
         onPress={() => onStep(-1)}
@@ -27,7 +28,13 @@ export function Stepper({ label, text, onStep }: StepperProps) {
       <AppText variant="smallStrong" center aria-live="polite" style={styles.value}>
         {text}
       </AppText>
-      <IconButton filled icon="add" label={t('common.increase', { name: label })} onPress={() => onStep(1)} />
+      <IconButton
+        filled
+        repeats
+        icon="add"
+        label={t('common.increase', { name: label })}
+        onPress={() => onStep(1)}
+      />
     </Row>
   );
 }

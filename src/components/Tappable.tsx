@@ -9,12 +9,22 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress' 
   label: string;
   onPress: () => void;
   disabled?: boolean;
+  /** Quick taps each count, as on a stepper. Otherwise a double tap is one tap. */
+  repeats?: boolean;
   feel?: 'light' | 'medium';
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of everything that can be tapped: labelled, dimmed while pressed, and felt. */
-export function Tappable({ label, onPress, disabled, feel = 'light', style, ...props }: TappableProps) {
+export function Tappable({
+  label,
+  onPress,
+  disabled,
+  repeats,
+  feel = 'light',
+  style,
+  ...props
+}: TappableProps) {
   const id = useId();
   return (
     <Pressable
@@ -22,7 +32,7 @@ export function Tappable({ label, onPress, disabled, feel = 'light', style, ...p
       aria-label={label}
       disabled={disabled}
       onPress={(event) => {
-        if (isStrayTap(id + label, event)) return;
+        if (isStrayTap(id, event, repeats)) return;
         haptic(feel);
         onPress();
       }}

@@ -30,6 +30,9 @@ export const rootDialog = createStore<RootDialog | null>(null);
 /** The open sheets and dialogs, oldest first. Toasts are drawn inside the newest, or it would cover them. */
 export const openLayers = createStore<readonly string[]>([]);
 
+/** How many screens are showing the toasts themselves. With none, the app's root does. */
+export const screensInFront = createStore(0);
+
 const MOST_TOASTS = 3;
 let lastToastId = 0;
 

@@ -191,4 +191,3 @@ describe('segments', () => {
     expect(edit.retimeWords(edited, first.id, run, heard)).toBe(edited);
   });
 });
-

@@ -3,9 +3,19 @@ import { captionsOf, textsOf, timesOf, wordsOf } from '../testing/captions';
 import * as edit from '.';
 
 const captions = captionsOf(
-  [['ශ්‍රී', 1000, 1300], ['ලංකාව', 1300, 1900], ['phone', 2100, 2500]],
-  [['එක', 2600, 3000], ['හොඳයි', 3000, 3600]],
-  [['Phone,', 6000, 6500], ['phones', 6500, 7000]],
+  [
+    ['ශ්‍රී', 1000, 1300],
+    ['ලංකාව', 1300, 1900],
+    ['phone', 2100, 2500],
+  ],
+  [
+    ['එක', 2600, 3000],
+    ['හොඳයි', 3000, 3600],
+  ],
+  [
+    ['Phone,', 6000, 6500],
+    ['phones', 6500, 7000],
+  ],
 );
 const second = captions.segments[1];
 const saying = (text) => captionsOf(text.split(' ').map((word, at) => [word, at * 300, (at + 1) * 300]));
@@ -88,5 +98,9 @@ test('words keep their time and emphasis when only their punctuation, capital or
     { ...that, text: 'this.' },
   ]);
   const retyped = edit.setSegmentText(said, said.segments[0].id, 'Um, please buy! this one, um.');
-  expect(wordsOf(retyped).filter((word) => word.emphasis).map((word) => word.id)).toEqual([buy.id, that.id]);
+  expect(
+    wordsOf(retyped)
+      .filter((word) => word.emphasis)
+      .map((word) => word.id),
+  ).toEqual([buy.id, that.id]);
 });

@@ -74,7 +74,9 @@ function withoutWord(content: string, [from, to]: Match): string {
   if (opensSentence) closing = head.trim() ? closing.replace(/[.!?෴]/g, '') : '';
 
   const capital = opensSentence && /^\p{Lu}/u.test(content.slice(from, to));
-  const next = tail.trimStart().replace(/^\p{Ll}(?!\S*\p{Lu})/u, (letter) => (capital ? letter.toUpperCase() : letter));
+  const next = tail
+    .trimStart()
+    .replace(/^\p{Ll}(?!\S*\p{Lu})/u, (letter) => (capital ? letter.toUpperCase() : letter));
   const gap = head.endsWith('\n') || tail.startsWith('\n') ? '\n' : ' ';
   const last = closing ? head.trimEnd().replace(/[,;:]$/, '') + closing : head.trimEnd();
   return last + gap + (next && opening + next);

@@ -70,7 +70,11 @@ export function spanForNewSegment(captions: Captions, fromMs: number, durationMs
   const next = segments[under ? index + 1 : index]?.words[0];
   const endMs = next ? Math.min(Math.floor(middleOf(next)), next.endMs - MIN_WORD_MS) : 0;
   if (endMs - startMs >= NEW_SEGMENT.leastMs) return { startMs, endMs: startMs + NEW_SEGMENT.leastMs };
-  return free ?? freeSpanFrom(captions, segments[index - 1]?.endMs ?? 0, durationMs) ?? freeSpanFrom(captions, 0, durationMs);
+  return (
+    free ??
+    freeSpanFrom(captions, segments[index - 1]?.endMs ?? 0, durationMs) ??
+    freeSpanFrom(captions, 0, durationMs)
+  );
 }
 
 const middleOf = (span: Span) => (span.startMs + span.endMs) / 2;

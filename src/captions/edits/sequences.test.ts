@@ -147,14 +147,19 @@ test('after a text edit the text is as typed, joiners included, and untouched wo
 
 test('the times offered for a new caption are accepted', () => {
   fc.assert(
-    fc.property(anySpeech, fc.double({ min: 0, max: 1, noNaN: true }), fc.nat(400), (words, share, tailMs) => {
-      const durationMs = (words.at(-1)?.endMs ?? 1000) + tailMs;
-      const captions = createCaptions(words, { durationMs });
-      const span = edit.spanForNewSegment(captions, share * durationMs, durationMs);
-      fc.pre(span !== null);
-      const added = edit.addSegment(captions, span, 'අලුත් caption එකක්', durationMs);
-      expect(timingFaults(added, durationMs)).toEqual([]);
-    }),
+    fc.property(
+      anySpeech,
+      fc.double({ min: 0, max: 1, noNaN: true }),
+      fc.nat(400),
+      (words, share, tailMs) => {
+        const durationMs = (words.at(-1)?.endMs ?? 1000) + tailMs;
+        const captions = createCaptions(words, { durationMs });
+        const span = edit.spanForNewSegment(captions, share * durationMs, durationMs);
+        fc.pre(span !== null);
+        const added = edit.addSegment(captions, span, 'අලුත් caption එකක්', durationMs);
+        expect(timingFaults(added, durationMs)).toEqual([]);
+      },
+    ),
     { numRuns: 300 },
   );
 });

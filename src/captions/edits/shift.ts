@@ -45,7 +45,8 @@ export function shiftAll(captions: Captions, byMs: number, durationMs: number): 
     return { startMs: startMs + by, endMs: endMs + by };
   }
   function place<T extends Span>(item: T, id: string, wanted: Span, shown: Span): T {
-    if (wanted.startMs !== shown.startMs || wanted.endMs !== shown.endMs) squeezed.push({ id, wanted, shown });
+    if (wanted.startMs !== shown.startMs || wanted.endMs !== shown.endMs)
+      squeezed.push({ id, wanted, shown });
     return { ...item, startMs: shown.startMs, endMs: shown.endMs };
   }
   function slide<T extends Span>(items: readonly T[], idOf: (item: T, index: number) => string): T[] {

@@ -3,15 +3,7 @@ import { clamp } from '@/utils/numbers';
 import { formatClock } from '../clock';
 import type { Captions, Segment, Span, TimedWord, Word } from '../model';
 import { confine, lengthOf, MIN_WORD_MS, spanOf, withTimes } from '../timing';
-import {
-  onSegment,
-  reachBetween,
-  reshape,
-  sameItems,
-  shortestOf,
-  splice,
-  splicePushing,
-} from './splice';
+import { onSegment, reachBetween, reshape, sameItems, shortestOf, splice, splicePushing } from './splice';
 
 /** The span in whole milliseconds, if a segment of `wordCount` words may take it between its neighbours. */
 export function checkedSpan(

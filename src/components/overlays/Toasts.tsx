@@ -1,12 +1,12 @@
-import { useEffect } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, motion, radii, space, tones } from '@/constants/theme';
-import { hideToast, type Toast, toasts } from '@/contexts/overlays';
+import { hideToast, openLayers, screensInFront, type Toast, toasts } from '@/contexts/overlays';
 import { useStore } from '@/hooks/useStore';
-import { useWide } from '@/hooks/useWide';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -53,17 +53,42 @@ function ToastCard({ id, kind, text, action }: Toast) {
   );
 }
 
-export function Toasts() {
-  const { top } = useSafeAreaInsets();
-  const wide = useWide();
+/** The toasts, along one edge of whatever holds them. */
+export function Toasts({ place }: { place: ViewStyle }) {
   return (
-    // Below the header, so that Back and Undo stay in reach.
-    <View style={[styles.stack, { top: top + 56 }, wide && styles.corner]}>
+    <View style={[styles.stack, place]}>
       {useStore(toasts).map((toast) => (
         <ToastCard key={toast.id} {...toast} />
       ))}
     </View>
   );
+}
+
+/**
+ * Toasts over a screen's content, where they cover neither its header nor its main action. Those that it has shown
+ * go when it is left; one that is raised as it is left shows on the next.
+ */
+export function ScreenToasts({ edge }: { edge: 'top' | 'bottom' }) {
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  const covered = useStore(openLayers, (ids) => ids.length > 0);
+  const typing = useKeyboardState((keyboard) => keyboard.isVisible);
+  const showing = useStore(toasts);
+  const [shownHere] = useState(() => new Set<number>());
+
+  useEffect(() => {
+    if (navigation.isFocused()) for (const { id } of showing) shownHere.add(id);
+  }, [navigation, showing, shownHere]);
+  useEffect(() => {
+    if (!focused) return;
+    screensInFront.set(screensInFront.get() + 1);
+    return () => {
+      shownHere.forEach(hideToast);
+      screensInFront.set(screensInFront.get() - 1);
+    };
+  }, [focused, shownHere]);
+
+  return focused && !covered ? <Toasts place={{ [typing ? 'top' : edge]: space.sm }} /> : null;
 }
 
 const styles = StyleSheet.create({
@@ -75,7 +100,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  corner: { left: 'auto', width: 380 },
   toast: {
     width: '100%',
     maxWidth: 480,

@@ -56,7 +56,7 @@ function Workbench({ opened, onExport }: { opened: OpenProject; onExport: () => 
 
   return (
     <EditorContext value={editor}>
-      <Screen wide layout="fill" title={opened.project.name} actions={actions}>
+      <Screen toasts="top" wide layout="fill" title={opened.project.name} actions={actions}>
         <SaveNotice session={opened.session} />
         <View style={[styles.fill, wide && styles.sideBySide]}>
           <View style={styles.fill}>

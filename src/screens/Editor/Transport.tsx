@@ -69,6 +69,7 @@ export function Transport() {
   return (
     <Row gap={0} style={styles.transport}>
       <IconButton
+        repeats
         icon="play-skip-back"
         color="textSoft"
         label={t('editor.previousCaption')}
@@ -76,6 +77,7 @@ export function Transport() {
       />
       <PlayButton playback={playback} />
       <IconButton
+        repeats
         icon="play-skip-forward"
         color="textSoft"
         label={t('editor.nextCaption')}

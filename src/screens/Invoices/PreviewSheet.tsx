@@ -32,6 +32,7 @@ function Pages({ paper }: { paper: Paper }) {
       {paper.pageCount > 1 && (
         <Row style={styles.pager}>
           <IconButton
+            repeats
             icon="chevron-back"
             label={t('invoices.previousPage')}
             disabled={page === 0}
@@ -39,6 +40,7 @@ function Pages({ paper }: { paper: Paper }) {
           />
           <AppText variant="small">{place}</AppText>
           <IconButton
+            repeats
             icon="chevron-forward"
             label={t('invoices.nextPage')}
             disabled={page === paper.pageCount - 1}

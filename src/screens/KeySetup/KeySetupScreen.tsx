@@ -45,9 +45,9 @@ export function KeySetupScreen() {
       remember,
       signal,
     });
+    await leave();
     if (quota) toast.info(`${t('account.key.saved')} ${describeError(quota)}`);
     else toast.success(t('account.key.saved'));
-    await leave();
   });
 
   const skip = useAction(leave);

@@ -23,7 +23,13 @@ export function WaitingJobCard({ job, onMoveUp }: { job: Job; onMoveUp?: () => v
   const reordering = (
     <>
       {onMoveUp && (
-        <IconButton icon="arrow-up" color="textSoft" label={t('queue.moveUp', { name })} onPress={onMoveUp} />
+        <IconButton
+          repeats
+          icon="arrow-up"
+          color="textSoft"
+          label={t('queue.moveUp', { name })}
+          onPress={onMoveUp}
+        />
       )}
       <Pressable
         aria-hidden

@@ -34,7 +34,9 @@ export function createTypist(session: CaptionSession, recording: Recording, segm
       const { emptied } = run;
       session.edit(
         (captions) =>
-          emptied ? touchSegment(captions, segmentId) : retypeSegment(captions, original, text, recording.durationMs),
+          emptied
+            ? touchSegment(captions, segmentId)
+            : retypeSegment(captions, original, text, recording.durationMs),
         { group },
       );
       run.written = current() ?? segment;

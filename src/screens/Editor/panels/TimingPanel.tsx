@@ -36,6 +36,7 @@ function EdgeNudger({ edge }: { edge: Edge }) {
     <Row gap={0} style={styles.fill}>
       <IconButton
         filled
+        repeats
         icon="remove"
         label={t('editor.timing.earlier', { name })}
         onPress={nudge(-NUDGE_MS)}
@@ -46,7 +47,13 @@ function EdgeNudger({ edge }: { edge: Edge }) {
         </AppText>
         <EdgeTime edge={edge} />
       </View>
-      <IconButton filled icon="add" label={t('editor.timing.later', { name })} onPress={nudge(NUDGE_MS)} />
+      <IconButton
+        filled
+        repeats
+        icon="add"
+        label={t('editor.timing.later', { name })}
+        onPress={nudge(NUDGE_MS)}
+      />
     </Row>
   );
 }
@@ -57,7 +64,12 @@ function WordRow() {
   const word = useStore(selection, (selected) => selected?.word.text);
   return (
     <Row>
-      <IconButton icon="chevron-back" label={t('editor.timing.previousWord')} onPress={() => stepWord(-1)} />
+      <IconButton
+        repeats
+        icon="chevron-back"
+        label={t('editor.timing.previousWord')}
+        onPress={() => stepWord(-1)}
+      />
       <View style={[styles.fill, styles.centred]}>
         {word ? (
           <Chip
@@ -71,7 +83,12 @@ function WordRow() {
           </AppText>
         )}
       </View>
-      <IconButton icon="chevron-forward" label={t('editor.timing.nextWord')} onPress={() => stepWord(1)} />
+      <IconButton
+        repeats
+        icon="chevron-forward"
+        label={t('editor.timing.nextWord')}
+        onPress={() => stepWord(1)}
+      />
     </Row>
   );
 }

@@ -94,8 +94,14 @@ export function Timeline() {
       </GestureDetector>
       <View style={styles.playhead} />
       <View style={styles.zoom}>
-        <IconButton icon="remove" color="textSoft" label={t('editor.zoomOut')} onPress={zoom(1 / 1.5)} />
-        <IconButton icon="add" color="textSoft" label={t('editor.zoomIn')} onPress={zoom(1.5)} />
+        <IconButton
+          repeats
+          icon="remove"
+          color="textSoft"
+          label={t('editor.zoomOut')}
+          onPress={zoom(1 / 1.5)}
+        />
+        <IconButton repeats icon="add" color="textSoft" label={t('editor.zoomIn')} onPress={zoom(1.5)} />
       </View>
     </View>
   );

@@ -29,7 +29,12 @@ export function PrompterControls({ prompter, settings, onAdjust }: ControlsProps
   return (
     <Row style={styles.bar}>
       <Row gap={0} style={styles.speed}>
-        <IconButton icon="remove" label={t('common.decrease', { name })} onPress={() => changeSpeed(-1)} />
+        <IconButton
+          repeats
+          icon="remove"
+          label={t('common.decrease', { name })}
+          onPress={() => changeSpeed(-1)}
+        />
         <AppText
           variant="smallStrong"
           center
@@ -39,7 +44,12 @@ export function PrompterControls({ prompter, settings, onAdjust }: ControlsProps
         >
           {`${speed.toFixed(1)}×`}
         </AppText>
-        <IconButton icon="add" label={t('common.increase', { name })} onPress={() => changeSpeed(1)} />
+        <IconButton
+          repeats
+          icon="add"
+          label={t('common.increase', { name })}
+          onPress={() => changeSpeed(1)}
+        />
       </Row>
       <Tappable
         label={t(paused ? 'scripts.prompter.start' : 'common.pause')}
