@@ -1,19 +1,43 @@
 import { AppError } from '@/utils/errors';
 import { clamp } from '@/utils/numbers';
 import { newId } from '../ids';
-import type { Captions, Span } from '../model';
-import { gapsIn } from '../spans';
+import { type Captions, firstEndingAfter, type Span } from '../model';
+import { gapsIn, holds } from '../spans';
+import { lengthOf } from '../timing';
 import type { Cut } from './schema';
 import { keptRanges, outputLength } from './timeMap';
 
 /** An output any shorter holds too few frames to play. */
 export const SHORTEST_OUTPUT_MS = 200;
 
+const SLIVER_MS = 100;
+
 export type NewCut = Omit<Cut, 'id'>;
+
+export const isTrim = ({ reason }: NewCut): boolean => reason === 'trimStart' || reason === 'trimEnd';
 
 function withCuts(captions: Captions, cuts: Cut[]): Captions {
   const { cuts: _, ...uncut } = captions;
   return cuts.length ? { ...uncut, cuts: [...cuts].sort((a, b) => a.startMs - b.startMs) } : uncut;
+}
+
+/** Widens new cuts over what would show for a frame or two between cuts, where that holds no word. */
+function overSlivers({ cuts = [], segments }: Captions, added: Cut[], durationMs: number): Cut[] {
+  const holdsWord = (span: Span) =>
+    segments[firstEndingAfter(segments, span.startMs)]?.words.some((word) => holds(span, word));
+  const slivers = keptRanges([...cuts, ...added], durationMs).filter(
+    (range) =>
+      range.startMs > 0 && range.endMs < durationMs && lengthOf(range) < SLIVER_MS && !holdsWord(range),
+  );
+  return added.map((cut) =>
+    isTrim(cut)
+      ? cut
+      : {
+          ...cut,
+          startMs: slivers.find(({ endMs }) => endMs === cut.startMs)?.startMs ?? cut.startMs,
+          endMs: slivers.find(({ startMs }) => startMs === cut.endMs)?.endMs ?? cut.endMs,
+        },
+  );
 }
 
 /** Throws when nothing would be left. */
@@ -28,7 +52,7 @@ export function addCuts(captions: Captions, wanted: readonly NewCut[], durationM
     }))
     .filter(({ startMs, endMs }) => endMs > startMs);
   if (!added.length) return captions;
-  const changed = withCuts(captions, [...(captions.cuts ?? []), ...added]);
+  const changed = withCuts(captions, [...(captions.cuts ?? []), ...overSlivers(captions, added, durationMs)]);
   if (outputLength(keptRanges(changed.cuts, durationMs)) < SHORTEST_OUTPUT_MS)
     throw new AppError('cuts.errors.everything');
   return changed;
@@ -42,8 +66,12 @@ export function restoreCuts(captions: Captions, which: (cut: Cut) => boolean): C
 }
 
 /** Brings one stretch back, and leaves the rest of the cuts that it lies in. */
-export function restoreSpan(captions: Captions, span: Span): Captions {
-  const touches = (cut: Cut) => cut.startMs < span.endMs && cut.endMs > span.startMs;
+export function restoreSpan(
+  captions: Captions,
+  span: Span,
+  which: (cut: Cut) => boolean = () => true,
+): Captions {
+  const touches = (cut: Cut) => cut.startMs < span.endMs && cut.endMs > span.startMs && which(cut);
   if (!captions.cuts?.some(touches)) return captions;
   const cuts = captions.cuts.flatMap((cut) => {
     if (!touches(cut)) return cut;
@@ -67,7 +95,7 @@ export const trimOf = ({ cuts }: Pick<Captions, 'cuts'>, durationMs: number): Sp
 export function setTrim(captions: Captions, { startMs, endMs }: Span, durationMs: number): Captions {
   const held = trimOf(captions, durationMs);
   if (held.startMs === startMs && held.endMs === endMs) return captions;
-  const untrimmed = restoreCuts(captions, ({ reason }) => reason === 'trimStart' || reason === 'trimEnd');
+  const untrimmed = restoreCuts(captions, isTrim);
   const ends: NewCut[] = [
     { reason: 'trimStart', startMs: 0, endMs: startMs },
     { reason: 'trimEnd', startMs: endMs, endMs: durationMs },

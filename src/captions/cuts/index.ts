@@ -10,6 +10,12 @@ export {
   SHORTEST_OUTPUT_MS,
   trimOf,
 } from './edits';
+export { cutsAround, restorePassage, spanAround } from './joins';
+export { createListener, type Listen } from './listener';
+export { findPauses, type Pause, removePauses, wordsOf } from './pauses';
+export { findFillers } from './fillers';
+export type { CutOffer } from './offers';
+export { findRepeatedTakes } from './takes';
 export type { Cut } from './schema';
 export {
   isCut,

@@ -1,17 +1,16 @@
 import { firstEndingAfter, type Span } from '../model';
 import { gapsIn } from '../spans';
-import type { Cut } from './schema';
 
 /** A stretch of the source that the output holds, and where in the output it starts. */
 export interface KeptRange extends Span {
   outputMs: number;
 }
 
-const NO_CUTS: readonly Cut[] = [];
-const known = new WeakMap<readonly Cut[], { durationMs: number; kept: KeptRange[] }>();
+const NO_CUTS: readonly Span[] = [];
+const known = new WeakMap<readonly Span[], { durationMs: number; kept: KeptRange[] }>();
 
 /** What the cuts leave of a source. The same cuts give the same array, so it can key a cache. */
-export function keptRanges(cuts: readonly Cut[] | undefined, durationMs: number): KeptRange[] {
+export function keptRanges(cuts: readonly Span[] | undefined, durationMs: number): KeptRange[] {
   const held = known.get(cuts ?? NO_CUTS);
   if (held?.durationMs === durationMs) return held.kept;
   let outputMs = 0;
