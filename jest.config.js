@@ -31,7 +31,7 @@ const phone = (platform) => ({
   transform: { '\\.(ttf|mp4)$': '<rootDir>/tests/phones/support/assetPath.js' },
   sandboxInjectedGlobals: ['Math'],
   transformIgnorePatterns: [
-    '/node_modules/(?!((jest-)?react-native|@react-native|@react-navigation|expo|@expo|@shopify|@exodus|standard-navigation))',
+    '/node_modules/(?!((jest-)?react-native|@react-native|@react-navigation|expo|@expo|@shopify|@exodus|reanimated-color-picker|standard-navigation))',
   ],
   moduleNameMapper,
   modulePathIgnorePatterns,

@@ -1,17 +1,18 @@
 import { useEvent } from 'expo';
-import { VideoView } from 'expo-video';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { frameSize } from '@/captions/framing';
 import type { Captions, Size } from '@/captions/model';
 import { colors, radii, space } from '@/constants/theme';
 import type { Playback } from '@/hooks/usePlayback';
 import { AppText } from './AppText';
 import { CaptionOverlay } from './captions/CaptionOverlay';
+import { Footage } from './preview/Footage';
 
 interface VideoPreviewProps extends Pick<ComponentProps<typeof CaptionOverlay>, 'onBounds' | 'offset'> {
   playback: Playback;
-  /** The video's displayed size. */
+  /** The source's displayed size. */
   frame: Size;
   /** Left out, the bare video shows. */
   captions?: Captions;
@@ -21,12 +22,20 @@ interface VideoPreviewProps extends Pick<ComponentProps<typeof CaptionOverlay>, 
   children?: (shown: Size) => ReactNode;
 }
 
-/** The video in its own shape, with its captions as they will be burned in. */
-export function VideoPreview({ playback, frame, captions, style, children, ...overlay }: VideoPreviewProps) {
+/** The video as it will be exported: in its chosen shape, with its captions. */
+export function VideoPreview({
+  playback,
+  frame: source,
+  captions,
+  style,
+  children,
+  ...overlay
+}: VideoPreviewProps) {
   const { t } = useTranslation();
   // FFmpeg reads more than a phone plays, such as WebM on an iPhone.
   const unplayable = useEvent(playback.player, 'statusChange')?.status === 'error';
   const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
+  const frame = frameSize(source, captions?.shape);
   const scale = Math.min(room.width / frame.width, room.height / frame.height);
   const shown = { width: Math.round(frame.width * scale), height: Math.round(frame.height * scale) };
   return (
@@ -36,16 +45,7 @@ export function VideoPreview({ playback, frame, captions, style, children, ...ov
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout)}
     >
       <View testID="video-preview" style={[styles.picture, shown]}>
-        <VideoView
-          player={playback.player}
-          nativeControls={false}
-          contentFit="fill"
-          playsInline
-          allowsVideoFrameAnalysis={false}
-          // Android's default surface ignores clipping and screen transitions.
-          surfaceType="textureView"
-          style={shown}
-        />
+        <Footage playback={playback} source={source} shape={captions?.shape} {...shown} />
         {unplayable && (
           <AppText role="alert" variant="caption" color="textSoft" center style={styles.unplayable}>
             {t('editor.unplayable')}

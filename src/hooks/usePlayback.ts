@@ -13,9 +13,13 @@ import { createStore, type Store } from '@/utils/store';
 export interface Playback {
   /** In a browser it makes sound only while a `VideoPreview` shows it. */
   player: VideoPlayer;
+  uri: string;
   /** The playhead, moved on every display frame. */
   timeMs: SharedValue<number>;
   playing: Store<boolean>;
+  /** Times the usual speed. */
+  speed: Store<number>;
+  setSpeed: (speed: number) => void;
   /** Where the playhead last came to rest. It stands still during playback. */
   restingMs: Store<number>;
   play: () => void;
@@ -30,15 +34,17 @@ const REPORT_SECONDS = 0.25;
 /** A report that lags the clock by less than this holds it still, rather than turning it back. */
 const JITTER_MS = 120;
 
-function createTransport(player: VideoPlayer, durationMs: number, clockStartMs: number) {
+function createTransport(player: VideoPlayer, uri: string, durationMs: number, clockStartMs: number) {
   const timeMs = makeMutable(0);
-  const anchor = makeMutable<{ mediaMs: number; atMs: number } | null>(null);
+  const anchor = makeMutable<{ mediaMs: number; atMs: number; speed: number } | null>(null);
   const stopAtMs = makeMutable(durationMs);
   const playing = createStore(false);
+  const speed = createStore(1);
   const restingMs = createStore(0);
 
   const playerMs = (seconds = player.currentTime) => clamp(seconds * 1000 - clockStartMs, 0, durationMs);
-  const reanchor = (mediaMs: number) => anchor.set(playing.get() ? { mediaMs, atMs: Date.now() } : null);
+  const reanchor = (mediaMs: number) =>
+    anchor.set(playing.get() ? { mediaMs, atMs: Date.now(), speed: speed.get() } : null);
 
   function seek(toMs: number) {
     const at = clamp(toMs, 0, durationMs);
@@ -72,7 +78,7 @@ function createTransport(player: VideoPlayer, durationMs: number, clockStartMs: 
     'worklet';
     const from = anchor.get();
     if (!from) return;
-    const at = Math.min(from.mediaMs + Date.now() - from.atMs, stopAtMs.get());
+    const at = Math.min(from.mediaMs + (Date.now() - from.atMs) * from.speed, stopAtMs.get());
     if (at > timeMs.get() || at < timeMs.get() - JITTER_MS) timeMs.set(at);
     if (at < stopAtMs.get()) return;
     anchor.set(null);
@@ -102,7 +108,17 @@ function createTransport(player: VideoPlayer, durationMs: number, clockStartMs: 
   const playback: Playback = {
     player,
     timeMs,
+    uri,
     playing,
+    speed,
+    setSpeed(wanted) {
+      player.preservesPitch = true;
+      player.playbackRate = wanted;
+      // An iPhone's player starts when it is given a speed.
+      if (!playing.get()) player.pause();
+      speed.set(wanted);
+      reanchor(timeMs.get());
+    },
     restingMs,
     play,
     pause,
@@ -122,8 +138,8 @@ export function usePlayback(video: LocalFile, { durationMs, startMs = 0 }: Video
   const navigation = useNavigation();
   const player = useVideoPlayer(video.uri);
   const { playback, tick, listen } = useMemo(
-    () => createTransport(player, durationMs, startMs),
-    [player, durationMs, startMs],
+    () => createTransport(player, video.uri, durationMs, startMs),
+    [player, video.uri, durationMs, startMs],
   );
   const clock = useFrameCallback(tick, false);
 

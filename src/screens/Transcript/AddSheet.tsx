@@ -18,10 +18,6 @@ export function offerNewCaption({ session, recording, open }: Review, fromMs: nu
   else showToast({ kind: 'info', text: i18n.t('editor.text.noRoom') });
 }
 
-/** Times for a project's first caption. */
-export const spanToOffer = ({ session, recording: { durationMs } }: Review, fromMs: number): Span =>
-  spanForNewSegment(session.get().captions, fromMs, durationMs) ?? { startMs: 0, endMs: durationMs };
-
 interface AddSheetProps {
   review: Review;
   span: Span;

@@ -2,9 +2,11 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { frameSize } from '@/captions/framing';
 import type { Segment } from '@/captions/model';
 import { AppText, Chip, IconButton, Row } from '@/components';
 import { PlayButton } from '@/components/PlayButton';
+import { Clock, Scrubber } from '@/components/Scrubber';
 import { VideoPreview } from '@/components/VideoPreview';
 import { space } from '@/constants/theme';
 import { useStore } from '@/hooks/useStore';
@@ -14,7 +16,7 @@ import { offerNewCaption } from './AddSheet';
 import type { Review } from './review';
 import { isUnsure } from './SegmentRow';
 
-const PREVIEW = { shareOfWindow: 0.17, least: 100, most: 160, widest: 128 };
+const PREVIEW = { shareOfWindow: 0.17, least: 100, most: 160, widest: 112 };
 
 const unsureCounts = new WeakMap<Segment, number>();
 
@@ -51,7 +53,11 @@ export function ReviewTools({ review, selectedId }: { review: Review; selectedId
   }
 
   const height = clamp(useWindowDimensions().height * PREVIEW.shareOfWindow, PREVIEW.least, PREVIEW.most);
-  const shape = project.video.width / project.video.height;
+  const frame = frameSize(
+    project.video,
+    useStore(session, ({ captions }) => captions.shape),
+  );
+  const shape = frame.width / frame.height;
   const width = Math.min(PREVIEW.widest, height * shape);
   return (
     <View style={[styles.tools, wide ? styles.side : styles.top, typing && !wide && styles.hidden]}>
@@ -60,8 +66,12 @@ export function ReviewTools({ review, selectedId }: { review: Review; selectedId
         style={wide ? [styles.large, { aspectRatio: shape }] : { width, height: width / shape }}
       />
       <View style={[styles.controls, !wide && styles.fill]}>
-        <Row>
+        <Row gap={space.xs}>
           <PlayButton playback={playback} />
+          <Scrubber playback={playback} durationMs={project.video.durationMs} />
+          <Clock playback={playback} durationMs={project.video.durationMs} />
+        </Row>
+        <Row wrap>
           {count > 0 && (
             <>
               <IconButton
@@ -80,19 +90,19 @@ export function ReviewTools({ review, selectedId }: { review: Review; selectedId
               />
             </>
           )}
+          {unsureCount > 0 ? (
+            <Chip
+              tone="warning"
+              icon="help-circle"
+              label={t('transcript.unsure.next', { n: unsureCount })}
+              onPress={nextUnsure}
+            />
+          ) : (
+            <AppText variant="caption" color="textMuted" numberOfLines={2}>
+              {count > 0 ? t('transcript.summary', { n: count }) : project.name}
+            </AppText>
+          )}
         </Row>
-        {unsureCount > 0 ? (
-          <Chip
-            tone="warning"
-            icon="help-circle"
-            label={t('transcript.unsure.next', { n: unsureCount })}
-            onPress={nextUnsure}
-          />
-        ) : (
-          <AppText variant="caption" color="textMuted" numberOfLines={2}>
-            {count > 0 ? t('transcript.summary', { n: count }) : project.name}
-          </AppText>
-        )}
       </View>
     </View>
   );
@@ -105,5 +115,5 @@ const styles = StyleSheet.create({
   hidden: { display: 'none' },
   fill: { flex: 1 },
   large: { width: '100%', flexShrink: 1 },
-  controls: { gap: space.sm, alignItems: 'flex-start' },
+  controls: { gap: space.sm },
 });

@@ -15,7 +15,7 @@ import { useStore } from '@/hooks/useStore';
 import { messageFor } from '@/i18n/i18n';
 import { projectsOf } from '@/services/projects/projects';
 import { isActive } from '@/services/queue/jobs';
-import { spanToOffer } from './AddSheet';
+import { offerNewCaption } from './AddSheet';
 import type { Review } from './review';
 
 interface SourcesProps {
@@ -123,7 +123,7 @@ export function NoCaptions({ review, onImport }: SourcesProps) {
       )}
       {!recording.readAudio && <Notice icon="volume-mute" tone="warning" text={t('transcript.noAudio')} />}
       {recording.readAudio && hasKey && <Source name="google" onPress={transcribe.run} />}
-      <Source name="type" onPress={() => open({ kind: 'add', span: spanToOffer(review, 0) })} />
+      <Source name="type" onPress={() => offerNewCaption(review, 0)} />
       <FileSources review={review} onImport={onImport} />
       {recording.readAudio && <NoKeyBanner />}
     </ScrollView>
