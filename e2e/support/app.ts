@@ -82,12 +82,8 @@ export const inStorage = (page, store, method, ...args) =>
       );
       const db = await done(indexedDB.open(name));
       if (store === 'files' && method === 'put') args[0] = new Blob([args[0]]);
-      const result = await done(
-        db
-          .transaction(store, 'readwrite')
-          .objectStore(store)
-          [method](...args),
-      );
+      const objects = db.transaction(store, 'readwrite').objectStore(store);
+      const result = await done(objects[method](...args));
       db.close();
       return result instanceof Blob ? result.text() : result;
     },
@@ -104,5 +100,9 @@ export async function storedCaptions(page, projectId) {
 }
 
 /** Puts captions into a project's storage. Load a screen afresh, with `page.goto`, to see them. */
-export const storeCaptions = (page, projectId, data) =>
-  storedFile(page, `projects/${projectId}/captions.json`, JSON.stringify({ version: 1, data }));
+export async function storeCaptions(page, projectId, data) {
+  await storedFile(page, `projects/${projectId}/captions.json`, JSON.stringify({ version: 2, data }));
+  const record = JSON.parse(await inStorage(page, 'records', 'get', `projects/${projectId}`));
+  record.data.captioned = data.segments.length > 0;
+  await inStorage(page, 'records', 'put', JSON.stringify(record), `projects/${projectId}`);
+}

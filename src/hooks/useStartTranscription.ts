@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import type { LanguageMode } from '@/captions/model';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { captionSessionsOf } from '@/services/projects/captionSession';
 import { projectsOf } from '@/services/projects/projects';
 import { PlanRefusal, queueOf } from '@/services/queue/queue';
 import { aiKeyOf } from '@/services/settings/aiKey';
 import type { Project } from '@/types/project';
 import type { VideoInfo } from '@/types/video';
+import { useConfirm } from './useConfirm';
 import { useEnsureConsent } from './useEnsureConsent';
 
 /**
@@ -22,8 +25,7 @@ export function useMayTranscribe(): (videos: VideoInfo[]) => Promise<'yes' | 're
       return 'redirected';
     }
     try {
-      await queueOf(workspace).ready;
-      queueOf(workspace).check(videos);
+      await queueOf(workspace).check(videos);
     } catch (error) {
       if (!(error instanceof PlanRefusal)) throw error;
       navigation.navigate('Paywall', { reason: error.code });
@@ -33,12 +35,22 @@ export function useMayTranscribe(): (videos: VideoInfo[]) => Promise<'yes' | 're
   };
 }
 
-/** Queues a project for transcription if it may be, and shows the queue. */
+/**
+ * Queues a project for transcription if it may be, and shows the queue. Over captions it asks first, unless the
+ * user has just chosen a language to redo them in.
+ */
 export function useStartTranscription(): (project: Project, languageMode?: LanguageMode) => Promise<boolean> {
   const workspace = useWorkspace();
   const navigation = useNavigation();
   const mayTranscribe = useMayTranscribe();
-  return async ({ id, video }, languageMode) => {
+  const confirm = useConfirm();
+  const { t } = useTranslation();
+  return async ({ id, video, name }, languageMode) => {
+    await captionSessionsOf(workspace).flush();
+    if (!languageMode && (await projectsOf(workspace).read(id)).captions.segments.length > 0) {
+      const question = { title: t('queue.replace.title', { name }), text: t('queue.replace.text') };
+      if (!(await confirm({ ...question, confirmLabel: t('queue.replace.confirm') }))) return false;
+    }
     if ((await mayTranscribe([video])) !== 'yes') return false;
     if (languageMode) await projectsOf(workspace).update(id, { languageMode });
     await queueOf(workspace).enqueue(id);

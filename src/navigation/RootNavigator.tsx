@@ -12,6 +12,7 @@ import { ExportScreen } from '@/screens/Export/ExportScreen';
 import { FontsScreen } from '@/screens/Fonts/FontsScreen';
 import { InvoiceEditorScreen } from '@/screens/Invoices/InvoiceEditorScreen';
 import { InvoicesScreen } from '@/screens/Invoices/InvoicesScreen';
+import { EarlierScreen } from '@/screens/Earlier/EarlierScreen';
 import { KeySetupScreen } from '@/screens/KeySetup/KeySetupScreen';
 import { PaywallScreen } from '@/screens/Paywall/PaywallScreen';
 import { ScriptBriefScreen } from '@/screens/Scripts/ScriptBriefScreen';
@@ -58,6 +59,7 @@ export function RootNavigator({ workspace }: { workspace: Workspace }) {
             <Stack.Screen name="Editor" component={EditorScreen} options={NARROW_SWIPE} />
             <Stack.Screen name="Export" component={ExportScreen} />
             <Stack.Screen name="ExportBatch" component={ExportBatchScreen} />
+            <Stack.Screen name="Earlier" component={EarlierScreen} />
             <Stack.Screen name="Fonts" component={FontsScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
             <Stack.Screen name="Scripts" component={ScriptsScreen} />

@@ -18,6 +18,7 @@ export const linking: LinkingOptions<Routes> = {
       Editor: 'projects/:projectId/editor',
       Export: 'projects/:projectId/export',
       ExportBatch: 'export',
+      Earlier: 'projects/:projectId/earlier',
       Fonts: 'fonts',
       Scripts: 'scripts',
       ScriptBrief: 'new-script',

@@ -15,6 +15,7 @@ export type Routes = {
   Editor: { projectId: string };
   Export: { projectId: string };
   ExportBatch: undefined;
+  Earlier: { projectId: string };
   Fonts: undefined;
   Scripts: undefined;
   ScriptBrief: undefined;

@@ -19,12 +19,16 @@ export const projectSchema = z.object({
   scriptId: z.string().optional(),
   /** Whether the document holds any caption. */
   captioned: z.boolean(),
+  /** How long the video lasts after its cuts. Version 1 had neither it nor cuts. */
+  lengthMs: z.int().optional(),
   /** Counts saves of the document, for compare-and-save alone. */
   revision: z.int(),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
 });
 export type Project = z.infer<typeof projectSchema>;
+
+export const lengthOfProject = ({ lengthMs, video }: Project): number => lengthMs ?? video.durationMs;
 
 export type ProjectSource = Pick<Project, 'videoPath' | 'video'>;
 

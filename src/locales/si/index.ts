@@ -2,6 +2,7 @@ import account from './account.json';
 import browser from './browser.json';
 import common from './common.json';
 import cuts from './cuts.json';
+import earlier from './earlier.json';
 import editor from './editor.json';
 import exportMessages from './exports.json';
 import fonts from './fonts.json';
@@ -22,6 +23,7 @@ export const si = {
   browser,
   common,
   cuts,
+  earlier,
   editor,
   exports: exportMessages,
   fonts,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Badge,
   Button,
@@ -34,19 +34,24 @@ import { useNewProject } from './useNewProject';
 /** Fewer projects than this fit on a screen, and need no search box. */
 const SEARCH_FROM = 7;
 
+/** Below this width, the plan's whole label would cut the Sinhala title short. */
+const ROOMY_HEADER = 380;
+
 function PlanBadge() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isPro, limits, transcriptionsToday } = usePlan();
   const left = Math.max(0, limits.transcriptionsPerDay - transcriptionsToday);
   const label = isPro ? t('common.pro') : t('home.freeLeft', { n: left });
+  const isNarrow = useWindowDimensions().width < ROOMY_HEADER;
+  const shown = isNarrow && !isPro ? t('home.freeLeftShort', { n: left }) : label;
   return (
     <Tappable
       label={t('home.plan', { plan: label })}
       onPress={() => navigation.navigate('Paywall')}
       style={styles.plan}
     >
-      <Badge tone={isPro ? 'pro' : 'accent'} icon={isPro ? 'star' : undefined} label={label} />
+      <Badge tone={isPro ? 'pro' : 'accent'} icon={isPro ? 'star' : undefined} label={shown} />
     </Tappable>
   );
 }

@@ -8,7 +8,7 @@ import { useProjectJob } from '@/hooks/useProjectJob';
 import { formatDate } from '@/i18n/dates';
 import { isActive } from '@/services/queue/jobs';
 import { type ProjectStatus, projectStatus } from '@/services/queue/projectStatus';
-import type { Project } from '@/types/project';
+import { lengthOfProject, type Project } from '@/types/project';
 import { formatDuration } from '@/utils/format';
 
 const TONES = {
@@ -43,7 +43,7 @@ export const ProjectCard = memo(function ProjectCard({ project, onOpen, onMenu }
             {project.name}
           </AppText>
           <AppText variant="caption" color="textMuted">
-            {`${formatDuration(project.video.durationMs)} · ${formatDate(project.createdAt)}`}
+            {`${formatDuration(lengthOfProject(project))} · ${formatDate(project.createdAt)}`}
           </AppText>
           <Row>
             <Badge tone={TONES[status]} label={t(`home.status.${status}`)} />

@@ -10,7 +10,7 @@ import { useAction } from '@/hooks/useAction';
 import { useStartTranscription } from '@/hooks/useStartTranscription';
 import { useStore } from '@/hooks/useStore';
 import { projectsOf } from '@/services/projects/projects';
-import { isActive, type Job } from '@/services/queue/jobs';
+import { awaitsKey, awaitsReset, isActive, type Job } from '@/services/queue/jobs';
 import { queueOf } from '@/services/queue/queue';
 import type { Project } from '@/types/project';
 import { formatDuration } from '@/utils/format';
@@ -35,8 +35,8 @@ function JobActions({ job, project, status }: { job: Job; project: Project; stat
   function buttons() {
     if (job.state === 'done') return [openButton];
     if (job.state === 'cancelled') return [retryButton];
-    if (job.state === 'failed')
-      return job.failure.keyInvalid ? [keyButton, retryButton] : [retryButton, openButton];
+    if (job.state === 'failed') return awaitsKey(job) ? [keyButton, retryButton] : [retryButton, openButton];
+    if (awaitsReset(job)) return [{ ...keyButton, label: t('queue.anotherKey') }, retryButton];
     return status.pause && status.pause.reason !== 'rateLimited' ? [retryButton] : [];
   }
 
@@ -55,7 +55,7 @@ export function JobCard({ job, reordering }: { job: Job; reordering?: ReactNode 
   const workspace = useWorkspace();
   const queue = queueOf(workspace);
   const project = useStore(projectsOf(workspace).records, ({ items }) => items.get(job.projectId));
-  const status = statusOf(job, useStore(queue.hold));
+  const status = statusOf(job, useStore(queue.hold), project?.captioned);
   const close = useAction(() => (isActive(job) ? queue.cancel(job.id) : queue.dismiss(job.id)));
   if (!project) return null;
   const { name, video, languageMode } = project;

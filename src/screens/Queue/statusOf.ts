@@ -2,7 +2,7 @@ import { clockTime } from '@/utils/format';
 import type { IconName } from '@/components';
 import type { Tone } from '@/constants/theme';
 import { i18n, messageFor } from '@/i18n/i18n';
-import type { Job, JobIn, Pause } from '@/services/queue/jobs';
+import { awaitsKey, type Job, type JobIn, type Pause } from '@/services/queue/jobs';
 import { caveatsOf } from '@/services/queue/results';
 import type { Hold } from '@/services/queue/scheduler';
 import { BACKOFF_MS } from '@/services/queue/setback';
@@ -42,8 +42,8 @@ function waitingStatus({ pause, attempts }: JobIn<'waiting'>, hold: Hold | null)
   };
 }
 
-/** A job's state in words. */
-export function statusOf(job: Job, hold: Hold | null): Status {
+/** A job's state in words. A project with captions may have been given them since, and then waits for Retry. */
+export function statusOf(job: Job, hold: Hold | null, captioned = false): Status {
   switch (job.state) {
     case 'waiting':
       return waitingStatus(job, hold);
@@ -66,7 +66,10 @@ export function statusOf(job: Job, hold: Hold | null): Status {
         label: i18n.t(keyInvalid ? 'queue.state.keyInvalid' : 'queue.state.failed'),
         tone: 'danger',
         icon: 'alert-circle',
-        notes: [messageFor(code, params), ...(keyInvalid ? [i18n.t('queue.keyFixResumes')] : [])],
+        notes: [
+          messageFor(code, params),
+          ...(awaitsKey(job) && !captioned ? [i18n.t('queue.keyFixResumes')] : []),
+        ],
       };
     }
   }

@@ -7,14 +7,12 @@ import { useStartTranscription } from '@/hooks/useStartTranscription';
 import type { Review } from './review';
 
 /** Queues a project that has captions again, as when the wrong language was chosen. */
-export function RedoSheet({ review: { project, session, open } }: { review: Review }) {
+export function RedoSheet({ review: { project, open } }: { review: Review }) {
   const { t } = useTranslation();
   const startTranscription = useStartTranscription();
   const [languageMode, setLanguageMode] = useState(project.languageMode);
 
   const send = useAction(async () => {
-    // A job leaves alone captions that were saved after it was queued.
-    await session.flush();
     await startTranscription(project, languageMode);
     open(null);
   });

@@ -16,6 +16,7 @@ import { messageFor } from '@/i18n/i18n';
 import { projectsOf } from '@/services/projects/projects';
 import { isActive } from '@/services/queue/jobs';
 import { offerNewCaption } from './AddSheet';
+import { EarlierRow } from './EarlierRow';
 import type { Review } from './review';
 
 interface SourcesProps {
@@ -73,6 +74,7 @@ export function SourcesMenu({ review, onImport }: SourcesProps) {
         {review.recording.readAudio && hasKey && hasCaptions && (
           <Source name="redo" onPress={() => review.open({ kind: 'redo' })} />
         )}
+        <EarlierRow review={review} />
       </View>
     </View>
   );

@@ -1,7 +1,9 @@
+import { keptRanges, outputLength } from '@/captions/cuts';
 import type { Captions } from '@/captions/model';
 import { DEFAULT_LOOK } from '@/captions/styles/presets';
 import type { LocalFile } from '@/types/files';
 import type { Project, ProjectDetails, ProjectSource } from '@/types/project';
+import type { VideoInfo } from '@/types/video';
 import { AppError } from '@/utils/errors';
 import { type Collection, createCollection } from '../storage/collection';
 import { guardedDocuments, readDocument } from '../storage/documents';
@@ -20,10 +22,17 @@ export const NO_CAPTIONS: Captions = { segments: [], look: DEFAULT_LOOK, wordsPe
 /** A project to add. It is dated now, unless it comes with its own dates. */
 export type NewProject = ProjectDetails & ProjectSource & Partial<Pick<Project, 'createdAt' | 'updatedAt'>>;
 
+/** What lists show of a document, kept in its record so that they need not read it. */
+const summaryOf = ({ segments, cuts }: Captions, { durationMs }: VideoInfo) => ({
+  captioned: segments.length > 0,
+  lengthMs: outputLength(keptRanges(cuts, durationMs)),
+});
+
 /** The one owner of projects: nothing else takes a project's lock, or writes its record or its document. */
 export const projectsOf = perWorkspace((workspace) => {
   const { files } = workspace;
   const records = createCollection(workspace, 'projects', PROJECT_FORMAT);
+  const readable: Omit<Collection<Project>, 'put' | 'update' | 'remove'> = records;
   const documents = guardedDocuments(files, CAPTIONS_FORMAT, createListEncoder(CAPTIONS_FORMAT, 'segments'));
   const sources = sharedSources(workspace, records);
   const locked = <T>(id: string, work: () => Promise<T>) => workspace.withLock(`project:${id}`, work);
@@ -56,12 +65,12 @@ export const projectsOf = perWorkspace((workspace) => {
       return (await documents.recover(captionsPath(id))) ?? NO_CAPTIONS;
     });
 
-  async function write({ id, revision }: Project, captions: Captions, source?: ProjectSource) {
+  async function write({ id, revision, video }: Project, captions: Captions, source?: ProjectSource) {
     await documents.write(captionsPath(id), captions);
     return (await change(id, {
       ...source,
       revision: revision + 1,
-      captioned: captions.segments.length > 0,
+      ...summaryOf(captions, source?.video ?? video),
     }))!;
   }
 
@@ -72,8 +81,14 @@ export const projectsOf = perWorkspace((workspace) => {
   /** Files come before the record, so a kill leaves either a whole project or a folder that `sweep` frees. */
   async function put(id: string, fields: NewProject, captions: Captions): Promise<Project> {
     const now = new Date().toISOString();
-    const captioned = captions.segments.length > 0;
-    const project = { createdAt: now, updatedAt: now, ...fields, id, captioned, revision: 1 };
+    const project = {
+      createdAt: now,
+      updatedAt: now,
+      ...fields,
+      ...summaryOf(captions, fields.video),
+      id,
+      revision: 1,
+    };
     if (!fields.videoPath.startsWith(`${projectFolder(id)}/`))
       await files.write(sourceLinkPath(id), fields.videoPath);
     await documents.write(captionsPath(id), captions);
@@ -90,7 +105,7 @@ export const projectsOf = perWorkspace((workspace) => {
     );
 
   return {
-    records: records as Omit<Collection<Project>, 'put' | 'update' | 'remove'>,
+    records: readable,
     /** A folder of the project's own, for what belongs to it but is not its document. It goes with the project. */
     filesOf,
     /** The captions that were there before each wholesale replacement. */

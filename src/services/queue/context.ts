@@ -1,7 +1,7 @@
 import type { Project } from '@/types/project';
 import type { Store } from '@/utils/store';
 import type { Transcriber } from '../transcription/project';
-import type { JobIn } from './jobs';
+import type { Job } from './jobs';
 import type { Allowance } from './limits';
 
 export interface Clock {
@@ -17,10 +17,12 @@ export interface QueueContext extends Transcriber {
   plan: {
     ready: Promise<void>;
     get(): Allowance;
+    /** With what other devices have used today. */
+    current(): Promise<Allowance>;
     recordUsage(kind: 'transcribe', seconds: number, id: string): Promise<void>;
   };
   /** Called once for each result, in the tab that ran the job. */
-  announce(job: JobIn<'done' | 'failed'>, project: Project): Promise<void>;
+  announce(job: Job, project: Project): Promise<void>;
 }
 
 /** Timers stand still while a device sleeps, so a long wait looks at the time again this often. */

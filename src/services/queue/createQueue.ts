@@ -7,8 +7,9 @@ import { settingsOf } from '../settings/settings';
 import { projectCheckpoints } from '../transcription/checkpoints';
 import { changeJob, JOBS_LOCK } from './changeJob';
 import type { QueueContext } from './context';
-import { inQueueOrder, isActive, type Job, jobRecordsOf, pauseOf } from './jobs';
-import { checkPlan, PlanRefusal } from './limits';
+import { awaitsKey, inQueueOrder, isActive, type Job, type JobIn, jobRecordsOf, pauseOf } from './jobs';
+import { type Allowance, checkPlan, PlanRefusal } from './limits';
+import { onResult } from './results';
 import { createScheduler } from './scheduler';
 import { mayReplace, wordingOf } from './wording';
 
@@ -37,32 +38,32 @@ export function createQueue(context: QueueContext) {
       return work();
     });
 
-  const check = (videos: readonly VideoInfo[]) =>
-    checkPlan(plan.get(), jobs.get().filter(isActive).length, videos);
+  const check = (allowance: Allowance, videos: readonly VideoInfo[]) =>
+    checkPlan(allowance, jobs.get().filter(isActive).length, videos);
 
   /** Adds a project's job at the end. Saved chunks of a job that failed or was cancelled are used again. */
-  const enqueue = (projectId: string): Promise<void> =>
-    locked(async () => {
-      const { project, captions } = await projects.read(projectId);
-      const earlier = jobs.get().find((job) => job.projectId === projectId);
-      if (earlier && isActive(earlier)) return;
-      check([project.video]);
-      const isResumed = earlier && earlier.state !== 'done';
-      if (earlier && !isResumed) {
-        await projectCheckpoints(workspace, projectId).clear();
-        await records.remove(earlier.id);
-      }
-      const job: Job = {
-        id: isResumed ? earlier.id : workspace.newId(),
-        projectId,
-        state: 'waiting',
-        position: Math.max(0, ...jobs.get().map(({ position }) => position)) + 1,
-        attempts: 0,
-        progress: 0,
-        replaces: wordingOf(captions),
-      };
-      await records.put(job);
+  async function add(projectId: string, allowance: Allowance): Promise<void> {
+    const { project, captions } = await projects.read(projectId);
+    const earlier = jobs.get().find((job) => job.projectId === projectId);
+    if (earlier && isActive(earlier)) return;
+    check(allowance, [project.video]);
+    const isResumed = earlier && earlier.state !== 'done';
+    if (earlier && !isResumed) {
+      await projectCheckpoints(workspace, projectId).clear();
+      await records.remove(earlier.id);
+    }
+    await records.put({
+      id: isResumed ? earlier.id : workspace.newId(),
+      projectId,
+      state: 'waiting',
+      position: Math.max(0, ...jobs.get().map(({ position }) => position)) + 1,
+      attempts: 0,
+      progress: 0,
+      replaces: wordingOf(captions),
     });
+  }
+
+  const enqueue = (projectId: string): Promise<void> => locked(() => add(projectId, plan.get()));
 
   /** Queues a failed or cancelled job again, or ends a job's wait for its next try. */
   async function retry(id: string): Promise<void> {
@@ -73,21 +74,36 @@ export function createQueue(context: QueueContext) {
     );
   }
 
-  /** A new key has its own quota, and may be the valid one. */
-  async function resumeWithNewKey() {
-    if (!aiKey.get()) return;
-    for (const job of [...jobs.get()].sort((a, b) => a.position - b.position)) {
-      const wasRejected = job.state === 'failed' && job.failure.keyInvalid;
-      // Captions made since then are the user's work: only Retry may replace them.
-      const isUntouched = wasRejected && mayReplace(job, await projects.readCaptions(job.projectId));
-      if (!pauseOf(job) && !isUntouched) continue;
-      await retry(job.id).catch((error) => error instanceof PlanRefusal || logFailure('resume a job', error));
-    }
+  /** A job that was let into the queue once gets its place back, though not past the day's limit. */
+  async function readmit(job: JobIn<'failed'>) {
+    // Captions made since then are the user's work: only Retry, which asks, may replace them.
+    if (!mayReplace(job, await projects.readCaptions(job.projectId))) return;
+    const { limits, ...allowance } = plan.get();
+    await add(job.projectId, { ...allowance, limits: { ...limits, queueSize: Infinity } }).catch(
+      (error: unknown) => {
+        if (!(error instanceof PlanRefusal)) throw error;
+        return records.put({ ...job, failure: { code: error.code, params: {}, keyInvalid: false } });
+      },
+    );
+  }
+
+  /** A key has just been accepted, so whatever waited for another key or another day can go on. */
+  async function resumeWaiting() {
+    if (!jobs.get().some((job) => pauseOf(job) ?? awaitsKey(job))) return;
+    await plan.current();
+    await locked(async () => {
+      for (const job of [...jobs.get()].sort((a, b) => a.position - b.position)) {
+        if (job.state === 'waiting' && job.pause) await records.put({ ...job, pause: undefined });
+        if (job.state === 'failed' && awaitsKey(job)) await readmit(job);
+      }
+    });
   }
 
   const start = (): Promise<void> =>
     (started ??= ready.then(() => {
-      aiKey.subscribe(() => void resumeWithNewKey());
+      const resume = () => void resumeWaiting().catch((error) => logFailure('resume jobs', error));
+      aiKey.onSave(resume);
+      onResult(jobs, (job) => job.state === 'done' && resume());
       scheduler.start();
     }));
 
@@ -108,7 +124,10 @@ export function createQueue(context: QueueContext) {
     retry,
 
     /** Throws unless these videos can be queued: a PlanRefusal where Pro would allow them. */
-    check,
+    async check(videos: readonly VideoInfo[]): Promise<void> {
+      const [allowance] = await Promise.all([plan.current(), ready]);
+      check(allowance, videos);
+    },
 
     /** Runs whatever is due, and resolves when every job has ended or must wait. */
     drain: () => start().then(() => scheduler.drain()),

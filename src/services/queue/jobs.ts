@@ -7,7 +7,7 @@ const failureSchema = z.object({
   /** The key of the message that explains it. */
   code: z.string(),
   params: z.record(z.string(), z.union([z.string(), z.number()])),
-  /** The job starts again by itself when the key is changed. */
+  /** Google rejected the key itself. */
   keyInvalid: z.boolean(),
 });
 
@@ -76,6 +76,22 @@ export function inQueueOrder(jobs: Iterable<Job>): Job[] {
   const place = (job: Job) => (isActive(job) ? job.position : -job.endedMs);
   return [...jobs].sort((a, b) => rank(a) - rank(b) || place(a) - place(b));
 }
+
+const ABOUT_THE_KEYS_PROJECT = ['serviceDisabled', 'projectDenied', 'accountRestricted', 'needsBilling'];
+
+/** The job failed for a reason that lies with the key, and starts again by itself when a key works. */
+export const awaitsKey = (job: Job): boolean =>
+  job.state === 'failed' &&
+  (job.failure.keyInvalid ||
+    ABOUT_THE_KEYS_PROJECT.some((kind) => job.failure.code === `google.errors.${kind}`));
+
+export const awaitsReset = (job: Job): boolean => pauseOf(job)?.reason === 'dailyQuota';
+
+/** Whether the user should be told of the state that a run left this job in. A spent day is told once. */
+export const isNews = (job: Job, jobs: Iterable<Job>): boolean =>
+  job.state === 'done' ||
+  job.state === 'failed' ||
+  (awaitsReset(job) && ![...jobs].some((other) => other.id !== job.id && awaitsReset(other)));
 
 export const pauseOf = (job: Job): Pause | undefined => (job.state === 'waiting' ? job.pause : undefined);
 

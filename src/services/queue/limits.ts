@@ -8,8 +8,8 @@ export interface Allowance {
   transcriptionsToday: number;
 }
 
-/** Containers round their length up, so a clip cut to the limit can read a little over it. */
-const LENGTH_SLACK_MS = 500;
+/** Lengths are shown in whole seconds, rounded down, and a clip that is shown at the limit is within it. */
+const LENGTH_SLACK_MS = 999;
 
 /** A limit that Pro would lift. Its code is the Paywall's reason. */
 export class PlanRefusal extends AppError {}

@@ -299,16 +299,16 @@ describe('setbacks', () => {
 
 describe('plans', () => {
   const video = (seconds, hasAudio = true) => ({ durationMs: seconds * 1000, hasAudio });
-  const refusalOf = (app, videos) => {
+  const refusalOf = async (app, videos) => {
     try {
-      app.queue.check(videos);
+      await app.queue.check(videos);
     } catch (error) {
       return error instanceof PlanRefusal ? error.code : describeError(error);
     }
   };
 
   test.each([
-    [{}, [video(180), video(180.2)], undefined],
+    [{}, [video(180), video(180.8)], undefined],
     [{}, [video(181)], 'queue.limits.length'],
     [{}, [video(5), video(5), video(5)], 'queue.limits.queue'],
     [{ transcriptionsToday: 3 }, [video(5)], 'queue.limits.daily'],
@@ -321,7 +321,7 @@ describe('plans', () => {
     ],
     [{}, [video(5, false)], 'This video has no sound. You can type its captions instead.'],
   ])('case %#: %j', async (plan, videos, refusal) => {
-    expect(refusalOf(await setUp([], { plan }), videos)).toBe(refusal);
+    expect(await refusalOf(await setUp([], { plan }), videos)).toBe(refusal);
   });
 
   test('waiting jobs and unsent events count, and cancelled jobs do not', async () => {
@@ -363,7 +363,7 @@ describe('in the background', () => {
     const app = await setUp([{ fault: 'dailyQuota' }]);
     const log = watch(app);
     await app.add('a', speech);
-    expect(await log()).toEqual(['awake', 'asleep']);
+    expect(await log()).toEqual(['awake', 'a waiting', 'asleep']);
   });
 
   test('it gives up after ten minutes offline', async () => {

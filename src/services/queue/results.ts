@@ -1,7 +1,7 @@
 import { i18n, messageFor } from '@/i18n/i18n';
-import { formatDuration } from '@/utils/format';
+import { clockTime, formatDuration } from '@/utils/format';
 import type { Store } from '@/utils/store';
-import { isActive, type Job, type JobIn } from './jobs';
+import { awaitsReset, isActive, isNews, type Job, type JobIn, pauseOf } from './jobs';
 
 const SPANS_LISTED = 3;
 
@@ -18,31 +18,24 @@ export function caveatsOf({ lighter, missing }: Pick<JobIn<'done'>, 'lighter' | 
 }
 
 /** A job's result in words, for its toast and its notification. */
-export function describeResult(job: JobIn<'done' | 'failed'>, name: string): { title: string; body: string } {
-  return job.state === 'done'
-    ? { title: i18n.t('queue.result.done', { name }), body: caveatsOf(job).join(' ') }
-    : {
-        title: i18n.t('queue.result.failed', { name }),
-        body: messageFor(job.failure.code, job.failure.params),
-      };
+export function describeResult(job: Job, name: string): { title: string; body: string } {
+  if (job.state === 'failed') {
+    const body = messageFor(job.failure.code, job.failure.params);
+    return { title: i18n.t('queue.result.failed', { name }), body };
+  }
+  if (job.state === 'done')
+    return { title: i18n.t('queue.result.done', { name }), body: caveatsOf(job).join(' ') };
+  const time = clockTime(pauseOf(job)?.untilMs ?? 0);
+  return { title: i18n.t('queue.result.spent'), body: i18n.t('queue.result.spentText', { time }) };
 }
 
-/** Reports each job that finishes or fails from now on, in whichever tab it ran. */
-export function onResult(
-  jobs: Store<readonly Job[]>,
-  report: (job: JobIn<'done' | 'failed'>) => void,
-): () => void {
-  const activeIds = () =>
-    new Set(
-      jobs
-        .get()
-        .filter(isActive)
-        .map(({ id }) => id),
-    );
-  let wereActive = activeIds();
+/** Reports each job that finishes, fails or meets a spent day from now on, in whichever tab it ran. */
+export function onResult(jobs: Store<readonly Job[]>, report: (job: Job) => void): () => void {
+  const dueIds = () => jobs.get().flatMap((job) => (isActive(job) && !awaitsReset(job) ? job.id : []));
+  let wereDue = dueIds();
   return jobs.subscribe(() => {
-    const ended = jobs.get().filter(({ id }) => wereActive.has(id));
-    wereActive = activeIds();
-    for (const job of ended) if (job.state === 'done' || job.state === 'failed') report(job);
+    const changed = jobs.get().filter(({ id }) => wereDue.includes(id));
+    wereDue = dueIds();
+    for (const job of changed) if (isNews(job, jobs.get())) report(job);
   });
 }

@@ -4,13 +4,14 @@ import { AppError, throwIfCancelled } from '@/utils/errors';
 import { logFailure } from '@/utils/log';
 import { captionSessionsOf } from '../projects/captionSession';
 import { projectsOf } from '../projects/projects';
+import { tasksOf } from '../tasks';
 import { projectCheckpoints } from '../transcription/checkpoints';
 import { transcribeProject } from '../transcription/project';
 import type { Stage } from '../transcription/chunks/nextChunk';
 import type { Transcript } from '../transcription/transcribe';
 import { changeJob } from './changeJob';
 import type { QueueContext } from './context';
-import { type ActiveJob, isActive, type Job, type JobIn, jobRecordsOf } from './jobs';
+import { type ActiveJob, isActive, isNews, type Job, type JobIn, jobRecordsOf } from './jobs';
 import { afterSetback } from './setback';
 import { mayReplace } from './wording';
 
@@ -68,25 +69,31 @@ export async function runJob(context: QueueContext, { id, projectId }: ActiveJob
       return { ...job, state: 'done', progress: 1, endedMs: clock.now(), lighter, missing };
     });
 
-  const run = new AbortController();
-  const follow = () => isThisRun(records.get().items.get(id)) || run.abort();
+  const tasks = tasksOf(workspace);
+  const stop = () => tasks.cancel(runId);
+  const follow = () => isThisRun(records.get().items.get(id)) || stop();
   let cancelGrace: (() => void) | undefined;
   function followNetwork() {
     cancelGrace?.();
-    if (!context.online.get()) cancelGrace = clock.at(clock.now() + OFFLINE_GRACE_MS, () => run.abort());
+    if (!context.online.get()) cancelGrace = clock.at(clock.now() + OFFLINE_GRACE_MS, stop);
   }
   const stops = [records.subscribe(follow), context.online.subscribe(followNetwork), () => cancelGrace?.()];
-  follow();
   let ended: Job | undefined;
   try {
-    const transcript = await transcribeProject(context, project, {
-      span: { startMs: 0, endMs: project.video.durationMs },
-      signal: run.signal,
-      checkpoints,
-      onProgress,
-      onReply: () => note({ attempts: 0 }),
+    const transcript = await tasks.run(runId, async ({ signal }) => {
+      follow();
+      const span = { startMs: 0, endMs: project.video.durationMs };
+      const onReply = () => note({ attempts: 0 });
+      const heard = await transcribeProject(context, project, {
+        span,
+        signal,
+        checkpoints,
+        onProgress,
+        onReply,
+      });
+      throwIfCancelled(signal);
+      return heard;
     });
-    throwIfCancelled(run.signal);
     ended = await finish(transcript);
   } catch (error) {
     ended = await change((job) => afterSetback(job, error, clock.now(), context.online.get()));
@@ -96,6 +103,6 @@ export async function runJob(context: QueueContext, { id, projectId }: ActiveJob
 
   if (ended?.state === 'done') await checkpoints.clear();
   // The project may have been renamed meanwhile.
-  if (ended?.state === 'done' || ended?.state === 'failed')
+  if (ended && isNews(ended, records.get().items.values()))
     await context.announce(ended, projects.records.get().items.get(projectId) ?? project);
 }

@@ -3,7 +3,7 @@ import { logFailure } from '@/utils/log';
 import type { KeepRunning } from '../background/shareService';
 import type { Clock } from './context';
 import type { Queue } from './createQueue';
-import { isActive, pauseOf } from './jobs';
+import { awaitsReset, isActive } from './jobs';
 
 /** The app stays awake through a tunnel, but not through a night in airplane mode. */
 const OFFLINE_PATIENCE_MS = 10 * 60_000;
@@ -21,7 +21,7 @@ export function stayAwake(queue: Queue, keepRunning: KeepRunning, clock: Clock):
   function isWanted(): boolean {
     const hold = queue.hold.get();
     if (stopped || (hold !== null && (hold !== 'network' || gaveUp))) return false;
-    return queue.jobs.get().some((job) => isActive(job) && pauseOf(job)?.reason !== 'dailyQuota');
+    return queue.jobs.get().some((job) => isActive(job) && !awaitsReset(job));
   }
 
   function follow(): void {
