@@ -67,6 +67,7 @@ export const ERROR_STATUS = {
   rate_limited: 429,
   internal: 500,
   sign_in_unavailable: 503,
+  unavailable: 503,
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS;
 

@@ -117,6 +117,23 @@ test('a signed-in user carries on with the server down, and through an ended ses
   await expect(page.getByText('No projects yet')).toBeHidden();
 });
 
+test('a device whose account was deleted elsewhere loses Pro and can erase its data', async ({ page }) => {
+  await page.goto('/');
+  await signIn(page, newEmail());
+  await skipKey(page);
+  await buyPro(page);
+  await page.goto('/settings');
+  await expect(button(page, 'Subscription')).toContainText('Pro · Yearly');
+
+  await asDevice(page, 'DELETE', '/account', await sessionToken(page));
+  await page.reload();
+  await expect(button(page, 'Subscription')).toContainText('Free');
+  await button(page, "Erase this device's data").click();
+  await button(page.getByRole('dialog'), 'Erase').click();
+  await expect(button(page, LOCAL_SIGN_IN)).toBeVisible();
+  await expect.poll(() => storedKeys(page)).toEqual([]);
+});
+
 test('deleting the account wipes the server and the device, in every tab', async ({ page, context }) => {
   await page.goto('/');
   await signIn(page, newEmail());

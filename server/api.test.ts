@@ -31,7 +31,6 @@ describe.each(['PGlite', 'PostgreSQL'])('the API on %s', (engine) => {
     issuer = await startLocalIssuer();
     postgres = engine === 'PostgreSQL' ? await startPostgres() : undefined;
     server = await startOpenServer({
-      DEVELOPMENT: '1',
       GOOGLE_ISSUER: issuer.url,
       WEB_ORIGINS: ORIGIN,
       DATABASE_URL: postgres?.url ?? '',

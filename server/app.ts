@@ -5,18 +5,21 @@ import swaggerUi from '@fastify/swagger-ui';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { BODY_LIMIT_BYTES } from '../contract/api';
-import type { Config } from './config';
-import type { Database } from './database/open';
 import { answerFailure, Refusal } from './errors';
-import { routes } from './routes';
+import { routes, type Services } from './routes';
 
-export async function createApp(config: Config, db: Database): Promise<FastifyInstance> {
+/** Past this, the caller gets 503, whatever the database is doing. */
+const ANSWER_WITHIN_MS = 4000;
+
+export async function createApp(services: Services): Promise<FastifyInstance> {
+  const { config } = services;
   const app = Fastify({
     logger: true,
     // Fastify's own request lines hold the address and its query, where a careless client may put a token.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 15_000,
+    handlerTimeout: ANSWER_WITHIN_MS,
     trustProxy: config.trustedProxies.length ? config.trustedProxies : false,
   });
   app.setValidatorCompiler(validatorCompiler);
@@ -45,6 +48,6 @@ export async function createApp(config: Config, db: Database): Promise<FastifyIn
     transform: jsonSchemaTransform,
   });
   await app.register(swaggerUi, { routePrefix: '/docs', staticCSP: true });
-  await app.register(routes, { config, db });
+  await app.register(routes, services);
   return app;
 }

@@ -1,7 +1,5 @@
 import { eq, lt } from 'drizzle-orm';
-import { addMonths } from '../contract/days';
-import { readLocalReceipt } from '../contract/localReceipt';
-import { type PaidPlan, PLAN_MONTHS } from '../contract/plans';
+import type { PaidPlan } from '../contract/plans';
 import type { Database } from './database/open';
 import { entitlements, purchases } from './database/tables';
 import { Refusal } from './errors';
@@ -13,17 +11,6 @@ export interface Period {
 
 /** Says what a receipt bought, under the store's own id for the purchase, or refuses it. */
 export type ReceiptReader = (receipt: string) => Promise<Period & { id: string }>;
-
-export const readDevelopmentReceipt: ReceiptReader = async (text) => {
-  const receipt = readLocalReceipt(text);
-  if (!receipt) throw new Refusal('receipt_invalid', 'The receipt is not valid.');
-  const start = new Date(Math.min(Date.parse(receipt.purchasedAt), Date.now()));
-  return {
-    id: receipt.id.toLowerCase(),
-    plan: receipt.plan,
-    expiresAt: addMonths(start, PLAN_MONTHS[receipt.plan]),
-  };
-};
 
 /** Makes an account Pro for a period, unless it already is for longer. Gives the period that now holds. */
 export async function extendPro(db: Database, userId: string, { plan, expiresAt }: Period): Promise<Period> {

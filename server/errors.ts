@@ -19,6 +19,8 @@ export function rootCause(error: unknown): Error & { code?: string } {
 }
 
 const FOREIGN_KEY_VIOLATION = '23503';
+/** The answer is overdue, or PostgreSQL is down, starting or stopping. */
+const UNAVAILABLE = /^(FST_ERR_HANDLER_TIMEOUT|ECONNREFUSED|ECONNRESET|57P0\d)$/;
 
 function asRefusal(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
@@ -27,9 +29,10 @@ function asRefusal(error: FastifyError | Refusal): Refusal {
   }
   if (error.statusCode === 429) return new Refusal('rate_limited', error.message);
   if (error.statusCode && error.statusCode < 500) return new Refusal('bad_request', error.message);
-  if (rootCause(error).code === FOREIGN_KEY_VIOLATION) {
-    return new Refusal('invalid_session', 'The account has been deleted.');
-  }
+  const { code = '' } = rootCause(error);
+  if (code === FOREIGN_KEY_VIOLATION) return new Refusal('invalid_session', 'The account has been deleted.');
+  if (UNAVAILABLE.test(code))
+    return new Refusal('unavailable', 'The server is not answering. Try again.', { cause: error });
   return new Refusal('internal', 'The server failed. Try again.', { cause: error });
 }
 
@@ -50,7 +53,7 @@ export function answerFailure(error: FastifyError | Refusal, request: FastifyReq
 }
 
 /** Runs a command, ending the process with a one-line cause where it fails. */
-export function runCommand(command: () => Promise<void>): void {
+export function runCommand(command: () => Promise<unknown>): void {
   command().catch((error) => {
     const cause = rootCause(error);
     console.error(cause.message || cause.code);

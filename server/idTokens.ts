@@ -16,7 +16,7 @@ const claimsSchema = z.object({ sub: printable, email: printable, email_verified
 
 async function discoverKeys(issuer: string): Promise<JWTVerifyGetKey> {
   const address = `${issuer.replace(/\/$/, '')}/.well-known/openid-configuration`;
-  const response = await fetch(address, { signal: AbortSignal.timeout(5000) });
+  const response = await fetch(address, { signal: AbortSignal.timeout(3000) });
   const discovery = discoverySchema.parse(await response.json());
   if (discovery.issuer !== issuer) throw new Error('The issuer calls itself by another address.');
   return createRemoteJWKSet(new URL(discovery.jwks_uri));

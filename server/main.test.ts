@@ -12,7 +12,7 @@ import { call, newEmail, receipt, signIn, usage } from './testing/client';
 import { startPostgres } from './testing/postgres';
 import { startServer } from './testing/processes';
 
-// The two commands as an operator runs them: bundled, in another folder, without the development flag.
+// The two commands as an operator runs them: bundled, in another folder.
 
 const folder = mkdtempSync(join(tmpdir(), 'studio-server-'));
 let issuer, postgres;
@@ -71,8 +71,8 @@ it('keeps the daily limit exact on two instances that migrate one database toget
   }
 });
 
-it("takes neither local receipts nor the local issuer's tokens", async () => {
-  const server = await start();
+it("takes neither local receipts nor the local issuer's tokens, whatever is set", async () => {
+  const server = await start({ DEVELOPMENT: '1', NODE_ENV: 'development' });
   const user = await device(server);
   expect(await user.redeem(receipt())).toMatchObject({
     status: 403,
@@ -82,6 +82,26 @@ it("takes neither local receipts nor the local issuer's tokens", async () => {
   const body = { idToken: await issuer.idToken(newEmail()) };
   expect((await call(server.url, 'POST /auth/google', { body })).status).toBe(401);
   expect((await call(server.url, 'GET /docs')).body).toContain('swagger-ui');
+});
+
+it('gives development a database of its own, whatever is set', async () => {
+  const shared = { DATA_DIR: join(folder, 'both'), GOOGLE_ISSUER: issuer.url, GOOGLE_CLIENT_IDS: 'ios' };
+  const development = await startServer(join(__dirname, 'development/main.ts'), {
+    ...shared,
+    DATABASE_URL: postgres.url,
+    HOST: '0.0.0.0',
+  });
+  running.push(development);
+  expect(development.output().match(/listening at http:\/\/[\d.]+/g)).toEqual([
+    'listening at http://127.0.0.1',
+  ]);
+  const buyer = await device(development);
+  expect((await buyer.redeem(receipt())).body.isPro).toBe(true);
+
+  for (const DATABASE_URL of [postgres.url, '']) {
+    const same = await device(await start({ ...shared, DATABASE_URL }), { email: buyer.email });
+    expect([same.id, (await same.entitlement()).isPro]).toEqual([buyer.id, false]);
+  }
 });
 
 it('grants Pro to a verified address only', async () => {
@@ -157,6 +177,24 @@ it('outlives its database connections', async () => {
   // The first call may still meet the broken connection.
   await user.send('GET /health');
   expect((await user.post()).status).toBe(200);
+});
+
+it('answers 503 while the database is frozen, and recovers after it', async () => {
+  const server = await start();
+  const user = await device(server);
+  const admin = new Client(postgres.url);
+  await admin.connect();
+  await admin.query('begin; lock table sessions, users');
+  const replies = await Promise.all(Array.from({ length: 30 }, () => user.post()));
+  expect(new Set(replies.map(({ status, body }) => `${status} ${body.error}`))).toEqual(
+    new Set(['503 unavailable']),
+  );
+
+  // The pool is full of connections that still wait, and gives them up.
+  while ((await user.send('GET /health')).status !== 200);
+  await admin.end();
+  expect((await user.send('GET /entitlement')).status).toBe(200);
+  expect(await server.stop()).toBe(0);
 });
 
 it('limits each address, trusting a forwarded one only from a listed proxy', async () => {

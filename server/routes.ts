@@ -16,11 +16,11 @@ import {
 import { deleteAccount, upsertAccount } from './accounts';
 import type { Config } from './config';
 import type { Database } from './database/open';
-import { readDevelopmentReceipt, type ReceiptReader, redeem } from './entitlements';
+import { type ReceiptReader, redeem } from './entitlements';
 import { Refusal } from './errors';
 import { createIdTokenVerifier } from './idTokens';
 import { type Caller, createSessions } from './sessions';
-import { createUsageRecorder } from './usage';
+import { recordUsage } from './usage';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -41,14 +41,15 @@ const refusals = (...codes: ErrorCode[]) =>
 const security = [{ session: [] }];
 const done = { 204: z.null().describe('Done'), ...refusals('invalid_session') };
 
-export const routes: FastifyPluginAsyncZod<{ config: Config; db: Database }> = async (
-  app,
-  { config, db },
-) => {
+export interface Services {
+  config: Config;
+  db: Database;
+  readReceipt?: ReceiptReader;
+}
+
+export const routes: FastifyPluginAsyncZod<Services> = async (app, { config, db, readReceipt }) => {
   const verifyIdToken = createIdTokenVerifier(config);
   const sessions = createSessions(db);
-  const recordUsage = createUsageRecorder(db);
-  const readReceipt: ReceiptReader | null = config.development ? readDevelopmentReceipt : null;
 
   app.decorateRequest('caller');
   // This runs after the rate limit and before the body is read.
@@ -62,13 +63,13 @@ export const routes: FastifyPluginAsyncZod<{ config: Config; db: Database }> = a
     expiresAt: proUntil?.toISOString() ?? null,
     timeZone,
     today,
-    canPurchase: readReceipt !== null,
+    canPurchase: readReceipt !== undefined,
   });
 
   app.get('/health', {
     schema: {
       summary: 'Check the server and its database',
-      response: { 200: z.object({ ok: z.boolean() }) },
+      response: { 200: z.object({ ok: z.boolean() }), ...refusals('unavailable') },
     },
     async handler() {
       await db.execute(sql`select 1`);
@@ -138,7 +139,8 @@ export const routes: FastifyPluginAsyncZod<{ config: Config; db: Database }> = a
       body: usageEventSchema,
       response: { 200: entitlementSchema, ...refusals('bad_request', 'invalid_session', 'daily_limit') },
     },
-    handler: async ({ caller, body }) => entitlementOf({ ...caller, today: await recordUsage(caller, body) }),
+    handler: async ({ caller, body }) =>
+      entitlementOf({ ...caller, today: await recordUsage(db, caller, body) }),
   });
 
   app.delete('/account', {

@@ -2,7 +2,6 @@ import { hash, randomBytes } from 'node:crypto';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { DAY_MS, dayIn } from '../contract/days';
 import type { PaidPlan } from '../contract/plans';
-import { batched } from './database/batched';
 import type { Database } from './database/open';
 import { entitlements, sessions, usageEvents, users } from './database/tables';
 import { Refusal } from './errors';
@@ -24,7 +23,7 @@ export const hashToken = (token: string): string => hash('sha256', token, 'base6
 
 export function createSessions(db: Database) {
   // One query answers a whole `GET /entitlement`. Every time zone's today is at most a day behind UTC's.
-  const findCallers = db
+  const findCaller = db
     .select({
       tokenHash: sessions.tokenHash,
       userId: users.id,
@@ -39,15 +38,8 @@ export function createSessions(db: Database) {
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(entitlements, eq(entitlements.userId, users.id))
-    .where(
-      and(sql`${sessions.tokenHash} = any(${sql.placeholder('hashes')})`, gt(sessions.expiresAt, sql`now()`)),
-    )
-    .prepare('find_callers');
-
-  const findCaller = batched(async (hashes: string[]) => {
-    const found = new Map((await findCallers.execute({ hashes })).map((row) => [row.tokenHash, row]));
-    return hashes.map((tokenHash) => found.get(tokenHash));
-  });
+    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.expiresAt, sql`now()`)))
+    .prepare('find_caller');
 
   return {
     /** Each sign-in gets a token of its own, so that one device can sign out and leave the others. */
@@ -65,7 +57,7 @@ export function createSessions(db: Database) {
 
     async callerOf(authorization = ''): Promise<Caller> {
       const token = /^Bearer ([\w-]+)$/i.exec(authorization)?.[1];
-      const row = token && (await findCaller(hashToken(token)));
+      const [row] = token ? await findCaller.execute({ tokenHash: hashToken(token) }) : [];
       if (!row) throw new Refusal('invalid_session', 'Sign in again.');
 
       const { userId, tokenHash, timeZone, plan, proUntil, recentDays } = row;

@@ -1,13 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { createApp } from '../app';
+import { LOCAL_CLIENT_ID } from '../../contract/api';
 import { readConfig } from '../config';
-import { openDatabase } from '../database/open';
+import { readUnsignedReceipt } from '../development/receipts';
 import { runCommand } from '../errors';
+import { serve } from '../serve';
 
 runCommand(async () => {
-  const config = readConfig(process.env);
-  const { db } = await openDatabase(config);
-  process.on('message', async (text) => process.send((await db.execute(sql.raw(text))).rows));
+  const config = { ...readConfig(process.env), clientIds: [LOCAL_CLIENT_ID], requestsPerMinute: 6000 };
+  const opened = serve(config, readUnsignedReceipt);
+  process.on('message', async (text) => process.send((await (await opened).execute(sql.raw(text))).rows));
   process.on('disconnect', () => process.exit());
-  await (await createApp(config, db)).listen({ host: config.host, port: config.port });
+  process.channel.unref();
+  await opened;
 });

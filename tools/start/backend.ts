@@ -26,14 +26,11 @@ export async function untilAnswering(url: string): Promise<void> {
   while (!(await fetch(url).catch(() => null))?.ok) await sleep(200);
 }
 
-/** The backend under its development flag, on loopback, trusting the local issuer if there is one. */
+/** The development backend, trusting the local issuer if there is one. */
 export function startBackend(port: number, pagePort: number, localIssuer?: string): void {
-  runAlongside(['--import', 'tsx', 'server/main.ts'], {
-    DATA_DIR: '.data',
+  runAlongside(['--import', 'tsx', 'server/development/main.ts'], {
     ...process.env,
-    ...(localIssuer && { GOOGLE_ISSUER: localIssuer, GOOGLE_CLIENT_IDS: 'local' }),
-    DEVELOPMENT: '1',
-    HOST: LOOPBACK,
+    ...(localIssuer && { GOOGLE_ISSUER: localIssuer }),
     PORT: String(port),
     WEB_ORIGINS: [LOOPBACK, 'localhost'].map((host) => `http://${host}:${pagePort}`).join(','),
   });

@@ -12,6 +12,7 @@ const MESSAGES: Record<BackendFailure, ParseKeys> = {
   too_large: 'account.errors.refused',
   not_found: 'account.errors.server',
   internal: 'account.errors.server',
+  unavailable: 'account.errors.server',
   rate_limited: 'account.errors.rateLimited',
   invalid_id_token: 'account.errors.signInRefused',
   sign_in_unavailable: 'account.errors.signInUnavailable',

@@ -18,7 +18,7 @@ const networks = [];
 
 beforeAll(async () => {
   issuer = await startLocalIssuer();
-  server = await startOpenServer({ DEVELOPMENT: '1', GOOGLE_ISSUER: issuer.url });
+  server = await startOpenServer({ GOOGLE_ISSUER: issuer.url });
 });
 afterAll(async () => {
   networks.forEach((network) => network.close());
