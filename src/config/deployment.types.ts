@@ -1,5 +1,6 @@
 /** Where this copy of the app finds its servers. */
 export interface Deployment {
+  /** Empty in a release that was given no HTTPS address. */
   apiUrl: string;
   /** Google's API, unless a development stand-in replaces it. */
   geminiUrl: string;

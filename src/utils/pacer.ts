@@ -17,10 +17,23 @@ export interface Pacer {
 
 const SLICE_MS = 12;
 
-/** Hidden browser tabs slow timers to one a second but leave messages alone. Phones have only timers. */
+const TIMERS_EVERY_MS = 250;
+let timersRanAt = 0;
+
+/**
+ * A phone's timer waits for the next display frame, and an idle callback only for more urgent work. But iOS runs
+ * no timers while idle callbacks follow one another, so now and then this waits for one.
+ */
+function nextTaskOnPhone(resume: () => void): void {
+  if (Math.abs(Date.now() - timersRanAt) < TIMERS_EVERY_MS) return void requestIdleCallback(resume);
+  timersRanAt = Date.now();
+  setTimeout(resume, 0);
+}
+
+/** Hidden browser tabs slow timers to one a second but leave messages alone. Phones have no messages. */
 function nextTask(): Promise<void> {
   return new Promise((resolve) => {
-    if (typeof MessageChannel === 'undefined') return void setTimeout(resolve, 0);
+    if (typeof MessageChannel === 'undefined') return nextTaskOnPhone(() => resolve());
     const { port1, port2 } = new MessageChannel();
     port1.onmessage = () => {
       port1.close();

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { createBackend } from '@/api/backend/client';
 import { deployment } from '@/config/deployment';
+import { AppError } from '@/utils/errors';
 import { openStorage } from '../storage/device';
 import type { Workspace } from '../workspace/workspace';
 import { type Accounts, createAccounts } from './accounts';
@@ -14,7 +15,10 @@ export const deviceAccounts = (): Accounts =>
     backend: createBackend({ baseUrl: deployment.apiUrl }),
     openStorage,
     newId: randomUUID,
-    requestIdToken,
+    async requestIdToken() {
+      if (!deployment.apiUrl) throw new AppError('account.errors.noServer');
+      return requestIdToken();
+    },
   }));
 
 /** The signed-in account's workspace, for work that runs with no screen. */

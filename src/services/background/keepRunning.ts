@@ -1,21 +1,39 @@
-import { beginBackgroundTime, endBackgroundTime } from '@modules/ffmpeg';
+import { beginBackgroundTime, continuedWork, endBackgroundTime } from '@modules/ffmpeg';
 import { AppState } from 'react-native';
-import { shareService } from './shareService';
+import { currentWorkspace } from '../account/currentWorkspace';
+import { tasksOf } from '../tasks';
+import { shareService, type WorkLabel } from './shareService';
+import { followProgress } from './workProgress';
 
-let release: (() => Promise<void>) | undefined;
+let grant = 0;
+let stopFollowing: (() => void) | undefined;
 
-/** Runs work with the half minute or so that iOS grants each time the app leaves the screen. */
+/** Only an app on screen may ask, and what has run out is not renewed by itself. */
+async function askForTime({ title, text }: WorkLabel) {
+  const spent = grant;
+  grant = await beginBackgroundTime();
+  if (spent) await endBackgroundTime(spent);
+  if (AppState.currentState === 'active') await continuedWork.begin(title, text);
+}
+
+/** Runs work out of sight: to its end from iOS 26, and before that for the half minute or so that iOS grants. */
 export const keepRunning = shareService({
-  async start() {
-    let grant = Promise.resolve(await beginBackgroundTime());
-    // A grant that has run out is not renewed by itself.
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') grant = grant.then(endBackgroundTime).then(beginBackgroundTime);
-    });
-    release = () => {
-      subscription.remove();
-      return grant.then(endBackgroundTime);
-    };
+  async start(label) {
+    const workspace = await currentWorkspace();
+    if (workspace) {
+      stopFollowing = followProgress(
+        tasksOf(workspace),
+        (done, left) => void continuedWork.report(done, left),
+      );
+    }
+    await askForTime(label);
   },
-  stop: async () => release?.(),
+  onStartable: (listener) => AppState.addEventListener('change', (state) => state === 'active' && listener()),
+  relabel: askForTime,
+  async stop() {
+    stopFollowing?.();
+    await continuedWork.end();
+    await endBackgroundTime(grant);
+    grant = 0;
+  },
 });

@@ -10,7 +10,7 @@ export interface WorkLabel {
 export interface Service {
   /** Gives false where the system would not allow it yet. */
   start(label: WorkLabel): Promise<void | false>;
-  /** Reports when a start that was not allowed is worth another try. */
+  /** Reports when it is worth asking the system again. */
   onStartable?(listener: () => void): void;
   relabel?(label: WorkLabel): Promise<void>;
   stop(): Promise<void>;

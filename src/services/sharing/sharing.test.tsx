@@ -47,6 +47,18 @@ test('the gallery is asked only for leave to add, and a refusal is explained', a
   expect([...files]).toEqual([VIDEO.uri]);
 });
 
+test.each(["Amma's recipe", 'Kandy, day 1', 'Q&A + more! @home (2) ~ $5; a=b', 'ශ්‍රී 🎬'])(
+  'the gallery can tell the type of "%s", and keeps the name',
+  async (stem) => {
+    requestPermissionsAsync.mockResolvedValue({ granted: true });
+    await saveToGallery(VIDEO, `${stem}.mp4`, 'video/mp4');
+    const name = Asset.create.mock.lastCall[0].split('/').at(-1);
+    // What MimeTypeMap.getFileExtensionFromUrl asks of a name.
+    expect(name).toMatch(/^[a-zA-Z_0-9.\-()%]+\.mp4$/);
+    expect(decodeURIComponent(name)).toBe(`${stem}.mp4`);
+  },
+);
+
 test('saving to a folder replaces nothing there, and leaves no copy behind', async () => {
   Directory.pickDirectoryAsync.mockResolvedValue(new Directory('picked'));
   for (let n = 0; n < 2; n++) await saveToFiles(VIDEO, 'clip.mp4', 'video/mp4');

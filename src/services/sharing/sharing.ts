@@ -47,12 +47,18 @@ const saveUnderName = (file: LocalFile, name: string, save: (copy: File) => Prom
     }
   });
 
+/** Android finds no extension, and so no type, in a name that holds more than letters, digits and escapes. */
+const withPlainName = (uri: string) =>
+  uri.replace(/[^\w.%/-](?=[^/]*$)/gu, (character) =>
+    character < '\x80' ? `%${character.charCodeAt(0).toString(16)}` : encodeURIComponent(character),
+  );
+
 export const saveToGallery: Deliver = async (file, name) => {
   if (Platform.OS !== 'android' || Platform.Version < ANDROID_11) {
     const { granted } = await requestPermissionsAsync(/* writeOnly */ true, []);
     if (!granted) throw new AppError('exports.errors.galleryDenied');
   }
-  return saveUnderName(file, name, (copy) => Asset.create(copy.uri));
+  return saveUnderName(file, name, (copy) => Asset.create(withPlainName(copy.uri)));
 };
 
 /** Asks for a folder, and never replaces a file in it. */

@@ -27,7 +27,12 @@ function phoneRecords(scope: string): KeyValues {
 const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 const phoneSecrets = (scope: string): Secrets => ({
-  get: (name) => SecureStore.getItemAsync(`${scope}.${name}`, KEYCHAIN),
+  get: (name) =>
+    SecureStore.getItemAsync(`${scope}.${name}`, KEYCHAIN).catch((error: Error & { code?: string }) => {
+      // Android's keystore can lose the means to read a secret. The user is then asked for it again.
+      if (error.code === 'ERR_DECRYPT') return null;
+      throw error;
+    }),
   set: (name, value) =>
     explainingFailure(() => SecureStore.setItemAsync(`${scope}.${name}`, value, KEYCHAIN)),
   remove: (name) => SecureStore.deleteItemAsync(`${scope}.${name}`, KEYCHAIN),

@@ -8,6 +8,8 @@ for (const name of ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'Rela
   delete Intl[name];
 delete Array.prototype.toSorted;
 delete globalThis.crypto;
+delete globalThis.MessageChannel;
+globalThis.requestIdleCallback = require('node:timers').setImmediate;
 
 // The preset says version 1000, and libraries choose their paths by it.
 const [major, minor] = require('react-native/package.json').version.split('.').map(Number);
@@ -93,12 +95,22 @@ jest.mock('expo-secure-store', () => {
 });
 
 // Desktop FFmpeg has no phone encoder, so exports take the way of a phone whose chip refuses.
-jest.mock('@modules/ffmpeg', () => ({
-  startSession: require('../../../tools/ffmpeg/desktopRunner').desktopRunner().start,
-  excludeFromBackup: jest.fn(),
-  beginBackgroundTime: jest.fn(async () => 1),
-  endBackgroundTime: jest.fn(async () => {}),
-}));
+jest.mock('@modules/ffmpeg', () => {
+  const { start } = require('../../../tools/ffmpeg/desktopRunner').desktopRunner();
+  return {
+    startSession(program, args, onProgress) {
+      const scans = /-(count|show)_(frames|packets)|[ :](packet|frame)=/.test(args.join(' '));
+      if (program === 'ffprobe' && scans && !args.includes('-read_intervals')) {
+        console.error("A phone can't cancel FFprobe, so it must not read a whole file");
+      }
+      return start(program, args, onProgress);
+    },
+    excludeFromBackup: jest.fn(),
+    beginBackgroundTime: jest.fn(async () => 1),
+    endBackgroundTime: jest.fn(async () => {}),
+    continuedWork: { begin: jest.fn(), report: jest.fn(), end: jest.fn() },
+  };
+});
 
 jest.mock('react-native-background-actions', () => ({
   start: jest.fn(async (task) => void task()),
