@@ -1,6 +1,7 @@
 import type { Logo, Title } from './branding/schema';
 import { type Captions, firstEndingAfter, type Look, lookOf, type Segment, type Span } from './model';
 import { pagesOf } from './pages';
+import { segmentsOfTrack, showOf } from './tracks/view';
 
 /** What shows over the picture, as plain data. The preview, the sprites and an export's fingerprint all take it. */
 export interface Layers {
@@ -19,11 +20,13 @@ const known = new WeakMap<Captions, Layers>();
 export function layersOf(captions: Captions): Layers {
   let layers = known.get(captions);
   if (!layers) {
-    const { look, segments, wordsPerCaption, titles = [], logo = null } = captions;
+    const { look, wordsPerCaption, titles = [], logo = null } = captions;
+    const { main, second } = showOf(captions);
+    const segments = segmentsOfTrack(captions, main);
     layers = {
       look,
       segments: wordsPerCaption === null ? segments : pagesOf(segments, wordsPerCaption),
-      second: [],
+      second: second ? segmentsOfTrack(captions, second) : [],
       titles,
       logo,
     };

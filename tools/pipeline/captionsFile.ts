@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { ANIMATION_IDS } from '@/captions/animations';
 import { createCaptions } from '@/captions/create';
 import type { Captions, Look, TimedWord } from '@/captions/model';
-import { DEFAULT_LOOK, STYLE_PRESETS } from '@/captions/styles/presets';
+import { STYLE_PRESETS } from '@/captions/styles/presets';
 import { INPUT_LIMITS } from '@/config/limits';
 import { localFile } from '../ffmpeg/desktopMedia';
 
@@ -26,7 +26,9 @@ function readWords(path: string, bytes: Uint8Array): TimedWord[] {
   try {
     json = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   } catch (cause) {
-    throw new Error(`${path} is not a words file: it is not JSON in UTF-8.`, { cause });
+    throw new Error(`${path} is not a words file: it is not JSON in UTF-8 (${(cause as Error).message}).`, {
+      cause,
+    });
   }
   const words = wordsSchema.safeParse(json);
   if (words.success) return words.data.sort((a, b) => a.startMs - b.startMs);
@@ -45,11 +47,15 @@ export function readCaptionsFile(path: string, durationMs = Infinity): Captions 
   }
   const bytes = readFileSync(path);
   if (extname(path).toLowerCase() !== '.json') {
-    const { readSubtitles } = loadSubtitles();
-    const { segments, look = DEFAULT_LOOK, skipped, pastEnd } = readSubtitles(bytes, { durationMs });
+    const { readSubtitles, withSubtitles } = loadSubtitles();
+    const subtitles = readSubtitles(bytes, { durationMs });
+    const { look, offeredStyle: style = look.style, skipped, pastEnd, hoursRemoved, wasLegacy } = subtitles;
     if (skipped > 0) console.error(`Cues skipped as empty or invalid: ${skipped}`);
     if (pastEnd > 0) console.error(`Cues after the end of the video: ${pastEnd}`);
-    return { segments, look, wordsPerCaption: null };
+    if (hoursRemoved > 0)
+      console.error(`The file's timeline starts at ${hoursRemoved}:00:00, which was taken off.`);
+    if (wasLegacy) console.error('Sinhala in a legacy FM font was converted to Unicode.');
+    return withSubtitles(createCaptions([], {}), { ...subtitles, look: { ...look, style } });
   }
   const words = readWords(path, bytes);
   const inVideo = words.filter((word) => word.startMs < durationMs);

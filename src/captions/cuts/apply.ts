@@ -1,5 +1,6 @@
 import type { Captions, Segment, Span } from '../model';
 import { withTimes } from '../timing';
+import { trackInOutput } from '../tracks/inOutput';
 import { isCut, keptLength, type KeptRange, keptRanges, outputTime } from './timeMap';
 
 const inOutput = <T extends Span>(kept: readonly KeptRange[], item: T): T =>
@@ -29,7 +30,7 @@ const applied = new WeakMap<Captions, { kept: readonly KeptRange[]; result: Capt
 
 /** The document as it would be for a source that was already cut: in the output's time, and with no cuts. */
 export function applyCuts(captions: Captions, durationMs: number): Captions {
-  const { cuts, gaps, titles, shape, ...rest } = captions;
+  const { cuts, gaps, titles, shape, tracks, ...rest } = captions;
   if (!cuts?.length) return captions;
   const kept = keptRanges(cuts, durationMs);
   const held = applied.get(captions);
@@ -37,6 +38,7 @@ export function applyCuts(captions: Captions, durationMs: number): Captions {
   const result: Captions = {
     ...rest,
     segments: segmentsInOutput(kept, captions.segments),
+    ...(tracks && { tracks: tracks.map((track) => trackInOutput(kept, captions, track)) }),
     ...(titles && { titles: spansInOutput(kept, titles) }),
     ...(shape && { shape: { ...shape, reframes: shape.reframes && spansInOutput(kept, shape.reframes) } }),
   };

@@ -17,8 +17,7 @@ const captions = {
   tracks: [
     {
       id: 'en',
-      language: 'en',
-      entries: [{ startMs: 20, endMs: 2900, text: 'We go today', source: 'අද අපි යනවා' }],
+      entries: [{ startMs: 20, endMs: 2900, text: 'We go today' }],
     },
   ],
 };

@@ -50,3 +50,33 @@ export function fromAssColour(text = ''): string | null {
   const opacity = transparency === '00' ? '' : byte(255 - parseInt(transparency, 16));
   return `#${red}${green}${blue}${opacity}`.toUpperCase();
 }
+
+export const PROJECT_STYLE = 'Default';
+
+/** A header line with this key and a style's name notes the look that the style was made from. */
+export const LOOK_KEY = 'Caption Studio Look ';
+
+/** What an event of ours is, in its Effect column, when it is not a caption's first line. Players ignore these. */
+export const EFFECTS = {
+  wrapped: 'next line',
+  broken: 'new line',
+  cutWord: 'rest of word',
+  second: 'second language',
+  title: 'title',
+  shape: 'shape',
+} as const;
+
+/** A value that players pass over, with nothing in it that could end a tag, a block or a line. */
+export const writeNote = (value: unknown): string =>
+  JSON.stringify(value).replace(/[%{}()\\\u2028\u2029]/g, (sign) =>
+    /[()]/.test(sign) ? `%${sign.charCodeAt(0).toString(16)}` : encodeURIComponent(sign),
+  );
+
+/** Undefined when the note is damaged. */
+export function readNote(note: string): unknown {
+  try {
+    return JSON.parse(decodeURIComponent(note.replace(/[()]/g, '')));
+  } catch {
+    return undefined;
+  }
+}

@@ -1,20 +1,15 @@
-import { clamp } from '@/utils/numbers';
-import type { Look, Size } from '../model';
-import { BUNDLED_FONTS } from '../styles/fonts';
+import { wordEmphasisSchema } from '../branding/schema';
+import type { Look, Size, Span } from '../model';
 import type { CaptionStyle } from '../styles/schema';
-import { splitWords } from '../units';
-import { typedWords } from '../words';
-import { assSizeOf, fromAssColour, pixelsPerPoint } from './assFormat';
-import type { Cue, FoundCues } from './cues';
+import { EFFECTS, LOOK_KEY, readNote } from './assFormat';
+import { type Fields, ownLooksOf, positionOf, styleOf } from './assLook';
+import { type Cue, type FoundCues, type Run, wordsOfRuns } from './cues';
 import { withoutJoiners } from './markup';
 import { spanBetween } from './timingLine';
-
-type Fields = Map<string, string>;
 
 const EVENT_COLUMNS = 'layer start end style name marginl marginr marginv effect text'.split(' ');
 const DEFAULT_FRAME = { width: 384, height: 288 };
 const MAX_EVENT_CHARACTERS = 100_000;
-const SIZE_PT = { least: 32, most: 140 };
 
 /** The last column keeps its commas. */
 function fieldsOf(columns: readonly string[], line: string): Fields {
@@ -26,99 +21,116 @@ function fieldsOf(columns: readonly string[], line: string): Fields {
 /** An escape, an override block, or a run of text. */
 const TOKEN = /\\\{(?:\{\})?|\\[Nnh}]|\{[^{}]*\}|[^\\{]+|[^]/g;
 const ESCAPES: Record<string, string> = { N: '\n', n: ' ', h: ' ', '{': '{', '}': '}' };
+const TAG = /\\(t\(|z[tex]|fn|fsc[xy]|fs|alpha|[1-4]?c(?!l)|[1-4]a|k[fo]?|K|bord|[bpu](?=\d)|r)([^\\}]*)/g;
 
-function cueOf(event: Fields, frame: Size): Cue | null {
-  const span = spanBetween(event.get('start') ?? '', event.get('end') ?? '');
-  const source = event.get('text') ?? '';
-  if (!span || source.length > MAX_EVENT_CHARACTERS) return null;
-  const wordStartsMs: number[] = [];
-  const syllable = { startMs: span.startMs, endMs: span.startMs };
-  let text = '';
-  let inWord = false;
+function runsOf(source: string, span: Span, styleFont?: string): Run[] {
+  const runs: Run[] = [];
+  const looks = new Map<string, string>();
+  let run: Omit<Run, 'text'> = { font: styleFont };
   let drawing = false;
-
+  let added = false;
   for (const token of source.match(TOKEN) ?? []) {
-    if (token.length > 1 && token.startsWith('{')) {
-      for (const [, tag, value] of token.matchAll(/\\(k[fo]?|K|p)(\d{1,6})/g)) {
-        if (tag === 'p') drawing = Number(value) > 0;
-        else Object.assign(syllable, { startMs: syllable.endMs, endMs: syllable.endMs + Number(value) * 10 });
-      }
-    } else if (!drawing) {
-      const piece = token.length > 1 && token.startsWith('\\') ? ESCAPES[token[1]!]! : withoutJoiners(token);
-      const begun = splitWords(piece).length - (inWord && /^\S/.test(piece) ? 1 : 0);
-      for (let count = 0; count < begun; count++) wordStartsMs.push(syllable.startMs);
-      if (piece) inWord = /\S/.test(piece.at(-1)!);
-      text += piece;
+    if (token.length === 1 || !token.startsWith('{')) {
+      const text = token.length > 1 && token.startsWith('\\') ? ESCAPES[token[1]!]! : withoutJoiners(token);
+      if (!drawing && !added) runs.push({ ...run, text, markup: [...looks].join() });
+      continue;
+    }
+    for (const [, tag = '', value = ''] of token.matchAll(TAG)) {
+      if (/^k/i.test(tag)) {
+        const startMs = run.endMs ?? span.startMs;
+        run = {
+          font: run.font,
+          startMs,
+          endMs: startMs + Math.max(0, Math.round(parseFloat(value) * 10) || 0),
+        };
+        added = false;
+      } else if (tag === 'p') drawing = parseInt(value) > 0;
+      else if (tag === 'fn') run.font = value || styleFont;
+      else if (tag === 'zt') run.typed = String(readNote(value));
+      else if (tag === 'ze') run.emphasis = wordEmphasisSchema.safeParse(readNote(value)).data;
+      else if (tag === 'zx') added = true;
+      else if (tag === 'r') looks.clear();
+      else if (value) looks.set(tag, value);
+      else looks.delete(tag);
     }
   }
-
-  const cue: Cue = { ...span, words: typedWords(text) };
-  const everyWordTimed = new Set(wordStartsMs).size === cue.words.length && syllable.endMs > span.startMs;
-  if (everyWordTimed && wordStartsMs.length === cue.words.length) cue.wordStartsMs = wordStartsMs;
-  const [, x, y] = /\\pos\(\s*(\d{1,5}(?:\.\d+)?)\s*,\s*(\d{1,5}(?:\.\d+)?)\s*\)/.exec(source) ?? [];
-  if (x && y) cue.position = { x: Math.min(1, +x / frame.width), y: Math.min(1, +y / frame.height) };
-  return cue;
+  return runs;
 }
 
-/** Colours, outline, box and size, and the font if it is one of ours. */
-function styleOf(fields: Fields, frame: Size, base: CaptionStyle, karaoke: boolean): CaptionStyle {
-  const primary = fromAssColour(fields.get('primarycolour')) ?? base.color;
-  const unspoken = karaoke ? fromAssColour(fields.get('secondarycolour')) : null;
-  const highlighted = unspoken !== null && unspoken.slice(0, 7) !== primary.slice(0, 7);
-  const kind = fields.get('borderstyle');
-  const border = fromAssColour(fields.get(kind === '4' ? 'backcolour' : 'outlinecolour'));
-  const boxed = kind === '3' || kind === '4';
-  const font = BUNDLED_FONTS.find(({ family }) => family === fields.get('fontname'));
-  const emPx = Number(fields.get('fontsize')) / assSizeOf(font?.id);
-  const widthEm = Math.min(0.2, Number(fields.get('outline')) / emPx);
-  return {
-    ...base,
-    ...(font && { [font.script === 'sinhala' ? 'sinhalaFontId' : 'englishFontId']: font.id }),
-    sizePt:
-      emPx > 0 ? clamp(Math.round(emPx / pixelsPerPoint(frame)), SIZE_PT.least, SIZE_PT.most) : base.sizePt,
-    color: highlighted ? unspoken : primary,
-    highlight: highlighted ? primary : null,
-    outline: border && !boxed && widthEm > 0 ? { color: border, widthEm } : null,
-    background: boxed ? border : null,
-  };
+/** Karaoke that times a whole line, or only some of its words, says too little to keep. */
+function withWordTimes(cue: Cue): Cue {
+  const starts = new Set(cue.words.map((word) => word.startMs));
+  if (starts.size > cue.words.length / 2) return cue;
+  return { ...cue, words: cue.words.map(({ startMs: _, endMs: __, ...word }) => word) };
 }
 
-function commonest<T>(values: readonly T[], keyOf: (value: T) => string): T | undefined {
-  const counts = new Map<string, number>();
-  let best: { value: T; count: number } | undefined;
-  for (const value of values) {
-    const count = (counts.get(keyOf(value)) ?? 0) + 1;
-    counts.set(keyOf(value), count);
-    if (count > (best?.count ?? 0)) best = { value, count };
-  }
-  return best?.value;
-}
-
-/** Reads ASS and its forerunner SSA. The look is that of the style and position that most cues use. */
-export function readAss(lines: readonly string[], base: Look): { cues: FoundCues; look: Look } {
-  const frame = { ...DEFAULT_FRAME };
-  const styles = new Map<string | undefined, Fields>();
+function readSections(lines: readonly string[]) {
+  const frame: Size = { ...DEFAULT_FRAME };
+  const styles = new Map<string, Fields>();
+  const notes = new Map<string, string>();
   const events: Fields[] = [];
   let columns = EVENT_COLUMNS;
+  let isSsa = false;
   for (const line of lines) {
     const colon = line.indexOf(':');
-    const key = line.slice(0, Math.max(0, colon)).trim().toLowerCase();
+    const name = line.slice(0, Math.max(0, colon)).trim();
+    const key = name.toLowerCase();
     const value = line.slice(colon + 1);
-    if (line.trim().startsWith('[')) columns = EVENT_COLUMNS;
-    else if (key === 'format') columns = value.split(',', 40).map((column) => column.trim().toLowerCase());
+    if (line.trim().startsWith('[')) {
+      columns = EVENT_COLUMNS;
+      isSsa ||= /^\[V4 Styles/i.test(line.trim());
+    } else if (key === 'format') columns = value.split(',', 40).map((column) => column.trim().toLowerCase());
     else if (key === 'dialogue') events.push(fieldsOf(columns, value));
     else if (key === 'playresx' && Number(value) >= 1) frame.width = Number(value);
     else if (key === 'playresy' && Number(value) >= 1) frame.height = Number(value);
+    else if (name.startsWith(LOOK_KEY)) notes.set(name.slice(LOOK_KEY.length), value);
     else if (key === 'style') {
       const style = fieldsOf(columns, value);
-      styles.set(style.get('name'), style);
+      styles.set(style.get('name') ?? '', style);
     }
   }
+  return { frame, styles, notes, events, isSsa };
+}
 
-  const cues = events.map((event) => cueOf(event, frame));
-  const usualStyle = styles.get(commonest(events, (event) => event.get('style') ?? '')?.get('style'));
-  const karaoke = cues.some((cue) => cue?.wordStartsMs);
-  const style = usualStyle ? styleOf(usualStyle, frame, base.style, karaoke) : base.style;
-  const position = commonest(cues, (cue) => JSON.stringify(cue?.position ?? null))?.position ?? base.position;
-  return { cues, look: { ...base, style, position } };
+/** What stands between a line of one of our captions and the line before it. */
+const LINE_JOINS = new Map<string | undefined, string>([
+  [EFFECTS.wrapped, ' '],
+  [EFFECTS.broken, '\n'],
+  [EFFECTS.second, '\n'],
+  [EFFECTS.cutWord, ''],
+]);
+
+/** Reads ASS and its forerunner SSA. */
+export function readAss(lines: readonly string[], base: CaptionStyle) {
+  const { frame, styles, notes, events, isSsa } = readSections(lines);
+  const own = ownLooksOf(notes, styles);
+  const found: ({ event: Fields; span: Span; runs: Run[] } | null)[] = [];
+  const uses = new Map<Fields | undefined, number>();
+  for (const event of events) {
+    const source = event.get('text') ?? '';
+    const effect = own ? event.get('effect') : undefined;
+    if (effect === EFFECTS.shape || effect === EFFECTS.title) continue;
+    const style = styles.get(event.get('style') ?? '');
+    uses.set(style, (uses.get(style) ?? 0) + 1);
+    const span = spanBetween(event.get('start') ?? '', event.get('end') ?? '');
+    const runs =
+      span && source.length <= MAX_EVENT_CHARACTERS && runsOf(source, span, style?.get('fontname'));
+    const join = LINE_JOINS.get(effect);
+    const open = found.at(-1);
+    if (runs && join !== undefined && open?.span.startMs === span.startMs)
+      open.runs.push({ text: join }, ...runs);
+    else found.push(runs ? { event, span, runs } : null);
+  }
+
+  const cues: FoundCues = found.map((each) => {
+    if (!each) return null;
+    const name = each.event.get('style') ?? '';
+    const position = own ? undefined : positionOf(each.event, styles.get(name), frame, isSsa);
+    const look: Partial<Look> | undefined = own ? own.overrides.get(name) : position && { position };
+    return withWordTimes({ ...each.span, words: wordsOfRuns(each.runs), look });
+  });
+  if (own) return { cues, ownLook: own.look };
+  const [usual] = [...uses].reduce((best, each) => (each[1] > best[1] ? each : best), [undefined, 0]);
+  const karaoke = cues.some((cue) => cue?.words[0]?.startMs !== undefined);
+  return { cues, offeredStyle: usual && styleOf(usual, frame, base, karaoke) };
 }

@@ -50,9 +50,10 @@ test.each([
   expect(timingFaults({ segments: file.segments, look: DEFAULT_LOOK, wordsPerCaption: null })).toEqual([]);
 });
 
-test.each(['signature-bom', 'signature-no-newline', 'timings-negative'])(
-  'w3c-webvtt/%s.vtt has no cue to show',
-  (name) => {
-    expect(() => read(`w3c-webvtt/${name}.vtt`)).toThrow('subtitles.errors.noCues');
-  },
-);
+test('w3c-webvtt/timings-negative.vtt keeps only its cue of no length', () => {
+  expect(textsOf(read('w3c-webvtt/timings-negative.vtt'))).toEqual(['text0']);
+});
+
+test.each(['signature-bom', 'signature-no-newline'])('w3c-webvtt/%s.vtt has no cue to show', (name) => {
+  expect(() => read(`w3c-webvtt/${name}.vtt`)).toThrow('subtitles.errors.noCues');
+});

@@ -1,9 +1,10 @@
 import { decodeHTML } from 'entities/decode';
 import { wrapLines } from '../lines';
 import { type Segment, textOf } from '../model';
-import { typedWords } from '../words';
+import { positionInRow } from './assLook';
 import type { FoundCues } from './cues';
-import { formatTimestamp, withoutJoiners } from './markup';
+import { formatTimestamp } from './markup';
+import { taggedWords } from './tags';
 import { parseTimingLine } from './timingLine';
 
 const escapeText = (text: string) =>
@@ -18,7 +19,7 @@ export function writeVtt(segments: readonly Segment[]): string {
   return `WEBVTT\n\n${cues.join('')}`;
 }
 
-const TAG = /<\/?[a-z\d][^<>]{0,200}>/gi;
+const TAG = /(<\/?[a-z\d][^<>]{0,200}>)/i;
 const NOT_A_CUE = /^(?:WEBVTT|NOTE|STYLE|REGION)\b/;
 
 /** Runs of lines between blank ones. An arrow also starts a block, unless only a cue's name precedes it. */
@@ -38,16 +39,35 @@ function blocksOf(lines: readonly string[]): string[][] {
   return blocks;
 }
 
+/** Teams leaves a blank line between a cue's times and its text. */
+function joinStrayText(blocks: readonly string[][]): string[][] {
+  const joined: string[][] = [];
+  for (const block of blocks) {
+    const isText = !NOT_A_CUE.test(block[0]!) && !block.some((line) => line.includes('-->'));
+    if (isText && parseTimingLine(joined.at(-1)?.at(-1) ?? '')) joined.push(joined.pop()!.concat(block));
+    else joined.push(block);
+  }
+  return joined;
+}
+
+/** A `line` setting counts rows from the top, or gives a share of the height. */
+const isAtTop = (timing: string) => /\sline:(?:[0-3]|[0-2]?\d(?:\.\d+)?%)(?:[\s,]|$)/.test(timing);
+
 /** Follows https://www.w3.org/TR/webvtt1/#file-parsing, and also takes the timestamps that SRT allows. */
 export function readVtt(lines: readonly string[]): FoundCues {
   const cues: FoundCues = [];
   let inCues = false;
-  for (const block of blocksOf(lines)) {
+  for (const block of joinStrayText(blocksOf(lines))) {
     const timingAt = block[1]?.includes('-->') ? 1 : 0;
     const span = parseTimingLine(block[timingAt]!);
     if (span) {
       const text = block.slice(timingAt + 1).join('\n');
-      cues.push({ ...span, words: typedWords(withoutJoiners(decodeHTML(text.replace(TAG, '')))) });
+      const position = positionInRow(isAtTop(block[timingAt]!) ? 'top' : 'bottom');
+      cues.push({
+        ...span,
+        words: taggedWords(text, span.startMs, TAG, decodeHTML),
+        look: position && { position },
+      });
       inCues = true;
     } else if (NOT_A_CUE.test(block[0]!.trim())) {
       inCues = false;

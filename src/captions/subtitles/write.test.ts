@@ -131,7 +131,7 @@ describe.each(SUBTITLE_FORMATS)('%s', (format) => {
     );
     fc.assert(
       fc.property(fc.array(piece, { size: 'medium', maxLength: 30 }), (pieces) => {
-        const text = plain(pieces.join(''));
+        const text = plain(pieces.join('').normalize('NFC'));
         fc.pre(text !== '');
         expect(textsOf(readBack(createCaptions(say(text), {}), format)).join(' ')).toBe(text);
       }),

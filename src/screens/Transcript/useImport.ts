@@ -11,18 +11,19 @@ import { readSubtitleFile } from '@/services/subtitles/readFile';
 import type { Review } from './review';
 
 /** Picks a subtitle file and imports it. `aligning` is the work that goes on after its captions show. */
-export function useImport({ session, recording }: Review) {
+export function useImport({ project, session, recording }: Review) {
   const { t } = useTranslation();
   const toast = useToast();
   const confirm = useConfirm();
   const aligning = useTask(`align/${session.id}`);
 
   const { run: pickAndImport } = useAction(async () => {
-    const extensions = [...SUBTITLE_FORMATS, 'ssa', 'txt'];
+    const extensions = [...SUBTITLE_FORMATS, 'ssa', 'sbv', 'txt'];
     const file = await pickDocument({ extensions, maxBytes: INPUT_LIMITS.subtitleBytes });
     if (!file) return;
     const { segments, look } = session.get().captions;
-    const subtitles = readSubtitleFile(file.bytes, { durationMs: recording.durationMs, look });
+    const spoken = project.languageMode === 'en' ? 'en' : 'si';
+    const subtitles = readSubtitleFile(file.bytes, { durationMs: recording.durationMs, look, spoken });
     const question = {
       title: t('transcript.import.question'),
       text: t('transcript.replaces'),
@@ -31,11 +32,17 @@ export function useImport({ session, recording }: Review) {
     if (segments.length > 0 && !(await confirm(question))) return;
 
     aligning.run((options) => importSubtitles(session, recording, subtitles, options)).catch(toast.failure);
-    const { skipped, pastEnd } = subtitles;
+    const { skipped, pastEnd, hoursRemoved, wasLegacy, offeredStyle: style } = subtitles;
     const report = [t('transcript.import.done', { n: subtitles.segments.length })];
     if (skipped > 0) report.push(t('transcript.import.skipped', { n: skipped }));
     if (pastEnd > 0) report.push(t('transcript.import.pastEnd', { n: pastEnd }));
-    (report.length > 1 ? toast.info : toast.success)(report.join(' '));
+    if (hoursRemoved > 0) report.push(t('subtitles.import.hoursRemoved', { time: `${hoursRemoved}:00:00` }));
+    if (wasLegacy) report.push(t('subtitles.import.wasLegacy'));
+    const takeStyle = style && {
+      label: t('subtitles.import.useStyle'),
+      onPress: () => session.edit((captions) => ({ ...captions, look: { ...captions.look, style } })),
+    };
+    (report.length > 1 ? toast.info : toast.success)(report.join(' '), takeStyle);
   });
 
   return { pickAndImport, aligning };

@@ -2,7 +2,8 @@ import { timeText } from '@/captions/alignment';
 import { replaceSpan } from '@/captions/edits';
 import { buildSegments } from '@/captions/lines';
 import { type Captions, type Span, textOf, type TimedWord } from '@/captions/model';
-import type { Subtitles } from '@/captions/subtitles';
+import { type Subtitles, withSubtitles } from '@/captions/subtitles';
+import { spokenText } from '@/captions/subtitles/transcript';
 import { splitWords } from '@/captions/units';
 import { AppError, throwIfCancelled } from '@/utils/errors';
 import type { WorkOptions } from '@/utils/pacer';
@@ -16,10 +17,11 @@ import { alignSegments, type Recording } from './realign';
 export function importSubtitles(
   session: CaptionSession,
   recording: Recording,
-  { segments, guessed, look }: Subtitles,
+  subtitles: Subtitles,
   options?: WorkOptions,
 ): Promise<void> {
-  session.edit((captions) => ({ segments, look: look ?? captions.look, wordsPerCaption: null }));
+  const { segments, guessed } = subtitles;
+  session.edit((captions) => withSubtitles(captions, subtitles), { replaces: 'import' });
   const untimed = segments.filter((segment) => guessed.has(segment.id));
   return alignSegments(session, recording, untimed, options);
 }
@@ -32,10 +34,11 @@ const MAX_CHARACTERS_PER_SECOND = 100;
 export async function timeTranscript(
   session: CaptionSession,
   { readAudio, durationMs }: Recording,
-  text: string,
+  pasted: string,
   options: WorkOptions = {},
 ): Promise<{ straying: boolean }> {
   if (!readAudio) throw new AppError('subtitles.errors.noAudio');
+  const text = spokenText(pasted);
   const seconds = Math.ceil(durationMs / 1000);
   const tooLong = new AppError('subtitles.errors.textTooLong');
   if (text.length > seconds * MAX_CHARACTERS_PER_SECOND) throw tooLong;
@@ -45,7 +48,9 @@ export async function timeTranscript(
 
   const { words, straying } = await timeText(readAudio, durationMs, text, options);
   throwIfCancelled(options.signal);
-  session.edit((captions) => ({ ...captions, segments: buildSegments(words, { durationMs }) }));
+  session.edit((captions) => ({ ...captions, segments: buildSegments(words, { durationMs }) }), {
+    replaces: 'paste',
+  });
   return { straying };
 }
 
