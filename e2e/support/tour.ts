@@ -103,6 +103,17 @@ export const TOURS = {
     await button(page, 'Whole transcript').click();
     await rows(page).nth(1).click();
     await see('Transcript');
+    await button(page, 'Cut the video').click();
+    await page.getByRole('checkbox').nth(2).click();
+    await page.getByRole('checkbox').nth(4).click();
+    await see('Cuts, words chosen');
+    await button(page, 'Cut from video').click();
+    await peek(page, see, 'Cut list', button(page, /See and restore cuts/));
+    await peek(page, see, 'Remove pauses', button(page, 'Remove pauses'));
+    await peek(page, see, 'Remove fillers', button(page, 'Remove fillers'));
+    await see('Cuts');
+    await button(page, 'Undo').click();
+    await back(page);
     await peek(page, see, 'Find and replace', button(page, 'Find and replace'));
     await peek(page, see, 'Transcribe again', button(page, 'Transcribe again'));
     await button(page, 'More').click();

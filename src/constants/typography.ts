@@ -4,6 +4,7 @@ import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import { NotoSansSinhala_400Regular } from '@expo-google-fonts/noto-sans-sinhala/400Regular';
 import { NotoSansSinhala_600SemiBold } from '@expo-google-fonts/noto-sans-sinhala/600SemiBold';
 import { Platform, type TextStyle } from 'react-native';
+import { colors } from './theme';
 
 export const INTERFACE_FONTS = {
   Inter_400Regular,
@@ -59,3 +60,6 @@ export function textStyle(variant: TextVariant, sinhala: boolean): TextStyle {
     fontFamily: Platform.OS === 'web' ? faces.join(', ') : faces[sinhala ? 1 : 0],
   };
 }
+
+/** A word that is cut from the video. */
+export const struck: TextStyle = { color: colors.textMuted, textDecorationLine: 'line-through' };

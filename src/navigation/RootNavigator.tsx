@@ -6,6 +6,7 @@ import { useStore } from '@/hooks/useStore';
 import { ExportHost } from '@/providers/ExportHost';
 import { ProjectsHost } from '@/providers/ProjectsHost';
 import { QueueHost } from '@/providers/QueueHost';
+import { CutsScreen } from '@/screens/Cuts/CutsScreen';
 import { EditorScreen } from '@/screens/Editor/EditorScreen';
 import { ExportBatchScreen } from '@/screens/Export/ExportBatchScreen';
 import { ExportScreen } from '@/screens/Export/ExportScreen';
@@ -56,6 +57,7 @@ export function RootNavigator({ workspace }: { workspace: Workspace }) {
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="Transcript" component={TranscriptScreen} />
+            <Stack.Screen name="Cuts" component={CutsScreen} />
             <Stack.Screen name="Editor" component={EditorScreen} options={NARROW_SWIPE} />
             <Stack.Screen name="Export" component={ExportScreen} />
             <Stack.Screen name="ExportBatch" component={ExportBatchScreen} />

@@ -15,6 +15,7 @@ export const linking: LinkingOptions<Routes> = {
       KeySetup: 'key',
       Paywall: 'pro',
       Transcript: 'projects/:projectId/transcript',
+      Cuts: 'projects/:projectId/cuts',
       Editor: 'projects/:projectId/editor',
       Export: 'projects/:projectId/export',
       ExportBatch: 'export',

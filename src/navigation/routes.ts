@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { CutOffer } from '@/captions/cuts';
 
 export type TabRoutes = { Home: undefined; Queue: undefined; Tools: undefined; Settings: undefined };
 
@@ -12,6 +13,8 @@ export type Routes = {
   /** `reason` is the key of a message that says which limit was met. */
   Paywall: { reason?: string } | undefined;
   Transcript: { projectId: string };
+  /** `offers` opens a list of cuts to approve. */
+  Cuts: { projectId: string; offers?: CutOffer[] };
   Editor: { projectId: string };
   Export: { projectId: string };
   ExportBatch: undefined;

@@ -16,6 +16,9 @@ export function formatDuration(ms: number): string {
 export const formatTime = (ms: number): string =>
   `${formatDuration(ms)}.${pad(Math.floor((ms % 1000) / 10))}`;
 
+/** `12.4`, to the tenth of a second. */
+export const formatSeconds = (ms: number): string => (ms / 1000).toFixed(1);
+
 export function formatBytes(bytes: number): string {
   const [unit, scale] =
     bytes >= 2 ** 30 ? ['GB', 2 ** 30] : bytes >= 2 ** 20 ? ['MB', 2 ** 20] : ['KB', 2 ** 10];

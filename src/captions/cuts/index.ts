@@ -1,5 +1,6 @@
 /** Cuts are a view of the source: its words and times stay whole, so restoring a cut moves nothing. */
 export { applyCuts, segmentsInOutput, spansInOutput } from './apply';
+export { clipOf } from './clip';
 export {
   addCuts,
   keepOnly,
@@ -12,9 +13,9 @@ export {
 } from './edits';
 export { cutsAround, restorePassage, spanAround } from './joins';
 export { createListener, type Listen } from './listener';
-export { findPauses, type Pause, removePauses, wordsOf } from './pauses';
+export { findPauses, type Pause, pauseCuts, removePauses, wordsOf } from './pauses';
 export { findFillers } from './fillers';
-export type { CutOffer } from './offers';
+export { bare, type CutOffer } from './offers';
 export { findRepeatedTakes } from './takes';
 export type { Cut } from './schema';
 export {

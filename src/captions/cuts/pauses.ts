@@ -62,6 +62,9 @@ export async function findPauses(
     .filter(({ spare }) => lengthOf(spare) >= SHORTEST_CUT_MS);
 }
 
+export const pauseCuts = (pauses: readonly Pause[], longerThanMs: number): NewCut[] =>
+  pauses.filter((pause) => lengthOf(pause) > longerThanMs).map(({ spare }) => ({ ...spare, reason: 'pause' }));
+
 /** Shortens the pauses that are longer than the threshold, in place of any that were shortened before. */
 export function removePauses(
   captions: Captions,
@@ -69,9 +72,7 @@ export function removePauses(
   longerThanMs: number,
   durationMs: number,
 ): Captions {
-  const cuts = pauses
-    .filter((pause) => lengthOf(pause) > longerThanMs)
-    .map(({ spare }): NewCut => ({ ...spare, reason: 'pause' }));
+  const cuts = pauseCuts(pauses, longerThanMs);
   return addCuts(
     restoreCuts(captions, ({ reason }) => reason === 'pause'),
     cuts,

@@ -14,7 +14,7 @@ import { formatDuration } from '@/utils/format';
 const HEIGHT_SHARE = { narrow: 0.32, wide: 0.45 };
 
 export function ExportPreview({ project, video, session, captions }: OpenProject & { captions: Captions }) {
-  const playback = usePlayback(video, project.video);
+  const playback = usePlayback(video, project.video, session);
   const window = useWindowDimensions();
   const widest = Math.min(window.width, sizes.column) - 2 * (space.gutter + space.md);
   const height = Math.min(

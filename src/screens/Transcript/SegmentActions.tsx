@@ -1,10 +1,15 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { isCut, keptRanges } from '@/captions/cuts';
 import { deleteSegment, mergeWithNext, roomAround } from '@/captions/edits';
+import { spanOf } from '@/captions/timing';
 import { AppText, Icon, type IconName, Row, Tappable } from '@/components';
 import { type ColorName, sizes, space } from '@/constants/theme';
+import { useAction } from '@/hooks/useAction';
+import { useCutter } from '@/hooks/useCutter';
 import { useHasKey } from '@/hooks/useHasKey';
+import { useStore } from '@/hooks/useStore';
 import { useToast } from '@/hooks/useToast';
 import { segmentIn } from '@/services/subtitles/realign';
 import { offerNewCaption } from './AddSheet';
@@ -12,7 +17,7 @@ import { MARGIN_MS, type Review } from './review';
 
 interface ActionProps {
   icon: IconName;
-  name: 'split' | 'merge' | 'add' | 'again' | 'delete';
+  name: 'split' | 'merge' | 'add' | 'again' | 'cut' | 'restore' | 'delete';
   color?: ColorName;
   disabled?: boolean;
   onPress: () => void;
@@ -28,6 +33,18 @@ function Action({ icon, name, color = 'accentBright', ...props }: ActionProps) {
       </AppText>
     </Tappable>
   );
+}
+
+/** Cuts the caption's stretch from the video, which deleting the caption does not. */
+function CutAction({ review, segmentId }: { review: Review; segmentId: string }) {
+  const { session, recording } = review;
+  const cutter = useCutter(review);
+  const words = () => segmentIn(session.get().captions, segmentId)?.words ?? [];
+  const cut = useStore(session, ({ captions }) =>
+    words().every((word) => isCut(keptRanges(captions.cuts, recording.durationMs), word)),
+  );
+  const toggle = useAction(() => (cut ? cutter.restore(spanOf(words())) : cutter.cut([{ ...spanOf(words()), reason: 'words' }])));
+  return <Action name={cut ? 'restore' : 'cut'} icon={cut ? 'refresh' : 'cut'} onPress={toggle.run} />;
 }
 
 interface SegmentActionsProps {
@@ -72,7 +89,7 @@ export const SegmentActions = memo(function SegmentActions({
 
   return (
     <Row gap={0} style={styles.actions}>
-      <Action name="split" icon="cut" disabled={!onSplit} onPress={() => onSplit?.()} />
+      <Action name="split" icon="git-branch" disabled={!onSplit} onPress={() => onSplit?.()} />
       <Action
         name="merge"
         icon="git-merge"
@@ -87,6 +104,7 @@ export const SegmentActions = memo(function SegmentActions({
         disabled={!hasKey || !recording.readAudio}
         onPress={askAgain}
       />
+      <CutAction review={review} segmentId={segmentId} />
       <Action name="delete" icon="trash" color="dangerText" onPress={remove} />
     </Row>
   );

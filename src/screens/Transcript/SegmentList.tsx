@@ -3,11 +3,11 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import type { Segment } from '@/captions/model';
 import { space } from '@/constants/theme';
+import { usePlayingId } from '@/hooks/usePlayingId';
 import { useStore } from '@/hooks/useStore';
 import type { Review } from './review';
 import { SegmentEditor } from './SegmentEditor';
 import { SegmentRow } from './SegmentRow';
-import { usePlayingId } from './usePlayingId';
 
 /** A new object each time, so that choosing the same caption again scrolls back to it. */
 export interface Selection {

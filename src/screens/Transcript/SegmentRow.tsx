@@ -1,11 +1,13 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text } from 'react-native';
+import { isCut } from '@/captions/cuts';
 import type { Segment } from '@/captions/model';
 import { editableText } from '@/captions/words';
 import { AppText, Badge, Card, Row } from '@/components';
 import { colors, space, tint } from '@/constants/theme';
-import { textStyle } from '@/constants/typography';
+import { struck, textStyle } from '@/constants/typography';
+import { useKeptRanges } from '@/hooks/useKeptRanges';
 import { useStore } from '@/hooks/useStore';
 import { formatTime } from '@/utils/format';
 import type { Store } from '@/utils/store';
@@ -26,13 +28,16 @@ export const SegmentRow = memo(function SegmentRow({ review, segment, playingId 
   const playing = useStore(playingId, (id) => id === segment.id);
   const text = editableText(segment);
   const unsure = isUnsure(segment);
+  const kept = useKeptRanges(review);
+  const cutCount = segment.words.filter((word) => isCut(kept, word)).length;
+  const cut = cutCount === segment.words.length;
   const times = `${formatTime(segment.startMs)} – ${formatTime(segment.endMs)}`;
   const sinhala = segment.words.some((word) => word.script === 'sinhala');
   return (
     <Card
       testID="caption-row"
       selected={playing}
-      label={[text, times, ...(unsure ? [t('transcript.unsure.badge')] : [])].join(', ')}
+      label={[text, times, ...(cut ? [t('cuts.cutBadge')] : []), ...(unsure ? [t('transcript.unsure.badge')] : [])].join(', ')}
       onPress={() => {
         review.select(segment.id);
         review.playback.playSpan(segment);
@@ -43,13 +48,14 @@ export const SegmentRow = memo(function SegmentRow({ review, segment, playingId 
         <AppText variant="caption" color="accentBright">
           {times}
         </AppText>
-        {unsure && <Badge tone="warning" icon="help-circle" label={t('transcript.unsure.badge')} />}
+        {cut && <Badge icon="cut" label={t('cuts.cutBadge')} />}
+        {unsure && !cut && <Badge tone="warning" icon="help-circle" label={t('transcript.unsure.badge')} />}
       </Row>
       <AppText style={textStyle('body', sinhala)}>
-        {unsure
+        {unsure || cutCount > 0
           ? segment.words.map((word) => (
               <Text key={word.id}>
-                <Text style={word.unsure && styles.unsure}>{word.text}</Text>
+                <Text style={isCut(kept, word) ? struck : word.unsure && styles.unsure}>{word.text}</Text>
                 {word.breakAfter ? '\n' : ' '}
               </Text>
             ))

@@ -62,7 +62,7 @@ function OpenTranscript({ project, video, session }: OpenProject) {
   const navigation = useNavigation();
   const wide = useWide();
   const recording = useRecording(session);
-  const playback = usePlayback(video, project.video);
+  const playback = usePlayback(video, project.video, session);
   const empty = useStore(session, (state) => state.captions.segments.length === 0);
   const [selection, setSelection] = useState<Selection>({ segmentId: null });
   const [panel, open] = useState<Panel | null>(null);

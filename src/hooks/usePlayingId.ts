@@ -1,12 +1,13 @@
 import { useEffect, useState } from 'react';
 import { firstEndingAfter } from '@/captions/model';
+import type { CaptionSession } from '@/services/projects/captionSession';
 import { createStore, type Store } from '@/utils/store';
-import type { Review } from './review';
+import type { Playback } from './usePlayback';
 
 const LOOK_EVERY_MS = 120;
 
 /** The id of the caption being played. Only the rows that gain or lose it render again. */
-export function usePlayingId({ session, playback }: Review): Store<string | null> {
+export function usePlayingId({ session, playback }: { session: CaptionSession; playback: Playback }): Store<string | null> {
   const [playingId] = useState(() => createStore<string | null>(null));
   useEffect(() => {
     let timer: ReturnType<typeof setInterval> | undefined;
