@@ -18,7 +18,12 @@ const PREVIEW = { shareOfWindow: 0.17, least: 100, most: 160, widest: 112 };
 type Shown = Pick<OpenProject, 'project' | 'session'> & { playback: Playback };
 
 /** Alone in following the words, so that typing renders none of the tools. */
-function Preview({ project, session, playback, style }: Shown & Pick<ComponentProps<typeof VideoPreview>, 'style'>) {
+function Preview({
+  project,
+  session,
+  playback,
+  style,
+}: Shown & Pick<ComponentProps<typeof VideoPreview>, 'style'>) {
   const captions = useStore(session, (state) => state.captions);
   return <VideoPreview playback={playback} frame={project.video} captions={captions} style={style} />;
 }

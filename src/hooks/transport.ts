@@ -37,7 +37,13 @@ const JUMP_MS = 1500;
 
 export type CutDocument = Store<{ captions: Pick<Captions, 'cuts'> }>;
 
-export function createTransport(player: VideoPlayer, uri: string, durationMs: number, clockStartMs: number, document?: CutDocument) {
+export function createTransport(
+  player: VideoPlayer,
+  uri: string,
+  durationMs: number,
+  clockStartMs: number,
+  document?: CutDocument,
+) {
   const timeMs = makeMutable(0);
   const anchor = makeMutable<{ mediaMs: number; atMs: number; speed: number } | null>(null);
   /** Where the clock hands back to this thread: the end of the kept range, or of the span being played. */
@@ -52,7 +58,8 @@ export function createTransport(player: VideoPlayer, uri: string, durationMs: nu
     keptRanges(run.uncut ? undefined : document?.get().captions.cuts, durationMs);
   const rangeFrom = (atMs: number) => kept()[firstEndingAfter(kept(), atMs)];
   const playerMs = (seconds = player.currentTime) => clamp(seconds * 1000 - clockStartMs, 0, durationMs);
-  const reanchor = (mediaMs: number) => anchor.set(playing.get() ? { mediaMs, atMs: Date.now(), speed: speed.get() } : null);
+  const reanchor = (mediaMs: number) =>
+    anchor.set(playing.get() ? { mediaMs, atMs: Date.now(), speed: speed.get() } : null);
   const isJumping = () => jump !== undefined && Date.now() < jump.untilMs;
 
   function moveTo(atMs: number) {
@@ -173,4 +180,3 @@ export function createTransport(player: VideoPlayer, uri: string, durationMs: nu
   };
   return { playback, tick, listen };
 }
-

@@ -4,4 +4,7 @@ import { useStore } from './useStore';
 
 /** What the project's cuts leave. It renders again only when they change. */
 export const useKeptRanges = ({ project, session }: Pick<OpenProject, 'project' | 'session'>): KeptRange[] =>
-  keptRanges(useStore(session, ({ captions }) => captions.cuts), project.video.durationMs);
+  keptRanges(
+    useStore(session, ({ captions }) => captions.cuts),
+    project.video.durationMs,
+  );

@@ -9,7 +9,11 @@ import { createTransport, type CutDocument, type Playback } from './transport';
 export type { Playback };
 
 /** Given a project's session, playback passes over its cuts. */
-export function usePlayback(video: LocalFile, { durationMs, startMs = 0 }: VideoInfo, document?: CutDocument): Playback {
+export function usePlayback(
+  video: LocalFile,
+  { durationMs, startMs = 0 }: VideoInfo,
+  document?: CutDocument,
+): Playback {
   const navigation = useNavigation();
   const player = useVideoPlayer(video.uri);
   const { playback, tick, listen } = useMemo(

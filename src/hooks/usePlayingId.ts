@@ -7,7 +7,13 @@ import type { Playback } from './usePlayback';
 const LOOK_EVERY_MS = 120;
 
 /** The id of the caption being played. Only the rows that gain or lose it render again. */
-export function usePlayingId({ session, playback }: { session: CaptionSession; playback: Playback }): Store<string | null> {
+export function usePlayingId({
+  session,
+  playback,
+}: {
+  session: CaptionSession;
+  playback: Playback;
+}): Store<string | null> {
   const [playingId] = useState(() => createStore<string | null>(null));
   useEffect(() => {
     let timer: ReturnType<typeof setInterval> | undefined;

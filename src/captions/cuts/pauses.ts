@@ -63,7 +63,9 @@ export async function findPauses(
 }
 
 export const pauseCuts = (pauses: readonly Pause[], longerThanMs: number): NewCut[] =>
-  pauses.filter((pause) => lengthOf(pause) > longerThanMs).map(({ spare }) => ({ ...spare, reason: 'pause' }));
+  pauses
+    .filter((pause) => lengthOf(pause) > longerThanMs)
+    .map(({ spare }) => ({ ...spare, reason: 'pause' }));
 
 /** Shortens the pauses that are longer than the threshold, in place of any that were shortened before. */
 export function removePauses(

@@ -35,17 +35,46 @@ function Actions({ cutting, span }: { cutting: Cutting; span: Chosen }) {
         <AppText role="status" variant="smallStrong" style={styles.fill}>
           {t('cuts.chosen', { n: words.length, seconds: formatSeconds(lengthOf(span)) })}
         </AppText>
-        <IconButton icon="play" color="accentBright" label={t('cuts.hearChosen')} onPress={() => playback.playSpan(span, { uncut: true })} />
-        <IconButton icon="close" color="textMuted" label={t('cuts.unchoose')} onPress={() => chosen.set(null)} />
+        <IconButton
+          icon="play"
+          color="accentBright"
+          label={t('cuts.hearChosen')}
+          onPress={() => playback.playSpan(span, { uncut: true })}
+        />
+        <IconButton
+          icon="close"
+          color="textMuted"
+          label={t('cuts.unchoose')}
+          onPress={() => chosen.set(null)}
+        />
       </Row>
       <Row wrap>
         {cutCount > 0 && (
-          <Button compact variant={cutCount < words.length ? 'secondary' : 'primary'} label={t('cuts.restore')} onPress={() => change.run('restore')} style={styles.grow} />
+          <Button
+            compact
+            variant={cutCount < words.length ? 'secondary' : 'primary'}
+            label={t('cuts.restore')}
+            onPress={() => change.run('restore')}
+            style={styles.grow}
+          />
         )}
         {cutCount < words.length && (
           <>
-            <Button compact variant="secondary" label={t('cuts.clip.make')} onPress={() => setNaming(true)} style={styles.grow} />
-            <Button compact icon="cut" label={t('cuts.cut')} busy={change.busy} onPress={() => change.run('cut')} style={styles.grow} />
+            <Button
+              compact
+              variant="secondary"
+              label={t('cuts.clip.make')}
+              onPress={() => setNaming(true)}
+              style={styles.grow}
+            />
+            <Button
+              compact
+              icon="cut"
+              label={t('cuts.cut')}
+              busy={change.busy}
+              onPress={() => change.run('cut')}
+              style={styles.grow}
+            />
           </>
         )}
       </Row>

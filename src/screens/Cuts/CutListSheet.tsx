@@ -13,7 +13,9 @@ import { Paged } from './Paged';
 /** The first words that a cut takes out. */
 function openingOf(segments: readonly Segment[], cut: Cut): string {
   const first = firstEndingAfter(segments, cut.startMs);
-  return textOf({ words: segments.slice(first, first + 2).flatMap(({ words }) => words.filter((word) => holds(cut, word))) });
+  return textOf({
+    words: segments.slice(first, first + 2).flatMap(({ words }) => words.filter((word) => holds(cut, word))),
+  });
 }
 
 /** Every cut, each of which can be taken back at any time. */
@@ -30,9 +32,21 @@ export function CutListSheet({ cutting: { session, playback, open } }: { cutting
   const footer = (
     <Row wrap>
       {pauses > 1 && pauses < cuts.length && (
-        <Button compact variant="secondary" label={t('cuts.list.restorePauses')} onPress={() => restore(({ reason }) => reason === 'pause')} style={styles.grow} />
+        <Button
+          compact
+          variant="secondary"
+          label={t('cuts.list.restorePauses')}
+          onPress={() => restore(({ reason }) => reason === 'pause')}
+          style={styles.grow}
+        />
       )}
-      <Button compact variant="secondary" label={t('cuts.list.restoreAll')} onPress={() => restore(() => true)} style={styles.grow} />
+      <Button
+        compact
+        variant="secondary"
+        label={t('cuts.list.restoreAll')}
+        onPress={() => restore(() => true)}
+        style={styles.grow}
+      />
     </Row>
   );
 
@@ -42,19 +56,30 @@ export function CutListSheet({ cutting: { session, playback, open } }: { cutting
         items={cuts}
         render={(cut) => {
           const time = formatDuration(cut.startMs);
+          const [opening, reason] = [openingOf(segments, cut), t(`cuts.reasons.${cut.reason}`)];
           const seconds = t('cuts.seconds', { seconds: formatSeconds(lengthOf(cut)) });
           return (
             <Row key={cut.id} gap={0}>
               <View style={styles.fill}>
                 <AppText variant="smallStrong" numberOfLines={1}>
-                  {openingOf(segments, cut) || t(`cuts.reasons.${cut.reason}`)}
+                  {opening || reason}
                 </AppText>
                 <AppText variant="caption" color="textMuted">
-                  {[time, seconds, t(`cuts.reasons.${cut.reason}`)].join(' · ')}
+                  {[time, seconds, ...(opening ? [reason] : [])].join(' · ')}
                 </AppText>
               </View>
-              <IconButton icon="play" color="accentBright" label={t('cuts.hear', { time })} onPress={() => playback.playSpan(cut, { uncut: true })} />
-              <IconButton icon="refresh" color="accentBright" label={t('cuts.list.restore', { time })} onPress={() => restore(({ id }) => id === cut.id)} />
+              <IconButton
+                icon="play"
+                color="accentBright"
+                label={t('cuts.hear', { time })}
+                onPress={() => playback.playSpan(cut, { uncut: true })}
+              />
+              <IconButton
+                icon="refresh"
+                color="accentBright"
+                label={t('cuts.list.restore', { time })}
+                onPress={() => restore(({ id }) => id === cut.id)}
+              />
             </Row>
           );
         }}

@@ -30,7 +30,11 @@ function Length({ cutting }: { cutting: Cutting }) {
   }
   const lengths = t('cuts.length', { length: formatDuration(lengthMs), whole: formatDuration(durationMs) });
   return (
-    <Tappable label={`${lengths}. ${t('cuts.list.open')}`} onPress={() => cutting.open({ kind: 'list' })} style={styles.length}>
+    <Tappable
+      label={`${lengths}. ${t('cuts.list.open')}`}
+      onPress={() => cutting.open({ kind: 'list' })}
+      style={styles.length}
+    >
       <AppText variant="smallStrong">{lengths}</AppText>
       <AppText variant="caption" color="accentBright">
         {t('cuts.list.open')}
@@ -50,14 +54,26 @@ export function CutTools({ cutting }: { cutting: Cutting }) {
   const chips = (
     <>
       {FINDERS.map(({ kind, icon }) => (
-        <Chip key={kind} icon={icon} label={t(`cuts.${kind}.title`)} onPress={() => { playback.pause(); open({ kind }); }} />
+        <Chip
+          key={kind}
+          icon={icon}
+          label={t(`cuts.${kind}.title`)}
+          onPress={() => {
+            playback.pause();
+            open({ kind });
+          }}
+        />
       ))}
       <Chip
         icon="sparkles"
         tone="ai"
         locked={!isPro}
         label={t('cuts.suggest.title')}
-        onPress={() => (isPro ? open({ kind: 'suggest' }) : navigation.navigate('Paywall', { reason: 'cuts.suggest.needsPro' }))}
+        onPress={() =>
+          isPro
+            ? open({ kind: 'suggest' })
+            : navigation.navigate('Paywall', { reason: 'cuts.suggest.needsPro' })
+        }
       />
     </>
   );
@@ -69,7 +85,12 @@ export function CutTools({ cutting }: { cutting: Cutting }) {
         {wide && <View style={styles.wrapped}>{chips}</View>}
       </SidePreview>
       {!wide && (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip} contentContainerStyle={styles.chips}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.strip}
+          contentContainerStyle={styles.chips}
+        >
           {chips}
         </ScrollView>
       )}

@@ -1,7 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
-import { type CutOffer, findFillers, findRepeatedTakes, isCut, keptRanges, outputLength, wordsOf } from '@/captions/cuts';
+import {
+  type CutOffer,
+  findFillers,
+  findRepeatedTakes,
+  isCut,
+  keptRanges,
+  outputLength,
+  wordsOf,
+} from '@/captions/cuts';
 import type { Span } from '@/captions/model';
 import { padded } from '@/captions/spans';
 import { scriptOf } from '@/captions/units';
@@ -26,7 +34,13 @@ function OfferRow(props: { offer: CutOffer; ticked: boolean; onToggle: () => voi
   const time = formatDuration(offer.startMs);
   return (
     <Row gap={0}>
-      <Tappable role="checkbox" aria-checked={ticked} label={`${text}, ${time}`} onPress={props.onToggle} style={styles.choice}>
+      <Tappable
+        role="checkbox"
+        aria-checked={ticked}
+        label={`${text}, ${time}`}
+        onPress={props.onToggle}
+        style={styles.choice}
+      >
         <Icon name={ticked ? 'checkbox' : 'square-outline'} color={ticked ? 'accent' : 'textMuted'} />
         <View style={styles.fill}>
           <AppText variant="caption" color="accentBright">
@@ -52,7 +66,11 @@ interface OffersSheetProps {
 }
 
 /** A list to approve. Nothing is cut until the user says so, and doubtful offers start out unticked. */
-export function OffersSheet({ cutting: { project, session, cutter, playback, open }, kind, given }: OffersSheetProps) {
+export function OffersSheet({
+  cutting: { project, session, cutter, playback, open },
+  kind,
+  given,
+}: OffersSheetProps) {
   const { t } = useTranslation();
   const toast = useToast();
   const task = useTask();
@@ -79,7 +97,13 @@ export function OffersSheet({ cutting: { project, session, cutter, playback, ope
   const footer = offers.length > 0 && (
     <>
       {task.status && <ProgressBar share={task.status.share} label={t('cuts.cut')} />}
-      <Button icon="cut" label={t('cuts.cutTicked', { n: ticked.length })} disabled={!ticked.length} busy={apply.busy} onPress={apply.run} />
+      <Button
+        icon="cut"
+        label={t('cuts.cutTicked', { n: ticked.length })}
+        disabled={!ticked.length}
+        busy={apply.busy}
+        onPress={apply.run}
+      />
     </>
   );
 
@@ -90,7 +114,12 @@ export function OffersSheet({ cutting: { project, session, cutter, playback, ope
           {t(`cuts.${kind}.${offers.length ? 'hint' : 'none'}`)}
         </AppText>
         {offers.length > 1 && (
-          <Button compact variant="secondary" label={t(allTicked ? 'cuts.tickNone' : 'cuts.tickAll')} onPress={() => setTicked(allTicked ? [] : offers)} />
+          <Button
+            compact
+            variant="secondary"
+            label={t(allTicked ? 'cuts.tickNone' : 'cuts.tickAll')}
+            onPress={() => setTicked(allTicked ? [] : offers)}
+          />
         )}
       </Row>
       <Paged

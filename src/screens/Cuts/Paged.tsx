@@ -12,7 +12,12 @@ export function Paged<T>({ items, render }: { items: readonly T[]; render: (item
     <>
       {items.slice(0, shown).map(render)}
       {items.length > shown && (
-        <Button compact variant="plain" label={t('cuts.more', { n: items.length - shown })} onPress={() => setShown(shown + PAGE)} />
+        <Button
+          compact
+          variant="plain"
+          label={t('cuts.more', { n: items.length - shown })}
+          onPress={() => setShown(shown + PAGE)}
+        />
       )}
     </>
   );

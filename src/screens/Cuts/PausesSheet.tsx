@@ -10,7 +10,7 @@ import { describeError } from '@/i18n/i18n';
 import { formatDuration, formatSeconds } from '@/utils/format';
 import type { Cutting } from './cutting';
 
-const THRESHOLDS_MS = [500, 750, 1000, 1500, 2000, 3000];
+const THRESHOLDS_MS = [500, 750, 1000, 2000, 3000];
 
 /** Listens for pauses once, and then shows at once what each threshold would save. */
 export function PausesSheet({ cutting: { project, session, cutter, open } }: { cutting: Cutting }) {
@@ -50,12 +50,19 @@ export function PausesSheet({ cutting: { project, session, cutter, open } }: { c
     >
       <ChipGroup
         label={t('cuts.pauses.longerThan')}
-        options={THRESHOLDS_MS.map((value) => ({ value, label: t('cuts.seconds', { seconds: value / 1000 }) }))}
+        options={THRESHOLDS_MS.map((value) => ({
+          value,
+          label: t('cuts.seconds', { seconds: value / 1000 }),
+        }))}
         value={longerThanMs}
         onChange={setLongerThanMs}
       />
       {error ? (
-        <Notice tone="danger" text={describeError(error)} action={{ label: t('common.retry'), onPress: find }} />
+        <Notice
+          tone="danger"
+          text={describeError(error)}
+          action={{ label: t('common.retry'), onPress: find }}
+        />
       ) : (
         <AppText role="status" variant="bodyStrong">
           {!pauses

@@ -35,8 +35,20 @@ function ClipCard({ cutting, clip }: { cutting: Cutting; clip: SuggestedClip }) 
         <AppText variant="caption" color="textMuted" style={styles.fill}>
           {t('cuts.suggest.place', { time, length: formatDuration(clip.lengthMs) })}
         </AppText>
-        <IconButton icon="play" color="accentBright" label={t('cuts.hear', { time })} onPress={() => cutting.playback.playSpan(clip)} />
-        <Button compact variant="secondary" label={t(made ? 'cuts.clip.done' : 'cuts.clip.make')} disabled={made} busy={make.busy} onPress={make.run} />
+        <IconButton
+          icon="play"
+          color="accentBright"
+          label={t('cuts.hear', { time })}
+          onPress={() => cutting.playback.playSpan(clip)}
+        />
+        <Button
+          compact
+          variant="secondary"
+          label={t(made ? 'cuts.clip.done' : 'cuts.clip.make')}
+          disabled={made}
+          busy={make.busy}
+          onPress={make.run}
+        />
       </Row>
     </Card>
   );
@@ -53,7 +65,9 @@ export function SuggestSheet({ cutting }: { cutting: Cutting }) {
 
   const ask = useAttempt(async () => {
     if (!(await agree(project))) return;
-    const found = await task.run(({ signal }) => suggestClips(workspace, session.get().captions, project.video.durationMs, signal));
+    const found = await task.run(({ signal }) =>
+      suggestClips(workspace, session.get().captions, project.video.durationMs, signal),
+    );
     suggested.set(session, found);
     setClips(found);
   });
@@ -66,7 +80,14 @@ export function SuggestSheet({ cutting }: { cutting: Cutting }) {
         open(null);
       }}
       footer={
-        <Button variant="ai" icon="sparkles" label={t(clips ? 'cuts.suggest.again' : 'cuts.suggest.ask')} disabled={!hasKey} busy={Boolean(task.status)} onPress={ask.run} />
+        <Button
+          variant="ai"
+          icon="sparkles"
+          label={t(clips ? 'cuts.suggest.again' : 'cuts.suggest.ask')}
+          disabled={!hasKey}
+          busy={Boolean(task.status)}
+          onPress={ask.run}
+        />
       }
     >
       <NoKeyBanner />
@@ -76,7 +97,9 @@ export function SuggestSheet({ cutting }: { cutting: Cutting }) {
           {t(clips ? 'cuts.suggest.none' : 'cuts.suggest.hint')}
         </AppText>
       )}
-      {clips?.map((clip) => <ClipCard key={`${clip.startMs}-${clip.endMs}`} cutting={cutting} clip={clip} />)}
+      {clips?.map((clip) => (
+        <ClipCard key={`${clip.startMs}-${clip.endMs}`} cutting={cutting} clip={clip} />
+      ))}
     </Sheet>
   );
 }

@@ -40,11 +40,19 @@ function PauseMark({ pause, kept }: { pause: Span; kept: readonly KeptRange[] })
   );
 }
 
-const WordRow = memo(function WordRow({ cutting: { chosen, playback }, segment, afterMs, kept, playingId }: RowProps) {
+const WordRow = memo(function WordRow({
+  cutting: { chosen, playback },
+  segment,
+  afterMs,
+  kept,
+  playingId,
+}: RowProps) {
   const { t } = useTranslation();
   const playing = useStore(playingId, (id) => id === segment.id);
   // A string, so that only the rows whose words change sides render again.
-  const marks = useStore(chosen, (span) => segment.words.map((word) => Number(span !== null && holds(span, word))).join(''));
+  const marks = useStore(chosen, (span) =>
+    segment.words.map((word) => Number(span !== null && holds(span, word))).join(''),
+  );
   const spoken = spanOf(segment.words);
   const time = formatDuration(spoken.startMs);
 
@@ -75,7 +83,9 @@ const WordRow = memo(function WordRow({ cutting: { chosen, playback }, segment, 
                 onPress={() => tap(word)}
                 style={[styles.word, marks[index] === '1' && styles.chosen]}
               >
-                <AppText style={[textStyle('body', word.script === 'sinhala'), cut && struck]}>{word.text}</AppText>
+                <AppText style={[textStyle('body', word.script === 'sinhala'), cut && struck]}>
+                  {word.text}
+                </AppText>
               </Tappable>
             );
           })}
@@ -91,7 +101,8 @@ export function WordList({ cutting }: { cutting: Cutting }) {
   const segments = useStore(cutting.session, ({ captions }) => captions.segments);
   const kept = useKeptRanges(cutting);
   const playingId = usePlayingId(cutting);
-  if (!segments.length) return <EmptyState icon="cut" title={t('cuts.empty.title')} text={t('cuts.empty.text')} />;
+  if (!segments.length)
+    return <EmptyState icon="cut" title={t('cuts.empty.title')} text={t('cuts.empty.text')} />;
   return (
     <View style={styles.list}>
       <FlashList

@@ -12,8 +12,7 @@ export interface Chosen extends Span {
 
 /** What is open above the words. */
 export type Panel =
-  | { kind: 'pauses' | 'fillers' | 'takes' | 'suggest' | 'list' }
-  | { kind: 'offered'; offers: CutOffer[] };
+  { kind: 'pauses' | 'fillers' | 'takes' | 'suggest' | 'list' } | { kind: 'offered'; offers: CutOffer[] };
 
 /** What the parts of the Cut screen share. It stays the same while the screen is open. */
 export interface Cutting extends Pick<OpenProject, 'project' | 'session'> {

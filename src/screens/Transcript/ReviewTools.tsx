@@ -36,45 +36,45 @@ export function ReviewTools({ review, selectedId }: { review: Review; selectedId
 
   return (
     <SidePreview {...review}>
-        <Row wrap>
-          {count > 0 && (
-            <>
-              <IconButton
-                filled
-                icon="search"
-                color="accentBright"
-                label={t('transcript.find.title')}
-                onPress={() => open({ kind: 'find' })}
-              />
-              <IconButton
-                filled
-                icon="add"
-                color="accentBright"
-                label={t('transcript.add.title')}
-                onPress={() => offerNewCaption(review, playback.timeMs.get())}
-              />
-              <IconButton
-                filled
-                icon="cut"
-                color="accentBright"
-                label={t('cuts.title')}
-                onPress={() => navigation.navigate('Cuts', { projectId: project.id }, { pop: true })}
-              />
-            </>
-          )}
-          {unsureCount > 0 ? (
-            <Chip
-              tone="warning"
-              icon="help-circle"
-              label={t('transcript.unsure.next', { n: unsureCount })}
-              onPress={nextUnsure}
+      <Row wrap>
+        {count > 0 && (
+          <>
+            <IconButton
+              filled
+              icon="search"
+              color="accentBright"
+              label={t('transcript.find.title')}
+              onPress={() => open({ kind: 'find' })}
             />
-          ) : (
-            <AppText variant="caption" color="textMuted" numberOfLines={2}>
-              {count > 0 ? t('transcript.summary', { n: count }) : project.name}
-            </AppText>
-          )}
-        </Row>
+            <IconButton
+              filled
+              icon="add"
+              color="accentBright"
+              label={t('transcript.add.title')}
+              onPress={() => offerNewCaption(review, playback.timeMs.get())}
+            />
+            <IconButton
+              filled
+              icon="cut"
+              color="accentBright"
+              label={t('cuts.title')}
+              onPress={() => navigation.navigate('Cuts', { projectId: project.id }, { pop: true })}
+            />
+          </>
+        )}
+        {unsureCount > 0 ? (
+          <Chip
+            tone="warning"
+            icon="help-circle"
+            label={t('transcript.unsure.next', { n: unsureCount })}
+            onPress={nextUnsure}
+          />
+        ) : (
+          <AppText variant="caption" color="textMuted" numberOfLines={2}>
+            {count > 0 ? t('transcript.summary', { n: count }) : project.name}
+          </AppText>
+        )}
+      </Row>
     </SidePreview>
   );
 }

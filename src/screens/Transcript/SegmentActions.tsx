@@ -43,7 +43,9 @@ function CutAction({ review, segmentId }: { review: Review; segmentId: string })
   const cut = useStore(session, ({ captions }) =>
     words().every((word) => isCut(keptRanges(captions.cuts, recording.durationMs), word)),
   );
-  const toggle = useAction(() => (cut ? cutter.restore(spanOf(words())) : cutter.cut([{ ...spanOf(words()), reason: 'words' }])));
+  const toggle = useAction(() =>
+    cut ? cutter.restore(spanOf(words())) : cutter.cut([{ ...spanOf(words()), reason: 'words' }]),
+  );
   return <Action name={cut ? 'restore' : 'cut'} icon={cut ? 'refresh' : 'cut'} onPress={toggle.run} />;
 }
 

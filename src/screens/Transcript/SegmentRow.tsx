@@ -37,7 +37,12 @@ export const SegmentRow = memo(function SegmentRow({ review, segment, playingId 
     <Card
       testID="caption-row"
       selected={playing}
-      label={[text, times, ...(cut ? [t('cuts.cutBadge')] : []), ...(unsure ? [t('transcript.unsure.badge')] : [])].join(', ')}
+      label={[
+        text,
+        times,
+        ...(cut ? [t('cuts.cutBadge')] : []),
+        ...(unsure ? [t('transcript.unsure.badge')] : []),
+      ].join(', ')}
       onPress={() => {
         review.select(segment.id);
         review.playback.playSpan(segment);

@@ -1,5 +1,15 @@
 import {
-  addCuts, clipOf, createListener, cutsAround, findPauses, type Listen, type NewCut, type Pause, removePauses, restorePassage, spanAround,
+  addCuts,
+  clipOf,
+  createListener,
+  cutsAround,
+  findPauses,
+  type Listen,
+  type NewCut,
+  type Pause,
+  removePauses,
+  restorePassage,
+  spanAround,
 } from '@/captions/cuts';
 import type { Span } from '@/captions/model';
 import type { Project } from '@/types/project';

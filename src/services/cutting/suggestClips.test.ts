@@ -18,14 +18,24 @@ const TALK = createCaptions(say(SENTENCES.join(' '), 1000), { durationMs });
 
 async function suggest(reply, captions = TALK, finishReason = 'STOP') {
   await cachePlan(workspace, { isPro: true });
-  await google.fail({ fault: 'say', text: typeof reply === 'string' ? reply : JSON.stringify({ clips: reply }), finishReason });
+  await google.fail({
+    fault: 'say',
+    text: typeof reply === 'string' ? reply : JSON.stringify({ clips: reply }),
+    finishReason,
+  });
   return suggestClips(workspace, captions, durationMs);
 }
 const clip = (first, last, opening, title = 'A title') => ({ first, last, opening, title });
 
 test('a passage starts and ends on its sentences', async () => {
   expect(await suggest([clip(4, 5, 'Battery එක දවස් දෙකක්', 'බැටරිය\nසහ මිල')])).toEqual([
-    { startMs: 18_000, endMs: 28_000, lengthMs: 10_000, title: 'බැටරිය සහ මිල', text: SENTENCES.slice(3, 5).join(' ') },
+    {
+      startMs: 18_000,
+      endMs: 28_000,
+      lengthMs: 10_000,
+      title: 'බැටරිය සහ මිල',
+      text: SENTENCES.slice(3, 5).join(' '),
+    },
   ]);
 });
 

@@ -50,7 +50,12 @@ const REPLY_SHAPE = {
       items: {
         type: 'object',
         required: ['first', 'last', 'opening', 'title'],
-        properties: { first: { type: 'integer' }, last: { type: 'integer' }, opening: { type: 'string' }, title: { type: 'string' } },
+        properties: {
+          first: { type: 'integer' },
+          last: { type: 'integer' },
+          opening: { type: 'string' },
+          title: { type: 'string' },
+        },
       },
     },
   },
@@ -82,14 +87,21 @@ export async function suggestClips(
   });
   const transcript = sentences.map((sentence, index) => {
     const withPause = { startMs: sentence.startMs, endMs: sentences[index + 1]?.startMs ?? sentence.endMs };
-    return { n: index + 1, seconds: Math.round(keptLength(kept, withPause) / 100) / 10, text: textOf(sentence) };
+    return {
+      n: index + 1,
+      seconds: Math.round(keptLength(kept, withPause) / 100) / 10,
+      text: textOf(sentence),
+    };
   });
   const request: GenerateRequest = {
     systemInstruction: { parts: [{ text: INSTRUCTIONS }] },
     contents: [{ role: 'user', parts: [{ text: JSON.stringify(transcript) }] }],
     generationConfig: { responseMimeType: 'application/json', responseJsonSchema: REPLY_SHAPE },
   };
-  const reply = parseJsonReply(replySchema, (await google.client().generate('text', request, { signal })).text);
+  const reply = parseJsonReply(
+    replySchema,
+    (await google.client().generate('text', request, { signal })).text,
+  );
   if (!reply) throw new GoogleError('badReply');
   await plan.recordUsage('script', Math.round(outputLength(kept) / 1000));
 

@@ -2,7 +2,8 @@ import type { Responder } from '../types';
 
 /** It has no taste, so it offers the transcript two sentences at a time, titled by their first words. */
 export const responder: Responder = {
-  matches: ({ body }) => JSON.stringify(body.generationConfig?.responseJsonSchema ?? {}).includes('"opening"'),
+  matches: ({ body }) =>
+    JSON.stringify(body.generationConfig?.responseJsonSchema ?? {}).includes('"opening"'),
 
   answer({ body }) {
     const sentences = JSON.parse(body.contents[0]!.parts[0]!.text!) as { n: number; text: string }[];
