@@ -11,6 +11,7 @@ const LEVELS_STEP_MS = 5000;
 /** Sound that is not speech counts as silence this far below the speech, or below this level without any. */
 const SILENCE_UNDER_SPEECH_DB = 20;
 const SILENCE_DB = -48;
+const LOUD_UNDER_SPEECH_DB = 8;
 const CLICK_MS = 80;
 /** Kept on each side of sound, so that no soft edge of a word is lost. */
 const MARGIN_MS = 400;
@@ -25,21 +26,25 @@ export interface Audio {
   speech: Span[];
   /** The speech, and any other sound loud enough to hide some. */
   sound: Span[];
+  /** Sound about as loud as the speaker's vowels, which a breath or background music is not. */
+  loud: Span[];
 }
 
 const samplesIn = (samples: Int16Array, { startMs, endMs }: Span) =>
   samples.subarray(startMs * SAMPLES_PER_MS, endMs * SAMPLES_PER_MS);
 
-function loudSpans(levels: Float32Array, speech: Span[]): Span[] {
+/** The level of the speaker's stressed vowels. Undefined without speech. */
+function speechLevel(levels: Float32Array, speech: Span[]): number | undefined {
   const spoken = speech.flatMap(({ startMs, endMs }) =>
     Array.from(levels.subarray(startMs / LEVEL_FRAME_MS, endMs / LEVEL_FRAME_MS)),
   );
-  const speechDb = Float32Array.from(spoken).sort()[Math.floor(spoken.length * 0.8)];
-  const silenceDb = speechDb === undefined ? SILENCE_DB : speechDb - SILENCE_UNDER_SPEECH_DB;
+  return Float32Array.from(spoken).sort()[Math.floor(spoken.length * 0.8)];
+}
+
+function spansOver(levels: Float32Array, leastDb: number): Span[] {
   const loud: Span[] = [];
   levels.forEach((level, frame) => {
-    if (level > silenceDb)
-      loud.push({ startMs: frame * LEVEL_FRAME_MS, endMs: (frame + 1) * LEVEL_FRAME_MS });
+    if (level > leastDb) loud.push({ startMs: frame * LEVEL_FRAME_MS, endMs: (frame + 1) * LEVEL_FRAME_MS });
   });
   return joined(loud).filter((span) => lengthOf(span) > CLICK_MS);
 }
@@ -58,9 +63,12 @@ export async function surveyAudio(
     levels.set(frameLevels(step), startMs / LEVEL_FRAME_MS);
     await pacer.breathe();
   }
-  const sound = joined([...speech, ...loudSpans(levels, speech)]);
+  const speechDb = speechLevel(levels, speech);
+  const silenceDb = speechDb === undefined ? SILENCE_DB : speechDb - SILENCE_UNDER_SPEECH_DB;
+  const sound = joined([...speech, ...spansOver(levels, silenceDb)]);
+  const loud = spansOver(levels, (speechDb ?? Infinity) - LOUD_UNDER_SPEECH_DB);
   const audible = within(padded(joined(sound, SKIPPED_SILENCE_MS), MARGIN_MS), bounds);
-  return { samples, bounds, speech, sound, audible };
+  return { samples, bounds, speech, sound, loud, audible };
 }
 
 /** The middle of the longest pause in the range. Undefined where the speech never stops. */
@@ -96,6 +104,7 @@ export function splice(source: Audio, pieces: readonly Span[]): Splice {
     bounds,
     speech: carried(source.speech),
     sound: carried(source.sound),
+    loud: carried(source.loud),
     restore(word) {
       const { piece, shiftMs } =
         placed.find(({ untilMs }) => middleOf(word) < untilMs) ?? placed[placed.length - 1]!;

@@ -6,7 +6,7 @@ import {
   holesInAligned,
   holesInRough,
   isWorthAsking,
-  NO_SEAMS,
+  holesToShow,
   piecesToRepair,
   type Seams,
 } from './coverage';
@@ -130,7 +130,7 @@ export async function transcribeChunk(
 
   return {
     words: words.map(({ line, ...word }) => word),
-    missing: holesInAligned(audio, words, NO_SEAMS),
+    missing: holesToShow(audio, words),
     dropped,
     problem,
     repairs: requests - 1,

@@ -7,6 +7,9 @@ import { gapsIn, joined, padded, totalLength, within } from '@/captions/spans';
 const SKIPPED_SPEECH_MS = 1000;
 /** Beside a cut between chunks, where models do lose words, a single word is worth one. */
 const SKIPPED_AT_SEAM_MS = 250;
+/** Less than a request is worth is still shown in review, from this much speech, of which this much is loud. */
+const SHOWN_SPEECH_MS = 400;
+const SHOWN_LOUD_MS = 160;
 /** Sound can reach this far past a word's edge and still be that word. */
 const WORD_FRINGE_MS = 120;
 /** How far Google's times can be from the truth: a slip, and a drift that grows. */
@@ -23,19 +26,33 @@ export interface Seams {
   atEnd: boolean;
 }
 
-export const NO_SEAMS: Seams = { atStart: false, atEnd: false };
-
 export const isWorthAsking = ({ speech }: Audio, hole: Span): boolean =>
   totalLength(within(speech, hole)) >= SKIPPED_SPEECH_MS;
 
-/** The stretches of speech that aligned words leave uncovered. */
-export function holesInAligned({ speech, bounds }: Audio, words: readonly Span[], seams: Seams): Span[] {
-  return gapsIn(words, bounds).flatMap((gap) => {
-    const missed = within(speech, gap).filter((span) => lengthOf(span) > WORD_FRINGE_MS);
-    const atSeam = (seams.atStart && gap.startMs === 0) || (seams.atEnd && gap.endMs === bounds.endMs);
-    return totalLength(missed) >= (atSeam ? SKIPPED_AT_SEAM_MS : SKIPPED_SPEECH_MS) ? spanOf(missed) : [];
+/** The speech between each two aligned words, where `counts` says that it is enough to matter. */
+function uncovered(audio: Audio, words: readonly Span[], counts: (missedMs: number, gap: Span) => boolean): Span[] {
+  return gapsIn(words, audio.bounds).flatMap((gap) => {
+    const missed = within(audio.speech, gap).filter((span) => lengthOf(span) > WORD_FRINGE_MS);
+    return counts(totalLength(missed), gap) ? spanOf(missed) : [];
   });
 }
+
+/** The stretches that aligned words leave uncovered, and that are worth a request. */
+export const holesInAligned = (audio: Audio, words: readonly Span[], seams: Seams): Span[] =>
+  uncovered(audio, words, (missedMs, { startMs, endMs }) => {
+    const atSeam = (seams.atStart && startMs === 0) || (seams.atEnd && endMs === audio.bounds.endMs);
+    return missedMs >= (atSeam ? SKIPPED_AT_SEAM_MS : SKIPPED_SPEECH_MS);
+  });
+
+/** The stretches that are worth the user's look: those worth a request, and shorter ones that are plainly a voice. */
+export const holesToShow = (audio: Audio, words: readonly Span[]): Span[] =>
+  uncovered(
+    audio,
+    words,
+    (missedMs, gap) =>
+      missedMs >= SKIPPED_SPEECH_MS ||
+      (missedMs >= SHOWN_SPEECH_MS && totalLength(within(audio.loud, gap)) >= SHOWN_LOUD_MS),
+  );
 
 /**
  * The gaps in Google's own times that neither a pause nor drift explains. They are found before aligning, since an
