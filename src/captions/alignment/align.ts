@@ -4,11 +4,9 @@ import { lengthOf } from '../timing';
 import { evidenceFrom } from './audio/evidence';
 import { analyse } from './analysis';
 import { matchWords } from './search/match';
-import { alignRecording } from './recording';
-import { timedWords } from './report/results';
+import { type AlignOptions, alignRecording } from './recording';
+import { type AlignedWord, timedWords } from './report/results';
 import { FRAME_MS, SAMPLES_PER_MS, sliceSpectrum } from './audio/spectrum';
-
-export type { WorkOptions };
 
 export const readerOf =
   (samples: Int16Array): ReadAudio =>
@@ -19,8 +17,8 @@ export const readerOf =
 export const alignWords = (
   samples: Int16Array,
   words: TimedWord[],
-  options?: WorkOptions,
-): Promise<TimedWord[]> =>
+  options?: AlignOptions,
+): Promise<AlignedWord[]> =>
   alignRecording(readerOf(samples), Math.floor(samples.length / SAMPLES_PER_MS), words, options);
 
 const moved = <T extends Span>(span: T, byMs: number): T => ({

@@ -4,19 +4,22 @@ import type { ReadAudio, TimedWord } from '../model';
 import { splitWords } from '../units';
 import { analyse } from './analysis';
 import { matchWords } from './search/match';
-import { timedWords } from './report/results';
+import { type AlignedWord, timedWords } from './report/results';
 import { FRAME_MS } from './audio/spectrum';
 import { compare, type Comparison } from './report/strays';
 
-export type { WorkOptions };
+export interface AlignOptions extends WorkOptions {
+  /** Only the phrases were timed, and their words' times are guesses. */
+  byPhrase?: boolean;
+}
 
 /** Refines the rough times of a recording's words. The same words come back, in order and never overlapping. */
 export async function alignRecording(
   readAudio: ReadAudio,
   durationMs: number,
   roughWords: TimedWord[],
-  options?: WorkOptions,
-): Promise<TimedWord[]> {
+  options?: AlignOptions,
+): Promise<AlignedWord[]> {
   if (!roughWords.length) return [];
   const pacer = createPacer(options);
   const analysis = await analyse(
@@ -27,8 +30,8 @@ export async function alignRecording(
   );
   const inside = (ms: number) => clamp(ms || 0, 0, durationMs);
   const given = roughWords.map(({ startMs, endMs }) => ({ startMs: inside(startMs), endMs: inside(endMs) }));
-  const rough = given.map((span) => span.startMs / FRAME_MS).sort((a, b) => a - b);
-  const fitted = await matchWords(analysis, 'heard', pacer.part(0.4, 0.99), rough);
+  const starts = given.map((span) => span.startMs / FRAME_MS).sort((a, b) => a - b);
+  const fitted = await matchWords(analysis, 'heard', pacer.part(0.4, 0.99), { starts, byPhrase: Boolean(options?.byPhrase) });
   return timedWords(analysis, fitted, pacer, given);
 }
 

@@ -3,22 +3,29 @@ import type { Pacer } from '@/utils/pacer';
 import { firstEndingAfter, type Span, type TimedWord } from '../../model';
 import { confine, lengthOf, MIN_WORD_MS, spanOf } from '../../timing';
 import type { Analysis } from '../analysis';
-import type { Fitted } from '../search/misfit';
+import type { Checked } from '../search/support';
 import { soundNamed } from '../spelling/sounds';
 import { FRAME_MS } from '../audio/spectrum';
 import type { Pronunciation } from '../spelling/pronounce';
 import { around, median, quantiles } from '../statistics';
+import { isUnsure } from './unsure';
+
+export interface AlignedWord extends TimedWord {
+  /** Its sounds fit badly. One true word in twenty is weak, so it tells only about a run of words. */
+  weak?: boolean;
+}
 
 const CLOSURE = soundNamed('closure');
 const CLOSURE_FRAMES = 2;
 /** A given time this near the one found is as likely to be right, so it stays. */
 const AGREEMENT_MS = 30;
 const SQUEEZED_WORD_MS = 10;
-const UNSURE_MISFIT = 0.6;
+/** Above this misfit a word is weak. */
+const WEAK_MISFIT = 0.6;
 const USUAL_LEVEL_WORDS = 30;
 
 /** The silence before a word's opening p, t or k looks just like a pause, so only its end counts as the word's. */
-function audibleSpan(word: Pronunciation, { start, end, phoneEnds }: Fitted, given?: Span): Span {
+function audibleSpan(word: Pronunciation, { start, end, phoneEnds }: Checked, given?: Span): Span {
   const release = word.phones[0]?.sound === CLOSURE ? (phoneEnds[0] ?? start) : start;
   const found = { startMs: Math.max(start, release - CLOSURE_FRAMES) * FRAME_MS, endMs: end * FRAME_MS };
   const edge = (name: keyof Span) =>
@@ -42,7 +49,7 @@ function fillRoom(words: Pronunciation[], room: Span, speech: Span[], given?: Sp
   return weights.map((weight) => ({ startMs: ms, endMs: (ms += weight * scale) }));
 }
 
-function spansOf({ words, speech, durationMs }: Analysis, fitted: Fitted[], given?: Span[]): Span[] {
+function spansOf({ words, speech, durationMs }: Analysis, fitted: Checked[], given?: Span[]): Span[] {
   const spans = fitted.map((placed, at) => audibleSpan(words[at]!, placed, given?.[at]));
   for (let from = 0, to = 0; from < spans.length; from = ++to) {
     while (fitted[to]?.match === 'absent') to++;
@@ -68,10 +75,10 @@ function spansOf({ words, speech, durationMs }: Analysis, fitted: Fitted[], give
 /** The words with their final times: whole milliseconds, in order, and inside the recording. */
 export async function timedWords(
   analysis: Analysis,
-  fitted: Fitted[],
+  fitted: Checked[],
   pacer: Pacer,
   given?: Span[],
-): Promise<TimedWord[]> {
+): Promise<AlignedWord[]> {
   const { texts, words, evidence } = analysis;
   const spans = spansOf(analysis, fitted, given);
   const peaks: (number | null)[] = [];
@@ -79,14 +86,15 @@ export async function timedWords(
     peaks.push(end > start ? quantiles(evidence.levels.subarray(start, end), [0.85])[0] : null);
     await pacer.breathe();
   }
-  const timed: TimedWord[] = [];
+  const timed: AlignedWord[] = [];
   for (const [at, peak] of peaks.entries()) {
     const { phones, spoken } = words[at]!;
     const { match, misfit } = fitted[at]!;
-    const unsure = spoken && (match === 'absent' || (phones.length > 0 && misfit > UNSURE_MISFIT));
+    const weak = spoken && (match === 'absent' || (phones.length > 0 && misfit > WEAK_MISFIT));
+    const unsure = isUnsure(words, fitted, at);
     const usual = median(around(peaks, at, USUAL_LEVEL_WORDS).filter((other) => other !== null));
     const loudnessDb = Math.round(10 * ((peak ?? usual) - usual)) / 10 || 0;
-    timed.push({ text: texts[at]!, ...spans[at]!, loudnessDb, ...(unsure && { unsure }) });
+    timed.push({ text: texts[at]!, ...spans[at]!, loudnessDb, ...(unsure && { unsure }), ...(weak && { weak }) });
     await pacer.breathe();
   }
   pacer.report(1);

@@ -104,6 +104,15 @@ const CONSONANT_GIVE = 0.75;
 const stretchOf = (sound: number, tempo: number) =>
   tempo ** (SOUNDS[sound]!.manner === 'vowel' ? 2 - CONSONANT_GIVE : CONSONANT_GIVE);
 
+/** Extends paths, which start at the step `from`, by a word's own sounds. Gives the lengths that each path chose. */
+export function addPhones(paths: Int32Array, from: number, { phones }: Pronunciation, scores: Scores, tempo: number) {
+  const changes = scores.changes.subarray(from);
+  return phones.map(({ sound, ms }, at) => {
+    const steps = (ms * stretchOf(sound, tempo)) / (FRAME_MS * scores.stride);
+    return addSound(paths, scores.sounds[sound]!.subarray(from), changes, lengthScores(steps, at >= phones.length - 2));
+  });
+}
+
 /** Extends the paths that may start a word to the paths that end it. */
 function crossWord(starts: Frontier, { word, hint }: Target, scores: Scores, habits: Habits) {
   const { from, skipping } = starts;
@@ -111,11 +120,7 @@ function crossWord(starts: Frontier, { word, hint }: Target, scores: Scores, hab
   const entries = starts.paths.slice();
   if (hint) addHint(entries, from, scores.stride, hint);
   const paths = word.spoken && !word.phones.length ? entries.slice().fill(IMPOSSIBLE) : entries.slice();
-  const changes = scores.changes.subarray(from);
-  const lengths = word.phones.map(({ sound, ms }, at) => {
-    const table = lengthScores((ms * stretchOf(sound, habits.tempo)) / stepMs, at >= word.phones.length - 2);
-    return addSound(paths, scores.sounds[sound]!.subarray(from), changes, table);
-  });
+  const lengths = addPhones(paths, from, word, scores, habits.tempo);
   const origins = new Int32Array(paths.length).fill(DIRECT);
   if (word.spoken) {
     const shortestMs = word.phones.length ? SHORTEST_WORD_MS : Math.max(SHORTEST_WORD_MS, word.ms * 0.6);

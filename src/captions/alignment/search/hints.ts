@@ -12,11 +12,18 @@ const GOOD_WEIGHT = 3;
 const HINT_WEIGHT = 1;
 const LEAST_SPREAD = 6;
 
+/** The starts that came with some words, in frames and in order. */
+export interface Rough {
+  starts: number[];
+  /** They were shared out within phrases. Even where most are close, the rest are not, so none is held firmly. */
+  byPhrase: boolean;
+}
+
 /**
  * What the rough starts are worth, judged by a placing: their slow drift is taken out, and the scatter that
  * remains says how firmly each holds its word. Starts that agree with the audio hold it very firmly.
  */
-export function hintsFrom(rough: number[], placed: Placement[]): Target['hint'][] {
+export function hintsFrom({ starts: rough, byPhrase }: Rough, placed: Placement[]): Target['hint'][] {
   const errors = placed.map(({ start }, at) => start - rough[at]!);
   const drift = movingMean(
     errors.map((_, at) => median(around(errors, at, DRIFT_WORDS))),
@@ -25,7 +32,7 @@ export function hintsFrom(rough: number[], placed: Placement[]): Target['hint'][
   const sizes = errors.map(Math.abs);
   const scatter = errors.map((error, at) => Math.abs(error - drift[at]!));
   return rough.map((start, at) => {
-    if (median(around(sizes, at, SPREAD_WORDS)) <= GOOD_FRAMES)
+    if (!byPhrase && median(around(sizes, at, SPREAD_WORDS)) <= GOOD_FRAMES)
       return { start, spread: GOOD_SPREAD, weight: GOOD_WEIGHT };
     const spread = Math.max(LEAST_SPREAD, 1.5 * median(around(scatter, at, SPREAD_WORDS)));
     return { start: start + drift[at]!, spread, weight: HINT_WEIGHT };

@@ -2,9 +2,10 @@ import { clamp } from '@/utils/numbers';
 import type { Pacer } from '@/utils/pacer';
 import { decode, type Placement, type Target } from './decoder';
 import type { Evidence } from '../audio/evidence';
-import { hintsFrom, roughGaps } from './hints';
+import { hintsFrom, type Rough, roughGaps } from './hints';
 import { shifted } from './locate';
-import { withMisfit, type Fitted } from './misfit';
+import { withMisfit } from './misfit';
+import { type Checked, supportFor } from './support';
 import { totalScores, type Scores } from './scores';
 import { BREATH, SILENCE } from '../spelling/sounds';
 import { learnFits, UNLABELLED } from './speaker';
@@ -16,8 +17,7 @@ import { tempoOf } from './tempo';
 export interface Passage {
   words: Pronunciation[];
   placed: Placement[];
-  /** The starts that came with the words, if any did. */
-  rough?: number[];
+  rough?: Rough;
   skipCost: number;
 }
 
@@ -64,7 +64,7 @@ function labelFrames(
 function targetsNear(
   words: Pronunciation[],
   placed: Placement[],
-  rough: number[] | undefined,
+  rough: Rough | undefined,
   round: number,
 ): Target[] {
   const hints = rough && hintsFrom(rough, placed);
@@ -94,12 +94,12 @@ async function refineSection(
   from: number,
   to: number,
   pacer: Pacer,
-): Promise<Fitted[]> {
+): Promise<Checked[]> {
   const { words } = section;
   const cut = (rows: Int16Array[]) => rows.map((row) => row.subarray(from, to));
   const described = cut(evidence.fits);
   const changes = evidence.changes.subarray(from, to + 1);
-  const rough = section.rough?.map((start) => start - from);
+  const rough = section.rough && { ...section.rough, starts: section.rough.starts.map((start) => start - from) };
   let placed = section.placed.map((placement) => shifted(placement, -from));
   const describedScores = await totalScores(described, changes, 1, pacer);
   let scores = describedScores;
@@ -114,14 +114,16 @@ async function refineSection(
       );
     }
     const tempo = tempoOf(words, placed);
-    const gaps = rough && roughGaps(words, rough, tempo);
+    const gaps = rough && roughGaps(words, rough.starts, tempo);
     const targets = targetsNear(words, placed, rough, round).map((target, at) => ({
       ...target,
       gap: gaps?.[at],
     }));
     placed = await decode(targets, scores, { tempo, skipCost: section.skipCost }, pacer);
     if (round === LEARNING_ROUNDS || to - from < LEAST_LESSON_FRAMES) {
-      return placed.map((placement, at) => shifted(withMisfit(words[at]!, placement, scores), from));
+      return placed.map((placement, at) => ({
+...shifted(withMisfit(words[at]!, placement, scores), from),
+ support: supportFor(words[at]!, placement, scores, tempo)}));
     }
   }
 }
@@ -133,8 +135,8 @@ export async function refine(
   { words, placed, rough, skipCost }: Passage,
   evidence: Evidence,
   pacer: Pacer,
-): Promise<Fitted[]> {
-  const fitted: Fitted[] = [];
+): Promise<Checked[]> {
+  const fitted: Checked[] = [];
   const followsOn = (at: number) => placed[at]!.start - placed[at - 1]!.end <= 2 * LOST_REACH;
   while (fitted.length < words.length) {
     const first = fitted.length;
@@ -150,7 +152,7 @@ export async function refine(
     const section = {
       words: words.slice(low, high),
       placed: placed.slice(low, high),
-      rough: rough?.slice(low, high),
+      rough: rough && { ...rough, starts: rough.starts.slice(low, high) },
       skipCost,
     };
     const found = await refineSection(section, evidence, Math.min(from, to), to, pacer);

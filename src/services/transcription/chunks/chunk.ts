@@ -47,7 +47,7 @@ function halves(audio: Audio, pieces: Span[]): Attempt[] {
 }
 
 const doubtsIn = ({ words, dropped }: Fit) =>
-  words.filter(({ unsure }) => unsure).length + dropped.flat().length;
+  words.filter(({ weak }) => weak).length + dropped.flat().length;
 
 /** Transcribes one chunk, then asks again for only the stretches that came back without words. */
 export async function transcribeChunk(
@@ -129,7 +129,7 @@ export async function transcribeChunk(
   }
 
   return {
-    words: words.map(({ line, ...word }) => word),
+    words: words.map(({ line, weak, ...word }) => word),
     missing: holesToShow(audio, words),
     dropped,
     problem,

@@ -8,6 +8,8 @@ import { gapsIn, padded } from '@/captions/spans';
 
 /** The edges of a hole in rough times are not exact, so this much of it stays in reach of its neighbours. */
 const HOLE_EDGE_MS = 400;
+/** With fewer lines than this for each word, Google has timed phrases and not words. */
+const WORD_LINES_SHARE = 0.8;
 
 export interface Fit {
   words: RoughWord[];
@@ -28,6 +30,7 @@ export async function fitToAudio(
   const pieces = gapsIn(padded(wordless, -HOLE_EDGE_MS), audio.bounds);
   if (!rough.length || !pieces.length) return { words: [], dropped: [] };
   const { samples, restore, timeOf } = splice(audio, pieces);
+  const byPhrase = new Set(rough.map(({ line }) => line)).size < rough.length * WORD_LINES_SHARE;
 
   async function align(words: readonly RoughWord[]) {
     const guesses = words.map(({ text, startMs, endMs }) => ({
@@ -35,7 +38,7 @@ export async function fitToAudio(
       startMs: timeOf(startMs),
       endMs: timeOf(endMs),
     }));
-    const aligned = await alignWords(samples, guesses, watch);
+    const aligned = await alignWords(samples, guesses, { ...watch, byPhrase });
     return aligned.map((word, i) => ({ ...restore(word), line: words[i]!.line }));
   }
 

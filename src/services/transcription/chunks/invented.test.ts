@@ -11,12 +11,12 @@ const lineOf = (text, line, startMs, endMs) =>
   );
 
 /** Judges a line that takes about 2 s to say, and follows 3 s of sure speech. */
-function verdict({ claimedMs, foundMs, unsure, soundMs = 20_000, overlaps = false }) {
+function verdict({ claimedMs, foundMs, weak, soundMs = 20_000, overlaps = false }) {
   const opening = lineOf(OPENING, { overlaps: false }, 0, 3000);
   const line = { overlaps };
   const found = lineOf(SUSPECT, line, 3000, 3000 + foundMs).map((word, at) => ({
     ...word,
-    unsure: at < unsure,
+    weak: at < weak,
   }));
   const { invented, doubtful } = judgeLines(
     [...opening, ...lineOf(SUSPECT, line, 3000, 3000 + claimedMs)],
@@ -27,18 +27,18 @@ function verdict({ claimedMs, foundMs, unsure, soundMs = 20_000, overlaps = fals
 }
 
 test.each([
-  ['over silence', 'dropped', { claimedMs: 2000, foundMs: 2000, unsure: 5, soundMs: 0 }],
+  ['over silence', 'dropped', { claimedMs: 2000, foundMs: 2000, weak: 5, soundMs: 0 }],
   [
     'crushed, and claimed over a long stretch of music',
     'dropped',
-    { claimedMs: 8000, foundMs: 500, unsure: 2 },
+    { claimedMs: 8000, foundMs: 500, weak: 2 },
   ],
-  ['crushed, and claimed in a brief pause', 'dropped', { claimedMs: 800, foundMs: 500, unsure: 2 }],
-  ['crushed, but timed as a true line would be', 'marked', { claimedMs: 2000, foundMs: 500, unsure: 4 }],
-  ['by a faint second speaker', 'marked', { claimedMs: 2000, foundMs: 500, unsure: 5, soundMs: 1000 }],
-  ['that is talked over', 'marked', { claimedMs: 200, foundMs: 500, unsure: 5, overlaps: true }],
-  ['that is hurried', 'kept', { claimedMs: 1000, foundMs: 1000, unsure: 1 }],
-  ['with two misheard words', 'kept', { claimedMs: 2000, foundMs: 2000, unsure: 2 }],
+  ['crushed, and claimed in a brief pause', 'dropped', { claimedMs: 800, foundMs: 500, weak: 2 }],
+  ['crushed, but timed as a true line would be', 'marked', { claimedMs: 2000, foundMs: 500, weak: 4 }],
+  ['by a faint second speaker', 'marked', { claimedMs: 2000, foundMs: 500, weak: 5, soundMs: 1000 }],
+  ['that is talked over', 'marked', { claimedMs: 200, foundMs: 500, weak: 5, overlaps: true }],
+  ['that is hurried', 'kept', { claimedMs: 1000, foundMs: 1000, weak: 1 }],
+  ['with two misheard words', 'kept', { claimedMs: 2000, foundMs: 2000, weak: 2 }],
 ])('a line %s is %s', (_, expected, signs) => {
   expect(verdict(signs)).toBe(expected);
 });

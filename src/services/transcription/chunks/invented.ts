@@ -7,7 +7,7 @@ import { totalLength, within } from '@/captions/spans';
 /** What the audio shows of one line. Amounts are shares of the time that this speaker would take to say it. */
 interface Signs {
   words: number;
-  unsureShare: number;
+  weakShare: number;
   /** The time that the aligner gave it, and the sound in that time. */
   foundTime: number;
   foundSound: number;
@@ -16,7 +16,7 @@ interface Signs {
   claimedSound: number;
 }
 
-/** Shares of a line's words that are unsure. */
+/** Shares of a line's words that are weak. */
 const MOSTLY = 0.6;
 const PARTLY = 0.3;
 /** A hurried phrase can take half the usual time, but none takes a third. */
@@ -36,18 +36,22 @@ const hasOddTime = ({ claimedTime, claimedSound }: Signs) =>
 
 /** Losing a true line is worse than keeping a doubtful one, so the aligner and Google's times must both tell. */
 function isInvented(line: Signs): boolean {
-  const { words, unsureShare, foundTime, foundSound, claimedTime, claimedSound } = line;
-  // One short word, such as "a", is often squeezed and unsure though it was said.
-  if (words === 1) return unsureShare > 0 && foundSound === 0 && claimedSound === 0;
+  const { words, weakShare, foundTime, foundSound, claimedTime, claimedSound } = line;
+  // One short word, such as "a", is often squeezed and weak though it was said.
+  if (words === 1) return weakShare > 0 && foundSound === 0 && claimedSound === 0;
   const hasNoRoom = claimedSound <= IMPOSSIBLE || claimedSound < claimedTime * PATCHY;
-  if (unsureShare >= MOSTLY && foundSound <= HURRIED && hasNoRoom && hasOddTime(line)) return true;
+  if (weakShare >= MOSTLY && foundSound <= HURRIED && hasNoRoom && hasOddTime(line)) return true;
   // Music and noise fill a pause with sound, but the aligner still finds no place for the words in it.
-  return words >= LEAST_CRUSHED_WORDS && unsureShare >= PARTLY && foundTime <= CRUSHED && hasOddTime(line);
+  return words >= LEAST_CRUSHED_WORDS && weakShare >= PARTLY && foundTime <= CRUSHED && hasOddTime(line);
 }
 
-const isDoubtful = (line: Signs) =>
-  line.unsureShare >= MOSTLY ||
-  (line.unsureShare >= PARTLY && (line.foundSound <= HURRIED || hasOddTime(line)));
+/** A short line is often weak by chance, and its words are judged one by one instead. */
+/** A short line is often weak by chance, and its words are judged one by one instead. */
+function isDoubtful(line: Signs): boolean {
+  if (line.words < LEAST_CRUSHED_WORDS || line.weakShare < PARTLY) return false;
+  const isCrushed = line.foundSound <= HURRIED;
+  return line.weakShare >= MOSTLY ? isCrushed || hasOddTime(line) : isCrushed && hasOddTime(line);
+}
 
 /** The lines that the audio does not bear out, and those that it leaves in doubt. */
 export function judgeLines(
@@ -60,7 +64,7 @@ export function judgeLines(
     aligned.flatMap((word, at) => (test(word) ? at : []));
   const usualMs = (places: number[]) => sum(places.map((at) => pronounce(at).ms));
   const soundUnder = (words: RoughWord[]) => sum(words.map((word) => totalLength(within(sound, word))));
-  const sure = placesOf(({ unsure }) => !unsure);
+  const sure = placesOf(({ weak }) => !weak);
   const tempo = soundUnder(sure.map((at) => aligned[at]!)) / usualMs(sure) || 1;
 
   function signsOf(line: RoughLine): Signs {
@@ -70,7 +74,7 @@ export function judgeLines(
     const neededMs = tempo * usualMs(places);
     return {
       words: places.length,
-      unsureShare: found.filter(({ unsure }) => unsure).length / places.length,
+      weakShare: found.filter(({ weak }) => weak).length / places.length,
       foundTime: totalLength(found) / neededMs,
       foundSound: soundUnder(found) / neededMs,
       claimedTime: totalLength(claimed) / neededMs,
@@ -79,7 +83,7 @@ export function judgeLines(
   }
 
   const verdicts = { invented: new Set<RoughLine>(), doubtful: new Set<RoughLine>() };
-  for (const line of new Set(aligned.filter(({ unsure }) => unsure).map((word) => word.line))) {
+  for (const line of new Set(aligned.filter(({ weak }) => weak).map((word) => word.line))) {
     const signs = signsOf(line);
     if (!line.overlaps && isInvented(signs)) verdicts.invented.add(line);
     else if (isDoubtful(signs)) verdicts.doubtful.add(line);

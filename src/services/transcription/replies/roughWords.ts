@@ -1,4 +1,4 @@
-import { alignWords } from '@/captions/alignment';
+import { type AlignedWord, alignWords } from '@/captions/alignment';
 import type { LanguageMode, Span, TimedWord } from '@/captions/model';
 import { spread } from '@/captions/timing';
 import { splitWords } from '@/captions/units';
@@ -14,7 +14,7 @@ export interface RoughLine {
   overlaps: boolean;
 }
 
-export interface RoughWord extends TimedWord {
+export interface RoughWord extends AlignedWord {
   /** Shared by the words of one line of a reply. */
   line: RoughLine;
 }
@@ -59,7 +59,7 @@ export async function roughWordsOf(
   // Either the times or the lines are out of order, and only the audio can say which.
   if (phrases.some((phrase, i) => i > 0 && byStart(phrase, phrases[i - 1]!) < 0)) {
     const doubts = async (order: RoughWord[]) =>
-      (await alignWords(samples, order, options)).filter(({ unsure }) => unsure).length;
+      (await alignWords(samples, order, options)).filter(({ weak }) => weak).length;
     const sorted = wordsOf([...phrases].sort(byStart), durationMs);
     if ((await doubts(sorted)) < (await doubts(words))) words = sorted;
   }

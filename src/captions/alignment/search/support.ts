@@ -1,0 +1,27 @@
+import type { Pronunciation } from '../spelling/pronounce';
+import { UNIT } from '../statistics';
+import { addPhones, type Placement } from './decoder';
+import { IMPOSSIBLE } from './lattice';
+import type { Fitted } from './misfit';
+import type { Scores } from './scores';
+
+/** A word's edges may move by this many frames while it is checked. */
+const SUPPORT_SLACK_FRAMES = 2;
+
+export interface Checked extends Fitted {
+  /** How much better its own sounds explain its place than unknown speech does. Right words have about 1.5. */
+  support: number;
+}
+
+/**
+ * Forces a word into its place, even where the search preferred other speech there. That tells a word that was only
+ * slurred from one that is not there at all. Frames err in both directions, so the total grows as their square root.
+ */
+export function supportFor(word: Pronunciation, { start, end }: Placement, scores: Scores, tempo: number): number {
+  const from = Math.max(0, start - SUPPORT_SLACK_FRAMES);
+  const unknown = scores.aside.slice(from, end + SUPPORT_SLACK_FRAMES + 1);
+  const paths = unknown.slice().fill(IMPOSSIBLE, start + SUPPORT_SLACK_FRAMES + 1 - from);
+  addPhones(paths, from, word, scores, tempo);
+  const gains = paths.map((score, at) => score - unknown[at]!).subarray(Math.max(0, end - SUPPORT_SLACK_FRAMES - from));
+  return Math.max(IMPOSSIBLE, ...gains) / UNIT / Math.sqrt(Math.max(3, end - start));
+}
