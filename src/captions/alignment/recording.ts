@@ -31,7 +31,10 @@ export async function alignRecording(
   const inside = (ms: number) => clamp(ms || 0, 0, durationMs);
   const given = roughWords.map(({ startMs, endMs }) => ({ startMs: inside(startMs), endMs: inside(endMs) }));
   const starts = given.map((span) => span.startMs / FRAME_MS).sort((a, b) => a - b);
-  const fitted = await matchWords(analysis, 'heard', pacer.part(0.4, 0.99), { starts, byPhrase: Boolean(options?.byPhrase) });
+  const fitted = await matchWords(analysis, 'heard', pacer.part(0.4, 0.99), {
+    starts,
+    byPhrase: Boolean(options?.byPhrase),
+  });
   return timedWords(analysis, fitted, pacer, given);
 }
 
@@ -48,7 +51,7 @@ export async function timeText(
   options?: WorkOptions,
 ): Promise<TimedText> {
   const texts = splitWords(text);
-  if (!texts.length) return { words: [], matched: 0, strays: [], straying: true };
+  if (!texts.length) return { words: [], matched: 0, strays: [], straying: true, unclear: false };
   const pacer = createPacer(options);
   const analysis = await analyse(readAudio, durationMs, texts, pacer.part(0, 0.25));
   const fitted = await matchWords(analysis, 'planned', pacer.part(0.25, 0.99));

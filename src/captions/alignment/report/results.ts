@@ -94,7 +94,13 @@ export async function timedWords(
     const unsure = isUnsure(words, fitted, at);
     const usual = median(around(peaks, at, USUAL_LEVEL_WORDS).filter((other) => other !== null));
     const loudnessDb = Math.round(10 * ((peak ?? usual) - usual)) / 10 || 0;
-    timed.push({ text: texts[at]!, ...spans[at]!, loudnessDb, ...(unsure && { unsure }), ...(weak && { weak }) });
+    timed.push({
+      text: texts[at]!,
+      ...spans[at]!,
+      loudnessDb,
+      ...(unsure && { unsure }),
+      ...(weak && { weak }),
+    });
     await pacer.breathe();
   }
   pacer.report(1);

@@ -1,12 +1,13 @@
 import { sum } from '@/utils/numbers';
 import type { Pacer } from '@/utils/pacer';
 import { firstEndingAfter, type Span, type TimedWord } from '../../model';
+import { joined } from '../../spans';
 import { lengthOf } from '../../timing';
 import type { Analysis } from '../analysis';
-import type { Fitted } from '../search/misfit';
-import { FRAME_MS, sliceSpectrum } from '../audio/spectrum';
+import type { Checked } from '../search/support';
+import { FRAME_MS, levelsBetween, sliceSpectrum } from '../audio/spectrum';
 import { syllableSwing } from '../audio/speech';
-import { median } from '../statistics';
+import { median, quantiles } from '../statistics';
 import { strayWords } from './strayWords';
 
 export interface Comparison {
@@ -16,11 +17,15 @@ export interface Comparison {
   strays: Span[];
   /** They differ by enough that transcribing would give better captions. */
   straying: boolean;
+  /** They fit poorly, but the recording is too noisy to say that they differ. */
+  unclear: boolean;
 }
 
 const LEAST_ADDED_MS = 1500;
 /** Added speech must be plainly speech, so that music between sentences is not reported. */
 const PLAIN_SWING_DB = 2.2;
+const NOISY_RANGE_DB = 24;
+const NOISY_SUPPORT = 1.8;
 const JOIN_MS = 1000;
 const STRAYING_BELOW = 0.85;
 const STRAYING_MS = 15_000;
@@ -52,36 +57,44 @@ async function addedSpeech(
   return added;
 }
 
-function joined(spans: Span[]): Span[] {
-  const groups: Span[] = [];
-  for (const { startMs, endMs } of spans.sort((a, b) => a.startMs - b.startMs)) {
-    const last = groups.at(-1);
-    if (last && startMs - last.endMs <= JOIN_MS) last.endMs = Math.max(last.endMs, endMs);
-    else groups.push({ startMs, endMs });
-  }
-  return groups;
+/** Speech stands little over the background, and even the better words fit poorly, as right ones do there. */
+function isTooNoisy({ spectrum }: Analysis, fitted: Checked[]): boolean {
+  const [quiet, loud] = quantiles(levelsBetween(spectrum, 200, 8000), [0.1, 0.9]);
+  const [better] = quantiles(
+    fitted.map(({ support }) => support),
+    [0.75],
+  );
+  return loud - quiet < NOISY_RANGE_DB && better < NOISY_SUPPORT;
 }
 
 export async function compare(
   analysis: Analysis,
-  fitted: Fitted[],
+  fitted: Checked[],
   timed: TimedWord[],
   pacer: Pacer,
 ): Promise<Comparison> {
+  async function judge(astray: boolean[]) {
+    const added = await addedSpeech(
+      analysis,
+      timed.filter((_, at) => !astray[at]),
+      pacer,
+    );
+    const textMs = (isAstray: boolean) =>
+      sum(analysis.words.map(({ ms }, at) => (astray[at] === isAstray ? ms : 0)));
+    // Replaced text is both unsaid text and added speech, and counts once.
+    const differentMs = Math.max(textMs(true), sum(added.map(lengthOf)));
+    const matched = textMs(false) / (textMs(false) + differentMs || 1);
+    return {
+      matched,
+      strays: joined([...added, ...timed.filter((_, at) => astray[at])], JOIN_MS),
+      straying: matched < STRAYING_BELOW || differentMs > STRAYING_MS,
+    };
+  }
+
   const astray = strayWords(analysis.words, fitted);
-  const added = await addedSpeech(
-    analysis,
-    timed.filter((_, at) => !astray[at]),
-    pacer,
-  );
-  const textMs = (isAstray: boolean) =>
-    sum(analysis.words.map(({ ms }, at) => (astray[at] === isAstray ? ms : 0)));
-  // Replaced text is both unsaid text and added speech, and counts once.
-  const differentMs = Math.max(textMs(true), sum(added.map(lengthOf)));
-  const matched = textMs(false) / (textMs(false) + differentMs || 1);
-  return {
-    matched,
-    strays: joined([...added, ...timed.filter((_, at) => astray[at])]),
-    straying: matched < STRAYING_BELOW || differentMs > STRAYING_MS,
-  };
+  const verdict = await judge(astray);
+  if (!verdict.straying || !isTooNoisy(analysis, fitted)) return { ...verdict, unclear: false };
+  // Under noise a poor fit proves nothing, so only the words that could not be placed at all count.
+  const lenient = await judge(astray.map((isAstray, at) => isAstray && fitted[at]!.match !== 'heard'));
+  return lenient.straying ? { ...verdict, unclear: false } : { ...lenient, unclear: true };
 }

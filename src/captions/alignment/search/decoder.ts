@@ -105,11 +105,22 @@ const stretchOf = (sound: number, tempo: number) =>
   tempo ** (SOUNDS[sound]!.manner === 'vowel' ? 2 - CONSONANT_GIVE : CONSONANT_GIVE);
 
 /** Extends paths, which start at the step `from`, by a word's own sounds. Gives the lengths that each path chose. */
-export function addPhones(paths: Int32Array, from: number, { phones }: Pronunciation, scores: Scores, tempo: number) {
+export function addPhones(
+  paths: Int32Array,
+  from: number,
+  { phones }: Pronunciation,
+  scores: Scores,
+  tempo: number,
+) {
   const changes = scores.changes.subarray(from);
   return phones.map(({ sound, ms }, at) => {
     const steps = (ms * stretchOf(sound, tempo)) / (FRAME_MS * scores.stride);
-    return addSound(paths, scores.sounds[sound]!.subarray(from), changes, lengthScores(steps, at >= phones.length - 2));
+    return addSound(
+      paths,
+      scores.sounds[sound]!.subarray(from),
+      changes,
+      lengthScores(steps, at >= phones.length - 2),
+    );
   });
 }
 

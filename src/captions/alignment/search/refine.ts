@@ -99,7 +99,10 @@ async function refineSection(
   const cut = (rows: Int16Array[]) => rows.map((row) => row.subarray(from, to));
   const described = cut(evidence.fits);
   const changes = evidence.changes.subarray(from, to + 1);
-  const rough = section.rough && { ...section.rough, starts: section.rough.starts.map((start) => start - from) };
+  const rough = section.rough && {
+    ...section.rough,
+    starts: section.rough.starts.map((start) => start - from),
+  };
   let placed = section.placed.map((placement) => shifted(placement, -from));
   const describedScores = await totalScores(described, changes, 1, pacer);
   let scores = describedScores;
@@ -122,8 +125,9 @@ async function refineSection(
     placed = await decode(targets, scores, { tempo, skipCost: section.skipCost }, pacer);
     if (round === LEARNING_ROUNDS || to - from < LEAST_LESSON_FRAMES) {
       return placed.map((placement, at) => ({
-...shifted(withMisfit(words[at]!, placement, scores), from),
- support: supportFor(words[at]!, placement, scores, tempo)}));
+        ...shifted(withMisfit(words[at]!, placement, scores), from),
+        support: supportFor(words[at]!, placement, scores, tempo),
+      }));
     }
   }
 }

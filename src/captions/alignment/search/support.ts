@@ -17,11 +17,18 @@ export interface Checked extends Fitted {
  * Forces a word into its place, even where the search preferred other speech there. That tells a word that was only
  * slurred from one that is not there at all. Frames err in both directions, so the total grows as their square root.
  */
-export function supportFor(word: Pronunciation, { start, end }: Placement, scores: Scores, tempo: number): number {
+export function supportFor(
+  word: Pronunciation,
+  { start, end }: Placement,
+  scores: Scores,
+  tempo: number,
+): number {
   const from = Math.max(0, start - SUPPORT_SLACK_FRAMES);
   const unknown = scores.aside.slice(from, end + SUPPORT_SLACK_FRAMES + 1);
   const paths = unknown.slice().fill(IMPOSSIBLE, start + SUPPORT_SLACK_FRAMES + 1 - from);
   addPhones(paths, from, word, scores, tempo);
-  const gains = paths.map((score, at) => score - unknown[at]!).subarray(Math.max(0, end - SUPPORT_SLACK_FRAMES - from));
+  const gains = paths
+    .map((score, at) => score - unknown[at]!)
+    .subarray(Math.max(0, end - SUPPORT_SLACK_FRAMES - from));
   return Math.max(IMPOSSIBLE, ...gains) / UNIT / Math.sqrt(Math.max(3, end - start));
 }

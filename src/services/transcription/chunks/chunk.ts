@@ -46,8 +46,7 @@ function halves(audio: Audio, pieces: Span[]): Attempt[] {
     .map((half) => ({ pieces: half, isRepair: true }));
 }
 
-const doubtsIn = ({ words, dropped }: Fit) =>
-  words.filter(({ weak }) => weak).length + dropped.flat().length;
+const doubtsIn = ({ words, dropped }: Fit) => words.filter(({ weak }) => weak).length + dropped.flat().length;
 
 /** Transcribes one chunk, then asks again for only the stretches that came back without words. */
 export async function transcribeChunk(

@@ -30,7 +30,11 @@ export const isWorthAsking = ({ speech }: Audio, hole: Span): boolean =>
   totalLength(within(speech, hole)) >= SKIPPED_SPEECH_MS;
 
 /** The speech between each two aligned words, where `counts` says that it is enough to matter. */
-function uncovered(audio: Audio, words: readonly Span[], counts: (missedMs: number, gap: Span) => boolean): Span[] {
+function uncovered(
+  audio: Audio,
+  words: readonly Span[],
+  counts: (missedMs: number, gap: Span) => boolean,
+): Span[] {
   return gapsIn(words, audio.bounds).flatMap((gap) => {
     const missed = within(audio.speech, gap).filter((span) => lengthOf(span) > WORD_FRINGE_MS);
     return counts(totalLength(missed), gap) ? spanOf(missed) : [];
