@@ -1,10 +1,8 @@
-import { useLayoutEffect, useMemo, useState } from 'react';
+import Track from '@react-native-community/slider';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors, sizes } from '@/constants/theme';
 import { clamp } from '@/utils/numbers';
-import { createStore } from '@/utils/store';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -21,37 +19,18 @@ export interface SliderProps {
   onChange: (value: number) => void;
 }
 
-function settle({ value, min, max, step = 1, onChange }: SliderProps, wanted: number) {
-  const next = clamp(Math.round(wanted / step) * step, min, max);
-  if (next !== value) onChange(next);
-}
-
 /** Dragged for large changes. Its two buttons make exact ones, and serve keyboards and screen readers. */
-export function Slider(props: SliderProps) {
-  const { label, value, min, max, step = 1, unit = '' } = props;
+export function Slider({ label, value, min, max, step = 1, unit = '', onStart, onChange }: SliderProps) {
   const { t } = useTranslation();
-  const [width, setWidth] = useState(1);
-  const [latest] = useState(() => createStore(props));
-  useLayoutEffect(() => latest.set(props));
 
-  const gesture = useMemo(() => {
-    const start = () => latest.get().onStart?.();
-    const move = ({ x }: { x: number }) => settle(latest.get(), min + (x / width) * (max - min));
-    const drag = Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX([-4, 4])
-      .failOffsetY([-12, 12])
-      .onStart(start)
-      .onUpdate(move);
-    const tap = Gesture.Tap().runOnJS(true).maxDistance(4).onStart(start).onEnd(move);
-    return Gesture.Race(drag, tap);
-  }, [latest, width, min, max]);
-
+  function settle(wanted: number) {
+    const next = clamp(Math.round(wanted / step) * step, min, max);
+    if (next !== value) onChange(next);
+  }
   const nudge = (direction: number) => () => {
-    props.onStart?.();
-    settle(props, value + direction * step);
+    onStart?.();
+    settle(value + direction * step);
   };
-  const filled = clamp((value - min) / (max - min), 0, 1) * width;
 
   return (
     <Row gap={0}>
@@ -61,41 +40,32 @@ export function Slider(props: SliderProps) {
         </AppText>
         <AppText variant="smallStrong">{`${value}${unit}`}</AppText>
       </View>
-      <IconButton
-        repeats
-        icon="remove"
-        color="textSoft"
-        label={t('common.decrease', { name: label })}
-        onPress={nudge(-1)}
-      />
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          aria-hidden
-          testID="slider"
-          style={styles.track}
-          onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-        >
-          <View style={styles.rail}>
-            <View style={[styles.fill, { width: filled }]} />
-          </View>
-          <View style={[styles.thumb, { left: filled - 11 }]} />
-        </View>
-      </GestureDetector>
-      <IconButton
-        repeats
-        icon="add"
-        color="textSoft"
-        label={t('common.increase', { name: label })}
-        onPress={nudge(1)}
-      />
+      <IconButton repeats icon="remove" color="textSoft" label={t('common.decrease', { name: label })} onPress={nudge(-1)} />
+      <View aria-hidden testID="slider" style={[styles.track, UNSCROLLED]}>
+        <Track
+          tapToSeek
+          value={value}
+          minimumValue={min}
+          maximumValue={max}
+          step={step}
+          onSlidingStart={onStart}
+          onValueChange={settle}
+          minimumTrackTintColor={colors.accent}
+          maximumTrackTintColor={colors.cardBorder}
+          thumbTintColor={colors.text}
+          style={styles.fill}
+        />
+      </View>
+      <IconButton repeats icon="add" color="textSoft" label={t('common.increase', { name: label })} onPress={nudge(1)} />
     </Row>
   );
 }
 
+/** In a browser, a finger that scrolled the page from the track would also move it. */
+const UNSCROLLED = Platform.OS === 'web' && ({ touchAction: 'none' } as ViewStyle);
+
 const styles = StyleSheet.create({
   words: { width: 84 },
-  track: { flex: 1, height: sizes.touch, marginHorizontal: 8, justifyContent: 'center' },
-  rail: { height: 6, borderRadius: 3, overflow: 'hidden', backgroundColor: colors.cardBorder },
-  fill: { height: 6, backgroundColor: colors.accent },
-  thumb: { position: 'absolute', width: 22, height: 22, borderRadius: 11, backgroundColor: colors.text },
+  track: { flex: 1, height: sizes.touch },
+  fill: { flex: 1 },
 });

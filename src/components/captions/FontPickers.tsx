@@ -19,7 +19,7 @@ interface FontPickersProps {
 
 const FIELDS = { sinhala: 'sinhalaFontId', latin: 'englishFontId' } as const;
 
-function FontStrip({ script, style, onChange }: FontPickersProps & { script: FontScript }) {
+function FontGrid({ script, style, onChange }: FontPickersProps & { script: FontScript }) {
   const { t } = useTranslation();
   const { fonts } = useStore(fontsOf(useWorkspace()));
   const field = FIELDS[script];
@@ -40,7 +40,7 @@ function FontStrip({ script, style, onChange }: FontPickersProps & { script: Fon
         options={options}
         selectedId={style[field]}
         sample={FONT_SAMPLES[script].short}
-        onSelect={(id) => onChange({ [field]: id })}
+        onSelect={({ id }) => onChange({ [field]: id })}
       />
     </>
   );
@@ -50,8 +50,8 @@ function FontStrip({ script, style, onChange }: FontPickersProps & { script: Fon
 export function FontPickers(props: FontPickersProps) {
   return (
     <View style={styles.pickers}>
-      <FontStrip script="sinhala" {...props} />
-      <FontStrip script="latin" {...props} />
+      <FontGrid script="sinhala" {...props} />
+      <FontGrid script="latin" {...props} />
       <AddFontButton
         compact
         variant="secondary"

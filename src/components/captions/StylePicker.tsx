@@ -1,15 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedRef, useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import type { CaptionStyle } from '@/captions/styles/schema';
 import { colors, radii, space, tint } from '@/constants/theme';
-import { useWide } from '@/hooks/useWide';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
-import { ROW_PITCH, StylePreviews, TILE, TILE_PITCH } from './StylePreviews';
+import { gridFor, StylePreviews } from './StylePreviews';
 
 export interface StyleOption<Id extends string = string> {
   id: Id;
@@ -24,17 +22,16 @@ interface StylePickerProps<Id extends string> {
   selectedId: string | null;
   /** A few words. A smart style shows words of its own that set it off. */
   sample: string;
-  onSelect: (id: Id) => void;
+  onSelect: (option: StyleOption<Id>) => void;
   /** Names the group for a screen reader. */
   label?: string;
 }
 
-const GAP = TILE_PITCH - TILE.width;
 
 /** Lighter and darker than most captions, as footage is. */
 const FOOTAGE = [tint(colors.textSoft, 0.55), tint(colors.textSoft, 0.12)] as const;
 
-/** Live previews of styles, animations or fonts: a strip under a thumb, and a grid where there is room. */
+/** Live previews of styles, animations or fonts, in a grid that fills its width. */
 export function StylePicker<Id extends string>({
   options,
   selectedId,
@@ -44,36 +41,17 @@ export function StylePicker<Id extends string>({
 }: StylePickerProps<Id>) {
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
-  const grid = useWide();
-  const columns = Math.max(1, grid ? Math.floor((width + GAP) / TILE_PITCH) : options.length);
-  const strip = useAnimatedRef<Animated.ScrollView>();
-  const scrollX = useSharedValue(0);
-  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollX.set(contentOffset.x));
+  const grid = useMemo(() => gridFor(width), [width]);
   const previews = useMemo(() => options.map(({ style }) => style), [options]);
-
-  const selectedAt = options.findIndex(({ id }) => id === selectedId);
-  useEffect(() => {
-    const left = selectedAt * TILE_PITCH;
-    const hidden = left < scrollX.get() || left + TILE.width > scrollX.get() + width;
-    if (!grid && width > 0 && selectedAt >= 0 && hidden) {
-      strip.current?.scrollTo({ x: left - (width - TILE.width) / 2, animated: false });
-    }
-  }, [grid, selectedAt, width, strip, scrollX]);
 
   return (
     <View
       role="radiogroup"
       aria-label={label}
+      style={{ height: Math.ceil(options.length / grid.columns) * grid.down }}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
     >
-      <Animated.ScrollView
-        ref={strip}
-        horizontal
-        onScroll={onScroll}
-        scrollEventThrottle={1}
-        contentContainerStyle={grid ? [styles.grid, { width }] : styles.strip}
-      >
-        {options.map((option) => {
+        {options.map((option, index) => {
           const selected = option.id === selectedId;
           return (
             <Tappable
@@ -81,10 +59,10 @@ export function StylePicker<Id extends string>({
               role="radio"
               aria-checked={selected}
               label={option.locked ? t('common.needsPro', { name: option.label }) : option.label}
-              onPress={() => onSelect(option.id)}
-              style={[styles.option, grid && { height: ROW_PITCH }]}
+              onPress={() => onSelect(option)}
+              style={[styles.option, { width: grid.tile.width, left: (index % grid.columns) * grid.across, top: Math.floor(index / grid.columns) * grid.down }]}
             >
-              <LinearGradient colors={FOOTAGE} style={styles.tile}>
+              <LinearGradient colors={FOOTAGE} style={[styles.tile, grid.tile]}>
                 <View style={[styles.frame, selected && styles.selected]} />
               </LinearGradient>
               <View style={styles.name}>
@@ -93,6 +71,7 @@ export function StylePicker<Id extends string>({
                   variant="tiny"
                   color={selected ? 'accentBright' : 'textSoft'}
                   numberOfLines={1}
+maxFontSizeMultiplier={1.15}
                   style={styles.label}
                 >
                   {option.label}
@@ -101,16 +80,9 @@ export function StylePicker<Id extends string>({
             </Tappable>
           );
         })}
-      </Animated.ScrollView>
       {width > 0 && (
         <View style={styles.previews}>
-          <StylePreviews
-            styles={previews}
-            sample={sample}
-            width={width}
-            columns={columns}
-            scrollX={scrollX}
-          />
+<StylePreviews styles={previews} sample={sample} grid={grid} />
         </View>
       )}
     </View>
@@ -118,10 +90,8 @@ export function StylePicker<Id extends string>({
 }
 
 const styles = StyleSheet.create({
-  strip: { gap: GAP, paddingBottom: space.xs },
-  grid: { flexWrap: 'wrap', columnGap: GAP },
-  option: { width: TILE.width, gap: space.xs },
-  tile: { ...TILE, borderRadius: radii.control, overflow: 'hidden' },
+  option: { position: 'absolute', gap: 2 },
+  tile: { borderRadius: radii.control, overflow: 'hidden' },
   frame: { flex: 1, borderRadius: radii.control },
   selected: { borderWidth: 3, borderColor: colors.accent },
   name: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs },

@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { Skia } from '@shopify/react-native-skia';
 import { useEffect, useMemo } from 'react';
 import {
-  type SharedValue,
   useAnimatedReaction,
   useFrameCallback,
   useReducedMotion,
@@ -20,16 +19,19 @@ import type { CaptionLayout } from '@/rendering/types';
 import { inSteps, useLayouts } from './useLayouts';
 import { usePainting } from './usePainting';
 
-export const TILE = { width: 124, height: 68 };
-export const TILE_PITCH = TILE.width + space.sm;
+/** A tile is laid out as a frame several times its size, since captions sit on whole pixels. */
+const TILE_FRAME = { width: 496, height: 256 };
+const LEAST_TILE_WIDTH = 98;
 
-/** From one row of a grid to the next, with room for a name. */
-export const ROW_PITCH = TILE.height + space.xxl;
+/** As many tiles as fit in a row, and the steps from one to the next, with room for a name under each. */
+export function gridFor(width: number) {
+  const columns = Math.max(2, Math.floor((width + space.sm) / (LEAST_TILE_WIDTH + space.sm)));
+  const across = Math.max(LEAST_TILE_WIDTH / 2, (width + space.sm) / columns);
+  const tile = { width: across - space.sm, height: Math.round(((across - space.sm) * TILE_FRAME.height) / TILE_FRAME.width) };
+  return { width, columns, tile, across, down: tile.height + space.xl };
+}
 
-/** A tile is laid out as a frame this many times its size, since captions sit on whole pixels. */
-const DETAIL = 4;
-const TILE_FRAME = { width: TILE.width * DETAIL, height: TILE.height * DETAIL };
-const TILE_SIZE_PT = 290;
+const TILE_SIZE_PT = 305;
 const TICK_MS = 33;
 
 /** Without motion, a preview rests on its last word. */
@@ -41,14 +43,12 @@ function timeIn({ timeline }: CaptionLayout, clockMs: number | null): number {
 interface StylePreviewsProps {
   styles: CaptionStyle[];
   sample: string;
-  width: number;
-  /** Tiles in a row. A strip has them all in one. */
-  columns: number;
-  scrollX: SharedValue<number>;
+  grid: ReturnType<typeof gridFor>;
 }
 
-/** Every preview of a strip on one canvas, as wide as the strip's window. Only the tiles in view are drawn. */
-export function StylePreviews({ styles, sample, width, columns, scrollX }: StylePreviewsProps) {
+/** Every preview of a grid, on one canvas. */
+export function StylePreviews({ styles, sample, grid }: StylePreviewsProps) {
+  const { width, columns, tile, across, down } = grid;
   const requests = useMemo(
     () =>
       styles.map((style) => ({
@@ -63,7 +63,7 @@ export function StylePreviews({ styles, sample, width, columns, scrollX }: Style
   );
   const { staged, stage } = useLayouts();
   const rows = Math.max(1, Math.ceil(styles.length / columns));
-  const painting = usePainting(width, (rows - 1) * ROW_PITCH + TILE.height);
+  const painting = usePainting(width, (rows - 1) * down + tile.height);
   const { paint } = painting;
   // All the tiles at once would hold the thread for a quarter of a second on a slow phone.
   useEffect(
@@ -77,35 +77,26 @@ export function StylePreviews({ styles, sample, width, columns, scrollX }: Style
   const clock = useFrameCallback(({ timestamp }) => clockMs.set(timestamp - (timestamp % TICK_MS)), false);
   useEffect(() => clock.setActive(moving), [clock, moving]);
 
-  const inView = () => {
-    'worklet';
-    return staged
-      .get()
-      .layouts.map((layout, index) => ({
-        layout,
-        x: (index % columns) * TILE_PITCH - scrollX.get(),
-        y: Math.floor(index / columns) * ROW_PITCH,
-      }))
-      .filter(({ x }) => x > -TILE.width && x < width);
-  };
+  const scale = tile.width / TILE_FRAME.width;
   useAnimatedReaction(
     () => {
-      const phases = inView().map(({ layout }) => phaseAt(layout.timeline, timeIn(layout, clockMs.get())));
-      return [staged.get().version, scrollX.get(), width, columns, ...phases].join(' ');
+      const { version, layouts } = staged.get();
+      const phases = layouts.map((layout) => phaseAt(layout.timeline, timeIn(layout, clockMs.get())));
+      return [version, width, ...phases].join(' ');
     },
     (key, before) => {
       if (key === before) return;
       paint((canvas) => {
-        for (const { layout, x, y } of inView()) {
+        staged.get().layouts.forEach((layout, index) => {
           canvas.save();
-          canvas.translate(x, y);
-          canvas.scale(1 / DETAIL, 1 / DETAIL);
+          canvas.translate((index % columns) * across, Math.floor(index / columns) * down);
+          canvas.scale(scale, scale);
           drawCaption(Skia, canvas, layout, timeIn(layout, clockMs.get()));
           canvas.restore();
-        }
+        });
       });
     },
-    [width, columns, paint],
+    [width, columns, across, down, scale, paint],
   );
 
   return painting.canvas;

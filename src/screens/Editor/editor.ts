@@ -1,144 +1,121 @@
 import { createContext, useContext } from 'react';
-import { changeLook } from '@/captions/edits/look';
-import {
-  type Captions,
-  firstEndingAfter,
-  type Look,
-  lookOf,
-  type ReadAudio,
-  type Segment,
-  type Span,
-  type Word,
-} from '@/captions/model';
+import { changeLook, moveCaptions } from '@/captions/edits/look';
+import { type Captions, type Look, lookOf, type ReadAudio } from '@/captions/model';
 import type { SafeZoneName } from '@/captions/placement';
+import type { CaptionStyle } from '@/captions/styles/schema';
 import type { OpenProject } from '@/hooks/useCaptionSession';
 import type { Playback } from '@/hooks/usePlayback';
 import { useStore } from '@/hooks/useStore';
 import { createWaveform } from '@/services/projects/waveform';
 import { createStore } from '@/utils/store';
+import { createSelection, type Selection } from './selection';
+import { createZoom } from './timeline/zoom';
+import type { StyleSection, Tool } from './tools';
 
-export const TOOLS = ['text', 'timing', 'style', 'position', 'box'] as const;
-export type Tool = (typeof TOOLS)[number];
-
-/** The caption and word that the tools work on: those under the resting playhead. */
-export interface Selection {
-  segment: Segment;
-  word: Word;
+/** A colour that is being mixed in the picker. */
+export interface ColourChoice {
+  value: string;
+  onChange: (color: string, group: string) => void;
 }
-
-function selectionAt({ segments }: Captions, timeMs: number): Selection | null {
-  const segment = segments[firstEndingAfter(segments, timeMs)];
-  if (!segment || segment.startMs > timeMs) return null;
-  return { segment, word: segment.words[firstEndingAfter(segment.words, timeMs)] ?? segment.words.at(-1)! };
-}
-
-/** The selected word after an edit, even one that moved it from under the playhead. */
-function stillSelected({ segments }: Captions, held: Selection): Selection | null {
-  const segment = segments.find(({ id }) => id === held.segment.id);
-  if (!segment) return null;
-  const word = segment.words.find(({ id }) => id === held.word.id);
-  return {
-    segment,
-    word: word ?? segment.words[firstEndingAfter(segment.words, held.word.startMs)] ?? segment.words.at(-1)!,
-  };
-}
-
-const middleOf = ({ startMs, endMs }: Span) => Math.floor((startMs + endMs) / 2);
 
 /** The editor's state and commands, outside React so that each part follows only what it shows. */
 export function createEditor({ project, session }: OpenProject, playback: Playback, readAudio: ReadAudio) {
-  const captions = () => session.get().captions;
-  const selection = createStore(selectionAt(captions(), playback.restingMs.get()));
+  const { durationMs, hasAudio } = project.video;
+  const selection = createSelection(session, playback);
   const scope = createStore<'all' | 'one'>('all');
+  const tool = createStore<Tool>('style');
+  const zoom = createZoom(durationMs);
+  /** A Pro style that a Free user is seeing on their footage. It is not part of the project. */
+  const trial = createStore<{ name: string; style: CaptionStyle } | null>(null);
+  const colourChoice = createStore<ColourChoice | null>(null);
+  /** The caption that was last tapped on the video, whose field takes the keyboard. */
+  const typing = createStore<{ segmentId?: string; taps: number }>({ taps: 0 });
   let gestures = 0;
 
-  function select(next: Selection | null) {
-    const held = selection.get();
-    if (next?.segment !== held?.segment || next?.word !== held?.word) selection.set(next);
-  }
-  const selectAtPlayhead = () => select(selectionAt(captions(), playback.restingMs.get()));
-
-  function goTo(word: Word | undefined) {
-    if (!word) return;
-    playback.pause();
-    playback.seek(middleOf(word));
-    selectAtPlayhead();
+  /** Changes the caption on show, if there is one. */
+  function editSelected(change: (captions: Captions, selected: Selection) => Captions, group?: string) {
+    const selected = selection.settle();
+    if (selected) session.edit((captions) => change(captions, selected), { group });
   }
 
-  /** The caption that a look change is for, or null for all of them. */
-  const target = () => (scope.get() === 'one' ? (selection.get()?.segment ?? null) : null);
-
-  function neighbour(direction: -1 | 1): Segment | undefined {
-    const { segments } = captions();
-    const held = playback.playing.get() ? undefined : selection.get()?.segment;
-    if (held) return segments[segments.indexOf(held) + direction];
-    const timeMs = playback.timeMs.get();
-    const index = firstEndingAfter(segments, timeMs);
-    if (direction < 0) return segments[index - 1];
-    return segments[(segments[index]?.startMs ?? Infinity) <= timeMs ? index + 1 : index];
+  /** Changes every caption, or with "This caption" the one on show. */
+  function editInScope(change: (captions: Captions, segmentId: string | null) => Captions, group?: string) {
+    trial.set(null);
+    if (scope.get() === 'one') editSelected((captions, { segment }) => change(captions, segment.id), group);
+    else session.edit((captions) => change(captions, null), { group });
   }
+
+  function open(next: Tool) {
+    trial.set(null);
+    colourChoice.set(null);
+    typing.set({ taps: typing.get().taps });
+    if (next === 'text' || next === 'timing') zoom.toWords();
+    if (next === 'cut') zoom.toWhole();
+    tool.set(next);
+  }
+
+  selection.subscribe(() => {
+    const { segmentId, taps } = typing.get();
+    if (segmentId && segmentId !== selection.get()?.segment.id) typing.set({ taps });
+  });
 
   return {
     project,
     session,
     playback,
-    durationMs: project.video.durationMs,
-    waveform: project.video.hasAudio ? createWaveform(readAudio, project.video.durationMs) : undefined,
+    durationMs,
+    waveform: hasAudio ? createWaveform(readAudio, durationMs) : undefined,
     selection,
     scope,
-    tool: createStore<Tool>('style'),
+    tool: { get: tool.get, subscribe: tool.subscribe, set: open },
+    styleSection: createStore<StyleSection>('presets'),
     safeZone: createStore<SafeZoneName | null>(null),
-    /** Timeline points per millisecond. */
-    zoom: createStore(0.2),
-    goTo,
-
-    stepCaption: (direction: -1 | 1) => goTo(neighbour(direction)?.words[0]),
-
-    stepWord: (direction: -1 | 1) => {
-      const held = selection.get();
-      const within = held?.segment.words[held.segment.words.indexOf(held.word) + direction];
-      goTo(within ?? neighbour(direction)?.words.at(direction > 0 ? 0 : -1));
-    },
+    fullScreen: createStore(false),
+    titleId: createStore<string | null>(null),
+    zoom,
+    trial,
+    colourChoice,
+    typing,
+    editSelected,
+    editInScope,
 
     /** Names a gesture, so that all its edits make one undo step. */
     newGesture: () => `${Date.now()}-${++gestures}`,
 
+    /** Changes the selected word's times, and keeps it selected. */
+    retime: (change: (captions: Captions, selected: Selection) => Captions) => {
+      const { release } = selection.hold();
+      editSelected(change);
+      release();
+    },
+
+    typeInCaption: () => {
+      const segmentId = selection.settle()?.segment.id;
+      open('text');
+      typing.set({ segmentId, taps: typing.get().taps + 1 });
+    },
+
     look: (): Look => {
-      const segment = target();
-      return segment ? lookOf(captions(), segment) : captions().look;
+      const { captions } = session.get();
+      const segment = scope.get() === 'one' && selection.get()?.segment;
+      return segment ? lookOf(captions, segment) : captions.look;
     },
 
-    changeLook: <Part extends keyof Look>(
-      part: Part,
-      change: (value: Look[Part]) => Look[Part],
-      group?: string,
-    ) => {
-      // "This caption" with none under the playhead must not change them all.
-      if (scope.get() === 'one' && !target()) return;
-      session.edit((current) => changeLook(current, target()?.id ?? null, part, change), { group });
-    },
+    changeLook: <Part extends keyof Look>(part: Part, change: (value: Look[Part]) => Look[Part], group?: string) =>
+      editInScope((captions, id) => changeLook(captions, id, part, change), group),
 
-    /** Keeps the selection true while the screen is open. */
-    follow: () => {
-      const stops = [
-        playback.restingMs.subscribe(selectAtPlayhead),
-        session.subscribe(() => {
-          const held = selection.get();
-          select(
-            (held && stillSelected(captions(), held)) ?? selectionAt(captions(), playback.restingMs.get()),
-          );
-        }),
-      ];
-      // Open on a caption, so that the first style tapped has something to show on.
-      if (!selection.get()) goTo(captions().segments[0]?.words[0]);
-      return () => stops.forEach((stop) => stop());
-    },
+    moveCaptions: (by: Look['position']) => editInScope((captions, id) => moveCaptions(captions, id, by)),
   };
 }
 export type Editor = ReturnType<typeof createEditor>;
 
 export const EditorContext = createContext<Editor | null>(null);
 export const useEditor = (): Editor => useContext(EditorContext)!;
+
+/** One part of the project's document. */
+export function usePart<Part extends keyof Captions>(part: Part): Captions[Part] {
+  return useStore(useEditor().session, ({ captions }) => captions[part]);
+}
 
 /** One part of the look that the tools would change now. */
 export function useLook<Part extends keyof Look>(part: Part): Look[Part] {

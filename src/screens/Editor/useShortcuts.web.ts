@@ -2,47 +2,44 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { moveWordEdge, splitSegment } from '@/captions/edits';
 import { openLayers, rootDialog } from '@/contexts/overlays';
-import { type Editor, TOOLS } from './editor';
-import { zoomBy } from './timeline/zoom';
+import type { Editor } from './editor';
+import { CAPTION_TOOLS } from './tools';
 
 function commandFor(
   { key, shiftKey, ctrlKey, metaKey, altKey }: KeyboardEvent,
   editor: Editor,
 ): (() => void) | undefined {
-  const { session, playback, durationMs } = editor;
+  const { session, playback, durationMs, selection, fullScreen, zoom } = editor;
   if (ctrlKey || metaKey)
     return { z: shiftKey ? session.redo : session.undo, y: session.redo }[key.toLowerCase()];
   if (altKey) return undefined;
 
-  const selected = editor.selection.get();
   const edgeToPlayhead = (edge: 'start' | 'end') => () =>
-    selected &&
-    session.edit((captions) =>
-      moveWordEdge(captions, selected.segment.id, selected.word.id, edge, playback.timeMs.get(), durationMs),
+    editor.retime((captions, { segment, word }) =>
+      moveWordEdge(captions, segment.id, word.id, edge, playback.timeMs.get(), durationMs),
     );
   const step = (direction: -1 | 1) => () =>
     shiftKey
       ? playback.seek(playback.timeMs.get() + (direction * 1000) / editor.project.video.frameRate)
-      : editor.stepWord(direction);
+      : selection.stepWord(direction);
 
-  const tool = TOOLS[Number(key) - 1];
+  const tool = CAPTION_TOOLS[Number(key) - 1];
   if (tool) return () => editor.tool.set(tool);
   return {
     ' ': playback.toggle,
     ArrowLeft: step(-1),
     ArrowRight: step(1),
-    ArrowUp: () => editor.stepCaption(-1),
-    ArrowDown: () => editor.stepCaption(1),
+    ArrowUp: () => selection.stepCaption(-1),
+    ArrowDown: () => selection.stepCaption(1),
     '[': edgeToPlayhead('start'),
     ']': edgeToPlayhead('end'),
     s: () =>
-      selected &&
-      session.edit((captions) =>
-        splitSegment(captions, selected.segment.id, selected.segment.words.indexOf(selected.word)),
-      ),
-    '=': () => zoomBy(editor.zoom, 1.5),
-    '+': () => zoomBy(editor.zoom, 1.5),
-    '-': () => zoomBy(editor.zoom, 1 / 1.5),
+      editor.editSelected((captions, { segment, word }) => splitSegment(captions, segment.id, segment.words.indexOf(word))),
+    f: () => fullScreen.set(!fullScreen.get()),
+    Escape: () => fullScreen.set(false),
+    '=': () => zoom.step(1),
+    '+': () => zoom.step(1),
+    '-': () => zoom.step(-1),
   }[key];
 }
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Look } from '@/captions/model';
 import { AppText, Chip } from '@/components';
 import { useEditor, useLook } from '../editor';
-import { LookSlider, ScopeSwitch, Strip } from './controls';
+import { LookSlider, Strip } from './controls';
 
 const BOXES = {
   fit: { mode: 'fit' },
@@ -48,7 +48,6 @@ export function BoxPanel() {
           {t('editor.box.fitHint')}
         </AppText>
       )}
-      <ScopeSwitch />
     </>
   );
 }

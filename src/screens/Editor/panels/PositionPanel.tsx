@@ -3,7 +3,7 @@ import { ROWS, SAFE_ZONES, type SafeZoneName } from '@/captions/placement';
 import { AppText, Chip } from '@/components';
 import { useStore } from '@/hooks/useStore';
 import { useEditor, useLook } from '../editor';
-import { LookSlider, ScopeSwitch, Strip } from './controls';
+import { LookSlider, Strip } from './controls';
 
 export function PositionPanel() {
   const { t } = useTranslation();
@@ -52,7 +52,6 @@ export function PositionPanel() {
           }
         />
       ))}
-      <ScopeSwitch />
     </>
   );
 }

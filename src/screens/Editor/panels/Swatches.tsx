@@ -1,9 +1,10 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import tinycolor from 'tinycolor2';
-import { Button, Chip, Dialog, Field, Tappable } from '@/components';
+import { Chip, Icon, Tappable } from '@/components';
 import { colors, sizes } from '@/constants/theme';
+import { useEditor } from '../editor';
 import { Strip } from './controls';
 
 /** Colours for captions, not for the interface. */
@@ -20,50 +21,11 @@ const PALETTE = {
   green: '#3dff6e',
 } as const;
 
-function CustomColourModal({
-  initial,
-  onChoose,
-  onClose,
-}: {
-  initial: string;
-  onChoose: (color: string) => void;
-  onClose: () => void;
-}) {
-  const { t } = useTranslation();
-  const [text, setText] = useState(initial);
-  const color = tinycolor(text);
-  const choose = () => {
-    if (!color.isValid()) return;
-    onChoose(color.toHexString());
-    onClose();
-  };
-  return (
-    <Dialog
-      title={t('editor.colours.custom')}
-      onClose={onClose}
-      footer={<Button label={t('common.done')} disabled={!color.isValid()} onPress={choose} />}
-    >
-      <Field
-        label={t('editor.colours.code')}
-        defaultValue={initial}
-        onChangeText={setText}
-        onSubmitEditing={choose}
-        error={color.isValid() ? undefined : t('editor.colours.badCode')}
-        trailing={<View style={[styles.dot, { backgroundColor: color.toHexString() }]} />}
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoFocus
-        selectTextOnFocus
-      />
-    </Dialog>
-  );
-}
-
 interface SwatchesProps {
   value: string | null;
-  /** Offers "None". */
-  optional: boolean;
-  onChange: (color: string | null) => void;
+  /** The name of having no colour, where that is a choice. */
+  none?: string;
+  onChange: (color: string | null, group?: string) => void;
 }
 
 const Swatch = memo(function Swatch({
@@ -85,35 +47,29 @@ const Swatch = memo(function Swatch({
   );
 });
 
-export function Swatches({ value, optional, onChange }: SwatchesProps) {
+export function Swatches({ value, none, onChange }: SwatchesProps) {
   const { t } = useTranslation();
-  const [typing, setTyping] = useState(false);
+  const { colourChoice } = useEditor();
   const opaque = value && tinycolor(value).toHexString();
   const custom = opaque !== null && !Object.values<string>(PALETTE).includes(opaque);
   return (
-    <>
-      <Strip label={t('editor.style.colours')}>
-        {optional && (
-          <Chip label={t('editor.style.none')} selected={value === null} onPress={() => onChange(null)} />
-        )}
-        {(Object.keys(PALETTE) as (keyof typeof PALETTE)[]).map((name) => (
-          <Swatch key={name} name={name} chosen={PALETTE[name] === opaque} onChange={onChange} />
-        ))}
-        <Chip
-          icon="color-fill"
-          label={custom ? opaque : t('editor.colours.custom')}
-          selected={custom}
-          onPress={() => setTyping(true)}
-        />
-      </Strip>
-      {typing && (
-        <CustomColourModal
-          initial={opaque ?? PALETTE.white}
-          onChoose={onChange}
-          onClose={() => setTyping(false)}
-        />
-      )}
-    </>
+    <Strip gap={2} label={t('editor.style.colours')}>
+      {none && <Chip label={none} selected={value === null} onPress={() => onChange(null)} />}
+      <Tappable
+        role="radio"
+        aria-checked={custom}
+        label={t('editor.colours.custom')}
+        onPress={() => colourChoice.set({ value: opaque ?? PALETTE.yellow, onChange })}
+        style={[styles.swatch, custom && styles.chosen]}
+      >
+        <View style={[styles.dot, custom && { backgroundColor: opaque }]}>
+          <Icon name="eyedrop" size={16} color={custom && tinycolor(opaque).isLight() ? 'ground' : 'text'} />
+        </View>
+      </Tappable>
+      {(Object.keys(PALETTE) as (keyof typeof PALETTE)[]).map((name) => (
+        <Swatch key={name} name={name} chosen={PALETTE[name] === opaque} onChange={onChange} />
+      ))}
+    </Strip>
   );
 }
 
@@ -128,5 +84,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   chosen: { borderColor: colors.accentBright },
-  dot: { width: 32, height: 32, borderRadius: 16, borderWidth: 1, borderColor: colors.textMuted },
+  dot: { width: 32, height: 32, borderRadius: 16, borderWidth: 1, borderColor: colors.textMuted, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addSegment, deleteSegment, freeSpanFrom, mergeWithNext, splitSegment } from '@/captions/edits';
+import { addSegment, deleteSegment, mergeWithNext, spanForNewSegment, splitSegment } from '@/captions/edits';
 import { AppText, Chip } from '@/components';
 import { SegmentTextField } from '@/components/captions/SegmentTextField';
 import { useAction } from '@/hooks/useAction';
@@ -14,16 +14,18 @@ import { Strip } from './controls';
 const Actions = memo(function Actions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { session, selection, playback, project, durationMs } = useEditor();
+  const { session, selection, playback, project, durationMs, editSelected, typeInCaption } = useEditor();
   const id = useStore(selection, (selected) => selected?.segment.id);
-  const index = useStore(selection, (selected) => selected?.segment.words.indexOf(selected.word) ?? 0);
+  const onFirstWord = useStore(selection, (selected) => selected?.word === selected?.segment.words[0]);
   const isLast = useStore(session, ({ captions }) => captions.segments.at(-1)?.id === id);
 
   const add = useAction(() => {
-    const span = freeSpanFrom(session.get().captions, Math.round(playback.timeMs.get()), durationMs);
+    playback.pause();
+    const span = spanForNewSegment(session.get().captions, playback.restingMs.get(), durationMs);
     if (!span) throw new AppError('editor.text.noRoom');
     session.edit((captions) => addSegment(captions, span, t('editor.text.newCaption'), durationMs));
     playback.seek(span.startMs);
+    typeInCaption();
   });
 
   return (
@@ -31,22 +33,24 @@ const Actions = memo(function Actions() {
       {id && (
         <>
           <Chip
-            icon="cut"
+            icon="git-branch"
             label={t('editor.text.split')}
-            disabled={index === 0}
-            onPress={() => session.edit((captions) => splitSegment(captions, id, index))}
+            disabled={onFirstWord}
+            onPress={() =>
+              editSelected((captions, { segment, word }) => splitSegment(captions, segment.id, segment.words.indexOf(word)))
+            }
           />
           <Chip
             icon="git-merge"
             label={t('editor.text.merge')}
             disabled={isLast}
-            onPress={() => session.edit((captions) => mergeWithNext(captions, id))}
+            onPress={() => editSelected((captions, { segment }) => mergeWithNext(captions, segment.id))}
           />
           <Chip
             icon="trash"
             tone="danger"
             label={t('common.delete')}
-            onPress={() => session.edit((captions) => deleteSegment(captions, id))}
+            onPress={() => editSelected((captions, { segment }) => deleteSegment(captions, segment.id))}
           />
         </>
       )}
@@ -62,12 +66,13 @@ const Actions = memo(function Actions() {
 
 export function TextPanel() {
   const { t } = useTranslation();
-  const { session, selection, playback } = useEditor();
+  const { session, selection, playback, typing } = useEditor();
   const segment = useStore(selection, (selected) => selected?.segment);
+  const { segmentId, taps } = useStore(typing);
   return (
     <>
       {segment ? (
-        <SegmentTextField session={session} segment={segment} playback={playback} />
+        <SegmentTextField key={taps} session={session} segment={segment} playback={playback} autoFocus={segmentId === segment.id} />
       ) : (
         <AppText variant="small" color="textSoft">
           {t('editor.noCaptionHere')}

@@ -4,7 +4,7 @@ import { moveWordEdge, shiftAll } from '@/captions/edits';
 import { AppText, Chip, IconButton, Row, Stepper } from '@/components';
 import { useStore } from '@/hooks/useStore';
 import { formatTime } from '@/utils/format';
-import { useEditor } from '../editor';
+import { useEditor, usePart } from '../editor';
 
 const NUDGE_MS = 20;
 const SHIFT_MS = 100;
@@ -23,15 +23,13 @@ function EdgeTime({ edge }: { edge: Edge }) {
 
 function EdgeNudger({ edge }: { edge: Edge }) {
   const { t } = useTranslation();
-  const { session, selection, durationMs } = useEditor();
+  const { selection, retime, durationMs } = useEditor();
   if (!useStore(selection, (selected) => selected !== null)) return null;
   const name = t(`editor.timing.${edge}`);
-  const nudge = (byMs: number) => () => {
-    const { segment, word } = selection.get()!;
-    session.edit((captions) =>
+  const nudge = (byMs: number) => () =>
+    retime((captions, { segment, word }) =>
       moveWordEdge(captions, segment.id, word.id, edge, word[`${edge}Ms`] + byMs, durationMs),
     );
-  };
   return (
     <Row gap={0} style={styles.fill}>
       <IconButton
@@ -60,7 +58,8 @@ function EdgeNudger({ edge }: { edge: Edge }) {
 
 function WordRow() {
   const { t } = useTranslation();
-  const { selection, playback, stepWord } = useEditor();
+  const { selection, playback } = useEditor();
+  const { stepWord } = selection;
   const word = useStore(selection, (selected) => selected?.word.text);
   return (
     <Row>
@@ -93,9 +92,21 @@ function WordRow() {
   );
 }
 
-export function TimingPanel() {
+function ShiftAll() {
   const { t } = useTranslation();
   const { session, durationMs } = useEditor();
+  const totalMs = usePart('shift')?.totalMs ?? 0;
+  const sign = totalMs > 0 ? '+' : totalMs < 0 ? '−' : '';
+  return (
+    <Stepper
+      label={t('editor.timing.shiftAll')}
+      text={t('editor.timing.seconds', { n: sign + (Math.abs(totalMs) / 1000).toFixed(1) })}
+      onStep={(direction) => session.edit((captions) => shiftAll(captions, direction * SHIFT_MS, durationMs))}
+    />
+  );
+}
+
+export function TimingPanel() {
   return (
     <>
       <Row gap={12}>
@@ -103,13 +114,7 @@ export function TimingPanel() {
         <EdgeNudger edge="end" />
       </Row>
       <WordRow />
-      <Stepper
-        label={t('editor.timing.shiftAll')}
-        text={t('editor.timing.seconds', { n: SHIFT_MS / 1000 })}
-        onStep={(direction) =>
-          session.edit((captions) => shiftAll(captions, direction * SHIFT_MS, durationMs))
-        }
-      />
+      <ShiftAll />
     </>
   );
 }

@@ -1,60 +1,68 @@
-import { useTranslation } from 'react-i18next';
+import type { ComponentType } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Segmented } from '@/components';
 import { space } from '@/constants/theme';
 import { useStore } from '@/hooks/useStore';
-import { TOOLS, useEditor } from '../editor';
+import { useEditor } from '../editor';
+import type { Tool } from '../tools';
 import { BoxPanel } from './BoxPanel';
+import { ColourMixer } from './ColourMixer';
+import { CutPanel } from './CutPanel';
 import { PositionPanel } from './PositionPanel';
-import { StylePanel } from './StylePanel';
+import { ScopeBar, TrialBar } from './ScopeBar';
+import { ShapePanel } from './ShapePanel';
+import { SoundPanel } from './SoundPanel';
+import { StylePanel, StyleTabs } from './style/StylePanel';
 import { TextPanel } from './TextPanel';
 import { TimingPanel } from './TimingPanel';
+import { MorePanel } from './ToolBar';
 
-const PANELS = {
-  text: { icon: 'text', Panel: TextPanel },
-  timing: { icon: 'time', Panel: TimingPanel },
-  style: { icon: 'color-palette', Panel: StylePanel },
-  position: { icon: 'move', Panel: PositionPanel },
-  box: { icon: 'scan', Panel: BoxPanel },
-} as const;
+const PANELS: Record<Tool, ComponentType> = {
+  text: TextPanel,
+  timing: TimingPanel,
+  style: StylePanel,
+  position: PositionPanel,
+  box: BoxPanel,
+  more: MorePanel,
+  cut: CutPanel,
+  shape: ShapePanel,
+  sound: SoundPanel,
+};
 
-export function ToolBar() {
-  const { t } = useTranslation();
-  const { tool } = useEditor();
-  const options = TOOLS.map((value) => ({
-    value,
-    icon: PANELS[value].icon,
-    label: t(`editor.tools.${value}`),
-  }));
+/** The open tool. Its tabs and the choice of captions stay in view while the rest scrolls. */
+export function ToolPanel() {
+  const editor = useEditor();
+  const tool = useStore(editor.tool);
+  const section = useStore(editor.styleSection);
+  const trial = useStore(editor.trial);
+  const colour = useStore(editor.colourChoice);
+  const cropped = useStore(editor.session, ({ captions }) => captions.shape?.fill === 'crop');
+  const scoped =
+    tool === 'style'
+      ? section !== 'saved'
+      : tool === 'position' || tool === 'box' || (tool === 'shape' && cropped);
+  const Panel = PANELS[tool];
   return (
-    <View style={styles.bar}>
-      <Segmented
-        label={t('editor.tools.label')}
-        options={options}
-        value={useStore(tool)}
-        onChange={tool.set}
-      />
+    <View style={styles.fill}>
+      {colour && <ColourMixer choice={colour} />}
+      <View style={colour ? styles.hidden : styles.fill}>
+        {tool === 'style' && <StyleTabs />}
+        <ScrollView
+          key={`${tool} ${section}`}
+          keyboardShouldPersistTaps="handled"
+          style={styles.fill}
+          contentContainerStyle={[styles.content, tool === 'style' && styles.underTabs]}
+        >
+          <Panel />
+        </ScrollView>
+        {trial ? <TrialBar {...trial} /> : scoped && <ScopeBar ofLook={tool !== 'shape'} />}
+      </View>
     </View>
   );
 }
 
-export function ToolPanel() {
-  const tool = useStore(useEditor().tool);
-  const { Panel } = PANELS[tool];
-  return (
-    <ScrollView
-      key={tool}
-      keyboardShouldPersistTaps="handled"
-      style={styles.panel}
-      contentContainerStyle={styles.content}
-    >
-      <Panel />
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: space.sm, paddingVertical: 6 },
-  panel: { flex: 1 },
+  fill: { flex: 1 },
+  hidden: { display: 'none' },
   content: { padding: space.md, paddingBottom: space.sm, gap: space.sm },
+  underTabs: { paddingTop: space.sm },
 });

@@ -1,27 +1,44 @@
-import { type ReactNode, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { resetLook } from '@/captions/edits/look';
-import { AppText, IconButton, Row, Segmented } from '@/components';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { AppText, Row } from '@/components';
 import { Slider, type SliderProps } from '@/components/Slider';
 import { space } from '@/constants/theme';
-import { useStore } from '@/hooks/useStore';
 import { useWide } from '@/hooks/useWide';
 import { useEditor } from '../editor';
 
+interface StripProps {
+  /** Given, the strip is one choice of several. */
+  label?: string;
+  gap?: number;
+  /** Scrolls this far along, to keep the chosen control in view. */
+  showShare?: number;
+  children: ReactNode;
+}
+
 /** One line of controls that scrolls sideways under a thumb, and wraps where there is a mouse and room. */
-export function Strip({ label, gap, children }: { label?: string; gap?: number; children: ReactNode }) {
+export function Strip({ label, gap, showShare, children }: StripProps) {
+  const wide = useWide();
+  const strip = useRef<ScrollView>(null);
+  const [[own, content], setWidths] = useState<[number, number]>([0, 0]);
+  useEffect(() => {
+    if (showShare !== undefined && content > own) strip.current?.scrollTo({ x: showShare * (content - own), animated: false });
+  }, [showShare, own, content]);
+
   const row = (
-    <Row gap={gap} wrap={useWide()} role={label ? 'radiogroup' : undefined} aria-label={label}>
+    <Row gap={gap} wrap={wide} role={label ? 'radiogroup' : undefined} aria-label={label}>
       {children}
     </Row>
   );
-  if (useWide()) return row;
+  if (wide) return row;
+  const measured = showShare !== undefined;
   return (
     <ScrollView
+      ref={strip}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      onLayout={measured ? ({ nativeEvent: { layout } }) => setWidths(([, held]) => [layout.width, held]) : undefined}
+      onContentSizeChange={measured ? (width) => setWidths(([held]) => [held, width]) : undefined}
       style={styles.strip}
       contentContainerStyle={styles.stripContent}
     >
@@ -29,6 +46,19 @@ export function Strip({ label, gap, children }: { label?: string; gap?: number; 
     </ScrollView>
   );
 }
+
+export const Hint = ({ children }: { children: string }) => (
+  <AppText variant="caption" color="textMuted">
+    {children}
+  </AppText>
+);
+
+/** Names the controls that follow it in a strip. */
+export const StripLabel = ({ children }: { children: string }) => (
+  <AppText variant="label" color="textSoft" aria-hidden>
+    {children}
+  </AppText>
+);
 
 /** A slider whose every drag is one undo step. */
 export function LookSlider({
@@ -46,46 +76,7 @@ export function LookSlider({
   );
 }
 
-/** Chooses whether a change is for every caption or the one on show. */
-export function ScopeSwitch() {
-  const { t } = useTranslation();
-  const { scope, selection, session } = useEditor();
-  const chosen = useStore(scope);
-  const onCaption = useStore(selection, (selected) => selected !== null);
-  const ownLookId = useStore(selection, (selected) => selected?.segment.look && selected.segment.id);
-  const options = (['all', 'one'] as const).map((value) => ({ value, label: t(`editor.scope.${value}`) }));
-  return (
-    <>
-      <Row>
-        <View style={styles.fill}>
-          <Segmented
-            quiet
-            label={t('editor.scope.label')}
-            options={options}
-            value={chosen}
-            onChange={scope.set}
-          />
-        </View>
-        {ownLookId && (
-          <IconButton
-            filled
-            icon="refresh"
-            label={t('editor.scope.reset')}
-            onPress={() => session.edit((captions) => resetLook(captions, ownLookId))}
-          />
-        )}
-      </Row>
-      {chosen === 'one' && !onCaption && (
-        <AppText variant="small" color="warning">
-          {t('editor.noCaptionHere')}
-        </AppText>
-      )}
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   strip: { marginHorizontal: -space.md, flexGrow: 0 },
   stripContent: { paddingHorizontal: space.md },
 });

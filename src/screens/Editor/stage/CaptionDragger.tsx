@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Look, Size } from '@/captions/model';
+import { type Look, lookOf, type Size } from '@/captions/model';
 import { type Area, SAFE_ZONES, snapPosition } from '@/captions/placement';
 import { colors, radii, tint } from '@/constants/theme';
 import { useStore } from '@/hooks/useStore';
 import { haptic } from '@/services/haptics';
 import { useEditor } from '../editor';
+import { isOn } from './hit';
 
 interface CaptionDraggerProps extends Size {
   /** Where the caption on show lies, if there is one. */
@@ -28,7 +29,7 @@ function SafeZone({ zone, width, height }: Size & { zone: Area }) {
   return <View testID="safe-zone" style={[StyleSheet.absoluteFill, styles.unsafe, edges]} />;
 }
 
-/** A drag anywhere on the picture moves the caption, so the thumb need not hide it. A tap plays or pauses. */
+/** A drag anywhere on the picture moves the caption, so the thumb need not hide it. A tap on the caption edits it; elsewhere it plays or pauses. */
 export const CaptionDragger = memo(function CaptionDragger({
   width,
   height,
@@ -44,7 +45,9 @@ export const CaptionDragger = memo(function CaptionDragger({
     const { pause, toggle } = editor.playback;
     const commit = (x: number, y: number) => {
       const before = editor.session.get().captions;
-      editor.changeLook('position', () => ({ x, y }));
+      const segment = editor.selection.settle()?.segment;
+      const from = (segment ? lookOf(before, segment) : before.look).position;
+      editor.moveCaptions({ x: x - from.x, y: y - from.y });
       if (editor.session.get().captions === before) offset.set({ x: 0, y: 0 });
     };
     const drag = Gesture.Pan()
@@ -73,7 +76,11 @@ export const CaptionDragger = memo(function CaptionDragger({
     const tap = Gesture.Tap()
       .maxDistance(4)
       .runOnJS(true)
-      .onEnd((_, tapped) => tapped && toggle());
+      .onEnd(({ x, y }, tapped) => {
+        if (!tapped) return;
+        if (!editor.fullScreen.get() && isOn(bounds.get(), { x, y }, { width, height })) editor.typeInCaption();
+        else toggle();
+      });
     return Gesture.Race(drag, tap);
   }, [editor, width, height, zone, bounds, offset, landing]);
 

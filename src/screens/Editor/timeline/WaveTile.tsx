@@ -1,32 +1,34 @@
 import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import type { Span } from '@/captions/model';
 import { AppText } from '@/components';
 import { colors, tint } from '@/constants/theme';
 import { useLoaded } from '@/hooks/useLoaded';
 import type { Waveform } from '@/services/projects/waveform';
 import { formatDuration } from '@/utils/format';
+import { RULER_HEIGHT, WAVE_HEIGHT } from './metrics';
 
-export const WAVE_HEIGHT = 46;
-const RULER_HEIGHT = 14;
 const BAR_POINTS = 3;
-const LEAST_LABEL_POINTS = 70;
+const LEAST_LABEL_POINTS = 64;
+const LABEL_STEPS_MS = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 1200].map((seconds) => seconds * 1000);
+/** A longer page has no waveform, since all its sound would have to be decoded. */
+const LONGEST_WAVE_MS = 240_000;
 
-interface WaveTileProps {
+interface WaveTileProps extends Span {
   /** Absent for a video with no audio. */
   waveform?: Waveform;
-  startMs: number;
-  width: number;
   scale: number;
 }
 
 /** One page of the ruler and the waveform. */
-export const WaveTile = memo(function WaveTile({ waveform, startMs, width, scale }: WaveTileProps) {
-  const endMs = startMs + width / scale;
+export const WaveTile = memo(function WaveTile({ waveform, startMs, endMs, scale }: WaveTileProps) {
+  const width = (endMs - startMs) * scale;
   const path = useLoaded(
     useCallback(async () => {
-      const bars = (await waveform?.({ startMs, endMs }, Math.round(width / BAR_POINTS))) ?? [];
-      const reach = (WAVE_HEIGHT - RULER_HEIGHT) / 2;
+      if (!waveform || endMs - startMs > LONGEST_WAVE_MS) return '';
+      const bars = await waveform({ startMs, endMs }, Math.round(width / BAR_POINTS));
+      const reach = (WAVE_HEIGHT - RULER_HEIGHT) / 2 - 1;
       const bar = (height: number, index: number) => {
         const half = Math.max(0.5, Math.round(height * reach));
         return `M${((index + 0.5) * width) / bars.length} ${RULER_HEIGHT + reach - half}v${2 * half}`;
@@ -35,7 +37,7 @@ export const WaveTile = memo(function WaveTile({ waveform, startMs, width, scale
     }, [waveform, startMs, endMs, width]),
   ).value;
 
-  const stepMs = Math.ceil(LEAST_LABEL_POINTS / scale / 1000) * 1000;
+  const stepMs = LABEL_STEPS_MS.find((ms) => ms * scale >= LEAST_LABEL_POINTS) ?? LABEL_STEPS_MS.at(-1)!;
   const marks: number[] = [];
   for (let at = Math.ceil(startMs / stepMs) * stepMs; at < endMs; at += stepMs) marks.push(at);
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import tinycolor from 'tinycolor2';
 import type { CaptionStyle } from '@/captions/styles/schema';
 import { Chip, ChipGroup } from '@/components';
-import { useEditor, useLook } from '../editor';
-import { LookSlider, Strip } from './controls';
-import { Swatches } from './Swatches';
+import { useEditor, useLook } from '../../editor';
+import { LookSlider, Strip } from '../controls';
+import { Swatches } from '../Swatches';
 import { useStyling } from './useStyling';
 
 const OUTLINE_EM = 0.08;
@@ -92,13 +92,14 @@ function PartOptions({ part }: { part: PartName }) {
 }
 
 function PartColour({ part }: { part: PartName }) {
+  const { t } = useTranslation();
   const { changeLook } = useEditor();
   const { read, write } = PARTS[part];
   const choose = useCallback(
-    (color: string | null) => changeLook('style', (style) => ({ ...style, ...write(color, style) })),
+    (color: string | null, group?: string) => changeLook('style', (style) => ({ ...style, ...write(color, style) }), group),
     [changeLook, write],
   );
-  return <Swatches value={read(useLook('style'))} optional={part !== 'text'} onChange={choose} />;
+  return <Swatches value={read(useLook('style'))} none={part === 'text' ? undefined : t('editor.style.none')} onChange={choose} />;
 }
 
 export function ColourSection() {

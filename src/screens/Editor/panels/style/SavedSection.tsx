@@ -7,7 +7,7 @@ import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
 import { useToast } from '@/hooks/useToast';
 import { savedStylesOf } from '@/services/projects/savedStyles';
-import { Strip } from './controls';
+import { Strip } from '../controls';
 import { ProjectPicker } from './pickerSections';
 import { useStyling } from './useStyling';
 
@@ -47,7 +47,7 @@ export function SavedSection() {
   return (
     <>
       {options.length > 0 ? (
-        <ProjectPicker options={options} selectedId={style.id} onSelect={(id) => adopt(items.get(id)!)} />
+        <ProjectPicker options={options} selectedId={style.id} onSelect={(option) => adopt(option.label, option.style)} />
       ) : (
         <AppText variant="small" color="textSoft">
           {t('editor.style.noneSaved')}

@@ -4,7 +4,7 @@ import { ANIMATION_IDS } from '@/captions/animations';
 import { STYLE_PRESETS } from '@/captions/styles/presets';
 import { FontPickers } from '@/components/captions/FontPickers';
 import { StylePicker } from '@/components/captions/StylePicker';
-import { useEditor } from '../editor';
+import { useEditor } from '../../editor';
 import { useStyling } from './useStyling';
 
 /** Previews are in the project's language, whatever the interface's. */
@@ -31,7 +31,7 @@ function Presets({ smart }: { smart: boolean }) {
     <ProjectPicker
       options={options}
       selectedId={style.id}
-      onSelect={(id) => adopt(options.find((option) => option.id === id)!.style)}
+      onSelect={(option) => adopt(option.label, option.style)}
     />
   );
 }
@@ -43,7 +43,7 @@ const STILL = 'none';
 
 export function AnimationSection() {
   const { t } = useTranslation();
-  const { style, isPro, patch, showPaywall } = useStyling();
+  const { style, isPro, animate } = useStyling();
   const options = useMemo(
     () => [
       { id: STILL, label: t('editor.style.none'), style: { ...style, animation: null }, locked: false },
@@ -56,9 +56,7 @@ export function AnimationSection() {
     ],
     [style, isPro, t],
   );
-  const choose = (id: string) =>
-    id === STILL ? patch({ animation: null }) : isPro ? patch({ animation: id }) : showPaywall();
-  return <ProjectPicker options={options} selectedId={style.animation ?? STILL} onSelect={choose} />;
+  return <ProjectPicker options={options} selectedId={style.animation ?? STILL} onSelect={(option) => animate(option.label, option.style.animation)} />;
 }
 
 export function FontSection() {

@@ -1,9 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { ChipGroup, ToggleRow } from '@/components';
+import { rebuildLines } from '@/captions/edits';
+import { Button, ChipGroup, ToggleRow } from '@/components';
+import { useAction } from '@/hooks/useAction';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useStore } from '@/hooks/useStore';
-import { useEditor } from '../editor';
-import { LookSlider } from './controls';
+import { useEditor } from '../../editor';
+import { LookSlider } from '../controls';
 import { useStyling } from './useStyling';
+
+/** For captions that are broken into a word or two each, which words at once cannot join. */
+function RebuildLines() {
+  const { t } = useTranslation();
+  const { session, durationMs } = useEditor();
+  const confirm = useConfirm();
+  const rebuild = useAction(async () => {
+    const question = { title: t('editor.rebuild.title'), text: t('editor.rebuild.text') };
+    if (await confirm({ ...question, confirmLabel: t('editor.rebuild.confirm') }))
+      session.edit((captions) => rebuildLines(captions, durationMs));
+  });
+  return <Button compact variant="plain" icon="reorder-three" label={t('editor.rebuild.action')} onPress={rebuild.run} />;
+}
 
 export function SizeSection() {
   const { t } = useTranslation();
@@ -38,6 +54,7 @@ export function SizeSection() {
         value={style.uppercase ?? false}
         onChange={(uppercase) => patch({ uppercase })}
       />
+<RebuildLines />
     </>
   );
 }
