@@ -1,4 +1,4 @@
-import { choice, expect, openSample, test } from './support/app';
+import { button, choice, expect, openSample, test } from './support/app';
 import { buyPro, newEmail, signIn, skipKey } from './support/signIn';
 
 async function openStyles(page) {
@@ -14,6 +14,7 @@ test('Pro bought on one device unlocks Pro styles on another', async ({ page: de
   await skipKey(deviceA);
   await openStyles(deviceA);
   await choice(deviceA, 'Key words, needs Pro').click();
+  await button(deviceA, 'Unlock with Pro').click();
   await buyPro(deviceA, 'Monthly');
 
   const deviceB = await browser.newPage();

@@ -18,6 +18,8 @@ test('a style, its colours and its size survive a reload, and can be saved for o
   await choice(page, 'Pink').click();
   await choice(page, 'Background').click();
   await choice(page, 'Custom colour').click();
+  await page.getByTestId('colour-picker').click({ position: { x: 200, y: 40 } });
+  await expectSaved(page, id, (captions) => style(captions).background).toMatch(/^#(?!ffe11a)/);
   await page.getByLabel('Colour code').fill('not a colour');
   await expect(button(page, 'Done')).toBeDisabled();
   await page.getByLabel('Colour code').fill('123456');
@@ -40,12 +42,16 @@ test('a style, its colours and its size survive a reload, and can be saved for o
   await expect(choice(page, 'මගේ brand')).toBeChecked();
 });
 
-test('Pro styles lead to the Paywall, and unlock with Pro', async ({ page }) => {
+test('a Pro style shows on the video before the Paywall, and is kept once Pro is bought', async ({
+  page,
+}) => {
   await choice(page, 'Animation').click();
   await choice(page, 'Pop, needs Pro').click();
+  await expect(page.getByText('Previewing Pop')).toBeVisible();
+  await expect(button(page, 'Undo')).toBeDisabled();
+  await button(page, 'Unlock with Pro').click();
   await buyPro(page);
-  expect(style(await storedCaptions(page, id)).animation).toBeNull();
-  await choice(page, 'Pop').click();
+  await expectSaved(page, id, style).toMatchObject({ animation: 'pop' });
   await choice(page, 'Smart').click();
   await choice(page, 'Numbers').click();
   await expectSaved(page, id, style).toMatchObject({ smart: 'numbers', animation: 'pop' });
@@ -98,6 +104,8 @@ test('text, words per caption and shifting keep the other words as they were', a
   ).toBe(2);
   await choice(page, 'Timing').click();
   await button(page, 'Increase Shift all captions').click();
+
+  await expect(page.getByText('+0.1 s')).toBeVisible();
 
   const edited = words(before).findIndex((word) => word.text === 'phone');
   const others = (list) => list.filter((_, index) => index !== edited);

@@ -1,4 +1,4 @@
-import { expect, storedCaptions } from './app';
+import { button, choice, expect, storedCaptions } from './app';
 
 /** Drags from the middle of an element, in small steps as a finger does. */
 export async function drag(page, target, byX, byY = 0) {
@@ -12,3 +12,9 @@ export async function drag(page, target, byX, byY = 0) {
 /** Polls what autosave has stored. */
 export const expectSaved = (page, projectId, pick) =>
   expect.poll(async () => pick(await storedCaptions(page, projectId)));
+
+/** Opens one of the tools that a phone keeps behind More. */
+export async function openTool(page, name) {
+  await choice(page, 'More').click();
+  await button(page, name).click();
+}

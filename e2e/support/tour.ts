@@ -10,6 +10,7 @@ import {
   startAsNewUser,
   transcribeVideos,
 } from './app';
+import { openTool } from './editor';
 import { jobCard, spokenVideos } from './queue';
 import { askForScript, field, meter } from './scripts';
 import { asDevice, buyPro, keyField, newEmail, sessionToken, signIn, skipKey } from './signIn';
@@ -96,6 +97,12 @@ export const TOURS = {
     }
     for (const name of ['Animation', 'Fonts', 'Size', 'Colours', 'My styles']) {
       await choice(page, name).click();
+      await see(`Editor, ${name}`);
+    }
+    await choice(page, 'More').click();
+    await see('Editor, More');
+    for (const name of ['Cut', 'Shape', 'Sound']) {
+      await openTool(page, name);
       await see(`Editor, ${name}`);
     }
     await choice(page, 'Text').click();

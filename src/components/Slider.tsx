@@ -40,7 +40,13 @@ export function Slider({ label, value, min, max, step = 1, unit = '', onStart, o
         </AppText>
         <AppText variant="smallStrong">{`${value}${unit}`}</AppText>
       </View>
-      <IconButton repeats icon="remove" color="textSoft" label={t('common.decrease', { name: label })} onPress={nudge(-1)} />
+      <IconButton
+        repeats
+        icon="remove"
+        color="textSoft"
+        label={t('common.decrease', { name: label })}
+        onPress={nudge(-1)}
+      />
       <View aria-hidden testID="slider" style={[styles.track, UNSCROLLED]}>
         <Track
           tapToSeek
@@ -56,7 +62,13 @@ export function Slider({ label, value, min, max, step = 1, unit = '', onStart, o
           style={styles.fill}
         />
       </View>
-      <IconButton repeats icon="add" color="textSoft" label={t('common.increase', { name: label })} onPress={nudge(1)} />
+      <IconButton
+        repeats
+        icon="add"
+        color="textSoft"
+        label={t('common.increase', { name: label })}
+        onPress={nudge(1)}
+      />
     </Row>
   );
 }

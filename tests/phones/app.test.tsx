@@ -112,6 +112,10 @@ describe('the main job', () => {
       await tap(tool);
       await control(new RegExp(words));
     }
+    await tap('More', 'Cut', 'Cut word from video', 'Restore word');
+    await tap('More', 'Shape', '16:9', 'Whole, on a blur');
+    expect(players.map(({ muted }) => muted ?? false)).toEqual([false, true]);
+    await tap('Original', 'Style', 'Colours', 'Custom colour', 'Done', 'Box');
     await until(() => inkInPreview() > 200);
 
     await tap('Play');

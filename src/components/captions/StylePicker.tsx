@@ -27,7 +27,6 @@ interface StylePickerProps<Id extends string> {
   label?: string;
 }
 
-
 /** Lighter and darker than most captions, as footage is. */
 const FOOTAGE = [tint(colors.textSoft, 0.55), tint(colors.textSoft, 0.12)] as const;
 
@@ -51,38 +50,45 @@ export function StylePicker<Id extends string>({
       style={{ height: Math.ceil(options.length / grid.columns) * grid.down }}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
     >
-        {options.map((option, index) => {
-          const selected = option.id === selectedId;
-          return (
-            <Tappable
-              key={option.id}
-              role="radio"
-              aria-checked={selected}
-              label={option.locked ? t('common.needsPro', { name: option.label }) : option.label}
-              onPress={() => onSelect(option)}
-              style={[styles.option, { width: grid.tile.width, left: (index % grid.columns) * grid.across, top: Math.floor(index / grid.columns) * grid.down }]}
-            >
-              <LinearGradient colors={FOOTAGE} style={[styles.tile, grid.tile]}>
-                <View style={[styles.frame, selected && styles.selected]} />
-              </LinearGradient>
-              <View style={styles.name}>
-                {option.locked && <Icon name="lock-closed" size={12} color="gold" />}
-                <AppText
-                  variant="tiny"
-                  color={selected ? 'accentBright' : 'textSoft'}
-                  numberOfLines={1}
-maxFontSizeMultiplier={1.15}
-                  style={styles.label}
-                >
-                  {option.label}
-                </AppText>
-              </View>
-            </Tappable>
-          );
-        })}
+      {options.map((option, index) => {
+        const selected = option.id === selectedId;
+        return (
+          <Tappable
+            key={option.id}
+            role="radio"
+            aria-checked={selected}
+            label={option.locked ? t('common.needsPro', { name: option.label }) : option.label}
+            onPress={() => onSelect(option)}
+            style={[
+              styles.option,
+              {
+                width: grid.tile.width,
+                left: (index % grid.columns) * grid.across,
+                top: Math.floor(index / grid.columns) * grid.down,
+              },
+            ]}
+          >
+            <LinearGradient colors={FOOTAGE} style={[styles.tile, grid.tile]}>
+              <View style={[styles.frame, selected && styles.selected]} />
+            </LinearGradient>
+            <View style={styles.name}>
+              {option.locked && <Icon name="lock-closed" size={12} color="gold" />}
+              <AppText
+                variant="tiny"
+                color={selected ? 'accentBright' : 'textSoft'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.15}
+                style={styles.label}
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Tappable>
+        );
+      })}
       {width > 0 && (
         <View style={styles.previews}>
-<StylePreviews styles={previews} sample={sample} grid={grid} />
+          <StylePreviews styles={previews} sample={sample} grid={grid} />
         </View>
       )}
     </View>

@@ -27,7 +27,10 @@ const LEAST_TILE_WIDTH = 98;
 export function gridFor(width: number) {
   const columns = Math.max(2, Math.floor((width + space.sm) / (LEAST_TILE_WIDTH + space.sm)));
   const across = Math.max(LEAST_TILE_WIDTH / 2, (width + space.sm) / columns);
-  const tile = { width: across - space.sm, height: Math.round(((across - space.sm) * TILE_FRAME.height) / TILE_FRAME.width) };
+  const tile = {
+    width: across - space.sm,
+    height: Math.round(((across - space.sm) * TILE_FRAME.height) / TILE_FRAME.width),
+  };
   return { width, columns, tile, across, down: tile.height + space.xl };
 }
 

@@ -94,7 +94,7 @@ function Workbench({ onExport }: { onExport: () => void }) {
 }
 
 function OpenEditor({ opened, onExport }: { opened: OpenProject; onExport: () => void }) {
-  const playback = usePlayback(opened.video, opened.project.video);
+  const playback = usePlayback(opened.video, opened.project.video, opened.session);
   const workspace = useWorkspace();
   const editor = useMemo(
     () => createEditor(opened, playback, readAudioOf(workspace, opened.project)),

@@ -6,6 +6,7 @@ import { isCut, keptRanges } from '@/captions/cuts';
 import { type Segment, textOf } from '@/captions/model';
 import { AppText, SectionTitle, Tappable } from '@/components';
 import { colors, radii, sizes, space } from '@/constants/theme';
+import { struck } from '@/constants/typography';
 import { useStore } from '@/hooks/useStore';
 import { formatDuration } from '@/utils/format';
 import { useEditor, usePart } from './editor';
@@ -31,7 +32,7 @@ const Line = memo(function Line({ segment }: { segment: Segment }) {
       <AppText variant="caption" color={selected ? 'accentBright' : 'textMuted'} style={styles.time}>
         {time}
       </AppText>
-      <AppText variant="small" color={cut ? 'textMuted' : 'text'} style={[styles.fill, cut && styles.cut]}>
+      <AppText variant="small" style={[styles.fill, cut && struck]}>
         {text}
       </AppText>
     </Tappable>
@@ -86,5 +87,4 @@ const styles = StyleSheet.create({
   },
   selected: { backgroundColor: colors.selected },
   time: { minWidth: 36, fontVariant: ['tabular-nums'] },
-  cut: { textDecorationLine: 'line-through' },
 });

@@ -21,7 +21,7 @@ export interface ColourChoice {
 /** The editor's state and commands, outside React so that each part follows only what it shows. */
 export function createEditor({ project, session }: OpenProject, playback: Playback, readAudio: ReadAudio) {
   const { durationMs, hasAudio } = project.video;
-  const selection = createSelection(session, playback);
+  const selection = createSelection(session, playback, durationMs);
   const scope = createStore<'all' | 'one'>('all');
   const tool = createStore<Tool>('style');
   const zoom = createZoom(durationMs);
@@ -101,8 +101,11 @@ export function createEditor({ project, session }: OpenProject, playback: Playba
       return segment ? lookOf(captions, segment) : captions.look;
     },
 
-    changeLook: <Part extends keyof Look>(part: Part, change: (value: Look[Part]) => Look[Part], group?: string) =>
-      editInScope((captions, id) => changeLook(captions, id, part, change), group),
+    changeLook: <Part extends keyof Look>(
+      part: Part,
+      change: (value: Look[Part]) => Look[Part],
+      group?: string,
+    ) => editInScope((captions, id) => changeLook(captions, id, part, change), group),
 
     moveCaptions: (by: Look['position']) => editInScope((captions, id) => moveCaptions(captions, id, by)),
   };

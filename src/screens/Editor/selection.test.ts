@@ -7,7 +7,16 @@ import { createSelection } from './selection';
 const VIDEO_MS = 5000;
 
 function open(more = {}) {
-  const captions = captionsOf([['අද', 0, 500], ['අපි', 500, 1000]], [['go', 1100, 1600], ['home', 1600, 2000]]);
+  const captions = captionsOf(
+    [
+      ['අද', 0, 500],
+      ['අපි', 500, 1000],
+    ],
+    [
+      ['go', 1100, 1600],
+      ['home', 1600, 2000],
+    ],
+  );
   const session = createStore({ captions: { ...captions, ...more } });
   const [timeMs, restingMs, playing] = [createStore(0), createStore(0), createStore(false)];
   const seek = (ms) => [timeMs, restingMs].forEach((store) => store.set(ms));
@@ -16,12 +25,17 @@ function open(more = {}) {
     seek(timeMs.get());
   };
   const playback = { timeMs, restingMs, playing, seek, pause };
-  const selection = createSelection(session, playback);
+  const selection = createSelection(session, playback, VIDEO_MS);
   selection.follow();
   const edit = (change) => session.set({ captions: change(session.get().captions) });
   const shown = () => selection.get() && textOf(selection.get().segment);
   return { playback, selection, edit, shown, first: captions.segments[0] };
 }
+
+test('it opens on the first word that is not cut', () => {
+  const { selection } = open({ cuts: [{ id: 'a', reason: 'trimStart', startMs: 0, endMs: 1600 }] });
+  expect(selection.get().word.text).toBe('home');
+});
 
 test('after a split, the half on show is selected', () => {
   const { playback, edit, shown, first } = open();

@@ -1,3 +1,4 @@
+import { isCut, keptRanges } from '@/captions/cuts';
 import { type Captions, firstEndingAfter, type Segment, type Word } from '@/captions/model';
 import { pagesOf } from '@/captions/pages';
 import { middleOf } from '@/captions/spans';
@@ -31,7 +32,7 @@ function findAgain({ segments }: Captions, held: Selection): Selection | null {
 const LOOK_EVERY_MS = 100;
 
 /** The selection is what lies under the playhead, so a tool never changes a caption that is not on show. */
-export function createSelection(session: CaptionSession, playback: Playback) {
+export function createSelection(session: CaptionSession, playback: Playback, durationMs: number) {
   const captions = () => session.get().captions;
   const atPlayhead = () =>
     selectionAt(captions(), (playback.playing.get() ? playback.timeMs : playback.restingMs).get());
@@ -105,7 +106,14 @@ export function createSelection(session: CaptionSession, playback: Playback) {
         () => clearInterval(timer),
       ];
       // Open on a caption, so that the first style tapped has something to show on.
-      if (!selection.get()) goTo(captions().segments[0]?.words[0]);
+      const kept = keptRanges(captions().cuts, durationMs);
+      const shows = (word: Word | undefined) => word !== undefined && !isCut(kept, word);
+      if (!shows(selection.get()?.word))
+        goTo(
+          captions()
+            .segments.find(({ words }) => words.some(shows))
+            ?.words.find(shows),
+        );
       return () => stops.forEach((stop) => stop());
     },
   };

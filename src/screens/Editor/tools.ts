@@ -4,15 +4,7 @@ export const CAPTION_TOOLS = ['text', 'timing', 'style', 'position', 'box'] as c
 export const VIDEO_TOOLS = ['cut', 'shape', 'sound'] as const;
 export type Tool = (typeof CAPTION_TOOLS)[number] | (typeof VIDEO_TOOLS)[number] | 'more';
 
-export const STYLE_SECTIONS = [
-  'presets',
-  'smart',
-  'saved',
-  'animation',
-  'colours',
-  'size',
-  'fonts',
-] as const;
+export const STYLE_SECTIONS = ['presets', 'smart', 'saved', 'animation', 'colours', 'size', 'fonts'] as const;
 export type StyleSection = (typeof STYLE_SECTIONS)[number];
 
 export const TOOL_ICONS = {

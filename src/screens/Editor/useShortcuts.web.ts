@@ -34,7 +34,9 @@ function commandFor(
     '[': edgeToPlayhead('start'),
     ']': edgeToPlayhead('end'),
     s: () =>
-      editor.editSelected((captions, { segment, word }) => splitSegment(captions, segment.id, segment.words.indexOf(word))),
+      editor.editSelected((captions, { segment, word }) =>
+        splitSegment(captions, segment.id, segment.words.indexOf(word)),
+      ),
     f: () => fullScreen.set(!fullScreen.get()),
     Escape: () => fullScreen.set(false),
     '=': () => zoom.step(1),

@@ -58,7 +58,11 @@ export function ColourMixer({ choice }: { choice: ColourChoice }) {
         />
         <Button compact variant="secondary" label={t('common.done')} disabled={!valid} onPress={finish} />
       </Row>
-      <View testID="colour-picker" style={styles.room} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <View
+        testID="colour-picker"
+        style={styles.room}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      >
         {height > 0 && (
           <ColorPicker
             value={typedColor}
@@ -69,8 +73,15 @@ export function ColourMixer({ choice }: { choice: ColourChoice }) {
             onChangeJS={({ hex }) => setText(take(hex))}
             style={styles.picker}
           >
-            <Panel1 accessibilityLabel={t('editor.colours.shade')} style={[styles.fill, styles.rounded, { height }]} />
-            <HueSlider vertical accessibilityLabel={t('editor.colours.hue')} style={[styles.rounded, { height }]} />
+            <Panel1
+              accessibilityLabel={t('editor.colours.shade')}
+              style={[styles.fill, styles.rounded, { height }]}
+            />
+            <HueSlider
+              vertical
+              accessibilityLabel={t('editor.colours.hue')}
+              style={[styles.rounded, { height }]}
+            />
           </ColorPicker>
         )}
       </View>

@@ -1,61 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { keptRanges, outputLength, restoreCuts, setTrim, trimOf } from '@/captions/cuts';
-import { holds, joined } from '@/captions/spans';
+import { type Cut, keptRanges, outputLength, restoreCuts, setTrim, trimOf } from '@/captions/cuts';
 import { AppText, Chip } from '@/components';
 import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
 import { formatDuration } from '@/utils/format';
 import { useEditor, usePart } from '../editor';
 import { Strip } from './controls';
+import { CutChip } from './CutChip';
 
 /** What can be done at the playhead. */
 function AtPlayhead() {
   const { t } = useTranslation();
   const { session, playback, durationMs } = useEditor();
   const cuts = usePart('cuts') ?? [];
-  const nowMs = useStore(playback.restingMs);
-  const stretch = joined(cuts).find(({ startMs, endMs }) => startMs <= nowMs && nowMs < endMs);
+  const isHere = ({ startMs, endMs }: Cut) =>
+    startMs <= playback.restingMs.get() && playback.restingMs.get() < endMs;
+  const inCut = useStore(playback.restingMs, () => cuts.some(isHere));
 
   const trim = useAction((edge: 'startMs' | 'endMs') => {
     playback.pause();
     const atMs = Math.round(playback.restingMs.get());
-    session.edit((captions) => setTrim(captions, { ...trimOf(captions, durationMs), [edge]: atMs }, durationMs));
+    session.edit((captions) =>
+      setTrim(captions, { ...trimOf(captions, durationMs), [edge]: atMs }, durationMs),
+    );
   });
 
   return (
     <Strip>
-      {stretch && (
+      {inCut && (
         <Chip
           icon="arrow-undo"
           tone="success"
           label={t('editor.cut.restore')}
-          onPress={() => session.edit((captions) => restoreCuts(captions, (cut) => holds(stretch, cut)))}
+          onPress={() => session.edit((captions) => restoreCuts(captions, isHere))}
         />
       )}
       <Chip icon="enter-outline" label={t('editor.startHere')} onPress={() => trim.run('startMs')} />
       <Chip icon="exit-outline" label={t('editor.endHere')} onPress={() => trim.run('endMs')} />
+      <CutChip what="word" />
+      <CutChip what="caption" />
     </Strip>
   );
 }
 
 export function CutPanel() {
   const { t } = useTranslation();
-  const { session, durationMs } = useEditor();
+  const navigation = useNavigation();
+  const { project, session, durationMs } = useEditor();
   const cuts = usePart('cuts');
   const leftMs = outputLength(keptRanges(cuts, durationMs));
   return (
     <>
       <AppText variant="caption" color={cuts ? 'accentBright' : 'textMuted'} aria-live="polite">
         {cuts
-          ? t('editor.cut.summary', { left: formatDuration(leftMs), seconds: ((durationMs - leftMs) / 1000).toFixed(1) })
+          ? t('editor.cut.summary', {
+              left: formatDuration(leftMs),
+              seconds: ((durationMs - leftMs) / 1000).toFixed(1),
+            })
           : t('editor.cut.hint')}
       </AppText>
       <AtPlayhead />
       <Strip>
+        <Chip
+          icon="flash"
+          label={t('editor.cut.byWords')}
+          onPress={() => navigation.navigate('Cuts', { projectId: project.id }, { pop: true })}
+        />
         {cuts && (
           <Chip
             icon="refresh"
-            label={t('editor.cut.restoreAll')}
+            label={t('cuts.list.restoreAll')}
             onPress={() => session.edit((captions) => restoreCuts(captions, () => true))}
           />
         )}

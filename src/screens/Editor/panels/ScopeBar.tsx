@@ -17,7 +17,9 @@ export function ScopeBar({ ofLook }: { ofLook: boolean }) {
   const chosen = useStore(scope);
   const nothingOnShow = useStore(selection, (selected) => chosen === 'one' && selected === null);
   const ownLook = useStore(selection, (selected) => ofLook && selected?.segment.look !== undefined);
-  const note = nothingOnShow ? t('editor.noCaptionHere') : ownLook && chosen === 'all' && t('editor.scope.own');
+  const note = nothingOnShow
+    ? t('editor.noCaptionHere')
+    : ownLook && chosen === 'all' && t('editor.scope.own');
   return (
     <View style={styles.bar}>
       {note && (
@@ -38,7 +40,11 @@ export function ScopeBar({ ofLook }: { ofLook: boolean }) {
               style={styles.option}
             >
               <View style={[styles.pill, value === chosen && styles.chosen]}>
-                <AppText variant="label" color={value === chosen ? 'text' : 'textSoft'} maxFontSizeMultiplier={1.3}>
+                <AppText
+                  variant="label"
+                  color={value === chosen ? 'text' : 'textSoft'}
+                  maxFontSizeMultiplier={1.3}
+                >
                   {t(`editor.scope.${value}`)}
                 </AppText>
               </View>
@@ -69,7 +75,14 @@ export function TrialBar({ name, style }: { name: string; style: CaptionStyle })
   }, [isPro, changeLook, style]);
   return (
     <Row gap={space.xs} style={styles.trial}>
-      <AppText role="status" variant="label" color="gold" numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.fill}>
+      <AppText
+        role="status"
+        variant="label"
+        color="gold"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.2}
+        style={styles.fill}
+      >
         {t('editor.trial.showing', { name })}
       </AppText>
       <Button
@@ -78,7 +91,12 @@ export function TrialBar({ name, style }: { name: string; style: CaptionStyle })
         label={t('editor.trial.unlock')}
         onPress={() => navigation.navigate('Paywall', { reason: 'editor.style.needsPro' })}
       />
-      <IconButton icon="close" color="textSoft" label={t('editor.trial.stop')} onPress={() => trial.set(null)} />
+      <IconButton
+        icon="close"
+        color="textSoft"
+        label={t('editor.trial.stop')}
+        onPress={() => trial.set(null)}
+      />
     </Row>
   );
 }

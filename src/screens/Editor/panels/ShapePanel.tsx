@@ -18,7 +18,10 @@ function Ratios({ shape }: { shape?: Shape }) {
       {[null, ...RATIOS].map((ratio) => {
         const selected = ratio === (shape?.ratio ?? null);
         const label = ratio ?? t('editor.shape.original');
-        const frame = frameSize(project.video, ratio ? { ratio, fill: 'crop', centre: { x: 0.5, y: 0.5 } } : undefined);
+        const frame = frameSize(
+          project.video,
+          ratio ? { ratio, fill: 'crop', centre: { x: 0.5, y: 0.5 } } : undefined,
+        );
         return (
           <Tappable
             key={label}
@@ -45,7 +48,9 @@ function CropSlider({ shape }: { shape: Shape }) {
   const { t } = useTranslation();
   const { project, selection, scope, editInScope, durationMs } = useEditor();
   const one = useStore(scope) === 'one';
-  const centre = useStore(selection, (held) => (one && held ? centreAt(shape, held.segment.startMs) : shape.centre));
+  const centre = useStore(selection, (held) =>
+    one && held ? centreAt(shape, held.segment.startMs) : shape.centre,
+  );
   const travel = cropTravel(project.video, shape.ratio);
   if (!travel) return null;
   const { axis, from, length } = travel;
@@ -59,13 +64,19 @@ function CropSlider({ shape }: { shape: Shape }) {
         value={Math.round(((centre[axis] - from) / length) * 100)}
         onChange={(percent, group) =>
           editInScope(
-            (captions, id) => setCropCentre(captions, id, { ...centre, [axis]: from + (length * percent) / 100 }, durationMs),
+            (captions, id) =>
+              setCropCentre(captions, id, { ...centre, [axis]: from + (length * percent) / 100 }, durationMs),
             group,
           )
         }
       />
       {one && centre !== shape.centre ? (
-        <Button compact variant="plain" label={t('editor.shape.reset')} onPress={() => editInScope((captions, id) => setCropCentre(captions, id, null, durationMs))} />
+        <Button
+          compact
+          variant="plain"
+          label={t('editor.shape.reset')}
+          onPress={() => editInScope((captions, id) => setCropCentre(captions, id, null, durationMs))}
+        />
       ) : (
         <Hint>{t('editor.shape.dragHint')}</Hint>
       )}

@@ -9,6 +9,7 @@ import { useStore } from '@/hooks/useStore';
 import { AppError } from '@/utils/errors';
 import { useEditor } from '../editor';
 import { Strip } from './controls';
+import { CutChip } from './CutChip';
 
 /** These follow only where the selection is, so that typing does not render them. */
 const Actions = memo(function Actions() {
@@ -37,7 +38,9 @@ const Actions = memo(function Actions() {
             label={t('editor.text.split')}
             disabled={onFirstWord}
             onPress={() =>
-              editSelected((captions, { segment, word }) => splitSegment(captions, segment.id, segment.words.indexOf(word)))
+              editSelected((captions, { segment, word }) =>
+                splitSegment(captions, segment.id, segment.words.indexOf(word)),
+              )
             }
           />
           <Chip
@@ -52,6 +55,8 @@ const Actions = memo(function Actions() {
             label={t('common.delete')}
             onPress={() => editSelected((captions, { segment }) => deleteSegment(captions, segment.id))}
           />
+          <CutChip what="word" />
+          <CutChip what="caption" />
         </>
       )}
       <Chip icon="add" label={t('editor.text.add')} onPress={add.run} />
@@ -72,7 +77,13 @@ export function TextPanel() {
   return (
     <>
       {segment ? (
-        <SegmentTextField key={taps} session={session} segment={segment} playback={playback} autoFocus={segmentId === segment.id} />
+        <SegmentTextField
+          key={taps}
+          session={session}
+          segment={segment}
+          playback={playback}
+          autoFocus={segmentId === segment.id}
+        />
       ) : (
         <AppText variant="small" color="textSoft">
           {t('editor.noCaptionHere')}

@@ -75,7 +75,12 @@ export function MorePanel() {
   return (
     <Row wrap style={styles.cards}>
       {VIDEO_TOOLS.map((name) => (
-        <Tappable key={name} label={t(`editor.tools.${name}`)} onPress={() => tool.set(name)} style={styles.card}>
+        <Tappable
+          key={name}
+          label={t(`editor.tools.${name}`)}
+          onPress={() => tool.set(name)}
+          style={styles.card}
+        >
           <IconTile name={TOOL_ICONS[name]} size={36} />
           <View style={styles.words}>
             <AppText variant="smallStrong">{t(`editor.tools.${name}`)}</AppText>
@@ -91,7 +96,7 @@ export function MorePanel() {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', padding: space.xs, backgroundColor: colors.field },
-  rail: { width: 76, flexGrow: 0, flexShrink: 0, backgroundColor: colors.field },
+  rail: { width: 76, flexGrow: 0, flexShrink: 0, backgroundColor: colors.card },
   railContent: { padding: 6, gap: 2 },
   rule: { height: 1, margin: space.xs, backgroundColor: colors.divider },
   tab: { minHeight: 46, borderRadius: radii.control, alignItems: 'center', justifyContent: 'center' },

@@ -1,7 +1,10 @@
 import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { SectionTitle } from '@/components';
 import { space } from '@/constants/theme';
 import { useStore } from '@/hooks/useStore';
+import { useWide } from '@/hooks/useWide';
 import { useEditor } from '../editor';
 import type { Tool } from '../tools';
 import { BoxPanel } from './BoxPanel';
@@ -30,6 +33,8 @@ const PANELS: Record<Tool, ComponentType> = {
 
 /** The open tool. Its tabs and the choice of captions stay in view while the rest scrolls. */
 export function ToolPanel() {
+  const { t } = useTranslation();
+  const wide = useWide();
   const editor = useEditor();
   const tool = useStore(editor.tool);
   const section = useStore(editor.styleSection);
@@ -45,7 +50,15 @@ export function ToolPanel() {
     <View style={styles.fill}>
       {colour && <ColourMixer choice={colour} />}
       <View style={colour ? styles.hidden : styles.fill}>
-        {tool === 'style' && <StyleTabs />}
+        {tool === 'style' ? (
+          <StyleTabs />
+        ) : (
+          wide && (
+            <View style={styles.head}>
+              <SectionTitle>{t(`editor.tools.${tool}`)}</SectionTitle>
+            </View>
+          )
+        )}
         <ScrollView
           key={`${tool} ${section}`}
           keyboardShouldPersistTaps="handled"
@@ -62,6 +75,7 @@ export function ToolPanel() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  head: { paddingHorizontal: space.md, paddingTop: space.lg },
   hidden: { display: 'none' },
   content: { padding: space.md, paddingBottom: space.sm, gap: space.sm },
   underTabs: { paddingTop: space.sm },

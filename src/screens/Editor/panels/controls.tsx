@@ -21,7 +21,8 @@ export function Strip({ label, gap, showShare, children }: StripProps) {
   const strip = useRef<ScrollView>(null);
   const [[own, content], setWidths] = useState<[number, number]>([0, 0]);
   useEffect(() => {
-    if (showShare !== undefined && content > own) strip.current?.scrollTo({ x: showShare * (content - own), animated: false });
+    if (showShare !== undefined && content > own)
+      strip.current?.scrollTo({ x: showShare * (content - own), animated: false });
   }, [showShare, own, content]);
 
   const row = (
@@ -37,7 +38,9 @@ export function Strip({ label, gap, showShare, children }: StripProps) {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      onLayout={measured ? ({ nativeEvent: { layout } }) => setWidths(([, held]) => [layout.width, held]) : undefined}
+      onLayout={
+        measured ? ({ nativeEvent: { layout } }) => setWidths(([, held]) => [layout.width, held]) : undefined
+      }
       onContentSizeChange={measured ? (width) => setWidths(([held]) => [held, width]) : undefined}
       style={styles.strip}
       contentContainerStyle={styles.stripContent}

@@ -78,7 +78,8 @@ export const CaptionDragger = memo(function CaptionDragger({
       .runOnJS(true)
       .onEnd(({ x, y }, tapped) => {
         if (!tapped) return;
-        if (!editor.fullScreen.get() && isOn(bounds.get(), { x, y }, { width, height })) editor.typeInCaption();
+        if (!editor.fullScreen.get() && isOn(bounds.get(), { x, y }, { width, height }))
+          editor.typeInCaption();
         else toggle();
       });
     return Gesture.Race(drag, tap);

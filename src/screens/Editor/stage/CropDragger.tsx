@@ -30,7 +30,10 @@ export const CropDragger = memo(function CropDragger({ width, height }: Size) {
         if (!travel || !drag.centre) return;
         const { axis, from, length } = travel;
         const frames = axis === 'x' ? translationX / width : translationY / height;
-        const centre = { ...drag.centre, [axis]: clamp(drag.centre[axis] - frames * (1 - length), from, from + length) };
+        const centre = {
+          ...drag.centre,
+          [axis]: clamp(drag.centre[axis] - frames * (1 - length), from, from + length),
+        };
         editor.editInScope((captions, id) => setCropCentre(captions, id, centre, durationMs), drag.group);
       });
     const tap = Gesture.Tap()

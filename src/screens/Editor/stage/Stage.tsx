@@ -66,7 +66,10 @@ function useShownCaptions() {
   const tried = useStore(trial)?.style;
   const one = useStore(scope) === 'one';
   const onlyId = useStore(selection, (held) => (tried && one ? (held?.segment.id ?? null) : null));
-  return useMemo(() => (tried ? changeLook(captions, onlyId, 'style', () => tried) : captions), [captions, tried, onlyId]);
+  return useMemo(
+    () => (tried ? changeLook(captions, onlyId, 'style', () => tried) : captions),
+    [captions, tried, onlyId],
+  );
 }
 
 /** Alone in following the whole document. What a drag on it moves depends on the tool. */
@@ -97,7 +100,11 @@ function Picture() {
         style={styles.picture}
       >
         {(shown) =>
-          dragged === 'shape' ? <CropDragger {...shown} /> : <CaptionDragger {...shown} bounds={bounds} offset={offset} />
+          dragged === 'shape' ? (
+            <CropDragger {...shown} />
+          ) : (
+            <CaptionDragger {...shown} bounds={bounds} offset={offset} />
+          )
         }
       </VideoPreview>
     </>

@@ -41,7 +41,13 @@ const WordChips = memo(function WordChips({ segment, ...shared }: ChipProps & { 
   const { left, width } = placeOnTrack(segment, shared.scale);
   return (
     <>
-      <View style={[styles.bar, segment.look && styles.ownLook, { left: left + 1, width: Math.max(1, width - 2) }]} />
+      <View
+        style={[
+          styles.bar,
+          segment.look && styles.ownLook,
+          { left: left + 1, width: Math.max(1, width - 2) },
+        ]}
+      />
       {segment.words.map((word) => (
         <WordChip key={word.id} word={word} {...shared} />
       ))}
@@ -73,14 +79,27 @@ export function CaptionChips({ startMs, endMs, ...shared }: ChipProps & Span) {
   const detail = detailAt(shared.scale);
   if (detail === 'marks') {
     const lane = { top: WAVE_HEIGHT, height: CHIP_HEIGHT };
-    return <Marks testID="caption-marks" spans={near} scale={shared.scale} color={tint(colors.accent, 0.45)} {...lane} />;
+    return (
+      <Marks
+        testID="caption-marks"
+        spans={near}
+        scale={shared.scale}
+        color={tint(colors.accent, 0.45)}
+        {...lane}
+      />
+    );
   }
   const Chips = detail === 'words' ? WordChips : CaptionChip;
   return near.map((segment) => <Chips key={segment.id} segment={segment} {...shared} />);
 }
 
 const styles = StyleSheet.create({
-  chip: { ...chipShape, borderWidth: 1, borderColor: tint(colors.accent, 0.5), backgroundColor: colors.selected },
+  chip: {
+    ...chipShape,
+    borderWidth: 1,
+    borderColor: tint(colors.accent, 0.5),
+    backgroundColor: colors.selected,
+  },
   caption: { alignItems: 'flex-start', paddingLeft: 3, overflow: 'hidden' },
   selected: { backgroundColor: colors.accent },
   unsure: { borderColor: colors.warning, backgroundColor: tint(colors.warning, 0.15) },

@@ -50,7 +50,10 @@ function dragTrim({ session, playback, durationMs, newGesture }: Editor, grip: G
   };
 }
 
-export function TrimHandles({ sliding, ...grips }: Pick<GripsProps, 'scale' | 'scrub'> & { sliding: boolean }) {
+export function TrimHandles({
+  sliding,
+  ...grips
+}: Pick<GripsProps, 'scale' | 'scrub'> & { sliding: boolean }) {
   const editor = useEditor();
   const span = trimOf({ cuts: usePart('cuts') }, editor.durationMs);
   const begin = useCallback((grip: Grip) => dragTrim(editor, grip, sliding), [editor, sliding]);

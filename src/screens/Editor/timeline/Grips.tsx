@@ -59,7 +59,12 @@ export function Grips({ span, scale, scrub, begin, name, color = colors.text, ch
   const { left, width } = placeOnTrack(span, scale);
   const handle = (edge: 'start' | 'end', at: number) => (
     <GestureDetector gesture={gestures[edge]}>
-      <View aria-hidden collapsable={false} testID={`${name}-${edge}-handle`} style={[styles.handle, styles[edge], { left: at }]}>
+      <View
+        aria-hidden
+        collapsable={false}
+        testID={`${name}-${edge}-handle`}
+        style={[styles.handle, styles[edge], { left: at }]}
+      >
         <View style={[styles.knob, { backgroundColor: color }]} />
       </View>
     </GestureDetector>

@@ -1,6 +1,11 @@
 import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { type SharedValue, useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
 import { moveWord, moveWordEdge } from '@/captions/edits';
 import { colors, glow, motion } from '@/constants/theme';
 import { useStore } from '@/hooks/useStore';
@@ -10,7 +15,11 @@ import { type Drag, type Grip, Grips, type GripsProps } from './Grips';
 import { chipShape, placeOnTrack } from './metrics';
 
 /** Each move is applied to the captions as the drag found them, so a pushed neighbour springs back. */
-function dragWord({ session, selection, durationMs, newGesture }: Editor, grip: Grip, lift: SharedValue<number>): Drag {
+function dragWord(
+  { session, selection, durationMs, newGesture }: Editor,
+  grip: Grip,
+  lift: SharedValue<number>,
+): Drag {
   const { selected, release } = selection.hold();
   const { captions } = session.get();
   const group = newGesture();
@@ -45,7 +54,11 @@ export function SelectedWord({ scale, scrub }: Pick<GripsProps, 'scale' | 'scrub
   if (!word || playing) return null;
 
   const chip = (
-    <Animated.View aria-hidden testID="selected-word" style={[styles.chip, placeOnTrack(word, scale), lifted]}>
+    <Animated.View
+      aria-hidden
+      testID="selected-word"
+      style={[styles.chip, placeOnTrack(word, scale), lifted]}
+    >
       <ChipText text={word.text} color="ground" />
     </Animated.View>
   );

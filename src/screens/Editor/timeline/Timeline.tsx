@@ -54,8 +54,8 @@ function Track({ width }: { width: number }) {
               scale={scale}
             />
           ))}
-<CaptionChips {...near} isTap={isTap} />
-{detailAt(scale) === 'words' && <SelectedWord scale={scale} scrub={scrub} />}
+          <CaptionChips {...near} isTap={isTap} />
+          {detailAt(scale) === 'words' && <SelectedWord scale={scale} scrub={scrub} />}
           <CutMarks {...near} />
           {tool === 'cut' && <TrimHandles scale={scale} scrub={scrub} sliding={sliding} />}
         </Animated.View>
@@ -82,15 +82,32 @@ export function Timeline() {
         {width > 0 && <Track width={width} />}
       </View>
       <View style={styles.zoom}>
-        <IconButton repeats icon="add" color="textSoft" label={t('editor.zoomIn')} onPress={() => zoom.step(1)} />
-        <IconButton repeats icon="remove" color="textSoft" label={t('editor.zoomOut')} onPress={() => zoom.step(-1)} />
+        <IconButton
+          repeats
+          icon="add"
+          color="textSoft"
+          label={t('editor.zoomIn')}
+          onPress={() => zoom.step(1)}
+        />
+        <IconButton
+          repeats
+          icon="remove"
+          color="textSoft"
+          label={t('editor.zoomOut')}
+          onPress={() => zoom.step(-1)}
+        />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  timeline: { height: TIMELINE_HEIGHT + 4, paddingTop: 4, flexDirection: 'row', backgroundColor: colors.field },
+  timeline: {
+    height: TIMELINE_HEIGHT + 4,
+    paddingTop: 4,
+    flexDirection: 'row',
+    backgroundColor: colors.card,
+  },
   // `clip` would be better, but phones lack it: a browser scrolls `hidden` to a focused chip, so chips take no focus.
   window: { flex: 1, overflow: 'hidden' },
   track: { height: '100%' },

@@ -32,7 +32,8 @@ export function createZoom(durationMs: number) {
     subscribe: scale.subscribe,
     by,
     /** A button's step, which is longer where no words show. */
-    step: (direction: -1 | 1) => by((scale.get() * 1.5 ** Math.min(0, direction) < LEAST.words ? 3 : 1.5) ** direction),
+    step: (direction: -1 | 1) =>
+      by((scale.get() * 1.5 ** Math.min(0, direction) < LEAST.words ? 3 : 1.5) ** direction),
     toWhole: () => want(0),
     toWords: () => want(detailAt(scale.get()) === 'words' ? wanted : undefined),
     showsWhole: () => scale.get() <= whole(),

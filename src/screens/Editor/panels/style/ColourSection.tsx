@@ -96,10 +96,17 @@ function PartColour({ part }: { part: PartName }) {
   const { changeLook } = useEditor();
   const { read, write } = PARTS[part];
   const choose = useCallback(
-    (color: string | null, group?: string) => changeLook('style', (style) => ({ ...style, ...write(color, style) }), group),
+    (color: string | null, group?: string) =>
+      changeLook('style', (style) => ({ ...style, ...write(color, style) }), group),
     [changeLook, write],
   );
-  return <Swatches value={read(useLook('style'))} none={part === 'text' ? undefined : t('editor.style.none')} onChange={choose} />;
+  return (
+    <Swatches
+      value={read(useLook('style'))}
+      none={part === 'text' ? undefined : t('editor.style.none')}
+      onChange={choose}
+    />
+  );
 }
 
 export function ColourSection() {

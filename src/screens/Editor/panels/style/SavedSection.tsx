@@ -47,7 +47,11 @@ export function SavedSection() {
   return (
     <>
       {options.length > 0 ? (
-        <ProjectPicker options={options} selectedId={style.id} onSelect={(option) => adopt(option.label, option.style)} />
+        <ProjectPicker
+          options={options}
+          selectedId={style.id}
+          onSelect={(option) => adopt(option.label, option.style)}
+        />
       ) : (
         <AppText variant="small" color="textSoft">
           {t('editor.style.noneSaved')}

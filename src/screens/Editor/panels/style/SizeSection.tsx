@@ -18,7 +18,15 @@ function RebuildLines() {
     if (await confirm({ ...question, confirmLabel: t('editor.rebuild.confirm') }))
       session.edit((captions) => rebuildLines(captions, durationMs));
   });
-  return <Button compact variant="plain" icon="reorder-three" label={t('editor.rebuild.action')} onPress={rebuild.run} />;
+  return (
+    <Button
+      compact
+      variant="plain"
+      icon="reorder-three"
+      label={t('editor.rebuild.action')}
+      onPress={rebuild.run}
+    />
+  );
 }
 
 export function SizeSection() {
@@ -54,7 +62,7 @@ export function SizeSection() {
         value={style.uppercase ?? false}
         onChange={(uppercase) => patch({ uppercase })}
       />
-<RebuildLines />
+      <RebuildLines />
     </>
   );
 }

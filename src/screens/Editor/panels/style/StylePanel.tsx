@@ -33,7 +33,11 @@ export function StyleTabs() {
   }
   return (
     <View style={styles.tabs}>
-      <Strip gap={0} label={t('editor.style.sections')} showShare={STYLE_SECTIONS.indexOf(open) / (STYLE_SECTIONS.length - 1)}>
+      <Strip
+        gap={0}
+        label={t('editor.style.sections')}
+        showShare={STYLE_SECTIONS.indexOf(open) / (STYLE_SECTIONS.length - 1)}
+      >
         {STYLE_SECTIONS.map((name) => (
           <Tappable
             key={name}
@@ -43,7 +47,11 @@ export function StyleTabs() {
             onPress={() => show(name)}
             style={[styles.tab, name === open && styles.openTab]}
           >
-            <AppText variant="smallStrong" color={name === open ? 'text' : 'textMuted'} maxFontSizeMultiplier={1.3}>
+            <AppText
+              variant="smallStrong"
+              color={name === open ? 'text' : 'textMuted'}
+              maxFontSizeMultiplier={1.3}
+            >
               {t(`editor.style.${name}`)}
             </AppText>
           </Tappable>

@@ -56,7 +56,13 @@ export function AnimationSection() {
     ],
     [style, isPro, t],
   );
-  return <ProjectPicker options={options} selectedId={style.animation ?? STILL} onSelect={(option) => animate(option.label, option.style.animation)} />;
+  return (
+    <ProjectPicker
+      options={options}
+      selectedId={style.animation ?? STILL}
+      onSelect={(option) => animate(option.label, option.style.animation)}
+    />
+  );
 }
 
 export function FontSection() {

@@ -27,7 +27,9 @@ export function useStyling() {
     /** Takes a whole style. A Pro user's animation carries over to one that has none. */
     adopt(this: void, name: string, wanted: CaptionStyle) {
       if (!isPro && isProStyle(wanted)) return tryOn(name, wanted);
-      changeLook('style', (held) => (isPro && !wanted.animation ? { ...wanted, animation: held.animation } : wanted));
+      changeLook('style', (held) =>
+        isPro && !wanted.animation ? { ...wanted, animation: held.animation } : wanted,
+      );
     },
     animate(this: void, name: string, animation: string | null) {
       if (!isPro && animation) tryOn(name, { ...style, animation });
