@@ -68,7 +68,8 @@ export const lookSchema = z.object({
   /** The centre of the caption, as shares of the frame. */
   position: pointSchema,
   box: z.discriminatedUnion('mode', [
-    z.object({ mode: z.literal('fit') }),
+    /** `maxWidth` is the share of the frame's width that the box may take. */
+    z.object({ mode: z.literal('fit'), maxWidth: shareSchema.optional() }),
     z.object({ mode: z.literal('fixed'), width: shareSchema, height: shareSchema }),
   ]),
 });

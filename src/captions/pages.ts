@@ -1,5 +1,6 @@
 import { breakCost, cheapestCuts, endsSentence } from './breaks';
 import type { Segment, Word } from './model';
+import type { Shown } from './shown';
 import { withTimes } from './timing';
 import { LINE_STEPS, lineSteps } from './units';
 import { withBreak } from './words';
@@ -34,7 +35,7 @@ function cutIntoPages({ words, startMs, endMs }: Segment, most: number) {
 
 const unbroken = (words: Word[]) => words.map((word) => withBreak(word, false));
 
-function paginate(segment: Segment, most: number): Segment[] {
+function paginate(segment: Segment, most: number): Shown[] {
   const { words } = segment;
   const cuts = cutIntoPages(segment, most);
   if (cuts.length === 1) return [segment];
@@ -43,17 +44,18 @@ function paginate(segment: Segment, most: number): Segment[] {
     startMs: from === 0 ? segment.startMs : words[from]!.startMs,
     endMs: words[to]?.startMs ?? segment.endMs,
     words: unbroken(words.slice(from, to)),
+    whole: { words, from },
   }));
 }
 
-const known = new WeakMap<Segment, { most: number; endMs: number; pages: Segment[] }>();
+const known = new WeakMap<Segment, { most: number; endMs: number; pages: Shown[] }>();
 
 /**
  * The captions as they show with at most `most` words at once. A page has its caption's id and look, and stays
  * until the next one opens. It ends with a sentence, or where the user broke the line.
  */
-export function pagesOf(segments: readonly Segment[], most: number): Segment[] {
-  const all: Segment[] = [];
+export function pagesOf(segments: readonly Segment[], most: number): Shown[] {
+  const all: Shown[] = [];
   segments.forEach((segment, index) => {
     const nextMs = segments[index + 1]?.startMs ?? Infinity;
     const endMs = nextMs - segment.endMs <= BRIDGED_GAP_MS ? nextMs : segment.endMs;

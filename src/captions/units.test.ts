@@ -34,3 +34,8 @@ test('a time that is shown can be typed back', () => {
   expect(['62.5', '1:02,5', '0:01:02.500'].map(parseClock)).toEqual([62_500, 62_500, 62_500]);
   expect(['', '-1', '1:60', '1.2.3', 'abc', '1e3'].map(parseClock)).toEqual(Array(6).fill(null));
 });
+
+test('a Tamil unit is a letter with its signs, and a line holds 28', () => {
+  expect(splitUnits('ஸ்ரீகொழும்புக்ஷே')).toEqual(['ஸ்ரீ', 'கொ', 'ழு', 'ம்', 'பு', 'க்ஷே']);
+  expect(lineLoad('கொ'.repeat(28))).toBe(1);
+});

@@ -5,18 +5,25 @@ import { fontsOf } from '@/services/fonts/fonts';
 import { useStore } from './useStore';
 import { useToast } from './useToast';
 
-/** A renderer with these fonts. While other fonts load, the previous renderer stays, so that nothing blinks. */
-export function useCaptionRenderer(fontIds: readonly string[]): CaptionRenderer | undefined {
+/**
+ * A renderer with these fonts and pictures. While others load, the previous renderer stays, so that nothing
+ * blinks; with `exact` there is none meanwhile.
+ */
+export function useCaptionRenderer(
+  fontIds: readonly string[],
+  imageIds: readonly string[] = [],
+  { exact = false } = {},
+): CaptionRenderer | undefined {
   const library = fontsOf(useWorkspace());
   const { fonts } = useStore(library);
   const { failure } = useToast();
-  const [renderer, setRenderer] = useState<CaptionRenderer>();
-  const wanted = fontIds.join(' ');
+  const [held, setHeld] = useState<{ renderer: CaptionRenderer; wanted: string }>();
+  const wanted = JSON.stringify([fontIds, imageIds]);
 
   useEffect(() => {
     let current = true;
-    library.rendererWith(wanted.split(' ')).then(
-      (loaded) => (current ? setRenderer(loaded) : loaded.dispose()),
+    library.rendererWith(...(JSON.parse(wanted) as [string[], string[]])).then(
+      (renderer) => (current ? setHeld({ renderer, wanted }) : renderer.dispose()),
       (error: unknown) => current && failure(error),
     );
     return () => {
@@ -24,6 +31,6 @@ export function useCaptionRenderer(fontIds: readonly string[]): CaptionRenderer 
     };
   }, [library, wanted, fonts, failure]);
 
-  useEffect(() => () => renderer?.dispose(), [renderer]);
-  return renderer;
+  useEffect(() => () => held?.renderer.dispose(), [held]);
+  return exact && held?.wanted !== wanted ? undefined : held?.renderer;
 }

@@ -1,19 +1,22 @@
 import { animationOf } from '@/captions/animations';
 import type { Look, Segment, Size } from '@/captions/model';
+import type { Shown, ShownLook } from '@/captions/shown';
+import { emphasesOf } from '@/captions/styles/emphasis';
 import { paletteOf } from '@/captions/styles/inks';
-import { emphasesOf } from '@/captions/styles/smart';
+import { isSyllabic } from '@/captions/units';
 import { clamp, sum } from '@/utils/numbers';
 import { fitLines, lineHeight, lineWidth } from './fitLines';
 import { centred, grown, union } from './geometry';
 import { measureLines, type WordPiece } from './pieces';
+import { heightAllowed, placeIn } from './place';
 import { sweepOf } from './reach';
 import type { Shaper } from './shaper';
 import { BACKGROUND, BASELINE, bleedOf, LINE_HEIGHT, wordGap } from './spacing';
 import type { Arrangement, PlacedWord, Rect } from './types';
 
 const REFERENCE_SIDE = 1080;
-/** The most of the frame that a fitted caption's text takes. */
-const FIT_SHARE = { width: 0.86, height: 0.8 };
+/** The most of the frame's width that a fitted caption's text takes. */
+const FIT_SHARE = 0.86;
 const SMALLEST_BOX_SHARE = 0.03;
 const SOLO_SCALE = 1.5;
 /** A word is cut only if it would have to shrink below this to fit on a line. */
@@ -24,7 +27,7 @@ const GROWTH = { em: 0.4, most: 0.2 };
 /** The height of a caption's lines and the depth of their baseline, as shares of the text size. */
 export function lineMetricsOf({ words }: Segment, { style }: Look) {
   const outline = style.outline?.widthEm ?? 0;
-  if (words.some((word) => word.script === 'sinhala')) {
+  if (words.some((word) => isSyllabic(word.text))) {
     return { height: LINE_HEIGHT.sinhala + outline, baseline: BASELINE.sinhala };
   }
   return {
@@ -33,19 +36,7 @@ export function lineMetricsOf({ words }: Segment, { style }: Look) {
   };
 }
 
-/** The centres that keep `bounds` inside the frame. If none does, the one that shares out the loss. */
-function rangeOf(bounds: Rect, frame: Size): Rect {
-  const spareX = frame.width - bounds.width;
-  const spareY = frame.height - bounds.height;
-  return {
-    x: Math.min(0, spareX / 2) - bounds.x,
-    y: Math.min(0, spareY / 2) - bounds.y,
-    width: Math.max(0, spareX),
-    height: Math.max(0, spareY),
-  };
-}
-
-export function arrange(shaper: Shaper, segment: Segment, look: Look, frame: Size): Arrangement {
+export function arrange(shaper: Shaper, segment: Shown, look: ShownLook, frame: Size): Arrangement {
   const { style } = look;
   const animation = animationOf(style.animation);
   const palette = paletteOf(style);
@@ -55,44 +46,54 @@ export function arrange(shaper: Shaper, segment: Segment, look: Look, frame: Siz
   const pointSize = Math.min(frame.width, frame.height) / REFERENCE_SIDE;
   const fullEm = style.sizePt * pointSize * (animation?.solo ? SOLO_SCALE : 1);
 
+  const tallest = heightAllowed(look, frame, fullEm);
   const fixed = look.box.mode === 'fixed' && {
     width: Math.max(look.box.width, SMALLEST_BOX_SHARE) * frame.width,
-    height: Math.max(look.box.height, SMALLEST_BOX_SHARE) * frame.height,
+    height: Math.min(
+      Math.max(look.box.height, SMALLEST_BOX_SHARE) * frame.height,
+      look.side ? tallest : Infinity,
+    ),
   };
   const shape = fixed || (style.backgroundShape === 'block' && !animation?.solo) ? 'block' : 'lines';
   const padding = style.background !== null ? BACKGROUND[shape] : { x: 0.3, y: 0.12 };
   // Padding shrinks with the text, so it never takes more than part of a small box.
   const inside = (length: number, pad: number) => Math.max(length * 0.7, length - 2 * pad * fullEm) / fullEm;
+  const widthShare = Math.max(SMALLEST_BOX_SHARE, (look.box.mode === 'fit' && look.box.maxWidth) || 1);
   const room = fixed
     ? { width: inside(fixed.width, padding.x), height: inside(fixed.height, padding.y) }
     : {
         width: Math.min(
-          (FIT_SHARE.width * frame.width) / fullEm,
+          (FIT_SHARE * frame.width) / fullEm,
+          inside(widthShare * frame.width, padding.x),
           inside(frame.width, padding.x + bleed.side + 0.3),
         ),
-        height: (FIT_SHARE.height * frame.height) / fullEm,
+        height: tallest / fullEm,
       };
 
   const preferred = measureLines(segment.words, {
     shaper,
     style,
-    emphases: emphasesOf(style.smart, segment.words),
+    emphases: emphasesOf(segment, style),
     lineHeight: metrics.height,
+    widest: room.width,
     longest: Math.max(room.width / LEAST_WORD_SCALE, 12),
   });
   const groups = animation?.solo ? byWord(preferred.flat()) : [preferred];
 
+  const spacing = style.lineSpacing ?? 1;
   const words: PlacedWord[] = [];
   let text: Rect | undefined;
   let em = 0;
   let lineCount = 0;
   for (const group of groups) {
-    const { lines, scale } = fitLines(group, gap, room);
+    const { lines, scale } = fitLines(group, gap, { ...room, height: room.height / Math.max(1, spacing) });
     const groupEm = fullEm * scale;
     em = Math.max(em, groupEm);
-    let top = -sum(lines.map(lineHeight)) / 2;
-    for (const line of lines) {
-      const height = lineHeight(line);
+    const heights = lines.map(lineHeight);
+    const leads = heights.slice(1).map((height, row) => ((spacing - 1) * (height + heights[row]!)) / 2);
+    let top = -(sum(heights) + sum(leads)) / 2;
+    for (const [row, line] of lines.entries()) {
+      const height = heights[row]!;
       const baseline = top + height / 2 + (metrics.baseline * height) / metrics.height;
       let left = -lineWidth(line, gap) / 2;
       for (const piece of line) {
@@ -101,7 +102,7 @@ export function arrange(shaper: Shaper, segment: Segment, look: Look, frame: Siz
         text = union(text, centred(word, word.x, word.y));
         left += piece.width + gap;
       }
-      top += height;
+      top += height + (leads[row] ?? 0);
       lineCount++;
     }
   }
@@ -135,8 +136,7 @@ export function arrange(shaper: Shaper, segment: Segment, look: Look, frame: Siz
   const reach = words.reduce((all, word) => union(all, sweepOf(word, style.animation)), panel) ?? box;
   return {
     frame: { width: frame.width, height: frame.height },
-    anchor: { x: look.position.x * frame.width, y: look.position.y * frame.height },
-    range: rangeOf(fixed ? box : reach, frame),
+    ...placeIn(frame, look, look.side ? union(reach, box) : fixed ? box : reach),
     box: { width: box.width, height: box.height },
     reach,
     em,

@@ -38,7 +38,7 @@ function drawWord(
   const { resting, lit } = layout.faces[index]!;
   const { ink } = word;
   const depth = canvas.save();
-  canvas.translate(word.x, word.y + state.y * word.em);
+  canvas.translate(word.x + state.x, word.y + state.y * word.em);
   canvas.rotate(word.turn + state.turn, 0, 0);
   canvas.scale(state.scaleX, state.scaleY);
   canvas.skew(-word.lean, 0);

@@ -1,9 +1,11 @@
 import type { SkCanvas, SkPaint, SkPicture } from '@shopify/react-native-skia';
-import type { Ink } from '@/captions/styles/inks';
+import { type Ink, isGlow } from '@/captions/styles/inks';
 import { centred, grown } from './geometry';
+import { recordPicture } from './record';
 import { release } from './release';
-import { EM, type FontChoice, type Shaper } from './shaper';
-import { INTERSECT, NORMAL_BLUR, ROUND_JOIN, STROKE } from './skiaEnums';
+import type { FontChoice } from './runs';
+import { EM, type Shaper } from './shaper';
+import { CLAMP, NORMAL_BLUR } from './skiaEnums';
 import { CARET, PILL, shadowSpread, UNDERLINE } from './spacing';
 import type { Face, PlacedWord, Rect, SkiaApi } from './types';
 
@@ -19,22 +21,32 @@ export interface Pen {
 
 interface Brush {
   color: string;
+  gradient?: string;
   spreadEm?: number;
   blurEm?: number;
 }
 
-function withPaint(Skia: SkiaApi, { color, spreadEm, blurEm }: Brush, draw: (paint: SkPaint) => void) {
+/** Where a gradient runs, as shares of the text size above the baseline. */
+const GRADIENT = { from: 0.62, to: 0.08 };
+/** A hard shadow that lies further off than this is joined to its letters, as their depth. */
+const DEPTH_STEP = 0.05;
+
+function withPaint(Skia: SkiaApi, { color, gradient, blurEm }: Brush, draw: (paint: SkPaint) => void) {
   const paint = Skia.Paint();
   paint.setColor(Skia.Color(color));
-  if (spreadEm) {
-    paint.setStyle(STROKE);
-    paint.setStrokeJoin(ROUND_JOIN);
-    paint.setStrokeWidth(2 * spreadEm * EM);
-  }
+  const ends = [
+    { x: 0, y: -GRADIENT.from * EM },
+    { x: 0, y: -GRADIENT.to * EM },
+  ] as const;
+  const fade =
+    gradient &&
+    Skia.Shader.MakeLinearGradient(...ends, [Skia.Color(color), Skia.Color(gradient)], null, CLAMP);
+  if (fade) paint.setShader(fade);
   const blur = blurEm ? Skia.MaskFilter.MakeBlur(NORMAL_BLUR, blurEm * EM, true) : null;
   if (blur) paint.setMaskFilter(blur);
   draw(paint);
   if (blur) release(blur);
+  if (fade) fade.dispose();
   paint.dispose();
 }
 
@@ -72,23 +84,24 @@ export function recordFace(
     bars.push({ rect: centred({ width: CARET.width * EM, height: CARET.height * EM }, x), color: ink.color });
   }
 
-  function record(draw: (canvas: SkCanvas) => void): SkPicture {
-    const recorder = Skia.PictureRecorder();
-    const canvas = recorder.beginRecording(limit);
-    // A tower of stacked accents must not leave the area that an export repaints.
-    canvas.clipRect(limit, INTERSECT, false);
-    draw(canvas);
-    const picture = recorder.finishRecordingAsPicture();
-    recorder.dispose();
-    return picture;
-  }
   const rounded = (canvas: SkCanvas, rect: Rect, radius: number, color: string) =>
     withPaint(Skia, { color }, (paint) => canvas.drawRRect({ rect, rx: radius, ry: radius }, paint));
   function letters(canvas: SkCanvas, brush: Brush, { xEm = 0, yEm = 0, emoji = false } = {}) {
     canvas.save();
     canvas.translate(shown.x + xEm * EM, (baseline + yEm) * EM);
-    withPaint(Skia, brush, (paint) => shaper.paint(canvas, text, fonts, { paint, emoji }));
+    withPaint(Skia, brush, (paint) =>
+      shaper.paint(canvas, text, fonts, { paint, emoji, spreadEm: brush.spreadEm }),
+    );
     canvas.restore();
+  }
+  function cast(canvas: SkCanvas, shadow: NonNullable<Ink['shadow']>) {
+    const brush = { ...shadow, spreadEm: shadowSpread(ink) };
+    const deep = shadow.blurEm === 0 && brush.spreadEm > 0;
+    const steps = deep ? Math.max(1, Math.floor(Math.hypot(shadow.xEm, shadow.yEm) / DEPTH_STEP)) : 1;
+    for (let step = 1; step <= steps; step++) {
+      letters(canvas, brush, { xEm: (shadow.xEm * step) / steps, yEm: (shadow.yEm * step) / steps });
+    }
+    if (isGlow(shadow)) letters(canvas, { ...brush, blurEm: shadow.blurEm / 3 });
   }
 
   const shape = JSON.stringify([
@@ -101,12 +114,13 @@ export function recordFace(
     height,
   ]);
   const backInk = JSON.stringify([ink.pill, ink.shadow, ink.outline, shadowSpread(ink), bars]);
-  const side = (key: string, draw: (canvas: SkCanvas) => void) => once(shape + key, () => record(draw));
+  const side = (key: string, draw: (canvas: SkCanvas) => void) =>
+    once(shape + key, () => recordPicture(Skia, limit, draw));
   return {
     back: side(backInk, (canvas) => {
       const { pill, shadow, outline } = ink;
       if (pill) rounded(canvas, grown(shown, PILL.paddingX * EM, 0), PILL.radius * EM, pill);
-      if (shadow) letters(canvas, { ...shadow, spreadEm: shadowSpread(ink) }, shadow);
+      if (shadow) cast(canvas, shadow);
       const edge = Math.min(outlineEm, 0.06) * EM;
       for (const { rect, color } of bars) {
         if (outline) rounded(canvas, grown(rect, edge, edge), 0.05 * EM + edge, outline.color);
@@ -114,6 +128,8 @@ export function recordFace(
       }
       if (outline) letters(canvas, { color: outline.color, spreadEm: outlineEm });
     }),
-    front: side(ink.color, (canvas) => letters(canvas, { color: ink.color }, { emoji: true })),
+    front: side(`${ink.color}${ink.gradient}`, (canvas) =>
+      letters(canvas, { color: ink.color, gradient: ink.gradient }, { emoji: true }),
+    ),
   };
 }

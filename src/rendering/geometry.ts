@@ -17,6 +17,11 @@ export function moved(rect: Rect, by: Point): Rect {
   return { x: rect.x + by.x, y: rect.y + by.y, width: rect.width, height: rect.height };
 }
 
+export function scaled({ x, y, width, height }: Rect, byX: number, byY: number): Rect {
+  'worklet';
+  return { x: x * byX, y: y * byY, width: width * byX, height: height * byY };
+}
+
 export function union(a: Rect | null | undefined, b: Rect): Rect {
   'worklet';
   if (!a) return b;
@@ -59,4 +64,15 @@ export function boxInShares(arrangement: Arrangement): Rect {
     x / frame.width,
     y / frame.height,
   );
+}
+
+/** The box that a drag moves, in shares of the frame. With a second line it holds both, centred on their seam. */
+export function captionBox(showing: readonly Arrangement[]): Rect | null {
+  const [first] = showing;
+  if (!first) return null;
+  const box = showing.map(boxInShares).reduce(union);
+  if (first.seam === undefined) return box;
+  const seam = first.seam / first.frame.height;
+  const half = Math.max(seam - box.y, box.y + box.height - seam);
+  return { ...box, y: seam - half, height: 2 * half };
 }

@@ -1,12 +1,10 @@
 import type { SkPicture } from '@shopify/react-native-skia';
-import type { Look, Segment, Size } from '@/captions/model';
+import type { Logo } from '@/captions/branding/schema';
+import type { Size } from '@/captions/model';
+import type { Shown, ShownLook } from '@/captions/shown';
 import type { CaptionLayout, CaptionRenderer } from './types';
 
-export interface LayoutRequest {
-  segment: Segment;
-  look: Look;
-  frame: Size;
-}
+export type LayoutRequest = { frame: Size } & ({ segment: Shown; look: ShownLook } | { logo: Logo });
 
 /**
  * Holds only the layouts that were last asked for, so its size never depends on a project's length. They
@@ -28,11 +26,15 @@ export function createLayoutCache() {
       const reusable = renderer === madeBy ? held : undefined;
       const recorded = new Map(reusable && before);
       const kept = new Map<string, CaptionLayout>();
-      const found = requests.map(({ segment, look, frame }, index) => {
-        const key = JSON.stringify([segment, look, frame.width, frame.height]);
+      const found = requests.map(({ frame, ...what }, index) => {
+        const key = JSON.stringify([what, frame.width, frame.height]);
         const known = kept.get(key) ?? reusable?.get(key);
         if (!known && index >= urgent) return undefined;
-        const layout = known ?? renderer.layout(segment, look, frame, recorded);
+        const layout =
+          known ??
+          ('logo' in what
+            ? renderer.layoutLogo(what.logo, frame, recorded)
+            : renderer.layout(what.segment, what.look, frame, recorded));
         for (const [name, picture] of layout.pictures) recorded.set(name, picture);
         kept.set(key, layout);
         return layout;

@@ -1,5 +1,6 @@
 import { wrapLines } from '@/captions/lines';
 import type { Word } from '@/captions/model';
+import { shownText } from '@/captions/styles/emphasis';
 import type { CaptionStyle } from '@/captions/styles/schema';
 import type { Emphasis } from '@/captions/styles/smart';
 import { splitUnits } from '@/captions/units';
@@ -20,6 +21,8 @@ interface Setting {
   style: CaptionStyle;
   emphases: Emphasis[];
   lineHeight: number;
+  /** The width that a line may take. */
+  widest: number;
   /** A word wider than this is cut, between units. */
   longest: number;
 }
@@ -34,15 +37,20 @@ function cut(text: string, parts: number): string[] {
 }
 
 /** The words as they will be drawn, measured, on the lines that subtitle files would give them. */
-export function measureLines(words: Word[], { shaper, style, emphases, lineHeight, longest }: Setting) {
+export function measureLines(
+  words: Word[],
+  { shaper, style, emphases, lineHeight, widest, longest }: Setting,
+) {
   let index = -1;
   const piecesOf = (word: Word): WordPiece[] => {
     index++;
-    const emphasis = emphases[index] ?? {};
-    const scale = emphasis.scale ?? 1;
     // A stray line break or control character would make the shaper start a line of its own.
-    const plain = word.text.replace(/[\p{Cc}\u2028\u2029]/gu, ' ');
+    const plain = shownText(word).replace(/[\p{Cc}\u2028\u2029]/gu, ' ');
     const whole = style.uppercase ? plain.toUpperCase() : plain;
+    const asked = emphases[index] ?? {};
+    // An enlarged word gives up its extra size before it makes the others shrink.
+    const scale = Math.min(asked.scale ?? 1, Math.max(1, widest / shaper.measure(whole, style).width));
+    const emphasis = { ...asked, scale };
     const texts = cut(whole, Math.ceil((shaper.measure(whole, style).width * scale) / longest));
     return texts.map((text, part) => {
       const measure = shaper.measure(text, style);
@@ -53,9 +61,19 @@ export function measureLines(words: Word[], { shaper, style, emphases, lineHeigh
         measure,
         width: (measure.width + 2 * stickerPadding(emphasis)) * scale,
         height: lineHeight * scale,
-        breakAfter: part < texts.length - 1 || word.breakAfter === true,
+        breakAfter:
+          part < texts.length - 1 ||
+          word.breakAfter === true ||
+          !!(asked.alone ?? emphases[index + 1]?.alone),
       };
     });
   };
-  return wrapLines(words).map((line) => line.flatMap(piecesOf));
+  const lines = wrapLines(words).map((line) => line.flatMap(piecesOf));
+  if (!emphases.some(({ alone }) => alone)) return lines;
+  const stack: WordPiece[][] = [[]];
+  for (const piece of lines.flat()) {
+    stack.at(-1)!.push(piece);
+    if (piece.breakAfter) stack.push([]);
+  }
+  return stack.filter((line) => line.length > 0);
 }

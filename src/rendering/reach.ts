@@ -7,14 +7,14 @@ import type { PlacedWord, Rect } from './types';
 const SAMPLES = 16;
 
 /** Holds a word's ink in one pose, around the caption's centre. */
-export function boundsOf({ ink, x, y, em, lean, turn }: PlacedWord, pose: Pose): Rect {
+export function boundsOf({ ink, x, y, em, lean, turn }: PlacedWord, pose: Pose & { x?: number }): Rect {
   const angle = ((turn + pose.turn) * Math.PI) / 180;
   const [sin, cos] = [Math.sin(angle), Math.cos(angle)];
   const middle = (ink.y + ink.height / 2) * pose.scaleY;
   const halfHeight = (ink.height / 2) * pose.scaleY;
   const halfWidth = (ink.width / 2 + lean * Math.max(-ink.y, ink.y + ink.height)) * pose.scaleX;
   return grown(
-    { x: x - middle * sin, y: y + pose.y * em + middle * cos, width: 0, height: 0 },
+    { x: x + (pose.x ?? 0) - middle * sin, y: y + pose.y * em + middle * cos, width: 0, height: 0 },
     halfWidth * cos + halfHeight * Math.abs(sin) + 1,
     halfWidth * Math.abs(sin) + halfHeight * cos + 1,
   );

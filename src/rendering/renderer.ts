@@ -1,12 +1,15 @@
 import type { SkPicture, SkTypeface } from '@shopify/react-native-skia';
 import { animationOf } from '@/captions/animations';
 import { timelineOf, typingSteps } from '@/captions/animations/timeline';
-import type { Look, Segment, Size } from '@/captions/model';
+import type { Size } from '@/captions/model';
+import type { Shown, ShownLook } from '@/captions/shown';
+import { emphasesOf } from '@/captions/styles/emphasis';
 import { paletteOf, restingInk, spokenInk } from '@/captions/styles/inks';
-import { emphasesOf } from '@/captions/styles/smart';
 import { splitUnits } from '@/captions/units';
 import { arrange, lineMetricsOf } from './arrange';
 import { recordFace } from './faces';
+import { createImageCache } from './images';
+import { layOutLogo } from './logo';
 import { createShaper } from './shaper';
 import type { CaptionLayout, CaptionRenderer, Graphics, SkiaApi } from './types';
 
@@ -28,16 +31,25 @@ function typedTexts(text: string): string[] {
   );
 }
 
+interface Extras {
+  /** Image files by id. */
+  images?: ReadonlyMap<string, Uint8Array>;
+  /** By font id, the share of the text size by which its strokes grow on each side. */
+  thickening?: ReadonlyMap<string, number>;
+}
+
 /** `typefaces` holds the fonts by id, and stays the caller's. A style whose font is not there falls back. */
 export function createCaptionRenderer(
   graphics: Graphics,
   typefaces: ReadonlyMap<string, SkTypeface>,
+  extras: Extras = {},
 ): CaptionRenderer {
-  const shaper = createShaper(graphics.Skia, typefaces);
+  const shaper = createShaper(graphics.Skia, typefaces, extras.thickening);
+  const images = createImageCache(graphics.Skia, extras.images);
 
   function layout(
-    segment: Segment,
-    look: Look,
+    segment: Shown,
+    look: ShownLook,
     frame: Size,
     recorded?: ReadonlyMap<string, SkPicture>,
   ): CaptionLayout {
@@ -45,7 +57,7 @@ export function createCaptionRenderer(
     const { style } = look;
     const arrangement = arrange(shaper, segment, look, frame);
     const palette = paletteOf(style);
-    const emphases = emphasesOf(style.smart, segment.words);
+    const emphases = emphasesOf(segment, style);
     const pen = {
       Skia: graphics.Skia,
       shaper,
@@ -67,6 +79,7 @@ export function createCaptionRenderer(
     });
     return {
       ...arrangement,
+      id: segment.id,
       faces,
       pictures: [...pictures],
       timeline: timelineOf(segment, style),
@@ -80,6 +93,13 @@ export function createCaptionRenderer(
     ...graphics,
     arrange: (segment, look, frame) => arrange(shaper, segment, look, frame),
     layout,
-    dispose: () => shaper.dispose(),
+    layoutLogo: (logo, frame, recorded) =>
+      layOutLogo(graphics.Skia, logo, frame, images.imageOf(logo.imageId), recorded),
+    imageOf: images.imageOf,
+    missingFrom: (text, fonts) => shaper.runsOf(text, fonts).flatMap((run) => (run.missing ? run.text : [])),
+    dispose() {
+      shaper.dispose();
+      images.dispose();
+    },
   };
 }

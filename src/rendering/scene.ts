@@ -7,6 +7,8 @@ import { BACKGROUND, PILL } from './spacing';
 import type { CaptionLayout, PlacedWord, Rect } from './types';
 
 export interface WordState extends Pose {
+  /** To the right, in frame pixels. */
+  x: number;
   /** Which of the word's lit faces shows. */
   step: number;
 }
@@ -47,7 +49,8 @@ function backgroundOf(layout: CaptionLayout, states: WordState[]): Plate | null 
   if (background.shape === 'block') return { rects: [centred(layout.box)], radius, color };
   const lines: Rect[] = [];
   layout.words.forEach((word, index) => {
-    if (states[index]!.alpha > 0) lines[word.line] = union(lines[word.line], centred(word, word.x, word.y));
+    if (states[index]!.alpha > 0)
+      lines[word.line] = union(lines[word.line], centred(word, word.x + states[index]!.x, word.y));
   });
   const { x, y } = background.padding;
   return { rects: lines.filter(Boolean).map((line) => grown(line, x, y)), radius, color };
@@ -80,18 +83,35 @@ function travellingPillOf(layout: CaptionLayout, current: number, timeMs: number
   return { rects: [rect, ...laterParts.map(pillAround)], radius: PILL.radius * word.em, color };
 }
 
+/** How far each line moves to the right, so that the words on it that have started are centred. */
+function gatheringOf({ words }: CaptionLayout, current: number): number[] {
+  'worklet';
+  const ends: { started: number; all: number }[] = [];
+  for (const { line, index, x, width } of words) {
+    const right = x + width / 2;
+    ends[line] = { started: index <= current ? right : (ends[line]?.started ?? right), all: right };
+  }
+  return ends.map(({ started, all }) => Math.floor((all - started) / 2));
+}
+
 export function sceneAt(layout: CaptionLayout, timeMs: number): Scene {
   'worklet';
   const animation = animationOf(layout.animation);
   const current = currentWord(layout.timeline, timeMs);
-  const words = layout.words.map(({ index, room }, place): WordState => {
+  const shifts = animation?.gathers ? gatheringOf(layout, current) : [];
+  const words = layout.words.map(({ index, line, room }, place): WordState => {
     const beat = layout.timeline.beats[index];
     const started = index <= current;
     const progress = beat && started ? progressOf(beat, timeMs) : 0;
     const pose = poseOf(animation, { started, current: index === current, progress, room });
     const faces = layout.faces[place]!.lit.length;
     const lit = faces > 0 ? pose.lit : 0;
-    return { ...pose, lit, step: lit > 0 ? Math.max(0, Math.round(progress * faces) - 1) : 0 };
+    return {
+      ...pose,
+      x: started ? (shifts[line] ?? 0) : 0,
+      lit,
+      step: lit > 0 ? Math.max(0, Math.round(progress * faces) - 1) : 0,
+    };
   });
   return { background: backgroundOf(layout, words), pill: travellingPillOf(layout, current, timeMs), words };
 }

@@ -1,20 +1,22 @@
-import type { SkCanvas, SkPaint, SkParagraph, SkTypeface } from '@shopify/react-native-skia';
-import { bundledFont, FALLBACK_FONT_IDS, isBundledFontId, SPARE_FONTS } from '@/captions/styles/fonts';
-import type { CaptionStyle } from '@/captions/styles/schema';
+import type { SkCanvas, SkFont, SkPaint, SkParagraph, SkTypeface } from '@shopify/react-native-skia';
+import { bundledFont, isBundledFontId, isTamilFont, SPARE_FONTS } from '@/captions/styles/fonts';
 import { clamp } from '@/utils/numbers';
 import { release } from './release';
-import { splitRuns, type Run } from './runs';
+import { type FontChoice, type Run, splitRuns } from './runs';
+import { ROUND_JOIN, STROKE } from './skiaEnums';
 import type { SkiaApi } from './types';
 
 /** Text is shaped at this one size and scaled as it is drawn, so that it wraps alike at every resolution. */
 export const EM = 100;
 
 const UNBOUNDED_WIDTH = 1_000_000;
-const MOST_CACHED_MEASURES = 4000;
+const MOST_CACHED_WORDS = 4000;
 /** A user's font may have long swashes. The built-in ones are known to need less room. */
-const ROOM = { bundled: { overhang: 0.25, below: 0.36 }, added: { overhang: 0.8, below: 0.9 } };
-
-export type FontChoice = Pick<CaptionStyle, 'sinhalaFontId' | 'englishFontId'>;
+const ROOM = {
+  bundled: { overhang: 0.25, below: 0.36 },
+  tamil: { overhang: 0.25, below: 0.55 },
+  added: { overhang: 0.8, below: 0.9 },
+};
 
 /** As shares of the text size. The ink stays within `above` and `below` the baseline, and `overhang` of each end. */
 export interface Measure {
@@ -24,59 +26,80 @@ export interface Measure {
   overhang: number;
 }
 
+interface Brushwork {
+  /** A fill. */
+  paint: SkPaint;
+  /** Emoji keep their own colours, or are left out. */
+  emoji: boolean;
+  /** Paints a band that reaches this far from the letters' edges, and not the letters. */
+  spreadEm?: number;
+}
+
 export interface Shaper {
   measure(text: string, fonts: FontChoice): Measure;
-  /** Paints from the left end of the baseline. Emoji keep their own colours, or are left out. */
-  paint(canvas: SkCanvas, text: string, fonts: FontChoice, how: { paint: SkPaint; emoji: boolean }): void;
+  runsOf(text: string, fonts: FontChoice): Run[];
+  /** Paints from the left end of the baseline. */
+  paint(canvas: SkCanvas, text: string, fonts: FontChoice, how: Brushwork): void;
   dispose(): void;
 }
 
-/** Shapes with Skia Paragraph alone: `drawText` and letter spacing both break Sinhala. */
-export function createShaper(Skia: SkiaApi, typefaces: ReadonlyMap<string, SkTypeface>): Shaper {
+function readFace(Skia: SkiaApi, id: string, typeface: SkTypeface) {
+  const font: SkFont = Skia.Font(typeface, EM);
+  const { bounds, ascent, descent } = font.getMetrics();
+  const room = !isBundledFontId(id) ? ROOM.added : isTamilFont(id) ? ROOM.tamil : ROOM.bundled;
+  const scale = bundledFont(id)?.scale ?? 1;
+  const known = new Map<string, boolean>();
+  // Trial fonts map their digits to empty glyphs.
+  const hasInk = (glyph: number) =>
+    isBundledFontId(id) || font.getGlyphIntercepts([glyph], [{ x: 0, y: 0 }], -3 * EM, 3 * EM).length > 0;
+  return {
+    font,
+    scale,
+    overhang: room.overhang,
+    above: clamp(-(bounds?.y ?? ascent) / EM, 0.8, 1.5) * scale,
+    below: clamp((bounds ? bounds.y + bounds.height : descent) / EM, 0.2, room.below) * scale,
+    draws(character: string): boolean {
+      if (!known.has(character)) {
+        const [glyph] = typeface.getGlyphIDs(character, 1);
+        known.set(character, !!glyph && hasInk(glyph));
+      }
+      return known.get(character)!;
+    },
+  };
+}
+
+/**
+ * Shapes with Skia Paragraph alone: `drawText` and letter spacing both break Sinhala. `thickening` says by what
+ * share of the text size a font's strokes grow on each side.
+ */
+export function createShaper(
+  Skia: SkiaApi,
+  typefaces: ReadonlyMap<string, SkTypeface>,
+  thickening?: ReadonlyMap<string, number>,
+): Shaper {
   const provider = Skia.TypefaceFontProvider.Make();
-  const extents = new Map<string, Omit<Measure, 'width'>>();
-  for (const [id, typeface] of typefaces) {
-    provider.registerFont(typeface, id);
-    const font = Skia.Font(typeface, EM);
-    const { bounds, ascent, descent } = font.getMetrics();
-    font.dispose();
-    const room = isBundledFontId(id) ? ROOM.bundled : ROOM.added;
-    extents.set(id, {
-      overhang: room.overhang,
-      above: clamp(-(bounds?.y ?? ascent) / EM, 0.8, 1.5),
-      below: clamp((bounds ? bounds.y + bounds.height : descent) / EM, 0.2, room.below),
-    });
-  }
+  for (const [id, typeface] of typefaces) provider.registerFont(typeface, id);
+  const faces = new Map([...typefaces].map(([id, typeface]) => [id, readFace(Skia, id, typeface)]));
+  const draws = (id: string, character: string) => faces.get(id)?.draws(character) ?? false;
 
   // One builder keeps one shaping cache, so a word's outline, shadow and colours are shaped once.
   const builder = Skia.ParagraphBuilder.Make({ disableHinting: true }, provider);
   const solid = Skia.Paint();
   const invisible = Skia.Paint();
   invisible.setAlphaf(0);
-  const measures = new Map<string, Measure>();
+  const words = new Map<string, { runs: Run[]; measure: Measure }>();
 
-  function fontsFor({ kind }: Run, { sinhalaFontId, englishFontId }: FontChoice) {
-    const { sinhala, latin } = FALLBACK_FONT_IDS;
-    const wanted = {
-      sinhala: [sinhalaFontId, sinhala],
-      latin: [englishFontId, latin, sinhala],
-      emoji: [SPARE_FONTS.emoji.id, latin],
-      tamil: [SPARE_FONTS.tamil.id, latin],
-    }[kind];
-    const families = wanted.filter((id) => typefaces.has(id));
-    const first = families[0] ?? latin;
-    return { families, first, scale: bundledFont(first)?.scale ?? 1 };
-  }
+  const isEmoji = (run: Run) => run.fontId === SPARE_FONTS.emoji.id;
+  const thickeningOf = (run: Run) => thickening?.get(run.fontId) ?? 0;
 
-  function shape(text: string, fonts: FontChoice, paint: SkPaint, emoji: boolean): SkParagraph {
+  function shape(runs: Run[], paintOf: (run: Run) => SkPaint): SkParagraph {
     builder.reset();
-    for (const run of splitRuns(text)) {
-      const { families, scale } = fontsFor(run, fonts);
-      const foreground = run.kind !== 'emoji' ? paint : emoji ? solid : invisible;
+    for (const run of runs) {
+      const style = { fontFamilies: [run.fontId], fontSize: EM * (faces.get(run.fontId)?.scale ?? 1) };
       // Without a background paint, the web build makes one for each run and never frees it.
-      builder.pushStyle({ fontFamilies: families, fontSize: EM * scale }, foreground, invisible);
+      builder.pushStyle(style, paintOf(run), invisible);
       // Skia swallows the first variation selector, and the emoji font needs one to join ❤️‍🔥 or 🏃‍♀️.
-      builder.addText(run.kind === 'emoji' ? run.text.replace(/\uFE0F/g, '$&$&') : run.text);
+      builder.addText(isEmoji(run) ? run.text.replace(/\uFE0F/g, '$&$&') : run.text);
       builder.pop();
     }
     const paragraph = builder.build();
@@ -84,34 +107,53 @@ export function createShaper(Skia: SkiaApi, typefaces: ReadonlyMap<string, SkTyp
     return paragraph;
   }
 
-  function measure(text: string, fonts: FontChoice): Measure {
-    const paragraph = shape(text, fonts, solid, true);
-    const size = { width: paragraph.getMaxIntrinsicWidth() / EM, above: 0, below: 0, overhang: 0 };
+  function wordOf(text: string, fonts: FontChoice) {
+    const key = `${fonts.sinhalaFontId} ${fonts.englishFontId} ${text}`;
+    const known = words.get(key);
+    if (known) return known;
+    const runs = splitRuns(text, fonts, draws);
+    const paragraph = shape(runs, () => solid);
+    const most = (side: 'above' | 'below' | 'overhang', otherwise: number) =>
+      runs.reduce((all, run) => Math.max(all, faces.get(run.fontId)?.[side] ?? otherwise), 0);
+    const width = paragraph.getMaxIntrinsicWidth() / EM;
     paragraph.dispose();
-    for (const run of splitRuns(text)) {
-      const { first, scale } = fontsFor(run, fonts);
-      size.overhang = Math.max(size.overhang, extents.get(first)?.overhang ?? 0);
-      size.above = Math.max(size.above, (extents.get(first)?.above ?? 1) * scale);
-      size.below = Math.max(size.below, (extents.get(first)?.below ?? 0.4) * scale);
-    }
-    return size;
+    const measure = {
+      width,
+      above: most('above', 1),
+      below: most('below', 0.4),
+      overhang: most('overhang', 0),
+    };
+    if (words.size >= MOST_CACHED_WORDS) words.clear();
+    words.set(key, { runs, measure });
+    return { runs, measure };
+  }
+
+  function draw(canvas: SkCanvas, runs: Run[], paintOf: (run: Run) => SkPaint) {
+    const paragraph = shape(runs, paintOf);
+    paragraph.paint(canvas, 0, -(paragraph.getLineMetrics()[0]?.baseline ?? 0));
+    paragraph.dispose();
   }
 
   return {
-    measure(text, fonts) {
-      const key = `${fonts.sinhalaFontId} ${fonts.englishFontId} ${text}`;
-      if (measures.size >= MOST_CACHED_MEASURES) measures.clear();
-      const size = measures.get(key) ?? measure(text, fonts);
-      measures.set(key, size);
-      return size;
-    },
-    paint(canvas, text, fonts, { paint, emoji }) {
-      const paragraph = shape(text, fonts, paint, emoji);
-      paragraph.paint(canvas, 0, -(paragraph.getLineMetrics()[0]?.baseline ?? 0));
-      paragraph.dispose();
+    measure: (text, fonts) => wordOf(text, fonts).measure,
+    runsOf: (text, fonts) => wordOf(text, fonts).runs,
+    paint(canvas, text, fonts, { paint, emoji, spreadEm = 0 }) {
+      const { runs } = wordOf(text, fonts);
+      if (!spreadEm) draw(canvas, runs, (run) => (!isEmoji(run) ? paint : emoji ? solid : invisible));
+      if (!spreadEm && !runs.some(thickeningOf)) return;
+      const stroke = paint.copy();
+      stroke.setStyle(STROKE);
+      stroke.setStrokeJoin(ROUND_JOIN);
+      draw(canvas, runs, (run) => {
+        const reachEm = spreadEm + thickeningOf(run);
+        stroke.setStrokeWidth(2 * reachEm * EM);
+        return reachEm > 0 && !isEmoji(run) ? stroke : invisible;
+      });
+      stroke.dispose();
     },
     dispose() {
       release(builder);
+      for (const { font } of faces.values()) font.dispose();
       for (const each of [solid, invisible, provider]) each.dispose();
     },
   };

@@ -3,9 +3,12 @@ import type {
   BlurStyle,
   ClipOp,
   ColorType,
+  FilterMode,
   ImageFormat,
+  MipmapMode,
   PaintStyle,
   StrokeJoin,
+  TileMode,
 } from '@shopify/react-native-skia';
 
 // Importing Skia's enums would load React Native, which Node cannot. The types hold each value to the library's.
@@ -17,3 +20,7 @@ export const RGBA_8888: ColorType.RGBA_8888 = 4;
 export const STRAIGHT_ALPHA: AlphaType.Unpremul = 3;
 export const JPEG: ImageFormat.JPEG = 3;
 export const PNG: ImageFormat.PNG = 4;
+export const SMOOTH: FilterMode.Linear = 1;
+export const NEAREST_MIPMAP: MipmapMode.Nearest = 1;
+export const LINEAR_MIPMAP: MipmapMode.Linear = 2;
+export const CLAMP: TileMode.Clamp = 0;

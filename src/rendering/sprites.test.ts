@@ -6,7 +6,7 @@ import { splitUnits } from '@/captions/units';
 import { hourOfCaptions } from '@/captions/testing/captions';
 import { loadNodeRenderer } from '../../tools/skia/nodeRenderer';
 import { createLayoutCache } from './layoutCache';
-import { previewWindow } from './previewWindow';
+import { captionWindow } from './previewWindow';
 import { createSkiaRaster } from './skiaRaster';
 import { measureCaptions, planSprites } from './sprites';
 import { caption, differing, inkOf, lookWith, PORTRAIT, preview } from './testing/pictures';
@@ -206,7 +206,7 @@ describe('over a long project', () => {
     const { made, spy } = watched();
     const cache = createLayoutCache();
     for (let timeMs = 0; timeMs < Infinity;) {
-      const { requests, steady } = previewWindow(captions, PORTRAIT, timeMs);
+      const { requests, steady } = captionWindow(captions, PORTRAIT, timeMs);
       const before = made.length;
       const { layouts, retired } = cache.keep(spy, requests);
       retired.forEach((picture) => picture.dispose());

@@ -1,6 +1,6 @@
-import { titleCaption } from '@/captions/branding/titles';
+import { titleCaptions } from '@/captions/branding/titles';
 import type { Layers } from '@/captions/layers';
-import type { Size, Span } from '@/captions/model';
+import { lookOf, type Size, type Span } from '@/captions/model';
 import { disposeLayout, drawCaption } from './draw';
 import { centreOf, moved, snapped } from './geometry';
 import type { CaptionLayout, CaptionRenderer, Rect } from './types';
@@ -28,8 +28,10 @@ function stillOf(renderer: CaptionRenderer, layout: CaptionLayout): Still {
 
 /** The logo and the titles, from the back to the front. The captions' sprite goes over them all. */
 export function drawStills(renderer: CaptionRenderer, layers: Layers, frame: Size): Still[] {
-  return layers.titles.flatMap((title) => {
-    const caption = titleCaption(title, layers.look.style);
-    return caption ? [stillOf(renderer, renderer.layout(caption.segment, caption.look, frame))] : [];
-  });
+  const logo = layers.logo ? [stillOf(renderer, renderer.layoutLogo(layers.logo, frame))] : [];
+  const titles = titleCaptions(layers.titles, layers.look.style);
+  return [
+    ...logo,
+    ...titles.map((title) => stillOf(renderer, renderer.layout(title, lookOf(layers, title), frame))),
+  ];
 }

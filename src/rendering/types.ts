@@ -1,6 +1,9 @@
-import type { SkCanvas, SkPicture, Skia } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage, SkPicture, Skia } from '@shopify/react-native-skia';
 import type { Timeline } from '@/captions/animations/timeline';
-import type { Look, Segment, Size } from '@/captions/model';
+import type { Logo } from '@/captions/branding/schema';
+import type { Size } from '@/captions/model';
+import type { Shown, ShownLook } from '@/captions/shown';
+import type { FontChoice } from './runs';
 
 export type SkiaApi = typeof Skia;
 
@@ -51,6 +54,8 @@ export interface PlacedWord extends Point, Size {
 /** Where everything in a caption goes. */
 export interface Arrangement {
   frame: Size;
+  /** Beside a second line: how far down the frame the seam between the two lies. */
+  seam?: number;
   /** Where the look asks for the centre, and how far it can go before the caption would leave the frame. */
   anchor: Point;
   range: Rect;
@@ -65,6 +70,8 @@ export interface Arrangement {
 
 /** All that drawing a caption needs. It is plain data and immutable pictures, so any thread can use it. */
 export interface CaptionLayout extends Arrangement {
+  /** The caption's, the title's, or the logo's picture's. */
+  id: string;
   timeline: Timeline;
   animation: string | null;
   /** For each placed word. `lit` has a face for each typing step, else one, or none without a highlight. */
@@ -78,11 +85,22 @@ export interface CaptionLayout extends Arrangement {
 /** The one caption renderer, with its fonts loaded. It works on the JavaScript thread. */
 export interface CaptionRenderer extends Graphics {
   /** Measures without drawing. */
-  arrange(segment: Segment, look: Look, frame: Size): Arrangement;
+  arrange(segment: Shown, look: ShownLook, frame: Size): Arrangement;
   /**
    * The caller owns the result, and frees it with `disposeLayout`. It outlives the renderer. Given pictures
    * that are `recorded` already, it shares them, and the caller frees each picture instead.
    */
-  layout(segment: Segment, look: Look, frame: Size, recorded?: ReadonlyMap<string, SkPicture>): CaptionLayout;
+  layout(
+    segment: Shown,
+    look: ShownLook,
+    frame: Size,
+    recorded?: ReadonlyMap<string, SkPicture>,
+  ): CaptionLayout;
+  /** As `layout`. A logo whose picture is gone is blank. */
+  layoutLogo(logo: Logo, frame: Size, recorded?: ReadonlyMap<string, SkPicture>): CaptionLayout;
+  /** A logo or a photo. It is the renderer's, and lasts until two others have been asked for. */
+  imageOf(imageId: string): SkImage | null;
+  /** The parts of a word that no font has. */
+  missingFrom(text: string, fonts: FontChoice): string[];
   dispose(): void;
 }

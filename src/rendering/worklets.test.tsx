@@ -1,7 +1,7 @@
 import { ANIMATION_IDS } from '@/captions/animations';
 import { phaseAt } from '@/captions/animations/timeline';
 import { disposeLayout, drawCaption } from './draw';
-import { layoutAt } from './previewWindow';
+import { layoutsAt } from './previewWindow';
 
 /** The captured values that a phone's UI thread could not use. A browser has one thread, and hides them. */
 function strangers(value, path, seen = new Set()) {
@@ -15,6 +15,6 @@ function strangers(value, path, seen = new Set()) {
 
 it('draws with worklets alone', () => {
   const seen = new Set();
-  expect(strangers({ drawCaption, disposeLayout, layoutAt, phaseAt }, 'ui', seen)).toEqual([]);
+  expect(strangers({ drawCaption, disposeLayout, layoutsAt, phaseAt }, 'ui', seen)).toEqual([]);
   expect([...seen].filter((each) => 'pose' in each)).toHaveLength(ANIMATION_IDS.length);
 });

@@ -25,11 +25,11 @@ const fontsource = (name, weight, script = 'sinhala') => ({
 
 const SOURCES = {
   'noto-sans-sinhala': expo('noto-sans-sinhala', '800ExtraBold', 'NotoSansSinhala'),
-  yaldevi: fontsource('yaldevi', 700),
-  'gemunu-libre': fontsource('gemunu-libre', 800),
+  yaldevi: { ...fontsource('yaldevi', 700), mend: true },
+  'gemunu-libre': { ...fontsource('gemunu-libre', 800), mend: true },
   'abhaya-libre': expo('abhaya-libre', '800ExtraBold', 'AbhayaLibre'),
   'noto-serif-sinhala': fontsource('noto-serif-sinhala', 800),
-  'stick-no-bills': fontsource('stick-no-bills', 800),
+  'stick-no-bills': { ...fontsource('stick-no-bills', 800), mend: true },
   poppins: expo('poppins', '700Bold', 'Poppins'),
   montserrat: expo('montserrat', '800ExtraBold', 'Montserrat'),
   inter: expo('inter', '700Bold', 'Inter'),
@@ -39,6 +39,16 @@ const SOURCES = {
   'dm-serif-display': expo('dm-serif-display', '400Regular', 'DMSerifDisplay'),
   'courier-prime': expo('courier-prime', '700Bold', 'CourierPrime'),
   'noto-sans-tamil': fontsource('noto-sans-tamil', 700, 'tamil'),
+  catamaran: fontsource('catamaran', 900, 'tamil'),
+  'baloo-thambi': fontsource('baloo-thambi-2', 700, 'tamil'),
+  'noto-serif-tamil': fontsource('noto-serif-tamil', 800, 'tamil'),
+  symbols: {
+    package: 'dejavu-fonts-ttf',
+    font: 'ttf/DejaVuSans-Bold.ttf',
+    licence: 'LICENSE',
+    only: [0x2010, 0x2bff],
+  },
+  brackets: { ...expo('noto-sans-yi', '400Regular', 'NotoSansYi'), only: [0x3001, 0x301b] },
   'invoice-tamil': fontsource('noto-sans-tamil', 500, 'tamil'),
   'invoice-regular': fontsource('inter', 400, 'latin'),
   'invoice-strong': fontsource('inter', 600, 'latin'),
@@ -54,6 +64,19 @@ function write(name, content) {
   renameSync(partial, join(folder, name));
 }
 
+async function fontOf(source) {
+  const file = readFileSync(inPackage(source, source.font));
+  if (source.only) {
+    const [first, last] = source.only;
+    const characters = Array.from({ length: last - first + 1 }, (_, step) =>
+      String.fromCharCode(first + step),
+    );
+    return require('subset-font')(file, ` ${characters.join('')}`, { targetFormat: 'sfnt' });
+  }
+  const font = source.font.endsWith('.woff2') ? await require('wawoff2/decompress')(file) : file;
+  return source.mend ? (await import('./mendVirama.mjs')).mendVirama(font) : font;
+}
+
 const versions = Object.values(SOURCES).map((source) => require(inPackage(source, 'package.json')).version);
 const stamp = createHash('sha256')
   .update(JSON.stringify([SOURCES, versions]))
@@ -64,8 +87,7 @@ if (!existsSync(stampFile) || readFileSync(stampFile, 'utf8') !== stamp) {
   mkdirSync(folder, { recursive: true });
   const licences = {};
   for (const [id, source] of Object.entries(SOURCES)) {
-    const font = readFileSync(inPackage(source, source.font));
-    write(`${id}.ttf`, source.font.endsWith('.woff2') ? await require('wawoff2/decompress')(font) : font);
+    write(`${id}.ttf`, await fontOf(source));
     licences[id] = readFileSync(inPackage(source, source.licence), 'utf8');
   }
   write('licences.json', JSON.stringify(licences));

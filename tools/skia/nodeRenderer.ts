@@ -39,8 +39,11 @@ export function bundledFontPath(id: BundledFontId): string {
 
 const opened = new Map<string, SkTypeface>();
 
-/** Loads the bundled fonts that the captions use, or all of them. */
-export async function loadNodeRenderer(captions?: Captions): Promise<CaptionRenderer> {
+/** Loads the bundled fonts that the captions use, or all of them. `images` holds the files of a logo or photos by id. */
+export async function loadNodeRenderer(
+  captions?: Captions,
+  images?: ReadonlyMap<string, Uint8Array>,
+): Promise<CaptionRenderer> {
   const graphics = await loadNodeGraphics();
   const ids = captions ? fontsNeededBy(layersOf(captions)) : ALL_FONTS.map(({ id }) => id);
   const typefaces = new Map<string, SkTypeface>();
@@ -50,5 +53,5 @@ export async function loadNodeRenderer(captions?: Captions): Promise<CaptionRend
     opened.set(id, typeface);
     typefaces.set(id, typeface);
   }
-  return createCaptionRenderer(graphics, typefaces);
+  return createCaptionRenderer(graphics, typefaces, { images });
 }

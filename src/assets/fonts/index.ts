@@ -19,6 +19,11 @@ export const FONT_ASSETS = {
   'dm-serif-display': require('./generated/dm-serif-display.ttf') as number,
   'courier-prime': require('./generated/courier-prime.ttf') as number,
   'noto-sans-tamil': require('./generated/noto-sans-tamil.ttf') as number,
+  catamaran: require('./generated/catamaran.ttf') as number,
+  'baloo-thambi': require('./generated/baloo-thambi.ttf') as number,
+  'noto-serif-tamil': require('./generated/noto-serif-tamil.ttf') as number,
+  symbols: require('./generated/symbols.ttf') as number,
+  brackets: require('./generated/brackets.ttf') as number,
   twemoji: require('./generated/twemoji.ttf') as number,
 } satisfies Record<BundledFontId, number>;
 

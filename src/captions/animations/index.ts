@@ -8,6 +8,7 @@ import type { Animation } from './types';
 const ANIMATIONS = {
   pop: {
     settleMs: 220,
+    gathers: true,
     pose: ({ started, progress, room }) => {
       'worklet';
       const scale = overshoot(progress, 0.55, 1 + room, 0.55);
@@ -44,6 +45,7 @@ const ANIMATIONS = {
   },
   rise: {
     settleMs: 260,
+    gathers: true,
     pose: ({ started, progress }) => {
       'worklet';
       const eased = easeOut(progress);

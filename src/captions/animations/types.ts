@@ -31,6 +31,8 @@ export interface Animation {
   needsHighlight?: boolean;
   /** Words appear a whole unit at a time, behind a caret. */
   typed?: boolean;
+  /** A line holds only the words that have started, and they are centred. */
+  gathers?: boolean;
   /** One pill travels from word to word. */
   travellingPill?: boolean;
   /** Each word has the caption's place to itself. */

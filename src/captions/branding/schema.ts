@@ -11,6 +11,9 @@ export const wordEmphasisSchema = z.object({
 });
 export type WordEmphasis = z.infer<typeof wordEmphasisSchema>;
 
+/** In characters. */
+export const LONGEST_TITLE = 200;
+
 export const TITLE_PRESET_IDS = ['headline', 'name', 'price', 'action'] as const;
 
 /** Timed text that is not speech. Titles may overlap each other and the captions. */

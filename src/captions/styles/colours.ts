@@ -20,3 +20,6 @@ export function shadeFor(colour: string, ground: string): string {
   for (let tries = 0; tries < 25 && !readsOn(shade.toHex8String(), ground); tries++) shade.lighten(step);
   return shade.toHex8String();
 }
+
+/** A paler shade, for the top of a gradient that ends in the colour. */
+export const tintOf = (colour: string): string => tinycolor.mix(colour, '#FFFFFF', 65).toHex8String();

@@ -1,5 +1,5 @@
 import { animationOf } from '../animations';
-import { inkOn, opacityOf, readsOn, shadeFor } from './colours';
+import { inkOn, isDark, opacityOf, readsOn, shadeFor, tintOf } from './colours';
 import type { CaptionStyle } from './schema';
 import type { Emphasis } from './smart';
 
@@ -14,6 +14,8 @@ export interface Ink {
   shadow?: CaptionStyle['shadow'];
   outline: CaptionStyle['outline'];
   color: string;
+  /** The colour that the letters fade to at the bottom. */
+  gradient?: string;
 }
 
 /** A style with its gaps filled, so that any mix of the user's choices stays legible. */
@@ -36,7 +38,7 @@ export function paletteOf(style: CaptionStyle): Palette {
   const pill = animation?.travellingPill || style.highlightShape === 'pill';
   const lent = pill ? LENT_HIGHLIGHT.pill : shadeFor(LENT_HIGHLIGHT.letters, ground);
   return {
-    plain: { color: style.color, outline, shadow: style.shadow },
+    plain: { color: style.color, gradient: style.gradient, outline, shadow: style.shadow },
     bare: !outline && !panel,
     ground,
     highlight: style.highlight ?? (animation?.needsHighlight ? lent : null),
@@ -44,12 +46,21 @@ export function paletteOf(style: CaptionStyle): Palette {
   };
 }
 
+export const isGlow = ({ color, blurEm, xEm, yEm }: NonNullable<Ink['shadow']>): boolean =>
+  blurEm > 0 && xEm === 0 && yEm === 0 && !isDark(color);
+
 const sticker = (pill: string): Ink => ({ pill, color: inkOn(pill), outline: null });
 
 /** Bare letters would vanish on footage of their own tone, so they get a halo of the opposite one. */
 function lettersIn(color: string, { plain, bare }: Palette): Ink {
-  const shielded = !bare || (plain.shadow && readsOn(color, plain.shadow.color));
-  return { ...plain, color, shadow: shielded ? plain.shadow : { ...HALO, color: inkOn(color) } };
+  const { shadow } = plain;
+  if (color === plain.color && (!bare || (shadow && readsOn(color, shadow.color)))) return plain;
+  const gradient = plain.gradient && (color === plain.color ? plain.gradient : color);
+  const ink = { ...plain, color: gradient && color !== plain.color ? tintOf(color) : color, gradient };
+  if (bare && !(shadow && readsOn(color, shadow.color)))
+    return { ...ink, shadow: { ...HALO, color: inkOn(color) } };
+  // A glow is the light of its letters.
+  return !bare && shadow && isGlow(shadow) ? { ...ink, shadow: { ...shadow, color } } : ink;
 }
 
 /** Every shadow that a word in this palette can have, whatever its colour. */
@@ -57,9 +68,12 @@ export const shadowsOf = ({ plain, bare }: Palette): Ink[] =>
   bare ? [plain, { ...plain, shadow: { ...HALO, color: plain.color } }] : [plain];
 
 /** A word that is not being spoken. */
-export function restingInk(palette: Palette, { badge, color }: Emphasis): Ink {
+export function restingInk(palette: Palette, { badge, color, exact }: Emphasis): Ink {
   if (badge) return sticker(badge);
-  return lettersIn(color ? shadeFor(color, palette.ground) : palette.plain.color, palette);
+  return lettersIn(
+    color && !exact ? shadeFor(color, palette.ground) : (color ?? palette.plain.color),
+    palette,
+  );
 }
 
 /** The word being spoken. Null if it looks no different. */
@@ -68,7 +82,7 @@ export function spokenInk(palette: Palette, emphasis: Emphasis): Ink | null {
   if (highlight === null) return null;
   if (emphasis.badge) return sticker(highlight);
   const resting = restingInk(palette, emphasis);
-  if (highlightShape === 'letters') return lettersIn(highlight, palette);
+  if (highlightShape === 'letters') return emphasis.held ? null : lettersIn(highlight, palette);
   if (highlightShape === 'underline') return { ...resting, underline: highlight };
 
   const letters = resting.outline

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { colourSchema as colour } from '../fields';
 
+export const LINE_SPACING = { least: 0.7, most: 1.6 };
+
 export const captionStyleSchema = z.object({
   /** The preset or saved style that this look started from. */
   id: z.string(),
@@ -17,6 +19,14 @@ export const captionStyleSchema = z.object({
   highlight: colour.nullable(),
   smart: z.string().nullable(),
   animation: z.string().nullable(),
+  /** In place of the smart rule's own colours, in their order. */
+  smartColors: z.array(colour).optional(),
+  /** A smart rule's key word, or one that the user enlarges, is huge and has a line to itself. */
+  stacked: z.boolean().optional(),
+  /** The letters fade from `color` at the top to this colour at the bottom. */
+  gradient: colour.optional(),
+  /** Times the usual distance between lines. */
+  lineSpacing: z.number().min(LINE_SPACING.least).max(LINE_SPACING.most).optional(),
   /** Draws English in capitals. The text itself is unchanged. */
   uppercase: z.boolean().optional(),
   /** A drop shadow or, with a bright colour and no offset, a glow. */

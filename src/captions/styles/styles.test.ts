@@ -3,14 +3,16 @@ import { en } from '@/locales/en';
 import { ANIMATION_IDS, animationOf } from '../animations';
 import { captionsOf } from '../testing/captions';
 import { readsOn } from './colours';
+import { emphasesOf as emphasesIn } from './emphasis';
 import { bundledFont } from './fonts';
 import { paletteOf, restingInk, spokenInk } from './inks';
 import { DEFAULT_LOOK, STYLE_PRESETS } from './presets';
 import { isProStyle, usesPro, withoutPro } from './pro';
 import { sampleFor, sampleSegment } from './samples';
 import { captionStyleSchema } from './schema';
-import { emphasesOf, SMART_IDS } from './smart';
+import { SMART_IDS } from './smart';
 
+const emphasesOf = (smart, words) => emphasesIn({ words }, { smart });
 const presetOf = (id) => STYLE_PRESETS.find((style) => style.id === id);
 
 describe('presets', () => {

@@ -1,135 +1,98 @@
-import { Skia } from '@shopify/react-native-skia';
-import { useCallback, useEffect, useLayoutEffect, useMemo, useRef } from 'react';
-import { View } from 'react-native';
-import { type SharedValue, useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
-import { type Layers, layersOf } from '@/captions/layers';
-import { phaseAt } from '@/captions/animations/timeline';
-import type { Captions, Size, Span } from '@/captions/model';
+import { useCallback, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
+import { applyCuts, keptRanges, outputTime } from '@/captions/cuts';
+import { layersOf } from '@/captions/layers';
+import type { Captions, Size } from '@/captions/model';
 import { useCaptionRenderer } from '@/hooks/useCaptionRenderer';
-import { drawCaption } from '@/rendering/draw';
 import { fontsNeededBy } from '@/rendering/fontNeeds';
-import { boxInShares, centreOf, grown, moved } from '@/rendering/geometry';
-import { AHEAD, layoutAt, previewWindow } from '@/rendering/previewWindow';
-import type { Point, Rect } from '@/rendering/types';
-import { inSteps, useLayouts } from './useLayouts';
-import { usePainting } from './usePainting';
+import { boxInShares, captionBox } from '@/rendering/geometry';
+import { captionWindow, stillWindow } from '@/rendering/previewWindow';
+import type { CaptionLayout, Point, Rect } from '@/rendering/types';
+import { OverlayLayer } from './OverlayLayer';
+
+/** A title's box, in shares of the frame. */
+export interface TitleBounds {
+  id: string;
+  rect: Rect;
+}
 
 interface CaptionOverlayProps extends Size {
+  /** The whole document, in the source's time. */
   captions: Captions;
-  /** The video's displayed size. `width` and `height` are its size on screen. */
+  /** The output's size. `width` and `height` are its size on screen. */
   frame: Size;
+  /** The source's time. */
   timeMs: SharedValue<number>;
   /** The box of the caption that shows, in shares of the frame and without `offset`. Called when it changes. */
   onBounds?: (bounds: Rect | null) => void;
+  /** The titles that show, from the back to the front. Called when they change. */
+  onTitleBounds?: (titles: TitleBounds[]) => void;
   /** Added to the caption's position, in shares of the frame, while it is dragged. */
   offset?: SharedValue<Point>;
 }
 
-const NOWHERE: Rect = { x: 0, y: 0, width: 0, height: 0 };
-/** After an edit, the captions to come are laid out one at a time, once the one on show has been drawn. */
-const LOOK_AHEAD_AFTER_MS = 250;
-const ALWAYS: Span = { startMs: -Infinity, endMs: Infinity };
+/** No source is this long, and nothing that the overlay draws depends on where the last kept range ends. */
+const ENDLESS_MS = 2 ** 31;
 
-/** The captions over a playing video. Playback renders nothing in React, and draws only when the picture changes. */
+/** Tells the listener what `read` makes of the layouts, when that differs from what it was last told. */
+function useReport<T>(listener: ((value: T) => void) | undefined, read: (layouts: CaptionLayout[]) => T) {
+  const told = useRef<string>(undefined);
+  return (
+    listener &&
+    ((layouts: CaptionLayout[]) => {
+      const value = read(layouts);
+      const text = JSON.stringify(value);
+      if (text !== told.current) listener(value);
+      told.current = text;
+    })
+  );
+}
+
+/** All that an export lays over the picture, drawn as it will be: after the cuts, in the output's time. */
 export function CaptionOverlay({
   captions,
-  frame,
-  width,
-  height,
   timeMs,
   onBounds,
+  onTitleBounds,
   offset,
+  ...sizes
 }: CaptionOverlayProps) {
-  const layers = layersOf(captions);
-  const renderer = useCaptionRenderer(useMemo(() => fontsNeededBy(layers), [layers]));
-  const { staged, stage } = useLayouts();
-  const { canvas, paint } = usePainting(width, height);
-  /** While the time stays in here, the JavaScript thread has nothing to do. */
-  const steady = useSharedValue(ALWAYS);
-  const latest = useRef<{
-    layers: Layers;
-    frame: Size;
-    renderer: typeof renderer;
-    onBounds: typeof onBounds;
-  }>(null);
-  const reported = useRef<string>(undefined);
+  const layers = layersOf(applyCuts(captions, ENDLESS_MS));
+  const { look, titles, logo } = layers;
+  const fontIds = useMemo(() => fontsNeededBy(layers), [layers]);
+  const renderer = useCaptionRenderer(fontIds, logo ? [logo.imageId] : []);
+  const kept = keptRanges(captions.cuts, ENDLESS_MS);
+  const outputMs = useDerivedValue(() => outputTime(kept, timeMs.get()), [kept, timeMs]);
 
-  const refresh = useCallback(
-    (urgent?: number) => {
-      if (!latest.current?.renderer) return;
-      const { renderer, layers, frame, onBounds } = latest.current;
-      const now = Math.floor(timeMs.get());
-      const window = previewWindow(layers, frame, now);
-      const showing = layoutAt(stage(renderer, window.requests, urgent), now);
-      steady.set(window.steady);
-      const bounds = showing ? boxInShares(showing) : null;
-      const report = onBounds && JSON.stringify(bounds);
-      if (report !== reported.current) onBounds?.(bounds);
-      reported.current = report;
-    },
-    [timeMs, stage, steady],
+  const { width, height } = sizes.frame;
+  const captionsAt = useCallback(
+    (at: number) => captionWindow(layers, { width, height }, at),
+    [layers, width, height],
+  );
+  const stillsAt = useCallback(
+    (at: number) => stillWindow({ look, titles, logo, segments: [], second: [] }, { width, height }, at),
+    [look, titles, logo, width, height],
+  );
+  const reportCaption = useReport(onBounds, captionBox);
+  const reportTitles = useReport(onTitleBounds, (layouts) =>
+    layouts
+      .filter(({ id }) => id !== logo?.imageId)
+      .map((layout) => ({ id: layout.id, rect: boxInShares(layout) })),
   );
 
-  useLayoutEffect(() => {
-    latest.current = { layers, frame, renderer, onBounds };
-    return () => {
-      latest.current = null;
-    };
-  });
-  const wantsBounds = onBounds !== undefined;
-  useEffect(
-    () => inSteps(1 + AHEAD, LOOK_AHEAD_AFTER_MS, refresh),
-    [refresh, renderer, layers, frame.width, frame.height, wantsBounds],
+  const shared = { ...sizes, renderer, timeMs: outputMs };
+  // Titles and the logo have a canvas of their own, so that a moving word does not repaint them.
+  return (
+    <View style={{ width: sizes.width, height: sizes.height }}>
+      {(captions.titles !== undefined || logo !== null) && (
+        <View testID="title-overlay" style={StyleSheet.absoluteFill}>
+          <OverlayLayer {...shared} windowAt={stillsAt} onShown={reportTitles} />
+        </View>
+      )}
+      <View testID="caption-overlay">
+        <OverlayLayer {...shared} windowAt={captionsAt} offset={offset} onShown={reportCaption} />
+      </View>
+    </View>
   );
-
-  useAnimatedReaction(
-    () => {
-      const { startMs, endMs } = steady.get();
-      return timeMs.get() < startMs || timeMs.get() >= endMs ? `${startMs}-${endMs}` : null;
-    },
-    (left, before) => {
-      if (left !== null && left !== before) scheduleOnRN(refresh);
-    },
-    [timeMs, refresh],
-  );
-
-  const scaleX = width / frame.width;
-  const scaleY = height / frame.height;
-  useAnimatedReaction(
-    () => {
-      const now = Math.floor(timeMs.get());
-      const { version, layouts } = staged.get();
-      const layout = layoutAt(layouts, now);
-      const drag = offset?.get();
-      const phase = layout && `${layout.timeline.startMs}:${phaseAt(layout.timeline, now)}`;
-      return phase ? [version, phase, drag?.x, drag?.y, scaleX, scaleY].join(' ') : '';
-    },
-    (key, before) => {
-      if (key === before) return;
-      const now = Math.floor(timeMs.get());
-      const layout = layoutAt(staged.get().layouts, now);
-      if (!layout) return paint(() => {}, NOWHERE);
-      const reach = moved(layout.reach, centreOf(layout, offset?.get()));
-      paint(
-        (surface) => {
-          surface.scale(scaleX, scaleY);
-          drawCaption(Skia, surface, layout, now, offset?.get());
-        },
-        grown(
-          {
-            x: reach.x * scaleX,
-            y: reach.y * scaleY,
-            width: reach.width * scaleX,
-            height: reach.height * scaleY,
-          },
-          1,
-          1,
-        ),
-      );
-    },
-    [timeMs, offset, scaleX, scaleY, paint],
-  );
-
-  return <View testID="caption-overlay">{canvas}</View>;
 }

@@ -1,24 +1,35 @@
 import { useTranslation } from 'react-i18next';
 import { layersOf } from '@/captions/layers';
 import type { Captions } from '@/captions/model';
-import { FALLBACK_FONT_IDS, isBundledFontId } from '@/captions/styles/fonts';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useStore } from '@/hooks/useStore';
 import { fontsNeededBy } from '@/rendering/fontNeeds';
 import { fontsOf } from '@/services/fonts/fonts';
+import { picturesOf } from '@/services/pictures';
 import { Notice } from '../Notice';
 
-/** Says so when captions use a font that was removed. Otherwise it shows nothing. */
+/** Says so when a project uses a font or a logo that is not on this device. Otherwise it shows nothing. */
 export function MissingFontNotice({ captions }: { captions: Captions }) {
   const { t } = useTranslation();
-  const library = fontsOf(useWorkspace());
-  const { loaded, fonts } = useStore(library);
-  const isMissing = (id: string) => !isBundledFontId(id) && !fonts.some((font) => font.id === id);
-  if (!loaded || !fontsNeededBy(layersOf(captions)).some(isMissing)) return null;
+  const workspace = useWorkspace();
+  const library = fontsOf(workspace);
+  const { loaded } = useStore(library);
+  const pictures = useStore(picturesOf(workspace));
+  const fontId = loaded ? fontsNeededBy(layersOf(captions)).find((id) => !library.has(id)) : undefined;
+  const logoGone = pictures.loaded && captions.logo && !pictures.items.has(captions.logo.imageId);
+  const name = fontId && library.nameOf(fontId);
   return (
-    <Notice
-      tone="warning"
-      text={t('fonts.missing', { fallback: library.familyOf(FALLBACK_FONT_IDS.latin) })}
-    />
+    <>
+      {fontId && (
+        <Notice
+          tone="warning"
+          text={t(name ? 'fonts.missingNamed' : 'fonts.missing', {
+            name,
+            fallback: library.familyOf(fontId),
+          })}
+        />
+      )}
+      {logoGone && <Notice tone="warning" text={t('pictures.logoGone')} />}
+    </>
   );
 }

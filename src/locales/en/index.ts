@@ -10,6 +10,7 @@ import google from './google.json';
 import home from './home.json';
 import invoices from './invoices.json';
 import media from './media.json';
+import pictures from './pictures.json';
 import queue from './queue.json';
 import scripts from './scripts.json';
 import styles from './styles.json';
@@ -31,6 +32,7 @@ export const en = {
   home,
   invoices,
   media,
+  pictures,
   queue,
   scripts,
   styles,

@@ -31,13 +31,13 @@ export function harfbuzz(fontId, words) {
 }
 
 /** What is wrong with how one font draws the words, judged against a HarfBuzz that is not Skia's own. */
-export async function shapingFaults(fontId, words, { drawn = words } = {}) {
+export async function shapingFaults(fontId, words, { drawn = words, beside } = {}) {
   const graphics = await loadNodeGraphics();
   const { Skia } = graphics;
   const typeface = openTypeface(Skia, readFileSync(bundledFontPath(fontId)));
   const [dottedCircle] = typeface.getGlyphIDs('\u25CC');
   const shaper = createShaper(Skia, new Map([[fontId, typeface]]));
-  const fonts = { sinhalaFontId: fontId, englishFontId: fontId };
+  const fonts = { sinhalaFontId: fontId, englishFontId: beside ?? fontId };
   const ink = Skia.Paint();
   const reference = harfbuzz(fontId, words);
   const unjoined = harfbuzz(

@@ -20,8 +20,9 @@ export function FontRow({ font: { id, name, script }, children }: { font: Listed
     useCallback(async () => {
       const source = isBundledFontId(id) ? FONT_ASSETS[id] : (await library.fileOf(id))?.uri;
       if (source === undefined) return undefined;
-      await loadAsync(`caption-${id}`, source);
-      return `caption-${id}`;
+      const family = `caption-${library.editionOf(id)}`;
+      await loadAsync(family, source);
+      return family;
     }, [library, id]),
   );
   const fontSize = SAMPLE_SIZE * (bundledFont(id)?.scale ?? 1);

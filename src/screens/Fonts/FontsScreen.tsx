@@ -27,10 +27,10 @@ export function FontsScreen() {
   const confirm = useConfirm();
   const [licensed, setLicensed] = useState<{ id: BundledFontId; name: string }>();
 
-  const remove = useAction(async ({ id, name }: ListedFont) => {
+  const remove = useAction(async ({ id, name, script }: ListedFont) => {
     const sure = await confirm({
       title: t('fonts.removeTitle', { name }),
-      text: t('fonts.removeText', { fallback: library.familyOf(FALLBACK_FONT_IDS.latin) }),
+      text: t('fonts.removeText', { fallback: library.familyOf(FALLBACK_FONT_IDS[script]) }),
       confirmLabel: t('fonts.removeConfirm'),
       destructive: true,
     });
@@ -63,7 +63,15 @@ export function FontsScreen() {
   const own = fonts.filter((font) => font.userAdded);
 
   return (
-    <Screen title={t('fonts.title')} footer={<AddFontButton />}>
+    <Screen
+      title={t('fonts.title')}
+      footer={
+        <>
+          <AddFontButton script="sinhala" variant="secondary" />
+          <AddFontButton />
+        </>
+      }
+    >
       <SectionTitle>{t('fonts.yours')}</SectionTitle>
       <Card>
         {own.map(row)}
@@ -74,7 +82,7 @@ export function FontsScreen() {
         )}
       </Card>
       <SectionTitle>{t('fonts.scripts.sinhala')}</SectionTitle>
-      <Card>{fonts.filter((font) => font.script === 'sinhala').map(row)}</Card>
+      <Card>{fonts.filter((font) => font.script === 'sinhala' && !font.userAdded).map(row)}</Card>
       <SectionTitle>{t('fonts.scripts.latin')}</SectionTitle>
       <Card>{fonts.filter((font) => font.script === 'latin' && !font.userAdded).map(row)}</Card>
       <AppText variant="small" color="textMuted">

@@ -1,3 +1,4 @@
+import MurmurHash3 from 'imurmurhash';
 import { AppError } from '@/utils/errors';
 
 const SINGLE_FONTS = ['\0\u0001\0\0', 'true', 'OTTO'];
@@ -11,11 +12,22 @@ const MACINTOSH = 1;
 const AMERICAN_ENGLISH = 0x409;
 const LONGEST_NAME = 60;
 
-export interface FontNames {
+/** A variable font that is lighter than this by default is thickened, since a phone cannot set its weight. */
+const READABLE = { fromWeight: 400, toWeight: 550, emPerWeight: 0.00009 };
+const PANOSE_PICTORIAL = 5;
+const SYMBOLIC_CLASS = 12;
+
+export interface FontFacts {
   /** As subtitle players know it. */
   family: string;
   /** With its weight, to tell it from others of the family. */
   name: string;
+  /** Tells one file from another, by its tables' checksums. */
+  edition: string;
+  /** Its maker calls it a font of pictures. */
+  symbolic: boolean;
+  /** The share of the text size by which its strokes must grow on each side to be read on footage. */
+  thickenEm: number;
 }
 
 const tagAt = (bytes: Uint8Array, at: number) => String.fromCharCode(...bytes.subarray(at, at + 4));
@@ -52,18 +64,36 @@ function readName(table: DataView, nameId: number): string | undefined {
   return found;
 }
 
-/** Checks that the bytes are one whole TrueType or OpenType font, before Skia sees them, and reads its names. */
-export function readFontNames(bytes: Uint8Array, fileName: string): FontNames {
+/** https://learn.microsoft.com/typography/opentype/spec/os2 */
+function readDesign(tables: Map<string, DataView>): Pick<FontFacts, 'symbolic' | 'thickenEm'> {
+  const table = tables.get('OS/2');
+  if (!table) return { symbolic: false, thickenEm: 0 };
+  const weight = table.getUint16(4);
+  const hairline = tables.has('fvar') && weight < READABLE.fromWeight;
+  return {
+    symbolic: table.getUint8(30) === SYMBOLIC_CLASS || table.getUint8(32) === PANOSE_PICTORIAL,
+    thickenEm: hairline ? (READABLE.toWeight - weight) * READABLE.emPerWeight : 0,
+  };
+}
+
+/** Checks that the bytes are one whole TrueType or OpenType font, before Skia sees them, and reads its facts. */
+export function readFontFacts(bytes: Uint8Array, fileName: string): FontFacts {
   const signature = tagAt(bytes, 0);
   if (WEB_FONTS.includes(signature)) throw new AppError('fonts.errors.webFont');
   if (signature === COLLECTION) throw new AppError('fonts.errors.collection');
   if (!SINGLE_FONTS.includes(signature)) throw new AppError('fonts.errors.notFont');
   try {
-    const table = readTables(bytes).get('name');
+    const tables = readTables(bytes);
+    const table = tables.get('name');
     const named = (id: number) => table && readName(table, id);
     const family =
       named(FAMILY) ?? named(TYPOGRAPHIC_FAMILY) ?? fileName.replace(/\.\w+$/, '').slice(0, LONGEST_NAME);
-    return { family, name: named(FULL_NAME)?.replace(/ Regular$/, '') ?? family };
+    // A variable font's full name is that of its default weight, such as Thin.
+    const name = tables.has('fvar') ? named(TYPOGRAPHIC_FAMILY) : named(FULL_NAME)?.replace(/ Regular$/, '');
+    const edition = MurmurHash3(bytes.subarray(0, 12 + 16 * tables.size).join())
+      .result()
+      .toString(16);
+    return { family, name: name ?? family, edition, ...readDesign(tables) };
   } catch (cause) {
     throw new AppError('fonts.errors.damaged', {}, { cause });
   }

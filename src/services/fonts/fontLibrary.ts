@@ -1,5 +1,4 @@
 import type { SkTypeface } from '@shopify/react-native-skia';
-import { z } from 'zod';
 import { layersOf } from '@/captions/layers';
 import type { Captions } from '@/captions/model';
 import {
@@ -9,22 +8,18 @@ import {
   isBundledFontId,
   type BundledFontId,
   type FontInfo,
+  type FontScript,
 } from '@/captions/styles/fonts';
 import { fontsNeededBy } from '@/rendering/fontNeeds';
 import { createCaptionRenderer, openTypeface } from '@/rendering/renderer';
 import type { CaptionRenderer, Graphics } from '@/rendering/types';
 import { AppError } from '@/utils/errors';
 import { createStore } from '@/utils/store';
-import { createCollection } from '../storage/collection';
+import { picturesIn, readPictures } from '../pictures/files';
 import type { Workspace } from '../workspace/workspace';
-import { checkEnglishFont } from './checkFont';
-
-const userFontSchema = z.object({
-  id: z.string(),
-  family: z.string(),
-  name: z.string(),
-  addedAt: z.number(),
-});
+import { createAddedFonts, fontPath } from './addedFonts';
+import { checkFont } from './checkFont';
+import { readFontFacts } from './fontFile';
 
 export interface ListedFont extends FontInfo {
   /** What pickers show. */
@@ -51,83 +46,100 @@ const BUILT_IN = BUNDLED_FONTS.map(({ id, family, script }) => ({
   userAdded: false,
 }));
 
-const pathOf = (id: string) => `fonts/${id}.ttf`;
-
 export function createFontLibrary(workspace: Workspace, { graphics, bundledBytes }: FontSources) {
   const { files } = workspace;
-  const added = createCollection(workspace, 'fonts', { schema: userFontSchema });
+  const added = createAddedFonts(workspace);
+  const { records } = added;
   const list = createStore<FontList>({ loaded: false, fonts: BUILT_IN });
-  added.subscribe(() => {
-    const own = [...added.get().items.values()]
+  records.subscribe(() => {
+    const own = [...records.get().items.values()]
+      .filter(({ removed }) => !removed)
       .sort((a, b) => b.addedAt - a.addedAt)
-      .map(({ id, family, name }): ListedFont => ({ id, family, name, script: 'latin', userAdded: true }));
+      .map(({ id, family, name, script = 'latin' }): ListedFont => ({
+        id,
+        family,
+        name,
+        script,
+        userAdded: true,
+      }));
     list.set({ loaded: true, fonts: [...own, ...BUILT_IN] });
   });
 
   const find = (id: string) => list.get().fonts.find((font) => font.id === id);
-  const opened = new Map<string, Promise<SkTypeface>>();
+  const has = (id: string) => isBundledFontId(id) || find(id) !== undefined;
+  const editionOf = (id: string) => (has(id) ? (records.get().items.get(id)?.edition ?? id) : undefined);
+  const opened = new Map<string, Promise<{ typeface: SkTypeface; thickenEm: number }>>();
 
-  async function open(id: string): Promise<SkTypeface> {
-    try {
-      const bytes = await (isBundledFontId(id) ? bundledBytes(id) : files.readBytes(pathOf(id)));
-      const typeface = bytes && openTypeface(graphics.Skia, bytes);
-      if (!typeface) throw new Error('Not a font');
-      return typeface;
-    } catch (cause) {
-      opened.delete(id);
-      const code = isBundledFontId(id) ? 'fonts.errors.unavailable' : 'fonts.errors.lost';
-      throw new AppError(code, { name: find(id)?.name ?? bundledFont(id)?.family ?? id }, { cause });
-    }
+  async function read(id: string) {
+    const bytes = await (isBundledFontId(id) ? bundledBytes(id) : files.readBytes(fontPath(id)));
+    const typeface = bytes && openTypeface(graphics.Skia, bytes);
+    if (!typeface) throw new Error('Not a font');
+    return { typeface, thickenEm: readFontFacts(bytes, id).thickenEm };
   }
 
-  /** Fonts that the library does not have are left out, and the renderer falls back. The caller disposes of it. */
-  async function rendererWith(ids: readonly string[]): Promise<CaptionRenderer> {
-    await added.ready;
-    const typefaces = ids
-      .filter((id) => isBundledFontId(id) || find(id))
-      .map(async (id) => {
-        const typeface = opened.get(id) ?? open(id);
-        opened.set(id, typeface);
-        return [id, await typeface] as const;
+  function open(id: string) {
+    const key = `${id} ${editionOf(id)}`;
+    const font =
+      opened.get(key) ??
+      read(id).catch((cause: unknown) => {
+        opened.delete(key);
+        const code = isBundledFontId(id) ? 'fonts.errors.unavailable' : 'fonts.errors.lost';
+        throw new AppError(code, { name: find(id)?.name ?? bundledFont(id)?.family ?? id }, { cause });
       });
-    return createCaptionRenderer(graphics, new Map(await Promise.all(typefaces)));
+    opened.set(key, font);
+    return font;
+  }
+
+  /** Fonts and pictures that are not on this device are left out, and the renderer falls back. The caller disposes of it. */
+  async function rendererWith(
+    fontIds: readonly string[],
+    imageIds: readonly string[] = [],
+  ): Promise<CaptionRenderer> {
+    await records.ready;
+    const [images, fonts] = await Promise.all([
+      readPictures(files, imageIds),
+      Promise.all(fontIds.filter(has).map(async (id) => ({ id, ...(await open(id)) }))),
+    ]);
+    const thickening = new Map(fonts.map(({ id, thickenEm }) => [id, thickenEm]));
+    const typefaces = new Map(fonts.map(({ id, typeface }) => [id, typeface]));
+    return createCaptionRenderer(graphics, typefaces, { images, thickening });
   }
 
   return {
     get: list.get,
     subscribe: list.subscribe,
-    ready: added.ready,
+    ready: records.ready,
+    has,
+    /** Changes whenever a font id would draw differently. Undefined for a font that is not on this device. */
+    editionOf,
     rendererWith,
-    rendererFor: (captions: Captions) => rendererWith(fontsNeededBy(layersOf(captions))),
+    /** With the fonts, the logo and the photos that the document uses. */
+    rendererFor: (captions: Captions) =>
+      rendererWith(fontsNeededBy(layersOf(captions)), picturesIn(captions)),
 
     /** The family that draws a font id: the fallback's, for a font that was removed. */
-    familyOf: (id: string): string => (find(id) ?? bundledFont(FALLBACK_FONT_IDS.latin)!).family,
+    familyOf: (id: string): string =>
+      (
+        find(id) ??
+        bundledFont(id) ??
+        bundledFont(FALLBACK_FONT_IDS[records.get().items.get(id)?.script ?? 'latin'])!
+      ).family,
+    /** The name of a font that the user added, also after it was removed. */
+    nameOf: (id: string): string | undefined => records.get().items.get(id)?.name,
 
-    fileOf: (id: string) => files.open(pathOf(id)),
+    fileOf: (id: string) => files.open(fontPath(id)),
 
-    /** Throws the cause, and stores nothing, unless the file is a new, whole, English font. */
-    add: (file: { name: string; bytes: Uint8Array }): Promise<ListedFont> =>
-      workspace.withLock('add-font', async () => {
-        const names = checkEnglishFont(graphics, file.bytes, file.name);
-        await added.reload();
-        if (list.get().fonts.some((font) => font.userAdded && font.name === names.name)) {
-          throw new AppError('fonts.errors.alreadyAdded', { name: names.name });
-        }
-        const id = workspace.newId();
-        await files.write(pathOf(id), file.bytes);
-        try {
-          await added.put({ id, ...names, addedAt: Date.now() });
-        } catch (error) {
-          await files.remove(pathOf(id));
-          throw error;
-        }
-        return find(id)!;
-      }),
+    /** Throws the cause, and stores nothing, unless the file is a new, whole font that draws the script rightly. */
+    async add(file: { name: string; bytes: Uint8Array }, script: FontScript = 'latin'): Promise<ListedFont> {
+      const { typeface: plain } = await open(FALLBACK_FONT_IDS.latin);
+      const facts = await checkFont(graphics, file, script, plain);
+      return find(await added.add(file.bytes, facts, script))!;
+    },
 
     async remove(id: string): Promise<void> {
+      const key = `${id} ${editionOf(id)}`;
       await added.remove(id);
-      opened.delete(id);
-      await files.remove(pathOf(id));
+      opened.delete(key);
     },
   };
 }

@@ -1,9 +1,10 @@
+import { decodeImage } from '@/rendering/images';
 import { GoogleError } from '@/api/google/errors';
 import type { SkiaApi } from '@/rendering/types';
 import { checkText } from '../assets/checkText';
 import { inlineBytes } from '../assets/inlineBytes';
 import { type Maker, MIME_TYPES } from '../assets/model';
-import { decodeImage, type Photo, photoPart, sizeOf } from './photo';
+import { type Photo, photoPart, sizeOf } from './photo';
 import type { ImageRequest } from './request';
 
 const EXTENSIONS = ['png', 'jpg', 'webp'] as const;

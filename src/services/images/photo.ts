@@ -1,15 +1,14 @@
-import type { FilterMode, ImageFormat, MipmapMode, SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import { fromByteArray } from 'base64-js';
 import type { RequestPart } from '@/api/google/wire';
 import type { Size } from '@/captions/model';
-import { RGBA_8888, STRAIGHT_ALPHA } from '@/rendering/skiaEnums';
-import type { Graphics, SkiaApi } from '@/rendering/types';
+import { decodeImage } from '@/rendering/images';
+import { JPEG, NEAREST_MIPMAP, PNG, RGBA_8888, SMOOTH, STRAIGHT_ALPHA } from '@/rendering/skiaEnums';
+import type { Graphics } from '@/rendering/types';
 import { AppError } from '@/utils/errors';
 import { checkPhoto } from '../sharing/pickRules';
 
-export const SMOOTH: FilterMode.Linear = 1;
-const NEAREST_MIPMAP: MipmapMode.Nearest = 1;
-const FORMATS: { jpeg: ImageFormat.JPEG; png: ImageFormat.PNG } = { jpeg: 3, png: 4 };
+const FORMATS = { jpeg: JPEG, png: PNG };
 const QUALITY = 90;
 const LONG_SIDE = 1536;
 
@@ -26,26 +25,19 @@ export const photoPart = ({ jpeg }: Photo): RequestPart => ({
 
 export const sizeOf = (image: SkImage): Size => ({ width: image.width(), height: image.height() });
 
-/** Skia turns the image as its EXIF orientation says. Null when the bytes are no image. */
-export function decodeImage(Skia: SkiaApi, bytes: Uint8Array): SkImage | null {
-  const data = Skia.Data.fromBytes(bytes);
-  const image = Skia.Image.MakeImageFromEncoded(data);
-  data.dispose();
-  return image;
-}
-
-/** Paints on white paper, and gives the image file. */
+/** Paints on paper of a colour, or on none, and gives the image file. */
 export function paintImage(
   { Skia, createRaster }: Graphics,
   size: Size,
   format: keyof typeof FORMATS,
   paint: (canvas: SkCanvas) => void,
+  paper: string | null = 'white',
 ): Uint8Array {
   const raster = createRaster(size);
   let image: SkImage | null = null;
   try {
     raster.repaint({ x: 0, y: 0, ...size }, (canvas) => {
-      canvas.drawColor(Skia.Color('white'));
+      if (paper) canvas.drawColor(Skia.Color(paper));
       paint(canvas);
     });
     const info = { ...size, colorType: RGBA_8888, alphaType: STRAIGHT_ALPHA };

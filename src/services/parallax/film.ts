@@ -1,9 +1,11 @@
 import type { BlendMode, MipmapMode, TileMode, VertexMode } from '@shopify/react-native-skia';
 import { toByteArray } from 'base64-js';
+import { decodeImage } from '@/rendering/images';
+import { SMOOTH } from '@/rendering/skiaEnums';
 import type { Size } from '@/captions/model';
 import type { Graphics } from '@/rendering/types';
 import { AppError } from '@/utils/errors';
-import { decodeImage, type Photo, SMOOTH } from '../images/photo';
+import type { Photo } from '../images/photo';
 import type { FramesJob } from '../media/types';
 import { planMesh } from './camera';
 import type { Scene } from './scene';

@@ -1,10 +1,10 @@
 import { openTypeface } from '@/rendering/renderer';
-import { spareKindsIn } from '@/rendering/runs';
 import type { SkiaApi } from '@/rendering/types';
 import { AppError } from '@/utils/errors';
 import type { Invoice } from '../model';
 import { layOut } from './layout';
 import { pagesPng } from './pictures';
+import { spareKindsIn } from './scripts';
 import { createTypesetter, type FontId, type Fonts, type Typesetter } from './typesetter';
 
 export const FILE_TYPES = { pdf: 'application/pdf', png: 'image/png' } as const;

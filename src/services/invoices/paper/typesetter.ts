@@ -1,10 +1,9 @@
 import type { SkCanvas, SkParagraph, SkTypeface } from '@shopify/react-native-skia';
-import type { SpareKind } from '@/captions/styles/fonts';
 import { splitUnits } from '@/captions/units';
 import { release } from '@/rendering/release';
-import { splitRuns } from '@/rendering/runs';
 import type { SkiaApi } from '@/rendering/types';
 import type { PlacedRun, Run, Style, Weight } from './page';
+import { type SpareKind, splitScripts } from './scripts';
 
 export type FontId = `${'plain' | 'latin' | 'sinhala'}-${Weight}` | SpareKind;
 export type Fonts = ReadonlyMap<FontId, { bytes: Uint8Array; typeface: SkTypeface }>;
@@ -60,7 +59,7 @@ export function createTypesetter(Skia: SkiaApi, fonts: Fonts) {
       builder.pushStyle({ ...look, fontFamilies: [`plain-${style.weight}`], fontFeatures: LETTER_BY_LETTER });
       builder.addText(text);
     }
-    for (const run of plain ? [] : splitRuns(text)) {
+    for (const run of plain ? [] : splitScripts(text)) {
       builder.pushStyle({
         ...look,
         fontFamilies: [
