@@ -15,7 +15,7 @@ test('2 × 1500.00 with 10% tax, saved as a PDF, totals 3300.00 LKR', async ({ p
   const pages = pdfPages(bytes);
   expect(pages).toHaveLength(1);
   for (const line of [
-    'Captioned video 2 1500.00 3000.00',
+    'Captioned video 2 1,500.00 3,000.00',
     'Subtotal 3000.00 LKR',
     'Tax (10%) 300.00 LKR',
     'Total 3300.00 LKR',

@@ -18,7 +18,8 @@ test('bad input is named beside its field, blocks saving, and survives a reload'
   await expect(item(page, 2).getByRole('alert')).toContainText('can be read in two ways');
 
   await button(page, 'Preview and save').click();
-  await expect(page.getByText("Enter the client's name.")).toBeVisible();
+  await expect(page.getByTestId('first-problem')).toHaveText("Client: Enter the client's name.");
+  await expect(page.getByTestId('first-problem')).toBeInViewport();
   await expect(field(page, 'Client')).toBeFocused();
   await expect(button(page, 'Save as PDF')).toHaveCount(0);
 
@@ -65,6 +66,41 @@ test('the list follows edits, the sender is remembered, and a deleted number sta
   await expect(field(page, 'Your name or business')).toHaveValue('Example Studio');
   await button(page, 'Back').click();
   await expect(button(page, /^INV-/)).toHaveCount(1);
+});
+
+test('an invoice takes its own number, a discount, an advance and bank details', async ({ page }) => {
+  await startInvoice(page);
+  const typed = {
+    Client: 'Example Café',
+    'Invoice number': '2027/014',
+    Discount: '10%',
+    'Advance paid': '50,000',
+    'Bank details': 'BOC Galle 0012345',
+  };
+  await fillItem(page, 1, 'Campaign', '2', '1,25,000');
+  for (const [label, text] of Object.entries(typed)) await field(page, label).fill(text);
+  await expect(page.getByTestId('invoice-total')).toHaveText('175000.00 LKR');
+  await button(page, 'Preview and save').click();
+  const { name, bytes } = await savedFile(page, 'Save as PDF');
+  expect(name).toBe('2027 014.pdf');
+  const [text] = pdfPages(bytes);
+  for (const part of [
+    '125,000.00 250,000.00',
+    'Discount (10%) -25000.00 LKR',
+    'Total 225000.00 LKR',
+    'Advance paid -50000.00 LKR',
+    'Balance due 175000.00 LKR',
+    'BOC Galle 0012345',
+  ])
+    expect(text).toContain(part);
+
+  await button(page, 'Close').click();
+  await button(page, 'Back').click();
+  await button(page, 'New invoice').click();
+  await expect(field(page, 'Invoice number')).toHaveValue('2027/015');
+  await expect(field(page, 'Bank details')).toHaveValue('BOC Galle 0012345');
+  await field(page, 'Invoice number').fill('2027/014');
+  await expect(page.getByText('Another invoice has this number too.')).toBeVisible();
 });
 
 test('a long Sinhala invoice runs over pages, alike in the PDF and the PNG, and can be shared', async ({

@@ -16,12 +16,14 @@ test('makes an image, and edits a photo that leaves upright, smaller and without
   await button(page, 'Make image').click();
   const made = await saveResult(page);
   expect([made.name, ...sizeOf(made.path)]).toEqual(['A cup of tea.png', 640, 360]);
-  await button(page, 'Close').last().click();
 
-  await choice(page, 'Edit a photo').click();
-  await pickFiles(page, button(page, 'Choose a photo'), jpeg('notes.jpg', Buffer.from('no photo')));
+  await button(page, 'Edit this image').click();
+  await expect(choice(page, 'Edit a photo')).toBeChecked();
+  await expect(page.getByLabel('Describe the change')).toHaveValue('');
+  await expect(button(page, 'Edit photo')).toBeEnabled();
+  await pickFiles(page, button(page, 'Choose another photo'), jpeg('notes.jpg', Buffer.from('no photo')));
   await expect(page.getByText("That file can't be read as a photo.")).toBeVisible();
-  await pickFiles(page, button(page, 'Choose a photo'), jpeg('me.jpg', sidewaysPhoto()));
+  await pickFiles(page, button(page, 'Choose another photo'), jpeg('me.jpg', sidewaysPhoto()));
   await page.getByLabel('Describe the change').fill('Other colours');
   await button(page, 'Edit photo').click();
   expect(sizeOf((await saveResult(page)).path)).toEqual([1152, 1536]);

@@ -13,7 +13,7 @@ import type { Playback } from '@/hooks/usePlayback';
 import { formatDuration } from '@/utils/format';
 
 interface ScrubberProps {
-  playback: Playback;
+  playback: Pick<Playback, 'timeMs' | 'seek'>;
   durationMs: number;
 }
 

@@ -8,21 +8,32 @@ import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useStore } from '@/hooks/useStore';
-import { useToast } from '@/hooks/useToast';
 import type { ScreenProps } from '@/navigation/routes';
+import { haptic } from '@/services/haptics';
 import { checkDraft } from '@/services/invoices/check';
 import { type InvoiceSession, invoicesOf } from '@/services/invoices/invoices';
 import type { Invoice } from '@/services/invoices/model';
 import { formatMoney } from '@/services/invoices/money';
+import { isSameNumber } from '@/services/invoices/numbers';
 import { AppError } from '@/utils/errors';
+import { FirstProblem } from './FirstProblem';
 import { InvoiceForm, type Refusal } from './InvoiceForm';
 import { PreviewSheet } from './PreviewSheet';
 
-function Editor({ session, deleteButton }: { session: InvoiceSession; deleteButton: ReactNode }) {
+interface EditorProps {
+  invoiceId: string;
+  session: InvoiceSession;
+  deleteButton: ReactNode;
+}
+
+function Editor({ invoiceId, session, deleteButton }: EditorProps) {
   const { t } = useTranslation();
-  const toast = useToast();
   const draft = useStore(session, (state) => state.draft);
   const { problems, totals, invoice } = useMemo(() => checkDraft(draft), [draft]);
+  const listed = useStore(invoicesOf(useWorkspace()).summaries, ({ items }) => items);
+  const numberUsed = [...listed.values()].some(
+    ({ id, number }) => id !== invoiceId && number && isSameNumber(number, draft.number),
+  );
   const [refusal, setRefusal] = useState<Refusal>({ count: 0 });
   const [previewed, setPreviewed] = useState<Invoice>();
   useEffect(() => () => void session.flush(), [session]);
@@ -33,12 +44,12 @@ function Editor({ session, deleteButton }: { session: InvoiceSession; deleteButt
       return setPreviewed(invoice);
     }
     setRefusal({ count: refusal.count + 1, field: [...problems.keys()][0] });
-    toast.error(t('invoices.errors.incomplete'));
+    haptic('error');
   }
 
   return (
     <Screen
-      title={draft.number}
+      title={draft.number.trim() || t('invoices.paper.title')}
       actions={
         <>
           <UndoButtons session={session} />
@@ -48,17 +59,26 @@ function Editor({ session, deleteButton }: { session: InvoiceSession; deleteButt
       footer={
         <>
           <SaveNotice session={session} />
+          <FirstProblem draft={draft} problems={problems} refused={refusal.count > 0} />
           <Row wrap style={styles.total}>
-            <AppText color="textSoft">{t('invoices.total')}</AppText>
+            <AppText color="textSoft">
+              {t(totals?.dueCents === totals?.totalCents ? 'invoices.total' : 'invoices.due')}
+            </AppText>
             <AppText variant="subheading" testID="invoice-total">
-              {totals ? formatMoney(totals.totalCents, draft.currency) : '—'}
+              {totals ? formatMoney(totals.dueCents, draft.currency) : '—'}
             </AppText>
           </Row>
           <Button icon="document-text" label={t('invoices.preview')} onPress={preview} />
         </>
       }
     >
-      <InvoiceForm session={session} draft={draft} problems={problems} refusal={refusal} />
+      <InvoiceForm
+        session={session}
+        draft={draft}
+        problems={problems}
+        refusal={refusal}
+        numberUsed={numberUsed}
+      />
       {previewed && <PreviewSheet invoice={previewed} onClose={() => setPreviewed(undefined)} />}
     </Screen>
   );
@@ -89,7 +109,7 @@ export function InvoiceEditorScreen({ navigation, route }: ScreenProps<'InvoiceE
   });
   const deleteButton = <IconButton icon="trash-outline" label={t('invoices.delete')} onPress={remove.run} />;
 
-  if (session) return <Editor session={session} deleteButton={deleteButton} />;
+  if (session) return <Editor invoiceId={invoiceId} session={session} deleteButton={deleteButton} />;
   return (
     <Screen title={t('invoices.paper.title')} actions={error && !gone ? deleteButton : undefined}>
       <Pending error={remove.busy && gone ? undefined : error} />

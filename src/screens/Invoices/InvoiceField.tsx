@@ -4,10 +4,16 @@ import { Field, type FieldProps } from '@/components/Field';
 import { GROWING, growingStyle } from '@/components/growing';
 
 /** "1," is on its way to "1,500", so a new error waits until typing pauses. */
-const PAUSE_MS = 700;
+export const PAUSE_MS = 700;
 
 const KINDS = {
   name: { autoCapitalize: 'words' },
+  code: { autoCapitalize: 'characters', autoCorrect: false },
+  // A decimal pad has no percent sign.
+  figureOrShare: {
+    keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default',
+    autoCorrect: false,
+  },
   text: { ...GROWING, style: growingStyle },
   // The decimal pad of iOS has no point in regions that write a comma.
   figure: {

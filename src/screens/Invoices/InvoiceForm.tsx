@@ -20,11 +20,13 @@ interface InvoiceFormProps {
   draft: Draft;
   problems: Checked['problems'];
   refusal: Refusal;
+  /** Another invoice has the same number. */
+  numberUsed: boolean;
 }
 
 const CURRENCY_CHOICES = CURRENCIES.map((value) => ({ value, label: value }));
 
-export function InvoiceForm({ session, draft, problems, refusal }: InvoiceFormProps) {
+export function InvoiceForm({ session, draft, problems, refusal, numberUsed }: InvoiceFormProps) {
   const { t } = useTranslation();
   const { newItem } = invoicesOf(useWorkspace());
   const most = INVOICE_LIMITS.items;
@@ -62,6 +64,13 @@ export function InvoiceForm({ session, draft, problems, refusal }: InvoiceFormPr
       <SectionTitle>{t('invoices.paper.billTo')}</SectionTitle>
       <InvoiceField kind="name" label={t('invoices.client')} {...bind('client')} />
       <InvoiceField kind="text" label={t('invoices.clientDetails')} {...bind('clientDetails')} />
+      <InvoiceField
+        kind="code"
+        label={t('invoices.number')}
+        hint={t('invoices.numberHint')}
+        {...bind('number')}
+      />
+      {numberUsed && <Notice tone="warning" text={t('invoices.numberUsed')} />}
       <DateField
         label={t('invoices.date')}
         value={draft.date}
@@ -96,7 +105,21 @@ export function InvoiceForm({ session, draft, problems, refusal }: InvoiceFormPr
         <Notice text={t('invoices.mostItems', { most })} />
       )}
 
+      <InvoiceField
+        kind="figureOrShare"
+        label={t('invoices.discount')}
+        hint={t('invoices.discountHint')}
+        placeholder="0"
+        {...bind('discount')}
+      />
       <InvoiceField kind="figure" label={t('invoices.taxPct')} placeholder="0" {...bind('taxPct')} />
+      <InvoiceField kind="figure" label={t('invoices.advance')} placeholder="0.00" {...bind('advance')} />
+      <InvoiceField
+        kind="text"
+        label={t('invoices.bankDetails')}
+        hint={t('invoices.senderHint')}
+        {...bind('bankDetails')}
+      />
       <InvoiceField
         kind="text"
         label={t('invoices.notes')}

@@ -20,14 +20,14 @@ import { useStore } from '@/hooks/useStore';
 import { formatDate } from '@/i18n/dates';
 import type { ScreenProps } from '@/navigation/routes';
 import { invoicesOf } from '@/services/invoices/invoices';
-import { invoiceNumber, type InvoiceSummary } from '@/services/invoices/model';
+import type { InvoiceSummary } from '@/services/invoices/model';
 import { formatMoney } from '@/services/invoices/money';
 import { noonOf } from '@/utils/days';
 import { logFailure } from '@/utils/log';
 
 function InvoiceCard({ invoice, onPress }: { invoice: InvoiceSummary; onPress: () => void }) {
   const { t } = useTranslation();
-  const number = invoiceNumber(invoice.sequence);
+  const number = invoice.number.trim() || t('invoices.paper.title');
   const client = invoice.client.trim() || t('invoices.noClient');
   const date = noonOf(invoice.date);
   const total = invoice.totalCents === null ? null : formatMoney(invoice.totalCents, invoice.currency);

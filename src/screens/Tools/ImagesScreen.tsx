@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { failedAs } from '@/api/google/errors';
 import { AppText, ChipGroup, Pending, Segmented } from '@/components';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useAction } from '@/hooks/useAction';
 import { useKeptForm } from '@/hooks/useKeptForm';
 import { graphics } from '@/rendering/graphics';
+import { assetsOf } from '@/services/assets/assets';
 import { makeAsset } from '@/services/assets/jobs';
-import type { Maker } from '@/services/assets/model';
+import type { Asset, Maker } from '@/services/assets/model';
 import { imageOf } from '@/services/images/generate';
 import { illustrationOf } from '@/services/images/illustrate';
-import type { Photo } from '@/services/images/photo';
+import { type Photo, preparePhoto } from '@/services/images/photo';
 import { rasterise } from '@/services/images/rasterise';
 import { imageFormOf, SHAPE_NAMES } from '@/services/images/request';
 import { PhotoField } from './assets/PhotoField';
@@ -27,6 +29,19 @@ export function ImagesScreen() {
   const [mode, setMode] = useState<(typeof MODES)[number]>('new');
   const [photo, setPhoto] = useState<Photo>();
   const [illustrating, setIllustrating] = useState(false);
+  /** The field keeps its own text, so emptying it takes a new one. */
+  const [emptied, setEmptied] = useState(0);
+  const edit = useAction(async (asset: Asset) => {
+    setPhoto(preparePhoto(graphics, { name: asset.input, bytes: await assetsOf(workspace).read(asset) }));
+    setMode('edit');
+    // The words that made this image describe no change to it.
+    if (form?.value.prompt.trim().replace(/\s+/g, ' ').startsWith(asset.input)) {
+      form.change({ prompt: '' });
+      setEmptied(emptied + 1);
+    }
+    tool.clearError();
+    tool.open(undefined);
+  });
   if (!form) return <Pending />;
   const { value: request, change } = form;
   const editing = mode === 'edit';
@@ -47,6 +62,7 @@ export function ImagesScreen() {
     <ToolScreen
       tool={tool}
       title={t('home.tools.images.title')}
+      onEdit={edit.run}
       sends={editing ? 'both' : 'text'}
       make={{
         label: t(`tools.images.make.${mode}`),
@@ -72,6 +88,7 @@ export function ImagesScreen() {
       />
       {editing && <PhotoField photo={photo} onChange={setPhoto} />}
       <TextField
+        key={emptied}
         label={t(`tools.images.prompt.${mode}`)}
         placeholder={t(`tools.images.placeholder.${mode}`)}
         text={request.prompt}

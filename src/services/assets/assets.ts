@@ -54,6 +54,12 @@ export const assetsOf = perWorkspace((workspace) => {
       return file;
     },
 
+    async read(asset: Asset): Promise<Uint8Array> {
+      const bytes = await files.readBytes(pathOf(asset));
+      if (!bytes) throw new AppError('tools.errors.fileMissing');
+      return bytes;
+    },
+
     async remove(id: string): Promise<void> {
       await records.remove(id);
       await tidy();

@@ -21,6 +21,8 @@ export const assetSchema = z.object({
   /** The file is found by id and extension, since an address changes with each launch or update. */
   extension: z.enum(Object.keys(MIME_TYPES) as Extension[]),
   durationMs: z.int().optional(),
+  /** Google's name for a voiceover's voice. */
+  voice: z.string().optional(),
   size: z.object({ width: z.int().positive(), height: z.int().positive() }).optional(),
   /** What the user should know of how it was made. */
   notes: z.array(z.enum(['illustration', 'guessedDepth', 'lighterModel', 'lastResortEncoder'])),

@@ -4,6 +4,7 @@ import type { SkiaApi } from '@/rendering/types';
 import { checkText } from '../assets/checkText';
 import { inlineBytes } from '../assets/inlineBytes';
 import { type Maker, MIME_TYPES } from '../assets/model';
+import { isCutShort } from './cutShort';
 import { type Photo, photoPart, sizeOf } from './photo';
 import type { ImageRequest } from './request';
 
@@ -30,7 +31,7 @@ export const imageOf =
     if (!file) throw new GoogleError(parts.some(({ text }) => text) ? 'refused' : 'emptyReply');
     const content = inlineBytes(file);
     const extension = EXTENSIONS.find((each) => MIME_TYPES[each] === file.mimeType);
-    const image = extension && decodeImage(Skia, content);
+    const image = extension && !isCutShort(content) && decodeImage(Skia, content);
     if (!image) throw new GoogleError('badReply');
     const size = sizeOf(image);
     image.dispose();

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
-import { AppError } from '@/utils/errors';
 import { markIn, PRIVATE_NOTE, sidewaysPhoto } from '../../../tests/support/photos';
 import { ffmpeg, makeFile } from '../../../tests/support/videos';
 import { loadNodeGraphics } from '../../../tools/skia/nodeRenderer';
@@ -36,18 +35,24 @@ test('a photo past the limit is refused by its header', () => {
   expect(() => prepare(bytes)).toThrow('photoTooLarge');
 });
 
-test.each(['jpg', 'png'])('a %s that is cut off opens, or is refused by name', (extension) => {
-  const bytes = picture(`card.${extension}`, 'testsrc=96x64');
-  expect(() => prepare(bytes.subarray(0, 12))).toThrow('unreadablePhoto');
-  fc.assert(
-    fc.property(fc.nat(bytes.length), (length) => {
-      let outcome;
-      try {
-        outcome = prepare(bytes.subarray(0, length)).width;
-      } catch (error) {
-        outcome = error instanceof AppError ? error.code : error;
-      }
-      expect([96, 'exports.errors.unreadablePhoto']).toContain(outcome);
-    }),
-  );
+test.each(['jpg', 'png', 'webp'])(
+  'a %s that is cut short is refused as that, and extra bytes do no harm',
+  (extension) => {
+    const bytes = picture(`card.${extension}`, 'testsrc=96x64');
+    expect(prepare(Buffer.concat([bytes, Buffer.from('a motion photo follows')])).width).toBe(96);
+    fc.assert(
+      fc.property(fc.integer({ min: 12, max: bytes.length - 5 }), (length) => {
+        expect(() => prepare(bytes.subarray(0, length))).toThrow('photoCutShort');
+      }),
+    );
+  },
+);
+
+test("a JPEG's thumbnail does not hide that the photo is cut short", () => {
+  const [photo, thumbnail] = [picture('whole.jpg', 'testsrc=320x240'), picture('thumb.jpg', 'testsrc=16x16')];
+  const header = Buffer.from([0xff, 0xe1, (thumbnail.length + 2) >> 8, (thumbnail.length + 2) & 0xff]);
+  const bytes = Buffer.concat([photo.subarray(0, 2), header, thumbnail, photo.subarray(2)]);
+  expect(prepare(bytes).width).toBe(320);
+  expect(() => prepare(bytes.subarray(0, -2000))).toThrow('photoCutShort');
+  expect(() => prepare(Buffer.from('not a photo'))).toThrow('unreadablePhoto');
 });

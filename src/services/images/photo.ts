@@ -7,6 +7,7 @@ import { JPEG, NEAREST_MIPMAP, PNG, RGBA_8888, SMOOTH, STRAIGHT_ALPHA } from '@/
 import type { Graphics } from '@/rendering/types';
 import { AppError } from '@/utils/errors';
 import { checkPhoto } from '../sharing/pickRules';
+import { isCutShort } from './cutShort';
 
 const FORMATS = { jpeg: JPEG, png: PNG };
 const QUALITY = 90;
@@ -53,6 +54,7 @@ export function preparePhoto(
   graphics: Graphics,
   { name, bytes }: { name: string; bytes: Uint8Array },
 ): Photo {
+  if (isCutShort(bytes)) throw new AppError('tools.errors.photoCutShort');
   const image = decodeImage(graphics.Skia, bytes);
   if (!image) throw new AppError('exports.errors.unreadablePhoto');
   try {

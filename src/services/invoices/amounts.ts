@@ -1,5 +1,5 @@
 import { AppError } from '@/utils/errors';
-import { type Currency, INVOICE_LIMITS } from './model';
+import { type Currency, type Discount, INVOICE_LIMITS } from './model';
 import { formatCents } from './money';
 
 /** A value, or why the text has none. */
@@ -87,4 +87,15 @@ export function readTaxPct(typed: string): Reading<number> {
   const text = tidy(typed);
   if (text instanceof AppError) return text;
   return text ? readUpTo(text.replace(/ ?%$/, ''), 100) : 0;
+}
+
+/** An empty field is nothing. */
+export const readOptionalPrice = (typed: string, currency: Currency): Reading<number> =>
+  typed.trim() ? readPrice(typed, currency) : 0;
+
+export function readDiscount(typed: string, currency: Currency): Reading<Discount> {
+  const isShare = /[%％]/.test(typed);
+  const value = isShare ? readTaxPct(typed) : readOptionalPrice(typed, currency);
+  if (value instanceof AppError) return value;
+  return isShare ? { pct: value } : { cents: value };
 }

@@ -15,10 +15,27 @@ describe('totals', () => {
   it('adds 10% to 2 × 1500.00', () => {
     expect(totals([row('2', '1500.00')], '10')).toEqual({
       subtotalCents: 300_000,
+      discountCents: 0,
       taxCents: 30_000,
       totalCents: 330_000,
+      dueCents: 330_000,
     });
   });
+
+  it.each([
+    ['500', '', [50_000, 25_000, 275_000, 275_000]],
+    ['12.5 %', 'Rs. 1,000/=', [37_500, 26_250, 288_750, 188_750]],
+    ['', '3300', [0, 30_000, 330_000, 0]],
+    ['100%', ' ', [300_000, 0, 0, 0]],
+  ])(
+    'takes a discount of "%s" off before tax, and an advance of "%s" after it',
+    (discount, advance, cents) => {
+      const { discountCents, taxCents, totalCents, dueCents } = checkDraft(
+        draftOf({ discount, advance }),
+      ).totals;
+      expect([discountCents, taxCents, totalCents, dueCents]).toEqual(cents);
+    },
+  );
 
   it('rounds half a cent up, where floating point would round down', () => {
     expect(totals([row('1.005', '1.00')], '').subtotalCents).toBe(101);
@@ -67,6 +84,18 @@ describe('problems', () => {
       ['taxPct', 'tooLarge'],
       ['notes', 'tooLong'],
     ]);
+  });
+
+  it.each([
+    ['discount', '3000.01', 'tooLarge'],
+    ['discount', '101%', 'tooLarge'],
+    ['discount', '-5%', 'negative'],
+    ['discount', '%', 'notNumber'],
+    ['advance', '3300.01', 'tooLarge'],
+    ['advance', '$5', 'otherCurrency'],
+    ['number', ' ', 'noNumber'],
+  ])('refuses a %s of "%s"', (field, typed, problem) => {
+    expect(problems({ [field]: typed })).toEqual({ [field]: problem });
   });
 
   it('refuses a line that is too large', () => {

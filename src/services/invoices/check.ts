@@ -1,11 +1,18 @@
 import { splitWords } from '@/captions/units';
 import { noonOf } from '@/utils/days';
 import { AppError } from '@/utils/errors';
-import { type Reading, readPrice, readQuantity, readTaxPct } from './amounts';
+import {
+  type Reading,
+  readDiscount,
+  readOptionalPrice,
+  readPrice,
+  readQuantity,
+  readTaxPct,
+} from './amounts';
 import { type Draft, type DraftItem, type Invoice, INVOICE_LIMITS, type Item } from './model';
 import { formatCents, lineCents, type Totals, totalsOf } from './money';
 
-export type DraftField = Exclude<keyof Draft, 'items' | 'number' | 'currency'>;
+export type DraftField = Exclude<keyof Draft, 'items' | 'currency'>;
 export type ItemField = Exclude<keyof DraftItem, 'id'>;
 
 export const itemField = (item: DraftItem, field: ItemField) => `${item.id}.${field}`;
@@ -29,7 +36,7 @@ export const isUntouched = ({ desc, qty, unitPrice }: DraftItem) =>
 
 /** Every rule of an invoice. A row that was added and never filled in is left out. */
 export function checkDraft(draft: Draft): Checked {
-  const { nameCharacters, textCharacters, notesCharacters, cents } = INVOICE_LIMITS;
+  const { numberCharacters, nameCharacters, textCharacters, notesCharacters, cents } = INVOICE_LIMITS;
   const problems = new Map<string, AppError>();
   function take<T>(field: string, reading: Reading<T>): T | undefined {
     if (!(reading instanceof AppError)) return reading;
@@ -51,13 +58,24 @@ export function checkDraft(draft: Draft): Checked {
   take('senderDetails', readText(draft.senderDetails, textCharacters));
   take('client', readText(draft.client, nameCharacters, 'invoices.errors.noClient'));
   take('clientDetails', readText(draft.clientDetails, textCharacters));
+  take('number', readText(draft.number, numberCharacters, 'invoices.errors.noNumber'));
   take('date', noonOf(draft.date) ?? new AppError('invoices.errors.noDate'));
   const filled = draft.items.filter((row) => !isUntouched(row));
   const items = (filled.length ? filled : draft.items.slice(0, 1)).map(readItem);
+  const discount = take('discount', readDiscount(draft.discount, draft.currency));
   const taxPct = take('taxPct', readTaxPct(draft.taxPct));
+  const advanceCents = take('advance', readOptionalPrice(draft.advance, draft.currency));
+  take('bankDetails', readText(draft.bankDetails, textCharacters));
   take('notes', readText(draft.notes, notesCharacters));
 
-  if (taxPct === undefined || !items.every((item) => item !== undefined)) return { problems };
-  const invoice = { ...draft, items, taxPct };
-  return { problems, totals: totalsOf(invoice), invoice: problems.size ? undefined : invoice };
+  if (!discount || taxPct === undefined || advanceCents === undefined) return { problems };
+  if (!items.every((item) => item !== undefined)) return { problems };
+  const invoice = { ...draft, number: draft.number.trim(), items, discount, taxPct, advanceCents };
+  const totals = totalsOf(invoice);
+  const refuseOver = (field: DraftField, mostCents: number) => ({
+    problems: problems.set(field, new AppError('invoices.errors.tooLarge', { most: formatCents(mostCents) })),
+  });
+  if (totals.discountCents > totals.subtotalCents) return refuseOver('discount', totals.subtotalCents);
+  if (totals.dueCents < 0) return refuseOver('advance', totals.totalCents);
+  return { problems, totals, invoice: problems.size ? undefined : invoice };
 }

@@ -36,6 +36,59 @@ it('counts on from the list when the counter is lost', async () => {
   expect(await nextDraft(start())).toMatchObject({ number: 'INV-0002', currency: 'LKR' });
 });
 
+it.each([
+  ['INV-0041', 'INV-0042'],
+  ['KS-99', 'KS-100'],
+  ['2027/009', '2027/010'],
+  ['014/2027', '015/2027'],
+  ['බිල 7 ', 'බිල 8'],
+  ['First', 'INV-0002'],
+])('follows the number "%s" with "%s", whether or not that invoice is kept', async (number, next) => {
+  for (const deleted of [false, true]) {
+    disk = memoryDisk();
+    const invoices = start();
+    const id = await invoices.create();
+    await type(invoices, id, { number });
+    if (deleted) await invoices.remove(id);
+    expect((await nextDraft(start())).number).toBe(next);
+  }
+});
+
+it('steps over a number that an older invoice was given', async () => {
+  const invoices = start();
+  const older = await invoices.create();
+  await invoices.create();
+  await type(invoices, older, { number: 'inv-0003' });
+  expect((await nextDraft(start())).number).toBe('INV-0004');
+});
+
+it('opens what version 1 stored, and counts on from its deleted invoices', async () => {
+  const { bankDetails, discount, advance, ...old } = draftOf({ number: 'INV-0007' });
+  const stored = (data) => JSON.stringify({ version: 1, data });
+  const summary = {
+    id: 'a',
+    sequence: 7,
+    date: old.date,
+    client: old.client,
+    currency: 'LKR',
+    totalCents: 330_000,
+    revision: 3,
+  };
+  disk.records.set('invoices/a', stored(summary));
+  disk.records.set('invoice-sequence', stored(8));
+  disk.records.set('invoice-sender', stored({ sender: 'Example Studio', senderDetails: 'Galle' }));
+  disk.files.set('invoices/a/draft.json', Buffer.from(stored(old)));
+
+  const invoices = start();
+  expect(await draftIn(invoices, 'a')).toEqual({ ...old, bankDetails: '', discount: '', advance: '' });
+  expect(invoices.summaries.get().items.get('a')).toEqual({ ...summary, number: 'INV-0007' });
+  expect(await nextDraft(invoices)).toMatchObject({
+    number: 'INV-0009',
+    sender: 'Example Studio',
+    bankDetails: '',
+  });
+});
+
 it('keeps what was typed while it is invalid, and lists a total only once it is valid', async () => {
   const invoices = start();
   const id = await invoices.create();
@@ -47,21 +100,27 @@ it('keeps what was typed while it is invalid, and lists a total only once it is 
   expect(invoices.summaries.get().items.get(id).totalCents).toBe(330_000);
 });
 
-it('starts each invoice with the sender last typed, and leaves older ones alone', async () => {
+it("starts each invoice with the newest one's sender and bank, whatever is done to older ones", async () => {
   const invoices = start();
   const older = await invoices.create();
   await type(invoices, await invoices.create(), {
     sender: 'Example Studio',
     senderDetails: 'Galle',
+    bankDetails: 'BOC 123',
     client: 'A',
+    discount: '5%',
+    advance: '100',
   });
-  await type(invoices, older, { notes: 'Paid' });
+  await type(invoices, older, { sender: 'Old name', bankDetails: 'Closed account' });
   expect(await nextDraft(start())).toMatchObject({
     sender: 'Example Studio',
     senderDetails: 'Galle',
+    bankDetails: 'BOC 123',
     client: '',
+    discount: '',
+    advance: '',
   });
-  expect((await draftIn(start(), older)).sender).toBe('');
+  expect((await draftIn(start(), older)).senderDetails).toBe('');
 });
 
 it('reports a full disk, and saves the same edits once there is room', async () => {

@@ -1,6 +1,8 @@
+import equal from 'fast-deep-equal';
 import { z } from 'zod';
 import { dayOf } from '@/utils/days';
 import { AppError } from '@/utils/errors';
+import { logFailure } from '@/utils/log';
 import { createCollection } from '../storage/collection';
 import { guardedDocuments, readDocument, readIfWhole } from '../storage/documents';
 import { type Recovery, STALE } from '../storage/documentSource';
@@ -8,20 +10,12 @@ import { createEditSessions, type EditSession } from '../storage/editSession';
 import { createSingleRecord } from '../storage/singleRecord';
 import { perWorkspace } from '../workspace/workspace';
 import { checkDraft } from './check';
-import {
-  type Draft,
-  type DraftItem,
-  draftSchema,
-  INVOICE_LIMITS,
-  invoiceNumber,
-  sequenceOf,
-  senderSchema,
-  summarySchema,
-} from './model';
+import { DRAFT, REMEMBERED, SUMMARY } from './formats';
+import { type Draft, type DraftItem, INVOICE_LIMITS, senderSchema } from './model';
+import { nextNumber, sequenceOf } from './numbers';
 
 export type InvoiceSession = EditSession<'draft', Draft>;
 
-const DRAFT = { schema: draftSchema };
 const folderOf = (id: string) => `invoices/${id}`;
 const pathOf = (id: string) => `${folderOf(id)}/draft.json`;
 
@@ -29,26 +23,31 @@ const pathOf = (id: string) => `${folderOf(id)}/draft.json`;
 export const invoicesOf = perWorkspace((workspace) => {
   const { files, newId } = workspace;
   const drafts = guardedDocuments(files, DRAFT);
-  const summaries = createCollection(workspace, 'invoices', { schema: summarySchema });
+  const summaries = createCollection(workspace, 'invoices', SUMMARY);
   const lastSequence = createSingleRecord(workspace, 'invoice-sequence', { schema: z.int() }, 0);
-  const lastSender = createSingleRecord(
-    workspace,
-    'invoice-sender',
-    { schema: senderSchema },
-    { sender: '', senderDetails: '' },
-  );
+  const remembered = createSingleRecord(workspace, 'invoice-sender', REMEMBERED, {
+    sender: '',
+    senderDetails: '',
+    bankDetails: '',
+    deletedNumber: '',
+  });
   const locked = <T>(work: () => Promise<T>) => workspace.withLock('invoices', work);
   const newItem = (): DraftItem => ({ id: newId(), desc: '', qty: '1', unitPrice: '' });
 
-  const blankDraft = (sequence: number): Draft => ({
-    ...lastSender.get(),
-    number: invoiceNumber(sequence),
+  const listed = () => [...summaries.get().items.values()];
+  const newest = () => listed().sort((a, b) => b.sequence - a.sequence)[0];
+
+  const blankDraft = (number: string): Draft => ({
+    ...senderSchema.parse(remembered.get()),
+    number,
     date: dayOf(new Date()),
     client: '',
     clientDetails: '',
     currency: 'LKR',
     items: [newItem()],
+    discount: '',
     taxPct: '',
+    advance: '',
     notes: '',
   });
 
@@ -57,8 +56,8 @@ export const invoicesOf = perWorkspace((workspace) => {
     if (copy) return { value: copy, from: 'copy' };
     const summary = summaries.get().items.get(id);
     if (!summary) throw new AppError('invoices.errors.missing');
-    const { sequence, date, client, currency } = summary;
-    return { value: { ...blankDraft(sequence), date, client, currency }, from: 'nothing' };
+    const { number, date, client, currency } = summary;
+    return { value: { ...blankDraft(number), date, client, currency }, from: 'nothing' };
   }
 
   async function read(id: string): Promise<Draft> {
@@ -72,6 +71,7 @@ export const invoicesOf = perWorkspace((workspace) => {
     await drafts.write(pathOf(record.id), draft);
     await summaries.put({
       ...record,
+      number: draft.number.slice(0, INVOICE_LIMITS.numberCharacters),
       date: draft.date,
       client: draft.client.slice(0, INVOICE_LIMITS.nameCharacters),
       currency: draft.currency,
@@ -86,8 +86,10 @@ export const invoicesOf = perWorkspace((workspace) => {
       if (!summary) return undefined;
       if (summary.revision !== basedOn) return STALE;
       const before = await readIfWhole(files, pathOf(id), DRAFT);
-      if (before?.sender !== draft.sender || before.senderDetails !== draft.senderDetails) {
-        await lastSender.update(() => draft);
+      const sender = senderSchema.parse(draft);
+      // Correcting an older invoice says nothing about the next one.
+      if (newest()?.id === id && !equal(before && senderSchema.parse(before), sender)) {
+        await remembered.update((was) => ({ ...was, ...sender }));
       }
       return write({ ...summary, revision: summary.revision + 1 }, draft);
     });
@@ -102,18 +104,18 @@ export const invoicesOf = perWorkspace((workspace) => {
     sessions,
     newItem,
 
-    /** The number is used up before the invoice is stored, so no failure or deletion can give it out again. */
+    /** Its number follows the newest invoice's, even if that one has been deleted. */
     async create(): Promise<string> {
-      await Promise.all([summaries.ready, lastSender.ready, sessions.flush()]);
+      await Promise.all([remembered.ready, sessions.flush()]);
       return locked(async () => {
-        const listed = [...summaries.get().items.values()].reduce(
-          (most, each) => Math.max(most, each.sequence),
-          0,
-        );
+        await summaries.reload();
+        const last = newest();
         let sequence = 0;
-        await lastSequence.update((last) => (sequence = Math.max(last, listed) + 1));
+        await lastSequence.update((was) => (sequence = Math.max(was, last?.sequence ?? 0) + 1));
+        const previous = last?.sequence === sequence - 1 ? last.number : remembered.get().deletedNumber;
+        const used = listed().map(({ number }) => number);
         const id = newId();
-        await write({ id, sequence, revision: 1 }, blankDraft(sequence));
+        await write({ id, sequence, revision: 1 }, blankDraft(nextNumber(previous, sequence, used)));
         return id;
       });
     },
@@ -129,6 +131,13 @@ export const invoicesOf = perWorkspace((workspace) => {
 
     remove: (id: string) =>
       locked(async () => {
+        const [summary] = await Promise.all([summaries.read(id), lastSequence.ready]);
+        if (summary && summary.sequence >= lastSequence.get()) {
+          // Deleting must work on a full disk.
+          await remembered
+            .update((was) => ({ ...was, deletedNumber: summary.number }))
+            .catch((error) => logFailure('remember invoice number', error));
+        }
         await summaries.remove(id);
         await files.remove(folderOf(id));
       }),

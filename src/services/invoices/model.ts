@@ -6,6 +6,7 @@ export type Currency = (typeof CURRENCIES)[number];
 
 export const INVOICE_LIMITS = {
   items: 200,
+  numberCharacters: 40,
   nameCharacters: 200,
   textCharacters: 500,
   notesCharacters: 2000,
@@ -15,7 +16,12 @@ export const INVOICE_LIMITS = {
   picturePages: 12,
 } as const;
 
-export const senderSchema = z.object({ sender: z.string(), senderDetails: z.string() });
+/** What a new invoice takes over from the newest one. */
+export const senderSchema = z.object({
+  sender: z.string(),
+  senderDetails: z.string(),
+  bankDetails: z.string(),
+});
 
 /** An invoice exactly as it was typed, valid or not. This is what is stored. */
 export const draftSchema = senderSchema.extend({
@@ -28,19 +34,25 @@ export const draftSchema = senderSchema.extend({
   items: z
     .array(z.object({ id: z.string(), desc: z.string(), qty: z.string(), unitPrice: z.string() }))
     .min(1),
+  /** An amount, or a percentage that ends in %. */
+  discount: z.string(),
   taxPct: z.string(),
+  advance: z.string(),
   notes: z.string(),
 });
 export type Draft = z.infer<typeof draftSchema>;
 export type DraftItem = Draft['items'][number];
 
-export const summarySchema = draftSchema.pick({ date: true, client: true, currency: true }).extend({
-  id: z.string(),
-  sequence: z.int(),
-  /** Null until the invoice is complete. */
-  totalCents: z.int().nullable(),
-  revision: z.int(),
-});
+export const summarySchema = draftSchema
+  .pick({ number: true, date: true, client: true, currency: true })
+  .extend({
+    id: z.string(),
+    /** Its place in the order in which invoices were made. */
+    sequence: z.int(),
+    /** Null until the invoice is complete. */
+    totalCents: z.int().nullable(),
+    revision: z.int(),
+  });
 export type InvoiceSummary = z.infer<typeof summarySchema>;
 
 export interface Item {
@@ -49,12 +61,12 @@ export interface Item {
   unitPriceCents: number;
 }
 
+export type Discount = { pct: number } | { cents: number };
+
 /** A draft that has passed every check. */
-export interface Invoice extends Omit<Draft, 'items' | 'taxPct'> {
+export interface Invoice extends Omit<Draft, 'items' | 'discount' | 'taxPct' | 'advance'> {
   items: Item[];
+  discount: Discount;
   taxPct: number;
+  advanceCents: number;
 }
-
-export const invoiceNumber = (sequence: number): string => `INV-${String(sequence).padStart(4, '0')}`;
-
-export const sequenceOf = (number: string): number => Number(number.replace(/\D/g, ''));

@@ -12,16 +12,28 @@ export const lineCents = ({ qty, unitPriceCents }: Omit<Item, 'desc'>): number =
 
 export interface Totals {
   subtotalCents: number;
+  discountCents: number;
   taxCents: number;
   totalCents: number;
+  /** What is left after the advance. */
+  dueCents: number;
 }
 
-/** Each line is rounded to a cent first, so that the printed lines add up to the subtotal. */
-export function totalsOf({ items, taxPct }: Pick<Invoice, 'items' | 'taxPct'>): Totals {
+const percentOf = (cents: number, pct: number) => share(cents, thousandths(pct), 100_000n);
+
+/** Each line is rounded to a cent first, so that the printed lines add up. Tax is on the discounted amount. */
+export function totalsOf(invoice: Pick<Invoice, 'items' | 'discount' | 'taxPct' | 'advanceCents'>): Totals {
+  const { items, discount, taxPct, advanceCents } = invoice;
   const subtotalCents = items.reduce((sum, item) => sum + lineCents(item), 0);
-  const taxCents = share(subtotalCents, thousandths(taxPct), 100_000n);
-  return { subtotalCents, taxCents, totalCents: subtotalCents + taxCents };
+  const discountCents = 'pct' in discount ? percentOf(subtotalCents, discount.pct) : discount.cents;
+  const taxCents = percentOf(subtotalCents - discountCents, taxPct);
+  const totalCents = subtotalCents - discountCents + taxCents;
+  return { subtotalCents, discountCents, taxCents, totalCents, dueCents: totalCents - advanceCents };
 }
+
+/** Puts commas between the thousands of a number that is written with a point. */
+export const withSeparators = (figures: string): string =>
+  figures.replace(/^\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
 
 export const formatCents = (cents: number): string => String(cents).padStart(3, '0').replace(/\d\d$/, '.$&');
 

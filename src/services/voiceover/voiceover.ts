@@ -67,6 +67,7 @@ export async function makeVoiceover(workspace: Workspace, reading: Reading): Pro
     return {
       kind: 'voiceover',
       input: reading.text,
+      voice: reading.voice,
       extension: 'wav',
       content,
       durationMs: durationMsOf(readWav(content)),

@@ -4,6 +4,7 @@ import { AppText, Button, Notice, SectionTitle } from '@/components';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useStore } from '@/hooks/useStore';
 import { assetsOf } from '@/services/assets/assets';
+import type { Asset } from '@/services/assets/model';
 import { AssetRow } from './AssetRow';
 import { AssetSheet } from './AssetSheet';
 import { useRemoval } from './useAsset';
@@ -11,8 +12,14 @@ import type { Tool } from './useTool';
 
 const PAGE = 20;
 
+interface AssetListProps {
+  tool: Tool;
+  hideIfEmpty: boolean;
+  onEdit?: (asset: Asset) => void;
+}
+
 /** What one tool has made, newest first. */
-export function AssetList({ tool, hideIfEmpty }: { tool: Tool; hideIfEmpty: boolean }) {
+export function AssetList({ tool, hideIfEmpty, onEdit }: AssetListProps) {
   const { t } = useTranslation();
   const { loaded, items, damaged } = useStore(assetsOf(useWorkspace()).records);
   const [shown, setShown] = useState(PAGE);
@@ -44,7 +51,9 @@ export function AssetList({ tool, hideIfEmpty }: { tool: Tool; hideIfEmpty: bool
       {assets.length > shown && (
         <Button variant="plain" label={t('tools.list.more')} onPress={() => setShown(shown + PAGE)} />
       )}
-      {opened && <AssetSheet key={opened.id} asset={opened} onClose={() => tool.open(undefined)} />}
+      {opened && (
+        <AssetSheet key={opened.id} asset={opened} onEdit={onEdit} onClose={() => tool.open(undefined)} />
+      )}
     </>
   );
 }

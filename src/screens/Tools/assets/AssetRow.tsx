@@ -7,6 +7,7 @@ import { formatDate } from '@/i18n/dates';
 import type { Asset } from '@/services/assets/model';
 import { formatDuration } from '@/utils/format';
 import { useAssetFile } from './useAsset';
+import { voiceLabel } from './voiceLabel';
 
 const ICONS = { voiceover: 'mic', image: 'image', parallax: 'cube' } as const;
 
@@ -14,7 +15,11 @@ export const AssetRow = memo(function AssetRow(props: { asset: Asset; onOpen: (i
   const { asset, onOpen } = props;
   const { t } = useTranslation();
   const { value: file } = useAssetFile(asset);
-  const facts = [formatDate(asset.createdAt), asset.durationMs && formatDuration(asset.durationMs)];
+  const facts = [
+    formatDate(asset.createdAt),
+    asset.durationMs && formatDuration(asset.durationMs),
+    voiceLabel(asset),
+  ];
   return (
     <Card testID="asset" label={asset.input} onPress={() => onOpen(asset.id)} style={styles.card}>
       {asset.kind === 'image' && file ? (

@@ -6,13 +6,21 @@ import { type Asset, fileNameOf, MIME_TYPES } from '@/services/assets/model';
 import { AudioPreview } from './AudioPreview';
 import { ClipPreview, PicturePreview } from './PicturePreview';
 import { useAssetFile, useRemoval } from './useAsset';
+import { voiceLabel } from './voiceLabel';
 
-export function AssetSheet({ asset, onClose }: { asset: Asset; onClose: () => void }) {
+interface AssetSheetProps {
+  asset: Asset;
+  onClose: () => void;
+  onEdit?: (asset: Asset) => void;
+}
+
+export function AssetSheet({ asset, onClose, onEdit }: AssetSheetProps) {
   const { t } = useTranslation();
   const { value: file, error } = useAssetFile(asset);
   const delivery = useDelivery();
   const remove = useRemoval();
   const { kind, extension, size, durationMs = 0 } = asset;
+  const voice = voiceLabel(asset);
   const name = fileNameOf(asset);
   const item: Deliverable | undefined = file && {
     kind: extension,
@@ -36,6 +44,15 @@ export function AssetSheet({ asset, onClose }: { asset: Asset; onClose: () => vo
           onShare={() => delivery.share(item)}
         />
       )}
+      {file && onEdit && (
+        <Button
+          compact
+          variant="secondary"
+          icon="brush"
+          label={t('tools.images.editThis')}
+          onPress={() => onEdit(asset)}
+        />
+      )}
       <Button
         compact
         variant="plain"
@@ -49,6 +66,7 @@ export function AssetSheet({ asset, onClose }: { asset: Asset; onClose: () => vo
   return (
     <Sheet title={t(`tools.kinds.${kind}`)} onClose={onClose} footer={footer}>
       {preview()}
+      {voice && <AppText variant="smallStrong">{t('tools.voiceover.readBy', { voice })}</AppText>}
       <AppText variant="small" color="textSoft" numberOfLines={3}>
         {asset.input}
       </AppText>

@@ -1,11 +1,14 @@
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText, IconButton, ProgressBar, Row } from '@/components';
+import { useSharedValue } from 'react-native-reanimated';
+import { AppText, IconButton, Row } from '@/components';
+import { Scrubber } from '@/components/Scrubber';
 import { space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import type { LocalFile } from '@/types/files';
 import { formatDuration } from '@/utils/format';
+import { clamp } from '@/utils/numbers';
 
 const REPORT_MS = 200;
 
@@ -15,6 +18,19 @@ export function AudioPreview({ file, durationMs }: { file: LocalFile; durationMs
   const { playing, currentTime } = useAudioPlayerStatus(player);
   const timeMs = Math.min(currentTime * 1000, durationMs);
   const next = playing ? 'pause' : 'play';
+
+  const thumbMs = useSharedValue(0);
+  useEffect(() => thumbMs.set(timeMs), [thumbMs, timeMs]);
+  const playback = useMemo(
+    () => ({
+      timeMs: thumbMs,
+      seek(toMs: number) {
+        thumbMs.set(clamp(toMs, 0, durationMs));
+        void player.seekTo(clamp(toMs, 0, durationMs) / 1000);
+      },
+    }),
+    [thumbMs, player, durationMs],
+  );
 
   const toggle = useAction(async () => {
     if (playing) return player.pause();
@@ -27,14 +43,10 @@ export function AudioPreview({ file, durationMs }: { file: LocalFile; durationMs
   return (
     <Row gap={space.md}>
       <IconButton filled icon={next} color="accentBright" label={t(`common.${next}`)} onPress={toggle.run} />
-      <View style={styles.bar}>
-        <ProgressBar share={timeMs / durationMs} label={t('tools.kinds.voiceover')} />
-      </View>
+      <Scrubber playback={playback} durationMs={durationMs} />
       <AppText variant="caption" color="textSoft">
         {`${formatDuration(timeMs)} / ${formatDuration(durationMs)}`}
       </AppText>
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ bar: { flex: 1 } });

@@ -8,6 +8,7 @@ import { useHasKey } from '@/hooks/useHasKey';
 import { usePlan } from '@/hooks/usePlan';
 import { describeError } from '@/i18n/i18n';
 import { needsPro } from '@/services/assets/jobs';
+import type { Asset } from '@/services/assets/model';
 import { AssetList } from './AssetList';
 import type { Tool } from './useTool';
 
@@ -21,11 +22,13 @@ interface ToolScreenProps {
   remedy?: { text: string; action?: { label: string; onPress: () => void } };
   /** Beside the title. */
   badge?: ReactNode;
+  /** Takes a result back into the form. */
+  onEdit?: (asset: Asset) => void;
   children: ReactNode;
 }
 
 /** A tool's form above its list. Without Pro the form gives way, but what was made stays within reach. */
-export function ToolScreen({ tool, title, sends, make, remedy, badge, children }: ToolScreenProps) {
+export function ToolScreen({ tool, title, sends, make, remedy, badge, onEdit, children }: ToolScreenProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasKey = useHasKey();
@@ -70,7 +73,7 @@ export function ToolScreen({ tool, title, sends, make, remedy, badge, children }
           </AppText>
         </>
       )}
-      <AssetList tool={tool} hideIfEmpty={locked} />
+      <AssetList tool={tool} hideIfEmpty={locked} onEdit={locked ? undefined : onEdit} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { formatDate } from '@/i18n/dates';
 import { i18n } from '@/i18n/i18n';
 import { noonOf } from '@/utils/days';
 import type { Invoice } from '../model';
-import { formatCents, formatMoney, lineCents, totalsOf } from '../money';
+import { formatCents, formatMoney, lineCents, totalsOf, withSeparators } from '../money';
 import { type Column, createFlow, heightOf, MARGIN, placeLine } from './flow';
 import { INK, PAGE, type Page, type Style } from './page';
 import type { Typesetter } from './typesetter';
@@ -25,7 +25,7 @@ const RULE = 0.5;
 const SECTION_GAP = 24;
 const PARTY_WIDTH = 290;
 const TOTALS_LEFT = 310;
-const TOTALS_HEIGHT = 96;
+const SUM_HEIGHT = 22;
 const DESCRIPTION = { left: MARGIN + PADDING, width: 245 };
 const FIGURES = [
   { right: 357, width: 48 },
@@ -35,10 +35,33 @@ const FIGURES = [
 /** A row up to this tall moves whole to the next page. */
 const TALLEST_UNBROKEN = 240;
 
+/** The rows under the table. The last is what the client has to pay. */
+function sumsOf(invoice: Invoice): { name: string; amount: string }[] {
+  const { t } = i18n;
+  const { discount, advanceCents, currency } = invoice;
+  const { subtotalCents, discountCents, taxCents, totalCents, dueCents } = totalsOf(invoice);
+  const row = (name: string, cents: number, sign = '') => ({
+    name,
+    amount: sign + formatMoney(cents, currency),
+  });
+  const discountName = 'pct' in discount ? t('invoices.discountAt', discount) : t('invoices.discount');
+  return [
+    row(t('invoices.subtotal'), subtotalCents),
+    ...(discountCents ? [row(discountName, discountCents, '-')] : []),
+    row(t('invoices.taxAt', { pct: invoice.taxPct }), taxCents),
+    row(t('invoices.total'), totalCents),
+    ...(advanceCents
+      ? [row(t('invoices.advance'), advanceCents, '-'), row(t('invoices.due'), dueCents)]
+      : []),
+  ];
+}
+
 /** The invoice as A4 pages, labelled in the interface language. Every format draws these same pages. */
 export function layOut(setter: Typesetter, invoice: Invoice): Page[] {
   const { t } = i18n;
   const flow = createFlow();
+  const sums = sumsOf(invoice);
+  const totalsHeight = sums.length * SUM_HEIGHT + 4 * PADDING;
   const text = (value: string, style: StyleName, width = PARTY_WIDTH) =>
     wrap(setter, value, STYLES[style], width);
   const figure = (value: string, style: StyleName, width = 150) => fit(setter, value, STYLES[style], width);
@@ -90,15 +113,11 @@ export function layOut(setter: Typesetter, invoice: Invoice): Page[] {
     heading();
     flow.onNewPage = heading;
     invoice.items.forEach((item, index) => {
-      const row = tableRow('body', item.desc, [
-        String(item.qty),
-        ...[item.unitPriceCents, lineCents(item)].map(formatCents),
-      ]);
+      const figures = [String(item.qty), ...[item.unitPriceCents, lineCents(item)].map(formatCents)];
+      const row = tableRow('body', item.desc, figures.map(withSeparators));
       // The totals never stand on a page without an item.
       if (index === invoice.items.length - 1) {
-        flow.reserve(
-          Math.min(heightOf(row[0]!.lines), TALLEST_UNBROKEN) + 2 * PADDING + RULE + TOTALS_HEIGHT,
-        );
+        flow.reserve(Math.min(heightOf(row[0]!.lines), TALLEST_UNBROKEN) + 2 * PADDING + RULE + totalsHeight);
       }
       padded(row);
       flow.box(MARGIN, RULE, INK.rule);
@@ -107,32 +126,33 @@ export function layOut(setter: Typesetter, invoice: Invoice): Page[] {
   }
 
   function totals() {
-    const { subtotalCents, taxCents, totalCents } = totalsOf(invoice);
-    const sum = (name: string, cents: number, style: StyleName): Column[] => [
+    const columns = ({ name, amount }: (typeof sums)[number], style: StyleName): Column[] => [
       { left: TOTALS_LEFT + PADDING, lines: [figure(name, style, 90)] },
-      { right: RIGHT - PADDING, lines: [figure(formatMoney(cents, invoice.currency), style, 124)] },
+      { right: RIGHT - PADDING, lines: [figure(amount, style, 124)] },
     ];
-    flow.reserve(TOTALS_HEIGHT);
-    flow.skip(1.5 * PADDING);
-    flow.columns(...sum(t('invoices.subtotal'), subtotalCents, 'body'));
-    flow.skip(PADDING / 2);
-    flow.columns(...sum(t('invoices.taxAt', { pct: invoice.taxPct }), taxCents, 'body'));
+    flow.reserve(totalsHeight);
     flow.skip(PADDING);
-    padded(sum(t('invoices.total'), totalCents, 'strong'), { left: TOTALS_LEFT });
+    for (const sum of sums.slice(0, -1)) {
+      flow.skip(PADDING / 2);
+      flow.columns(...columns(sum, 'body'));
+    }
+    flow.skip(PADDING);
+    padded(columns(sums.at(-1)!, 'strong'), { left: TOTALS_LEFT });
   }
 
-  function notes() {
-    const lines = text(invoice.notes, 'body', RIGHT - MARGIN);
+  function section(name: string, content: string) {
+    const lines = text(content, 'body', RIGHT - MARGIN);
     if (!lines.length) return;
     flow.skip(SECTION_GAP);
     flow.reserve(3 * STYLES.body.size * LINE_EM);
-    flow.columns({ left: MARGIN, lines: [...text(t('invoices.notes'), 'label'), ...lines] });
+    flow.columns({ left: MARGIN, lines: [...text(name, 'label'), ...lines] });
   }
 
   parties();
   table();
   totals();
-  notes();
+  section(t('invoices.bankDetails'), invoice.bankDetails);
+  section(t('invoices.notes'), invoice.notes);
   flow.pages.forEach((page, index, { length }) => {
     page.boxes.push({ x: 0, y: 0, width: PAGE.width, height: 8, color: INK.accent });
     const place = figure(t('invoices.page', { n: index + 1, of: length }), 'footer');

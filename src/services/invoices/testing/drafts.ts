@@ -10,7 +10,10 @@ export const draftOf = (changes: Partial<Draft> = {}): Draft => ({
   clientDetails: '',
   currency: 'LKR',
   items: [{ id: 'a', desc: 'Captioned video', qty: '2', unitPrice: '1500.00' }],
+  discount: '',
   taxPct: '10',
+  advance: '',
+  bankDetails: '',
   notes: '',
   ...changes,
 });
