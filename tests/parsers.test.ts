@@ -6,7 +6,7 @@ import { readReply } from '@/api/google/readReply';
 import { formatClock, parseClock } from '@/captions/clock';
 import { captionsSchema } from '@/captions/model';
 import { captionsOf } from '@/captions/testing/captions';
-import { holdsEveryBox, readEditList } from '@/services/media/web/mp4Boxes';
+import { holdsEveryBox, readEditList } from '@/services/media/web/reading/mp4Boxes';
 import { draftSchema } from '@/services/scripts/model';
 import { blankInvented } from '@/services/scripts/writing/invented';
 import { readDraft } from '@/services/scripts/writing/reply';
@@ -183,12 +183,12 @@ test("an MP4's boxes", async () => {
   const whole = readFileSync(
     makeVideo({ width: 16, height: 16, seconds: 0.2, args: ['-movflags', 'faststart'] }),
   );
-  expect((await readEditList(new Blob([whole]), 'vide')).end).toBeCloseTo(0.2);
+  expect((await readEditList(new Blob([whole]), 1)).end).toBeCloseTo(0.2);
   await fc.assert(
     fc.asyncProperty(spoiltBytes(whole, whole.indexOf('minf')), async (bytes) => {
       const blob = new Blob([bytes]);
       expect(typeof (await holdsEveryBox(blob))).toBe('boolean');
-      expect((await readEditList(blob, 'vide'))?.end ?? 0).toBeLessThan(Infinity);
+      expect((await readEditList(blob, 1))?.end ?? 0).toBeLessThan(Infinity);
     }),
     RUNS,
   );

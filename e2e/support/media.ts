@@ -28,7 +28,7 @@ export const test = base.extend({
       thumbnail: onFile('thumbnail'),
       encodeSpeech: onFile('encodeSpeech'),
       burnIn: (path, captions = A_CAPTION, options = {}) => onFile('burnIn')(path, captions, options),
-      decodeAudio: async (path, span) => samplesOf(readFileSync(await onFile('decodeAudio')(path, span))),
+      decodeAudio: async (...args) => samplesOf(readFileSync(await onFile('decodeAudio')(...args))),
       encodeFrames: (...args) => callMedia(page, 'encodeFrames', ...args),
     });
   },

@@ -5,9 +5,11 @@ import { createCanvasKitRaster } from '@/rendering/canvasKitRaster';
 import { fontsNeededBy } from '@/rendering/fontNeeds';
 import { createCaptionRenderer, openTypeface } from '@/rendering/renderer';
 import type { SkiaApi } from '@/rendering/types';
+import { pieceCacheIn } from '@/services/media/burnIn/pieceCache';
 import { media } from '@/services/media/engine.web';
 import type { BurnJob } from '@/services/media/types';
 import { fileOfBlob } from '@/services/media/web/blobs';
+import { browserFiles } from '@/services/storage/browserFiles';
 import { isCancelled } from '@/utils/errors';
 
 const open = async (url: string) => fileOfBlob(await (await fetch(url)).blob());
@@ -30,7 +32,9 @@ async function rendererFor(captions: Captions) {
   return createCaptionRenderer({ Skia, createRaster }, new Map(typefaces));
 }
 
-export interface BurnOptions extends Pick<BurnJob, 'shrink'> {
+export interface BurnOptions extends Pick<BurnJob, 'shrink' | 'overlay'> {
+  /** Keeps the pieces in this folder of the browser's storage. */
+  cache?: string;
   /** Cancels once this share is done. */
   cancelAt?: number;
 }
@@ -39,7 +43,8 @@ export interface BurnOptions extends Pick<BurnJob, 'shrink'> {
 const calls = {
   probe: async (url: string) => media.probe(await open(url)),
   thumbnail: async (url: string) => save(await media.thumbnail(await open(url))),
-  decodeAudio: async (url: string, span: Span) => save(await media.decodeAudio(await open(url), span)),
+  decodeAudio: async (url: string, span: Span, track?: number) =>
+    save(await media.decodeAudio(await open(url), span, undefined, track)),
 
   async encodeSpeech(url: string, span: Span) {
     const { bytes, mimeType } = await media.encodeSpeech(await media.decodeAudio(await open(url), span));
@@ -54,8 +59,13 @@ const calls = {
     return save(file.blob!);
   },
 
-  async burnIn(url: string, captions: Captions, { shrink, cancelAt = Infinity }: BurnOptions = {}) {
+  async burnIn(
+    url: string,
+    captions: Captions,
+    { cache: folder, cancelAt = Infinity, ...options }: BurnOptions = {},
+  ) {
     const [source, renderer] = await Promise.all([open(url), rendererFor(captions)]);
+    const cache = folder ? pieceCacheIn(browserFiles('media-page'), folder) : undefined;
     const stop = new AbortController();
     const shares: number[] = [];
     let sinceMs = performance.now();
@@ -66,7 +76,7 @@ const calls = {
       stop.abort();
     };
     const video = await media
-      .burnIn({ source, captions, renderer, shrink, onProgress, signal: stop.signal })
+      .burnIn({ source, captions, renderer, ...options, cache, onProgress, signal: stop.signal })
       .catch((error: Error) => (isCancelled(error) ? null : Promise.reject(error)));
     /** The time to finish, or to stop once cancelled. */
     const elapsedMs = performance.now() - sinceMs;

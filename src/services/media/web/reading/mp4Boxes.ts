@@ -33,10 +33,10 @@ async function find(
 }
 
 /**
- * Reads the edit list of an MP4's first video or sound track: when it stops playing, in seconds, and how many
+ * Reads the edit list of an MP4's track: when it stops playing, in seconds, and how many
  * pieces it joins. Mediabunny follows only a list's start, so an ending that the user trimmed would come back.
  */
-export async function readEditList(blob: Blob, handler: 'vide' | 'soun') {
+export async function readEditList(blob: Blob, trackId: number) {
   const moov = await find(blob, { from: 0, to: blob.size }, 'moov');
   const mvhd = moov && (await find(blob, moov, 'mvhd'));
   // A fragmented file's list was written before its length was known.
@@ -45,8 +45,9 @@ export async function readEditList(blob: Blob, handler: 'vide' | 'soun') {
   const timescale = movie.getUint32(movie.getUint8(0) ? 20 : 12);
 
   for await (const trak of boxesIn(blob, moov)) {
-    const hdlr = trak.type === 'trak' && (await find(blob, trak, 'mdia', 'hdlr'));
-    if (!hdlr || fourLetters(await view(blob, hdlr.from, 12), 8) !== handler) continue;
+    const tkhd = trak.type === 'trak' && (await find(blob, trak, 'tkhd'));
+    const header = tkhd && (await view(blob, tkhd.from, 24));
+    if (!header || header.getUint32(header.getUint8(0) ? 20 : 12) !== trackId) continue;
     const elst = await find(blob, trak, 'edts', 'elst');
     if (!elst || !timescale || elst.to > blob.size || elst.to <= elst.from) return undefined;
     const list = await view(blob, elst.from, elst.to - elst.from);

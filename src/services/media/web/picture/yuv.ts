@@ -11,11 +11,26 @@ export interface Picture extends Size {
 
 export const REC_709 = { matrix: 'bt709', primaries: 'bt709', transfer: 'bt709', fullRange: false } as const;
 
+/** A scaler reads whole words, so a buffer of planes must go on for this many bytes after them. */
+export const SPARE_BYTES = 4;
+
 export function createPicture({ width, height }: Size): Picture {
   const area = width * height;
-  const data = new Uint8Array(area * 1.5);
-  const [y, u, v] = [data.subarray(0, area), data.subarray(area, area * 1.25), data.subarray(area * 1.25)];
-  return { width, height, data, y, u, v };
+  const data = new Uint8Array(area * 1.5 + SPARE_BYTES);
+  const plane = (from: number, to: number) => data.subarray(area * from, area * to);
+  return { width, height, data, y: plane(0, 1), u: plane(1, 1.25), v: plane(1.25, 1.5) };
+}
+
+/** Gives a function that fills a picture with a colour such as `#00FF00`. */
+export function fillerOf(color: string): (picture: Picture) => void {
+  const rgba = [1, 3, 5].map((at) => parseInt(color.slice(at, at + 2), 16)).concat(255);
+  const dot = createPicture({ width: 2, height: 2 });
+  blend(dot, Uint8Array.of(...rgba, ...rgba, ...rgba, ...rgba), { x: 0, y: 0, width: 2, height: 2 });
+  return ({ y, u, v }) => {
+    y.fill(dot.y[0]!);
+    u.fill(dot.u[0]!);
+    v.fill(dot.v[0]!);
+  };
 }
 
 /** The weights of red and blue in luma. */

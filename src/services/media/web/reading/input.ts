@@ -1,10 +1,25 @@
-import { BlobSource, Input, type InputTrack, MATROSKA, MP4, MPEG_TS, QTFF, WAVE, WEBM } from 'mediabunny';
+import {
+  ADTS,
+  BlobSource,
+  FLAC,
+  Input,
+  type InputAudioTrack,
+  type InputTrack,
+  MATROSKA,
+  MP3,
+  MP4,
+  MPEG_TS,
+  OGG,
+  QTFF,
+  WAVE,
+  WEBM,
+} from 'mediabunny';
 import type { LocalFile } from '@/types/files';
 import { AppError, throwIfCancelled } from '@/utils/errors';
-import { blobOf } from './blobs';
+import { blobOf } from '../blobs';
 
 /** Playlists are left out: they name other files to fetch. */
-const FORMATS = [MP4, QTFF, WEBM, MATROSKA, MPEG_TS, WAVE];
+const FORMATS = [MP4, QTFF, WEBM, MATROSKA, MPEG_TS, WAVE, OGG, FLAC, MP3, ADTS];
 const CODEC_NAMES: Record<string, string> = { avc: 'H.264', hevc: 'HEVC (H.265)', prores: 'ProRes' };
 
 export function openInput(blob: Blob): Input {
@@ -52,20 +67,21 @@ async function refuseUndecodable(track: InputTrack) {
 /** The file's own clock, in seconds, at time 0: its earliest track's start. An edit list hides what is below 0. */
 export const startOf = async (input: Input): Promise<number> => Math.max(0, await input.getFirstTimestamp());
 
+const isEmpty = async (track: InputTrack) => (await track.getFirstTimestampOrNull()) === null;
+
+/** Null when the file has no picture. */
 export async function videoTrackOf(input: Input) {
   const track = await input.getPrimaryVideoTrack();
-  if (!track) throw new AppError('media.errors.unsupported');
+  if (!track) return null;
   await refuseUndecodable(track);
-  return track;
+  return (await isEmpty(track)) ? null : track;
 }
 
-/** Null when the file has no sound. An iPhone's spatial track, which no browser decodes, has a stereo twin. */
-export async function audioTrackOf(input: Input) {
-  const primary = await input.getPrimaryAudioTrack();
-  if (!primary) return null;
-  for (const track of [primary, ...(await input.getAudioTracks())]) {
-    if (await track.canDecode()) return (await track.getFirstTimestampOrNull()) === null ? null : track;
-  }
-  await refuseUndecodable(primary);
-  return primary;
+/** The sound tracks in the file's order. An iPhone's spatial track, which no browser decodes, has a stereo twin. */
+export async function soundTracksOf(input: Input): Promise<InputAudioTrack[]> {
+  const all = await input.getAudioTracks();
+  const usable = [];
+  for (const track of all) if ((await track.canDecode()) && !(await isEmpty(track))) usable.push(track);
+  if (all[0] && !usable.length) await refuseUndecodable(all[0]);
+  return usable;
 }

@@ -5,7 +5,17 @@ export interface PlaneView extends Size {
   data: Uint8Array;
   offset: number;
   pixelStride: number;
+  rowStride: number;
 }
+
+export const packedPlane = (data: Uint8Array, { width, height }: Size): PlaneView => ({
+  data,
+  offset: 0,
+  pixelStride: 1,
+  rowStride: width,
+  width,
+  height,
+});
 
 export interface Orientation {
   /** Clockwise. */
@@ -56,8 +66,7 @@ function turnInBlocks(
 
 /** Writes the plane upright and packed. */
 export function orientPlane(plane: PlaneView, { rotation, flip }: Orientation, target: Uint8Array) {
-  const { data, pixelStride: right } = plane;
-  const down = plane.width * right;
+  const { data, pixelStride: right, rowStride: down } = plane;
   const turned = rotation % 180 !== 0;
   const [width, height] = turned ? [plane.height, plane.width] : [plane.width, plane.height];
   // Where the source moves for one step along, and one step down, the target.
@@ -65,7 +74,12 @@ export function orientPlane(plane: PlaneView, { rotation, flip }: Orientation, t
   const below = { 0: down, 90: right, 180: -down, 270: -right }[rotation];
   const corner = plane.offset + Math.max(0, -along) * (width - 1) + Math.max(0, -below) * (height - 1);
 
-  if (along === 1 && below === width) return target.set(data.subarray(corner, corner + width * height));
+  if (along === 1) {
+    for (let row = 0, from = corner; row < height; row++, from += below) {
+      target.set(data.subarray(from, from + width), row * width);
+    }
+    return;
+  }
 
   if (turned && right === 1 && Math.min(width, height) >= 4) {
     return turnInBlocks(data, { corner, along, below, width, height }, target);

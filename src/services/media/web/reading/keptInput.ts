@@ -1,6 +1,6 @@
 import type { Input } from 'mediabunny';
 import type { LocalFile } from '@/types/files';
-import { blobOf } from './blobs';
+import { blobOf } from '../blobs';
 import { openInput, reading } from './input';
 
 const IDLE_MS = 10 * 60_000;

@@ -1,8 +1,8 @@
 import { EncodedPacket } from 'mediabunny';
 import type { Size } from '@/captions/model';
 import { AppError } from '@/utils/errors';
-import { KEY_FRAME_SECONDS } from '../outputPlan';
-import { type Picture, REC_709 } from './yuv';
+import { KEY_FRAME_SECONDS } from '../../outputPlan';
+import { type Picture, REC_709 } from '../picture/yuv';
 
 export interface VideoSettings extends Size {
   frameRate: number;
@@ -29,7 +29,7 @@ const LEVELS = [
 const LEVEL_8K = 62;
 
 /** The best configuration that this browser's hardware or software encoder takes, if any. */
-export async function findEncoder(
+async function findConfig(
   { width, height, frameRate, bitsPerSecond }: VideoSettings,
   hardwareAcceleration: 'prefer-hardware' | 'prefer-software',
 ): Promise<VideoEncoderConfig | undefined> {
@@ -45,48 +45,73 @@ export async function findEncoder(
       hardwareAcceleration,
       // In this mode an encoder may not drop frames.
       latencyMode: 'quality',
+      // The muxer then writes the track's description itself, since Firefox's own is malformed:
+      // https://github.com/Vanilagy/mediabunny/issues/559
+      avc: { format: 'annexb' },
     };
     if ((await VideoEncoder.isConfigSupported(config)).supported) return config;
   }
   return undefined;
 }
 
-export const encoderFailure = (cause?: unknown) => new AppError('media.errors.encodeFailed', {}, { cause });
+/** This browser's encoders for such a video, in the order to try them. */
+export async function findConfigs(settings: VideoSettings): Promise<VideoEncoderConfig[]> {
+  if (typeof VideoEncoder === 'undefined') return [];
+  const found = [
+    await findConfig(settings, 'prefer-hardware'),
+    await findConfig(settings, 'prefer-software'),
+  ];
+  return found.filter((config) => config !== undefined);
+}
+
+const encoderFailure = (cause?: unknown) => new AppError('media.errors.encodeFailed', {}, { cause });
+
+/** Throws a failure as one that another encoder might not have, unless the disk is its cause. */
+export function asEncoderFailure(cause: unknown): never {
+  throw cause instanceof AppError && cause.code === 'media.errors.noSpace' ? cause : encoderFailure(cause);
+}
 
 /**
- * One encoder. It sees an even clock, so that jumps between stretches and variable frame rates do not upset
- * its rate control, and its packets get their true times back.
+ * One encoder. It sees an even clock, so that held frames and variable frame rates do not upset its
+ * rate control, and its packets get their true times back.
  */
-export function openEncoder(config: VideoEncoderConfig, signal: AbortSignal) {
+export function openEncoder(config: VideoEncoderConfig, signal?: AbortSignal) {
   const frameMicroseconds = 1e6 / config.framerate!;
   const timings = new Map<number, { timestamp: number; duration: number }>();
   const finished: Encoded[] = [];
   let decoderConfig: VideoDecoderConfig | undefined;
   let count = 0;
   let lastKeySeconds = -Infinity;
+  let firstStamp: number | undefined;
+  let failure: unknown;
   let wake: (() => void) | undefined;
 
   const encoder = new VideoEncoder({
     output(chunk, metadata) {
       decoderConfig = metadata?.decoderConfig ?? decoderConfig;
-      const index = Math.round(chunk.timestamp / frameMicroseconds);
+      // Some encoders stamp each frame with its end.
+      firstStamp ??= chunk.timestamp;
+      const index = Math.round((chunk.timestamp - firstStamp) / frameMicroseconds);
       const timing = timings.get(index);
       if (!timing || !decoderConfig) return;
       timings.delete(index);
       finished.push({ packet: EncodedPacket.fromEncodedChunk(chunk).clone(timing), decoderConfig });
     },
     // A failed encoder closes itself, so the next call throws.
-    error: () => wake?.(),
+    error(cause) {
+      failure = cause;
+      wake?.();
+    },
   });
   encoder.addEventListener('dequeue', () => wake?.());
   encoder.configure(config);
 
   function close() {
-    signal.removeEventListener('abort', close);
+    signal?.removeEventListener('abort', close);
     if (encoder.state !== 'closed') encoder.close();
     wake?.();
   }
-  signal.addEventListener('abort', close);
+  signal?.addEventListener('abort', close);
 
   return {
     close,
@@ -107,7 +132,7 @@ export function openEncoder(config: VideoEncoderConfig, signal: AbortSignal) {
       try {
         encoder.encode(frame, { keyFrame });
       } catch (cause) {
-        throw encoderFailure(cause);
+        throw encoderFailure(failure ?? cause);
       } finally {
         frame.close();
       }
@@ -117,11 +142,10 @@ export function openEncoder(config: VideoEncoderConfig, signal: AbortSignal) {
       return finished.splice(0);
     },
 
-    /** Ends a stretch: gives its last packets, and makes the next frame a key frame. */
+    /** Gives the last packets. */
     async flush(): Promise<Encoded[]> {
-      await encoder.flush().catch((cause) => Promise.reject(encoderFailure(cause)));
+      await encoder.flush().catch((cause) => Promise.reject(encoderFailure(failure ?? cause)));
       if (timings.size) throw encoderFailure();
-      lastKeySeconds = -Infinity;
       return finished.splice(0);
     },
   };

@@ -13,21 +13,27 @@ import type { LocalFile } from '@/types/files';
 import { throwIfCancelled } from '@/utils/errors';
 import { clamp } from '@/utils/numbers';
 import { createPacer } from '@/utils/pacer';
-import { audioTrackOf, startOf } from './input';
-import { withKeptInput } from './keptInput';
+import { chosenTracks } from '../../plan';
+import { soundTracksOf, startOf } from '../reading/input';
+import { withKeptInput } from '../reading/keptInput';
 import { soundReader } from './readSound';
 
 /** Bounds memory. */
 const BLOCK = 10 * SAMPLE_RATE;
 const SPEECH_BITS_PER_SECOND = 32_000;
 
-export const decodeAudio = (file: LocalFile, span: Span, signal?: AbortSignal): Promise<Int16Array> =>
+export const decodeAudio = (
+  file: LocalFile,
+  span: Span,
+  signal?: AbortSignal,
+  track?: number,
+): Promise<Int16Array> =>
   withKeptInput(file, signal, async (input) => {
     const first = Math.round(((await startOf(input)) + span.startMs / 1000) * SAMPLE_RATE);
     const samples = new Int16Array(Math.round(((span.endMs - span.startMs) * SAMPLE_RATE) / 1000));
-    const track = await audioTrackOf(input);
-    if (!track) return samples;
-    const read = soundReader(track, SAMPLE_RATE, 1, createPacer({ signal }));
+    const all = await soundTracksOf(input);
+    const tracks = chosenTracks(all.length, track).map((index) => all[index]!);
+    const read = soundReader(tracks, SAMPLE_RATE, 1, createPacer({ signal }));
     for (let at = 0; at < samples.length; at += BLOCK) {
       const [mono] = await read(first + at, first + Math.min(samples.length, at + BLOCK));
       for (let i = 0; i < mono!.length; i++) {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { orientPlane } from './orient';
-import { createScaler, SPARE_BYTES } from './scale';
-import { blend, convertToRec709, createPicture } from './yuv';
+import { orientPlane, packedPlane } from './orient';
+import { createScaler } from './scale';
+import { blend, convertToRec709, createPicture, SPARE_BYTES } from './yuv';
 
 const anyColour = fc.tuple(fc.nat(255), fc.nat(255), fc.nat(255));
 
@@ -67,7 +67,7 @@ test.each([
   const interleaved = Uint8Array.of(0, 1, 0, 2, 0, 3, 0, 4, 0, 5, 0, 6);
   const target = new Uint8Array(6);
   orientPlane(
-    { data: interleaved, offset: 1, pixelStride: 2, width: 3, height: 2 },
+    { data: interleaved, offset: 1, pixelStride: 2, rowStride: 6, width: 3, height: 2 },
     { rotation, flip },
     target,
   );
@@ -75,18 +75,15 @@ test.each([
 });
 
 test.each([
-  ['averages when shrinking', [0, 30, 60, 90, 120, 150], 1.5, [10, 50, 100, 140]],
-  ['interpolates when enlarging', [0, 100], 0.5, [0, 25, 75, 100]],
-  ['repeats the edge into padding', [10, 20, 30], 1, [10, 20, 30, 30]],
-])('scaling %s, across and down', (_, values, ratio, expected) => {
+  ['averages when shrinking', [0, 30, 60, 90, 120, 150], [10, 50, 100, 140]],
+  ['interpolates when enlarging', [0, 100], [0, 25, 75, 100]],
+])('scaling %s, across and down', (_, values, expected) => {
   for (const shape of [(width) => ({ width, height: 1 }), (height) => ({ width: 1, height })]) {
-    const plane = {
-      data: Uint8Array.of(...values, ...Array(SPARE_BYTES).fill(255)),
-      offset: 0,
-      pixelStride: 1,
-      ...shape(values.length),
-    };
-    expect([...createScaler(plane, shape(4), shape(ratio))(plane).data]).toEqual(expected);
+    const plane = packedPlane(
+      Uint8Array.of(...values, ...Array(SPARE_BYTES).fill(255)),
+      shape(values.length),
+    );
+    expect([...createScaler(plane, shape(4))(plane).data]).toEqual(expected);
   }
 });
 
@@ -98,13 +95,10 @@ test('a packed plane, which takes the fast paths, comes out as an interleaved on
       const [packed, interleaved] = [1, 2].map((pixelStride) => {
         const length = width * height * pixelStride + SPARE_BYTES;
         const data = Uint8Array.from({ length }, (_, at) => Math.floor(at / pixelStride) * 37);
-        const plane = { data, offset: 0, pixelStride, width, height };
+        const plane = { data, offset: 0, pixelStride, rowStride: width * pixelStride, width, height };
         const turned = new Uint8Array(width * height);
         orientPlane(plane, turn, turned);
-        return [
-          turned,
-          createScaler(plane, { width: 5, height: 3 }, { width: width / 5, height: height / 3 })(plane).data,
-        ];
+        return [turned, createScaler(plane, { width: 5, height: 3 })(plane).data];
       });
       expect(packed).toEqual(interleaved);
     }),
