@@ -5,11 +5,13 @@ import { readFile } from 'node:fs/promises';
 import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
-import { pathToFileURL } from 'node:url';
+import { fileURLToPath, pathToFileURL } from 'node:url';
 import { ENCODERS } from '@/services/media/ffmpeg/encoders';
 import type { FFmpegRunner, Outcome, Program, Run } from '@/services/media/ffmpeg/runner';
 
 const LOG_CHARACTERS = 4000;
+/** One FFmpeg leaves cores idle while it starts and while it filters. More than two cost memory and gain little. */
+const LANES = Math.min(2, availableParallelism());
 
 /** `FFMPEG_DIR` chooses a build; without it the programs come from the PATH. */
 export const programPath = (program: Program, folder = process.env.FFMPEG_DIR ?? ''): string =>
@@ -44,7 +46,8 @@ function start(path: string, program: Program, args: string[], onProgress: (writ
 }
 
 export const desktopRunner = (scratchFolder = tmpdir(), programFolder?: string): FFmpegRunner => ({
-  encoders: ENCODERS.desktop(availableParallelism()),
+  encoders: ENCODERS.desktop(Math.ceil(availableParallelism() / LANES)),
+  lanes: LANES,
   start: (program, args, onProgress) => start(programPath(program, programFolder), program, args, onProgress),
   scratch(extension) {
     const path = join(scratchFolder, `.captions-${randomUUID()}.${extension}`);
@@ -53,8 +56,8 @@ export const desktopRunner = (scratchFolder = tmpdir(), programFolder?: string):
       sizeBytes: () => statSync(path, { throwIfNoEntry: false })?.size ?? 0,
       bytes: () => readFile(path),
       text: () => readFile(path, 'utf8'),
-      write: (text) => writeFileSync(path, text),
-      remove: () => rmSync(path, { force: true }),
+      write: (content) => writeFileSync(path, content),
     };
   },
+  remove: ({ uri }) => rmSync(fileURLToPath(uri), { force: true }),
 });

@@ -39,6 +39,8 @@ export interface FramesJob extends Watch, Size {
  * Time 0 is where playback of the file starts. Failures are AppErrors, and leave no scratch file.
  */
 export interface MediaEngine {
+  /** It can export the captions alone with transparency, as ProRes 4444 in a MOV. */
+  writesTransparency?: boolean;
   /** Refuses a file that this device cannot decode. */
   probe(file: LocalFile): Promise<VideoInfo>;
   /** An upright JPEG, at most 480 pixels on its longer side. */

@@ -7,6 +7,10 @@ import type { Drawings, ExportEngine, Inspection } from './types';
 export const encodeFailure = (fault: string): AppError =>
   new AppError('media.errors.encodeFailed', {}, { cause: new Error(fault) });
 
+/** Whether another way of encoding might succeed. */
+export const isEncodeFailure = (error: unknown): boolean =>
+  error instanceof AppError && error.code === 'media.errors.encodeFailed';
+
 export interface Expected extends Size {
   frameCount: number;
   /** When the last frame starts. */

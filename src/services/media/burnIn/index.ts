@@ -4,12 +4,10 @@ import { logFailure } from '@/utils/log';
 import { findGainDb, type Piece, planExport, planPieces, planSound, type SoundPlan } from '../plan';
 import type { BurnJob, EncodedVideo } from '../types';
 import { encodePieces, type Export, joinPieces, keyOf } from './attempt';
+import { isEncodeFailure } from './checks';
 import { openParts } from './pieceCache';
 import { together } from './together';
 import type { ExportEngine, JoinedSound, PieceEncoder } from './types';
-
-const isEncodeFailure = (error: unknown) =>
-  error instanceof AppError && error.code === 'media.errors.encodeFailed';
 
 async function soundOf(
   { engine, parts }: Export,

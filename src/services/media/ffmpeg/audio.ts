@@ -1,50 +1,65 @@
 import { SAMPLE_RATE, type Span } from '@/captions/model';
-import type { LocalFile } from '@/types/files';
-import { AUDIO_BITS_PER_SECOND } from '../outputPlan';
-import { ffmpegBytes } from './execute';
+import { clamp } from '@/utils/numbers';
+import { channelsCancel, chosenTracks } from '../plan';
+import { fileArg } from './args';
+import { ffmpegBytes, withScratch } from './execute';
 import { type FFmpegRunner, INPUT_PIPE } from './runner';
-import { timelineInputArgs } from './source';
-import type { Stream, Streams } from './streams';
+import { soundOriginSeconds, timedSoundFilters, withSoundInput } from './soundInput';
+import type { OpenFile } from './source';
+import type { Stream } from './streams';
 
-/** Decoders and resamplers need some sound on each side of the samples that count. */
-const MARGIN_MS = 250;
 const SPEECH_BITS_PER_SECOND = 24_000;
-
-/** Fills gaps with silence and drops overlaps, so that counting samples from 0 tells the time. */
-const FOLLOW_TIMESTAMPS = 'aresample=async=1:min_comp=0.00001:min_hard_comp=0.02:first_pts=0';
+/** Enough of a voice to tell whether left and right oppose each other. */
+const COMPARING_RATE = 2000;
+const DIFFERENCE = 'aformat=channel_layouts=stereo,pan=mono|c0=0.5*c0-0.5*c1';
 
 const samplesIn = (ms: number) => Math.round((ms * SAMPLE_RATE) / 1000);
+const asSamples = (bytes: Uint8Array) => new Int16Array(bytes.buffer, bytes.byteOffset, bytes.length >> 1);
+
+/** One track as mono, from `soundOriginSeconds` on. */
+function decodeTrack(runner: FFmpegRunner, source: OpenFile, track: Stream, span: Span, signal?: AbortSignal) {
+  return withSoundInput(runner, source, [track], span, signal, (input, [stream]) =>
+    withScratch(runner, async (scratch) => {
+      const timed = timedSoundFilters(span, track.sample_rate!);
+      const output = (filters: string[], channels: number, rate: number) => [
+        ...['-map', stream!, '-af', [timed, ...filters, `aresample=${rate}`].join(',')],
+        ...['-ac', String(channels), '-ar', String(rate), '-f', 's16le'],
+      ];
+      const decode = async (args: string[]) =>
+        asSamples(
+          await ffmpegBytes(runner, 'pcm', { args: [...input, ...args], failure: 'media.errors.audioFailed', signal }),
+        );
+      if (track.channels === 1) return decode(output([], 1, SAMPLE_RATE));
+
+      // Mixing in JavaScript would take a phone seconds, so FFmpeg mixes and also gives a little to judge by.
+      const pair = scratch('pcm');
+      const sum = await decode([...output([], 2, COMPARING_RATE), fileArg(pair), ...output([], 1, SAMPLE_RATE)]);
+      const both = asSamples(await pair.bytes());
+      return channelsCancel(both, both.subarray(1), 2) ? decode(output([DIFFERENCE], 1, SAMPLE_RATE)) : sum;
+    }),
+  );
+}
 
 export async function decodeAudio(
   runner: FFmpegRunner,
-  file: LocalFile,
-  streams: Streams,
+  source: OpenFile,
   span: Span,
   signal?: AbortSignal,
+  track?: number,
 ): Promise<Int16Array> {
   const samples = new Int16Array(Math.max(0, samplesIn(span.endMs - span.startMs)));
-  if (!streams.audio || samples.length === 0 || span.endMs <= 0) return samples;
-
-  // A whole second falls on a sample at every rate, so neighbouring windows resample in step.
-  const originSeconds = Math.max(0, Math.floor((span.startMs - MARGIN_MS) / 1000));
-  const lead = samplesIn(span.startMs - originSeconds * 1000);
-  const filters = [
-    `atrim=start=${originSeconds}:end=${(span.endMs + MARGIN_MS) / 1000}`,
-    `asetpts=PTS-round(${originSeconds}/TB)`,
-    `${FOLLOW_TIMESTAMPS}:out_sample_rate=${streams.audio.sample_rate}`,
-    `aresample=${SAMPLE_RATE}`,
-  ];
-  const bytes = await ffmpegBytes(runner, 'pcm', {
-    args: [
-      ...timelineInputArgs(file, streams, originSeconds - MARGIN_MS / 1000),
-      ...['-map', `0:${streams.audio.index}`, '-af', filters.join(',')],
-      ...['-ac', '1', '-ar', String(SAMPLE_RATE), '-f', 's16le'],
-    ],
-    failure: 'media.errors.audioFailed',
-    signal,
-  });
-  const wanted = bytes.subarray(Math.max(0, lead) * 2, (lead + samples.length) * 2);
-  new Uint8Array(samples.buffer).set(wanted, Math.max(0, -lead) * 2);
+  if (samples.length === 0 || span.endMs <= 0) return samples;
+  const lead = samplesIn(span.startMs - soundOriginSeconds(span) * 1000);
+  const offset = Math.max(0, -lead);
+  for (const [count, index] of chosenTracks(source.sounds.length, track).entries()) {
+    const decoded = await decodeTrack(runner, source, source.sounds[index]!, span, signal);
+    const wanted = decoded.subarray(Math.max(0, lead), lead + samples.length);
+    if (count === 0) samples.set(wanted, offset);
+    else {
+      for (let at = 0; at < wanted.length; at++)
+        samples[offset + at] = clamp(samples[offset + at]! + wanted[at]!, -32_768, 32_767);
+    }
+  }
   return samples;
 }
 
@@ -61,17 +76,4 @@ export async function encodeSpeech(runner: FFmpegRunner, samples: Int16Array, si
     signal,
   });
   return { bytes, mimeType: 'audio/m4a' };
-}
-
-/** An export's sound. AAC is copied, unless a smaller file was asked for and it is a large part of it. */
-export function soundtrackArgs(audio: Stream | undefined, smaller: boolean): string[] {
-  if (!audio) return [];
-  const map = ['-map', `0:${audio.index}`];
-  const tooLarge = smaller && (audio.bit_rate ?? Infinity) > AUDIO_BITS_PER_SECOND * 1.1;
-  if (audio.codec_name === 'aac' && !tooLarge) return [...map, '-c:a', 'copy'];
-  return [
-    ...[...map, '-af', FOLLOW_TIMESTAMPS, '-c:a', 'aac'],
-    ...['-ac', audio.channels === 1 ? '1' : '2', '-ar', audio.sample_rate === 44_100 ? '44100' : '48000'],
-    ...['-b:a', String(AUDIO_BITS_PER_SECOND * (smaller ? 1 : 1.5))],
-  ];
 }

@@ -1,29 +1,32 @@
-import { AppError, throwIfCancelled } from '@/utils/errors';
+import type { LocalFile } from '@/types/files';
+import { throwIfCancelled } from '@/utils/errors';
 import { clamp } from '@/utils/numbers';
+import { encodeFailure } from '../burnIn/checks';
 import type { OutputPlan } from '../outputPlan';
-import type { EncodedVideo, Watch } from '../types';
+import type { Watch } from '../types';
+import { NO_TAGS } from './args';
 import { type Colour, colourTagArgs } from './colour';
 import type { Encoder } from './encoders';
-import { runFFmpeg } from './execute';
-import type { FFmpegRunner, ScratchFile } from './runner';
-import { type Expected, verifyOutput } from './verify';
+import { ffmpegFile, graphArgs, withScratch } from './execute';
+import type { FFmpegRunner } from './runner';
 
 /** An encoder that writes nothing for this long has hung. */
 const STALL_SECONDS = 60;
-/** The rest of the progress bar is for moving the index to the front and checking the file. */
-const ENCODING_SHARE = 0.98;
 
 export interface Encoding extends Watch {
-  plan: OutputPlan;
+  output: OutputPlan;
   colour: Colour;
   inputArgs: string[];
   /** A filter graph whose one open output is the finished picture. */
   graph: string;
-  soundArgs: string[];
-  /** The pipe's content, from its start: each encoder that is tried reads it anew. */
-  input: () => Iterable<Uint8Array>;
-  expected: Expected;
+  /** What to send down the pipe. */
+  input: Iterable<Uint8Array>;
+  frameCount: number;
+  durationMs: number;
+  fastStart?: boolean;
 }
+
+export const containerOf = (encoder: Pick<Encoder, 'codec'>): string => (encoder.codec === 'prores' ? 'mov' : 'mp4');
 
 export const encoderArgs = (encoder: Encoder, plan: OutputPlan): string[] => [
   ...['-c:v', encoder.name, ...encoder.settings(plan)],
@@ -32,68 +35,46 @@ export const encoderArgs = (encoder: Encoder, plan: OutputPlan): string[] => [
   ...['-fps_mode', 'passthrough', '-enc_time_base:v', `1/${encoder.clock}`],
 ];
 
-const argsFor = (encoder: Encoder, job: Encoding): string[] => [
-  ...job.inputArgs,
-  ...['-filter_complex', `${job.graph},format=${encoder.pixelFormat}[out]`, '-map', '[out]'],
-  ...encoderArgs(encoder, job.plan),
-  ...colourTagArgs(job.colour),
-  ...job.soundArgs,
-  // The source's tags can say where it was filmed. The phone's FFmpeg must be told of streams separately.
-  ...['-map_metadata', '-1', '-map_metadata:s', '-1', '-map_chapters', '-1'],
-  ...['-max_muxing_queue_size', '4096', '-stats_period', '0.25', '-movflags', '+faststart', '-f', 'mp4'],
-];
-
-/** Runs one encoder, and gives up on it if it hangs. */
-async function runEncoder(runner: FFmpegRunner, encoder: Encoder, job: Encoding, output: ScratchFile) {
-  const durationMs = job.expected.durationSeconds * 1000;
+/** Runs one encoder for a silent video, and gives up on it if it hangs. */
+export async function encode(runner: FFmpegRunner, encoder: Encoder, job: Encoding): Promise<LocalFile> {
+  throwIfCancelled(job.signal);
   const attempt = new AbortController();
   const abort = () => attempt.abort();
   let reachedMs = 0;
   let idleSeconds = 0;
-  // Ticks are counted rather than the clock read, so that time spent suspended does not count. A long
-  // file's last step reports nothing while it rewrites the file.
-  const watchdog = setInterval(() => {
-    const finishing = reachedMs > durationMs * ENCODING_SHARE;
-    if (!finishing && ++idleSeconds > STALL_SECONDS) abort();
-  }, 1000);
+  // Ticks are counted rather than the clock read, so that time spent suspended does not count.
+  const watchdog = setInterval(() => ++idleSeconds > STALL_SECONDS && abort(), 1000);
   job.signal?.addEventListener('abort', abort);
   const onProgress = (writtenMs: number) => {
     if (!(writtenMs > reachedMs)) return;
     reachedMs = writtenMs;
     idleSeconds = 0;
-    job.onProgress?.(clamp(writtenMs / durationMs, 0, 1) * ENCODING_SHARE);
+    job.onProgress?.(clamp(writtenMs / job.durationMs, 0, 1));
   };
+  const container = containerOf(encoder);
   try {
-    const task = { args: argsFor(encoder, job), input: job.input(), signal: attempt.signal, onProgress };
-    await runFFmpeg(runner, { ...task, failure: 'media.errors.encodeFailed' }, output);
+    return await withScratch(runner, (scratch) =>
+      ffmpegFile(runner, container, {
+        args: [
+          ...job.inputArgs,
+          ...graphArgs(`${job.graph},format=${encoder.pixelFormat}[out]`, scratch),
+          ...['-map', '[out]', '-frames:v', String(job.frameCount)],
+          ...encoderArgs(encoder, job.output),
+          ...colourTagArgs(job.colour),
+          ...[...NO_TAGS, '-stats_period', '0.25', ...(job.fastStart ? ['-movflags', '+faststart'] : [])],
+          ...['-f', container],
+        ],
+        input: job.input,
+        failure: 'media.errors.encodeFailed',
+        signal: attempt.signal,
+        onProgress,
+      }),
+    );
   } catch (error) {
     throwIfCancelled(job.signal);
-    throw attempt.signal.aborted ? new AppError('media.errors.encodeFailed') : error;
+    throw attempt.signal.aborted ? encodeFailure('the encoder hung') : error;
   } finally {
     clearInterval(watchdog);
     job.signal?.removeEventListener('abort', abort);
   }
-}
-
-/** Tries each encoder in turn until one writes a file that passes inspection. */
-export async function encode(runner: FFmpegRunner, job: Encoding): Promise<EncodedVideo> {
-  let failure = new AppError('media.errors.encodeFailed');
-  for (const encoder of runner.encoders) {
-    throwIfCancelled(job.signal);
-    const output = runner.scratch('mp4');
-    try {
-      await runEncoder(runner, encoder, job, output);
-      const file = { uri: output.uri, sizeBytes: output.sizeBytes() };
-      const { width, height } = job.plan;
-      await verifyOutput(runner, file, { ...job.expected, width, height, codec: encoder.codec }, job.signal);
-      throwIfCancelled(job.signal);
-      job.onProgress?.(1);
-      return { file, width, height, lastResortEncoder: encoder.codec !== 'h264' };
-    } catch (error) {
-      output.remove();
-      if (!(error instanceof AppError && error.code === 'media.errors.encodeFailed')) throw error;
-      failure = error;
-    }
-  }
-  throw failure;
 }

@@ -1,6 +1,7 @@
 import type { ParseKeys } from 'i18next';
+import type { LocalFile } from '@/types/files';
 import { AppError, Cancelled, throwIfCancelled } from '@/utils/errors';
-import { fileArg } from './args';
+import { fileArg, pathOf } from './args';
 import type { FFmpegRunner, Program, Run, ScratchFile } from './runner';
 
 /** How long a stopped run may take to end. A hardware encoder that hangs never does. */
@@ -55,32 +56,69 @@ async function execute(runner: FFmpegRunner, program: Program, task: Task): Prom
   }
 }
 
-export const runFFmpeg = (runner: FFmpegRunner, task: Task, output: ScratchFile): Promise<void> =>
+const runFFmpeg = (runner: FFmpegRunner, task: Task, output: ScratchFile): Promise<void> =>
   execute(runner, 'ffmpeg', { ...task, args: ['-nostdin', '-nostats', ...task.args, fileArg(output)] });
 
+/** Lends `work` a way to name scratch files, which are all removed when it ends. */
 export async function withScratch<T>(
   runner: FFmpegRunner,
-  extension: string,
-  work: (file: ScratchFile) => Promise<T>,
+  work: (scratch: FFmpegRunner['scratch']) => Promise<T>,
 ): Promise<T> {
-  const file = runner.scratch(extension);
+  const files: ScratchFile[] = [];
   try {
-    return await work(file);
+    return await work((extension) => files[files.push(runner.scratch(extension)) - 1]!);
   } finally {
-    file.remove();
+    for (const file of files) runner.remove(file);
+  }
+}
+
+export function written(file: ScratchFile, content: string | Uint8Array): ScratchFile {
+  file.write(content);
+  return file;
+}
+
+/** Runs FFmpeg for a scratch file that the caller then owns. */
+export async function ffmpegFile(runner: FFmpegRunner, extension: string, task: Task): Promise<LocalFile> {
+  const output = runner.scratch(extension);
+  try {
+    await runFFmpeg(runner, task, output);
+    return { uri: output.uri, sizeBytes: output.sizeBytes() };
+  } catch (error) {
+    runner.remove(output);
+    throw error;
   }
 }
 
 /** Runs FFmpeg for an output small enough to hold in memory. */
 export const ffmpegBytes = (runner: FFmpegRunner, extension: string, task: Task): Promise<Uint8Array> =>
-  withScratch(runner, extension, async (output) => {
+  withScratch(runner, async (scratch) => {
+    const output = scratch(extension);
     await runFFmpeg(runner, task, output);
     return output.bytes();
   });
 
-/** The report goes through a file: on a phone, standard output arrives as one log message a character. */
+export const ffmpegText = (runner: FFmpegRunner, task: Task): Promise<string> =>
+  withScratch(runner, async (scratch) => {
+    const output = scratch('txt');
+    await runFFmpeg(runner, task, output);
+    return output.text();
+  });
+
+/**
+ * The report goes through a file: on a phone, standard output arrives as one log message a character. FFprobe
+ * cannot be stopped there either, so it is only ever asked for headers and a few frames.
+ */
 export const ffprobeText = (runner: FFmpegRunner, task: Task): Promise<string> =>
-  withScratch(runner, 'txt', async (report) => {
+  withScratch(runner, async (scratch) => {
+    const report = scratch('txt');
     await execute(runner, 'ffprobe', { ...task, args: [...task.args, '-o', fileArg(report)] });
     return report.text();
   });
+
+/** Linux takes no single argument over 128 KiB, which the graph for a thousand cuts passes. */
+const LONGEST_GRAPH = 100_000;
+
+export const graphArgs = (graph: string, scratch: FFmpegRunner['scratch']): string[] =>
+  graph.length > LONGEST_GRAPH
+    ? ['-filter_complex_script', pathOf(written(scratch('txt'), graph))]
+    : ['-filter_complex', graph];

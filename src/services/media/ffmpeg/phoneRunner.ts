@@ -8,7 +8,11 @@ import type { FFmpegRunner } from './runner';
 
 export const phoneRunner: FFmpegRunner = {
   encoders: Platform.OS === 'ios' ? ENCODERS.ios : ENCODERS.android,
-  start: startSession,
+  // A phone has one encoding chip.
+  lanes: 1,
+  // With `-nostats` and nowhere to write progress, FFmpegKit ignores `-stats_period` and reports every packet.
+  start: (program, args, onProgress) =>
+    startSession(program, program === 'ffmpeg' ? ['-progress', '/dev/null', ...args] : args, onProgress),
   scratch(extension) {
     const file = new File(cacheFolder('ffmpeg'), `${randomUUID()}.${extension}`);
     return {
@@ -16,10 +20,11 @@ export const phoneRunner: FFmpegRunner = {
       sizeBytes: () => file.size,
       bytes: () => file.bytes(),
       text: () => file.text(),
-      write: (text) => file.write(text),
-      remove() {
-        if (file.exists) file.delete();
-      },
+      write: (content) => file.write(content),
     };
+  },
+  remove({ uri }) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
   },
 };

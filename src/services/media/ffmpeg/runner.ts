@@ -25,15 +25,17 @@ export interface ScratchFile {
   sizeBytes(): number;
   bytes(): Promise<Uint8Array>;
   text(): Promise<string>;
-  write(text: string): void;
-  /** Does nothing if the file was never made. */
-  remove(): void;
+  write(content: string | Uint8Array): void;
 }
 
 /** All that differs between FFmpeg inside the phone app and FFmpeg as a desktop program. */
 export interface FFmpegRunner {
   /** In the order to try them. */
   encoders: readonly Encoder[];
+  /** How many pieces of an export to encode at once. */
+  lanes: number;
   start(program: Program, args: string[], onProgress: (writtenMs: number) => void): Run;
   scratch(extension: string): ScratchFile;
+  /** Does nothing if the file is gone. */
+  remove(file: { uri: string }): void;
 }

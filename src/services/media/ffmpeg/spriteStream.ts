@@ -1,5 +1,6 @@
 import type { Size } from '@/captions/model';
-import { INPUT_PIPE } from './runner';
+import { sum } from '@/utils/numbers';
+import type { Frame } from '../plan';
 
 /*
  * Sprites travel as raw RGBA in IVF, the simplest container that FFmpeg reads with a time on each frame.
@@ -15,10 +16,11 @@ export interface Sprites {
   render(timeMs: number): Uint8Array;
 }
 
+const IVF = ['-f', 'ivf', '-c:v', 'rawvideo', '-threads', '1', '-thread_queue_size', '8'];
+
 /** The probe options stop FFmpeg from waiting for several sprites before it starts. */
-export const SPRITE_INPUT_ARGS = [
-  ...['-f', 'ivf', '-c:v', 'rawvideo', '-probesize', '32', '-fpsprobesize', '0'],
-  ...['-thread_queue_size', '8', '-i', INPUT_PIPE],
+export const spriteInputArgs = (name: string): string[] => [
+  ...[...IVF, '-probesize', '32', '-fpsprobesize', '0', '-i', name],
 ];
 
 function fileHeader({ width, height }: Size): Uint8Array {
@@ -39,36 +41,60 @@ function fileHeader({ width, height }: Size): Uint8Array {
   return bytes;
 }
 
-function frameHeader(byteLength: number, seconds: number): Uint8Array {
+function frameHeader(byteLength: number, timeUs: number): Uint8Array {
   const view = new DataView(new ArrayBuffer(12));
-  const ticks = Math.round(seconds * TICKS_PER_SECOND);
   view.setUint32(0, byteLength, true);
-  view.setUint32(4, ticks % 2 ** 32, true);
-  view.setUint32(8, Math.floor(ticks / 2 ** 32), true);
+  view.setUint32(4, timeUs >>> 0, true);
+  view.setInt32(8, Math.floor(timeUs / 2 ** 32), true);
   return new Uint8Array(view.buffer);
 }
 
-/** The caption time of a frame. The nudge covers FFmpeg's rounding of start times to microseconds. */
-export const frameTimeMs = (seconds: number): number => Math.max(0, Math.floor(seconds * 1000 + 0.002));
-
 /**
- * The pipe's bytes: a sprite for the first frame, then one for each frame whose captions differ from the
- * frame before. Each is stamped halfway between the two, so that no rounding can move it to another frame.
+ * A sprite for the first frame, then one for each frame whose captions differ from the frame before. Each is
+ * stamped halfway between the two, so that no rounding can move it to another frame. Time 0 is the first frame's.
  */
-export function* spriteStream(sprites: Sprites, frameSeconds: ArrayLike<number>): Generator<Uint8Array> {
-  const blank = new Uint8Array(sprites.rect.width * sprites.rect.height * 4);
+export function* spriteStream(sprites: Sprites, frames: readonly Frame[]): Generator<Uint8Array> {
+  const byteLength = sprites.rect.width * sprites.rect.height * 4;
+  let blank: Uint8Array | undefined;
   yield fileHeader(sprites.rect);
   let shown: ReturnType<Sprites['keyAt']> | undefined;
   let steadyUntilMs = 0;
-  for (let index = 0; index < frameSeconds.length; index++) {
-    const seconds = frameSeconds[index]!;
-    const timeMs = frameTimeMs(seconds);
-    if (timeMs < steadyUntilMs) continue;
-    steadyUntilMs = Math.max(timeMs + 1, sprites.nextChangeMs(timeMs));
-    const key = sprites.keyAt(timeMs);
+  for (const [index, { layerMs, outputUs }] of frames.entries()) {
+    if (layerMs < steadyUntilMs) continue;
+    steadyUntilMs = Math.max(layerMs + 1, sprites.nextChangeMs(layerMs));
+    const key = sprites.keyAt(layerMs);
     if (key === shown) continue;
     shown = key;
-    yield frameHeader(blank.length, index === 0 ? 0 : Math.max(0, (frameSeconds[index - 1]! + seconds) / 2));
-    yield key === null ? blank : sprites.render(timeMs);
+    const halfwayUs = Math.round(((frames[index - 1]?.outputUs ?? outputUs) + outputUs) / 2);
+    yield frameHeader(byteLength, halfwayUs - frames[0]!.outputUs);
+    yield key === null ? (blank ??= new Uint8Array(byteLength)) : sprites.render(layerMs);
   }
+}
+
+export function joinedBytes(chunks: readonly Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(sum(chunks.map(({ length }) => length)));
+  let at = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, at);
+    at += chunk.length;
+  }
+  return bytes;
+}
+
+const TICK = { width: 2, height: 2 };
+/** FFmpeg tells an encoder the frame rate that it sees at the start of a stream, from 20 frames. */
+const LEAD_TICKS = 48;
+
+export const clockInputArgs = (name: string): string[] => [...IVF, '-fpsprobesize', '20', '-i', name];
+
+/**
+ * A tiny picture at each frame's time, which drives the output. Even ticks before time 0 give every piece the same
+ * frame rate, whatever its own frames do.
+ */
+export function clockFile(frames: readonly Frame[], frameRate: number): Uint8Array {
+  const stepUs = Math.round(TICKS_PER_SECOND / frameRate);
+  const lead = Array.from({ length: LEAD_TICKS }, (_, index) => (index - LEAD_TICKS) * stepUs);
+  const pixels = new Uint8Array(TICK.width * TICK.height * 4);
+  const ticks = [...lead, ...frames.map(({ outputUs }) => outputUs - frames[0]!.outputUs)];
+  return joinedBytes([fileHeader(TICK), ...ticks.flatMap((timeUs) => [frameHeader(pixels.length, timeUs), pixels])]);
 }

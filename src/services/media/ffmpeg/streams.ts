@@ -31,6 +31,8 @@ const streamSchema = z.object({
   avg_frame_rate: ratio,
   r_frame_rate: ratio,
   pix_fmt: name,
+  field_order: name,
+  has_b_frames: number,
   color_range: name,
   color_space: name,
   color_transfer: name,
@@ -40,7 +42,7 @@ const streamSchema = z.object({
 });
 const formatSchema = z.object({ format_name: z.string(), duration: number });
 const dispositionSchema = z.object({ default: z.number(), attached_pic: z.number() });
-const sideDataSchema = z.object({ rotation: number, dv_profile: number });
+const sideDataSchema = z.object({ displaymatrix: name, dv_profile: number });
 
 const reportSchema = z.object({
   format: formatSchema,
@@ -63,26 +65,22 @@ const ENTRIES = Object.entries({
   .map(([section, schema]) => `${section}=${Object.keys(schema.shape).join(',')}`)
   .join(':');
 
-/** The streams that a player would choose, and the stretch of the file's own clock that they cover. */
+/** The streams that can be decoded, and the stretch of the file's own clock that they cover. */
 export interface Streams {
+  /** FFmpeg's first name for the file's format. */
+  container: string;
   video?: Stream;
-  audio?: Stream;
+  /** It has a picture, but none that can be decoded. */
+  unreadablePicture: boolean;
+  sounds: Stream[];
   /** Where playback starts, which is time 0 for captions. */
   startSeconds: number;
+  /** 0 where the file does not state it. */
   durationSeconds: number;
 }
 
-/** An iPhone's spatial audio track has no decoder, and cover art is not the video. */
-function choose({ streams }: Report, type: 'video' | 'audio'): Stream | undefined {
-  const usable = streams.filter(
-    (stream) =>
-      stream.codec_type === type &&
-      stream.codec_name &&
-      !stream.disposition.attached_pic &&
-      (type === 'video' ? stream.width && stream.pix_fmt : stream.sample_rate && stream.channels),
-  );
-  return usable.find((stream) => stream.disposition.default) ?? usable[0];
-}
+/** These hold no length, so FFmpeg guesses one from the bit rate of their start. */
+const BARE_SOUND = ['mp3', 'aac', 'amr'];
 
 export async function readStreams(
   runner: FFmpegRunner,
@@ -94,17 +92,27 @@ export async function readStreams(
     failure: 'media.errors.unsupported',
     signal,
   });
-  const report = reportSchema.parse(JSON.parse(text));
-  const video = choose(report, 'video');
-  const audio = choose(report, 'audio');
-  const chosen = [video, audio].filter((stream) => stream !== undefined);
-  const startSeconds = Math.max(0, Math.min(...chosen.map((stream) => stream.start_time ?? 0)));
+  const { streams, format } = reportSchema.parse(JSON.parse(text));
+  // Cover art is not the video, and an iPhone's spatial audio track has no decoder.
+  const pictures = streams.filter((stream) => stream.codec_type === 'video' && !stream.disposition.attached_pic);
+  const videos = pictures.filter((stream) => stream.codec_name && stream.width && stream.pix_fmt);
+  const video = videos.find((stream) => stream.disposition.default) ?? videos[0];
+  const sounds = streams.filter(
+    (stream) => stream.codec_type === 'audio' && stream.codec_name && stream.sample_rate && stream.channels,
+  );
+  const used = video ? [video, ...sounds] : sounds;
+  const startSeconds = Math.max(0, Math.min(...used.map((stream) => stream.start_time ?? 0)));
 
   // Matroska states no length for a stream, and counts the file's from 0 instead of from its start.
-  const { format_name: container, duration = 0 } = report.format;
-  const fileEnd = container.startsWith('matroska') ? duration : startSeconds + duration;
-  const ends = chosen.map((stream) =>
-    stream.duration ? (stream.start_time ?? 0) + stream.duration : fileEnd,
-  );
-  return { video, audio, startSeconds, durationSeconds: Math.max(0, Math.max(...ends) - startSeconds) };
+  const container = format.format_name.split(',')[0]!;
+  const fileEnd = (container === 'matroska' ? 0 : startSeconds) + (format.duration ?? 0);
+  const ends = used.map((stream) => (stream.duration ? (stream.start_time ?? 0) + stream.duration : fileEnd));
+  return {
+    container,
+    video,
+    unreadablePicture: pictures.length > 0 && !video,
+    sounds,
+    startSeconds,
+    durationSeconds: BARE_SOUND.includes(container) ? 0 : Math.max(0, Math.max(...ends) - startSeconds),
+  };
 }

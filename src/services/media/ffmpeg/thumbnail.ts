@@ -1,31 +1,41 @@
+import { DEFAULT_BACKDROP } from '@/captions/framing';
 import { AppError } from '@/utils/errors';
-import { planOutput, thumbnailSize, thumbnailTimeMs } from '../outputPlan';
-import { secondsArg } from './args';
+import { thumbnailSize, thumbnailTimeMs } from '../outputPlan';
+import { NO_TAGS, secondsArg } from './args';
 import { toRgbFilter } from './colour';
-import { ffmpegBytes } from './execute';
-import { withPicture } from './picture';
+import { ffmpegBytes, withScratch } from './execute';
+import { evenSize, pictureInputArgs, pictureOf } from './picture';
 import type { FFmpegRunner } from './runner';
-import { type Source, timelineInputArgs } from './source';
+import type { Source } from './source';
 
-export function thumbnail(runner: FFmpegRunner, source: Source): Promise<Uint8Array> {
-  const frame = planOutput({ ...source.info, ...thumbnailSize(source.info) });
-  return withPicture(runner, source.video, frame, async ({ filters, colour }) => {
-    // JPEG is always full-range BT.601. FFmpeg 5 changes matrix dependably only by way of RGB.
-    const toJpeg = [toRgbFilter(colour), 'scale=out_color_matrix=bt601:out_range=pc,format=yuvj420p'].join(
-      ',',
-    );
+/** JPEG is always full-range BT.601. FFmpeg 5 changes matrix dependably only by way of RGB. */
+const RGB_TO_JPEG = 'scale=out_color_matrix=bt601:out_range=pc,format=yuvj420p';
+
+export async function thumbnail(runner: FFmpegRunner, source: Source): Promise<Uint8Array> {
+  const { video, info } = source;
+  const size = thumbnailSize(info);
+  const jpegOf = (input: string[], rgbGraph: string) =>
+    ffmpegBytes(runner, 'jpg', {
+      args: [
+        ...[...input, '-filter_complex', `${rgbGraph},sidedata=mode=delete,${RGB_TO_JPEG}`],
+        ...['-an', '-frames:v', '1', '-c:v', 'mjpeg', '-q:v', '4', ...NO_TAGS, '-f', 'mjpeg'],
+      ],
+      failure: 'media.errors.unsupported',
+    });
+  if (!video) {
+    return jpegOf([], `color=0x${DEFAULT_BACKDROP.color.slice(1)}:size=${size.width}x${size.height},format=rgb24`);
+  }
+
+  return withScratch(runner, async (scratch) => {
+    const picture = pictureOf(video, scratch);
+    const filters = [picture.fit(size), picture.finish(evenSize(size)), toRgbFilter(picture.colour)].join(',');
     const frameFrom = (ms: number) =>
-      ffmpegBytes(runner, 'jpg', {
-        args: [
-          ...timelineInputArgs(source.file, source),
-          '-filter_complex',
-          `[0:${source.video.index}]trim=start=${secondsArg(ms / 1000)},${filters},${toJpeg}`,
-          ...['-an', '-frames:v', '1', '-c:v', 'mjpeg', '-q:v', '4', '-map_metadata', '-1', '-f', 'mjpeg'],
-        ],
-        failure: 'media.errors.unsupported',
-      });
+      jpegOf(
+        pictureInputArgs(source, video),
+        `[0:${video.index}]${ms ? `trim=start=${secondsArg(source.startSeconds + ms / 1000)},` : ''}${filters}`,
+      );
     // A video of one long frame has nothing after time 0.
-    const late = await frameFrom(thumbnailTimeMs(source.info)).catch(() => undefined);
+    const late = await frameFrom(thumbnailTimeMs(info)).catch(() => undefined);
     const bytes = late?.length ? late : await frameFrom(0);
     if (bytes.length === 0) throw new AppError('media.errors.unsupported');
     return bytes;

@@ -1,49 +1,81 @@
-import type { Size } from '@/captions/model';
+import { z } from 'zod';
+import type { Rect } from '@/rendering/types';
 import type { LocalFile } from '@/types/files';
-import { AppError } from '@/utils/errors';
+import type { Inspection } from '../burnIn/types';
+import { inputArgs, secondsArg } from './args';
+import { ffmpegBytes, ffprobeText } from './execute';
 import type { FFmpegRunner } from './runner';
-import { rotationOf } from './source';
-import { readStreams, type Streams } from './streams';
 
-export interface Expected {
-  durationSeconds: number;
-  frameCount: number;
-  /** When the last frame starts. */
-  lastFrameSeconds: number;
-  hasAudio: boolean;
-  /** Slow, so asked only when frames seem to be missing: a source can list frames that do not decode. */
-  countDecodable?: () => Promise<number>;
-}
+const number = z.coerce.number().default(0);
+const streamSchema = z.object({
+  width: number,
+  height: number,
+  start_time: number,
+  duration: number,
+  nb_frames: number,
+  nb_read_frames: number,
+  extradata_hash: z.string().default(''),
+});
+const reportSchema = z.object({
+  format: z.object({ nb_streams: number }),
+  streams: z.array(streamSchema),
+  packets: z.array(z.object({ flags: z.string() })).default([]),
+});
+const ENTRIES = `format=nb_streams:packet=flags:stream=${Object.keys(streamSchema.shape).join(',')}`;
 
-type Wanted = Expected & Size & { codec: string };
+/** A decoder would otherwise paper over a broken frame, and count it. */
+const STRICTLY = ['-err_detect', 'explode'];
+/** How far from its planned time a frame may lie, once two clocks have rounded it. */
+const SLACK_US = 2000;
 
-async function faultIn({ video, audio }: Streams, wanted: Wanted): Promise<string | undefined> {
-  // A stream counts as video only once its first frame's headers have been decoded.
-  if (video?.codec_name !== wanted.codec) return 'no picture';
-  if (video.width !== wanted.width || video.height !== wanted.height || rotationOf(video))
-    return 'wrong shape';
-  if (wanted.hasAudio && !audio) return 'no sound';
-  const frames = video.nb_frames ?? 0;
-  if (frames < wanted.frameCount) {
-    return frames < ((await wanted.countDecodable?.()) ?? wanted.frameCount) ? 'frames missing' : undefined;
-  }
-  const endSeconds = (video.start_time ?? 0) + (video.duration ?? 0);
-  return endSeconds < wanted.lastFrameSeconds - 1 ? 'frames retimed' : undefined;
-}
-
-/** Some hardware encoders report success after writing nothing, or after dropping frames. */
-export async function verifyOutput(
+export async function inspect(
   runner: FFmpegRunner,
   file: LocalFile,
-  wanted: Wanted,
+  decodeCount: number,
   signal?: AbortSignal,
-) {
-  let fault: string | undefined;
-  try {
-    fault = await faultIn(await readStreams(runner, file, signal), wanted);
-  } catch (error) {
-    if (!(error instanceof AppError && error.code === 'media.errors.unsupported')) throw error;
-    fault = 'unreadable';
-  }
-  if (fault) throw new AppError('media.errors.encodeFailed', {}, { cause: new Error(fault) });
+): Promise<Inspection> {
+  const text = await ffprobeText(runner, {
+    args: [
+      ...['-select_streams', 'v:0', '-read_intervals', `%+#${decodeCount}`, '-count_frames', ...STRICTLY],
+      ...['-threads', decodeCount > 1 ? '0' : '1', '-show_data_hash', 'CRC32', '-show_entries', ENTRIES],
+      ...['-of', 'json', ...inputArgs(file)],
+    ],
+    failure: 'media.errors.encodeFailed',
+    signal,
+  });
+  const { format, streams, packets } = reportSchema.parse(JSON.parse(text));
+  const video = streams[0] ?? streamSchema.parse({});
+  return {
+    width: video.width,
+    height: video.height,
+    frameCount: video.nb_frames,
+    endUs: (video.start_time + video.duration) * 1e6,
+    startsWithKeyFrame: packets[0]?.flags.startsWith('K') ?? false,
+    decodedCount: video.nb_read_frames,
+    parameters: video.extradata_hash,
+    hasSound: format.nb_streams > streams.length,
+  };
+}
+
+export function readLuma(
+  runner: FFmpegRunner,
+  file: LocalFile,
+  timeUs: number,
+  { x, y, width, height }: Rect,
+  signal?: AbortSignal,
+): Promise<Uint8Array> {
+  const filters = [
+    `trim=start=${secondsArg((timeUs - SLACK_US) / 1e6)}:end=${secondsArg((timeUs + SLACK_US) / 1e6)}`,
+    `crop=${width}:${height}:${x}:${y}`,
+    'format=yuv420p,extractplanes=y',
+  ];
+  return ffmpegBytes(runner, 'gray', {
+    args: [
+      ...['-copyts', '-seek_timestamp', '1', '-noaccurate_seek', '-ss', secondsArg((timeUs + SLACK_US) / 1e6)],
+      ...[...STRICTLY, ...inputArgs(file), '-map', '0:v', '-vf', filters.join(',')],
+      ...['-frames:v', '1', '-fps_mode', 'passthrough', '-f', 'rawvideo'],
+    ],
+    failure: 'media.errors.encodeFailed',
+    signal,
+  });
 }
