@@ -73,7 +73,8 @@ export async function run(args: string[]): Promise<void> {
   const captions = { ...read, look: restyle(read.look) };
 
   if (format !== 'mp4') {
-    await withScratch(runner, format, async (draft) => {
+    await withScratch(runner, async (scratch) => {
+      const draft = scratch(format);
       draft.write(subtitleText(captions, format, video ?? PORTRAIT));
       renameSync(pathOf(draft), out);
     });

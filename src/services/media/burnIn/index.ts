@@ -1,4 +1,3 @@
-import type { LocalFile } from '@/types/files';
 import { AppError, throwIfCancelled } from '@/utils/errors';
 import { logFailure } from '@/utils/log';
 import { findGainDb, type Piece, planExport, planPieces, planSound, type SoundPlan } from '../plan';

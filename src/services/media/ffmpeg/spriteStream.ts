@@ -9,6 +9,8 @@ import type { Frame } from '../plan';
 
 const TICKS_PER_SECOND = 1_000_000;
 
+type Timed = Pick<Frame, 'outputUs' | 'layerMs'>;
+
 export interface Sprites {
   rect: Size;
   keyAt(timeMs: number): string | number | null;
@@ -53,7 +55,7 @@ function frameHeader(byteLength: number, timeUs: number): Uint8Array {
  * A sprite for the first frame, then one for each frame whose captions differ from the frame before. Each is
  * stamped halfway between the two, so that no rounding can move it to another frame. Time 0 is the first frame's.
  */
-export function* spriteStream(sprites: Sprites, frames: readonly Frame[]): Generator<Uint8Array> {
+export function* spriteStream(sprites: Sprites, frames: readonly Timed[]): Generator<Uint8Array> {
   const byteLength = sprites.rect.width * sprites.rect.height * 4;
   let blank: Uint8Array | undefined;
   yield fileHeader(sprites.rect);
@@ -91,7 +93,7 @@ export const clockInputArgs = (name: string): string[] => [...IVF, '-fpsprobesiz
  * A tiny picture at each frame's time, which drives the output. Even ticks before time 0 give every piece the same
  * frame rate, whatever its own frames do.
  */
-export function clockFile(frames: readonly Frame[], frameRate: number): Uint8Array {
+export function clockFile(frames: readonly Timed[], frameRate: number): Uint8Array {
   const stepUs = Math.round(TICKS_PER_SECOND / frameRate);
   const lead = Array.from({ length: LEAD_TICKS }, (_, index) => (index - LEAD_TICKS) * stepUs);
   const pixels = new Uint8Array(TICK.width * TICK.height * 4);

@@ -8,8 +8,10 @@ import type { ExportPlan } from './exportPlan';
 const LOOK_VERSION = 1;
 
 /** Equal data gives equal text. The data's objects must be built in one order. */
-export const fingerprintOf = (data: unknown): string =>
-  MurmurHash3(JSON.stringify(data)).result().toString(16).padStart(8, '0');
+export function fingerprintOf(data: unknown): string {
+  const text = JSON.stringify(data);
+  return [1, 2].map((seed) => MurmurHash3(text, seed).result().toString(16).padStart(8, '0')).join('');
+}
 
 /** What decides the pixels of a span of the output, but for which frames of the source it shows. */
 export function pictureOf(plan: ExportPlan, span: Span): unknown {

@@ -1,0 +1,26 @@
+import { latenessMs, numberedFrames, samplesOf } from './footage';
+
+/**
+ * How far an export of a `countingVideo` strays from its kept ranges, at worst and in milliseconds: its sound, and
+ * each frame against the time for which the source shows it.
+ */
+export function syncErrors(source, outputPath, kept) {
+  const [heard, original] = [samplesOf(outputPath), samplesOf(source.path)];
+  const sound = kept
+    .filter(({ startMs, endMs }) => endMs - startMs > 70)
+    .map(({ startMs, outputMs }) => Math.abs(latenessMs(heard, outputMs + 10, original, startMs + 10)));
+  const indexOf = new Map(source.frames.map(({ number }, index) => [number, index]));
+  const frames = numberedFrames(outputPath);
+  const picture = frames.map(({ timeMs, number }) => {
+    const range = kept.findLast(({ outputMs }) => outputMs <= timeMs + 0.5);
+    const sourceMs = range.startMs + timeMs - range.outputMs;
+    const index = indexOf.get(number);
+    const [from, to] = [source.frames[index]?.timeMs ?? Infinity, source.frames[index + 1]?.timeMs ?? Infinity];
+    return Math.max(0, from - sourceMs, sourceMs - to);
+  });
+  return {
+    soundMs: Math.max(...sound),
+    pictureMs: picture.reduce((most, error) => Math.max(most, error)),
+    longestFrameMs: frames.reduce((most, { timeMs }, at) => Math.max(most, timeMs - (frames[at - 1]?.timeMs ?? 0)), 0),
+  };
+}
