@@ -42,7 +42,11 @@ export async function withSoundInput<T>(
   signal: AbortSignal | undefined,
   work: (input: string[], streams: string[]) => Promise<T>,
 ): Promise<T> {
-  const input = timelineInputArgs(source, soundOriginSeconds(span) - MARGIN_MS / 1000);
+  const input = [
+    // A transport stream times only some packets, and FFmpeg would time the rest by the sound's first rate.
+    ...(source.container === 'mpegts' ? ['-fflags', '+nofillin'] : []),
+    ...timelineInputArgs(source, soundOriginSeconds(span) - MARGIN_MS / 1000),
+  ];
   const streams = tracks.map(({ index }) => `0:${index}`);
   try {
     return await work([...STEADY_SOUND, ...input], streams);
