@@ -14,7 +14,9 @@ export const lavfi = (source) => ['-f', 'lavfi', '-i', source];
 
 /** Sound in which no two moments are alike, and which AAC keeps well. */
 export const rumble = (seconds, amplitude = 0.5) =>
-  lavfi(`anoisesrc=seed=7:amplitude=${amplitude}:sample_rate=${RATE}:duration=${seconds},lowpass=900,lowpass=900`);
+  lavfi(
+    `anoisesrc=seed=7:amplitude=${amplitude}:sample_rate=${RATE}:duration=${seconds},lowpass=900,lowpass=900`,
+  );
 
 /** A video whose top rows spell each frame's number, over `rumble`. `timing` may move or drop its frames. */
 export function countingVideo({ seconds, frameRate = '30000/1001', timing = 'null', keyEvery = 30 }) {
@@ -22,7 +24,17 @@ export function countingVideo({ seconds, frameRate = '30000/1001', timing = 'nul
   const cells = `geq=lum='if(Y,90,255*mod(floor(N/pow(2,X)),2))',scale=${FRAME.width}:${FRAME.height}:flags=neighbor`;
   const path = makeFile('counting.mp4', [
     ...[...lavfi(`${counter},${cells},setsar=1`), ...rumble(seconds), '-vf', `settb=1/90000,${timing}`],
-    ...[...H264, '-bf', '2', '-g', String(keyEvery), '-fps_mode', 'passthrough', '-enc_time_base:v', '1/90000'],
+    ...[
+      ...H264,
+      '-bf',
+      '2',
+      '-g',
+      String(keyEvery),
+      '-fps_mode',
+      'passthrough',
+      '-enc_time_base:v',
+      '1/90000',
+    ],
     ...['-c:a', 'aac', '-aac_coder', 'fast'],
   ]);
   return { path, frames: numberedFrames(path) };
@@ -36,7 +48,9 @@ export function numberedFrames(path) {
   ]);
   return frameTimesMs(path).map((timeMs, index) => ({
     timeMs,
-    number: cells.subarray(index * BITS, (index + 1) * BITS).reduce((sum, level, bit) => sum + ((level >> 7) << bit), 0),
+    number: cells
+      .subarray(index * BITS, (index + 1) * BITS)
+      .reduce((sum, level, bit) => sum + ((level >> 7) << bit), 0),
   }));
 }
 

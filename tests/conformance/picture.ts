@@ -18,15 +18,28 @@ function stripes(seconds) {
   const stripe = (rgb) => lavfi(`color=${hex(rgb)}:size=160x270:rate=30:duration=${seconds},format=rgb24`);
   return makeFile('stripes.mp4', [
     ...[RED, GREEN, BLUE].flatMap(stripe),
-    ...['-filter_complex', 'hstack=3,scale=out_color_matrix=bt709:out_range=tv', ...H264, '-colorspace', 'bt709'],
+    ...[
+      '-filter_complex',
+      'hstack=3,scale=out_color_matrix=bt709:out_range=tv',
+      ...H264,
+      '-colorspace',
+      'bt709',
+    ],
   ]);
 }
 
 const sizeOf = ({ width, height }) => `${width}x${height}`;
-const WORDS = [[['ශ්‍රී', 100, 500], ['Lanka', 500, 900]]];
+const WORDS = [
+  [
+    ['ශ්‍රී', 100, 500],
+    ['Lanka', 500, 900],
+  ],
+];
 
 export const PICTURE_CASES = {
-  'a crop fills its shape, moves where a stretch asks, and lies under captions as previewed': async (engine) => {
+  'a crop fills its shape, moves where a stretch asks, and lies under captions as previewed': async (
+    engine,
+  ) => {
     const reframes = [{ startMs: 1500, endMs: 1800, centre: { x: 1, y: 0.5 } }];
     const parts = { shape: shapeOf('9:16', { reframes }), cuts: cutsOf([[1000, 1300]]) };
     const captions = documentOf(WORDS, parts);
@@ -60,11 +73,17 @@ export const PICTURE_CASES = {
   'a recording that turns midway keeps a square square': async (engine) => {
     const part = (size, atSeconds) => ({
       atSeconds,
-      args: [...lavfi(`color=black:size=${size}:duration=0.6,drawbox=iw/2-40:ih/2-40:80:80:white:fill`), ...H264],
+      args: [
+        ...lavfi(`color=black:size=${size}:duration=0.6,drawbox=iw/2-40:ih/2-40:80:80:white:fill`),
+        ...H264,
+      ],
     });
     const source = spliced('turn.ts', [part('320x180', 0), part('180x320', 0.6)]);
     const { path } = await engine.burn(source, { captions: documentOf([]) });
-    for (const [timeMs, side] of [[200, 80], [1000, 45]]) {
+    for (const [timeMs, side] of [
+      [200, 80],
+      [1000, 45],
+    ]) {
       const { left, right, top, bottom } = inkOf(frameAt(path, timeMs), 128);
       assertNear(right - left, side, 2, 'its width');
       assertNear(bottom - top, side, 2, 'its height');
@@ -72,12 +91,16 @@ export const PICTURE_CASES = {
   },
 
   'interlaced footage comes out without combs': async (engine) => {
-    const bar = "nullsrc=size=320x240:rate=50:duration=0.6,geq=lum='if(between(X,N*8,N*8+40),235,16)':cb=128:cr=128";
+    const bar =
+      "nullsrc=size=320x240:rate=50:duration=0.6,geq=lum='if(between(X,N*8,N*8+40),235,16)':cb=128:cr=128";
     const fields = ['-vf', 'interlace=lowpass=0', '-flags', '+ildct+ilme'];
     const source = makeFile('fields.mp4', [...lavfi(bar), ...fields, ...H264]);
     const combing = (path) => {
       const frame = frameAt(path, 290);
-      const steps = Array.from({ length: 320 }, (_, x) => pixelAt(frame, x, 120)[0] - pixelAt(frame, x, 121)[0]);
+      const steps = Array.from(
+        { length: 320 },
+        (_, x) => pixelAt(frame, x, 120)[0] - pixelAt(frame, x, 121)[0],
+      );
       return steps.filter((step) => Math.abs(step) > 100).length;
     };
     assert.ok(combing(source) > 12);
@@ -90,12 +113,18 @@ export const PICTURE_CASES = {
     assertNear(durationMs, 1500, 60, 'its length');
     assert.deepEqual([sizeOf(info), info.soundOnly, info.hasAudio], ['1080x1920', true, true]);
     const captions = documentOf(WORDS, { backdrop: { color: '#C81E1E', photos: [] } });
-    const { path } = await engine.burn(source, { captions, shrink: { shortSide: 270, bitsPerSecond: 900_000 } });
+    const { path } = await engine.burn(source, {
+      captions,
+      shrink: { shortSide: 270, bitsPerSecond: 900_000 },
+    });
     const { video, audio } = inspect(path);
     assert.deepEqual([sizeOf(video), audio.codec_name], ['270x480', 'aac']);
     assertNear(video.nb_frames, 46, 1, 'the count of frames');
     assertColour(frameAt(path, 1300), 135, 240, RED, 6);
-    assert.deepEqual([400, 1300].map((ms) => inkOf(frameAt(path, ms)).count > 50), [true, false]);
+    assert.deepEqual(
+      [400, 1300].map((ms) => inkOf(frameAt(path, ms)).count > 50),
+      [true, false],
+    );
   },
 
   'captions alone lie on green, at an even rate and without sound': async (engine) => {
@@ -107,6 +136,9 @@ export const PICTURE_CASES = {
     assert.equal(frames.length, 45);
     frames.forEach(({ timeMs }, index) => assertNear(timeMs, (index * 1000) / 30, 1, 'a frame’s time'));
     assertColour(frames[15], 2, 2, [0, 255, 0], 4);
-    assert.deepEqual([15, 40].map((index) => inkOf(frames[index]).count > 50), [true, false]);
+    assert.deepEqual(
+      [15, 40].map((index) => inkOf(frames[index]).count > 50),
+      [true, false],
+    );
   },
 };

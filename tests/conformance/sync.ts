@@ -15,12 +15,18 @@ export function syncErrors(source, outputPath, kept) {
     const range = kept.findLast(({ outputMs }) => outputMs <= timeMs + 0.5);
     const sourceMs = range.startMs + timeMs - range.outputMs;
     const index = indexOf.get(number);
-    const [from, to] = [source.frames[index]?.timeMs ?? Infinity, source.frames[index + 1]?.timeMs ?? Infinity];
+    const [from, to] = [
+      source.frames[index]?.timeMs ?? Infinity,
+      source.frames[index + 1]?.timeMs ?? Infinity,
+    ];
     return Math.max(0, from - sourceMs, sourceMs - to);
   });
   return {
     soundMs: Math.max(...sound),
     pictureMs: picture.reduce((most, error) => Math.max(most, error)),
-    longestFrameMs: frames.reduce((most, { timeMs }, at) => Math.max(most, timeMs - (frames[at - 1]?.timeMs ?? 0)), 0),
+    longestFrameMs: frames.reduce(
+      (most, { timeMs }, at) => Math.max(most, timeMs - (frames[at - 1]?.timeMs ?? 0)),
+      0,
+    ),
   };
 }

@@ -9,9 +9,11 @@ import { syncErrors } from './sync';
 const staysInSync = (timing) => async (engine) => {
   const source = countingVideo({ seconds: 12, timing });
   const { durationMs } = await engine.probe(source.path);
-  const cuts = [[0, 130], ...unevenCuts(30, durationMs).filter(([ms]) => ms < 5000 || ms > 8000), [5100, 7900]].sort(
-    ([a], [b]) => a - b,
-  );
+  const cuts = [
+    [0, 130],
+    ...unevenCuts(30, durationMs).filter(([ms]) => ms < 5000 || ms > 8000),
+    [5100, 7900],
+  ].sort(([a], [b]) => a - b);
   const kept = keptOf(cuts, durationMs);
   const { path } = await engine.burn(source.path, { captions: documentOf([], { cuts: cutsOf(cuts) }) });
   const { soundMs, pictureMs, longestFrameMs } = syncErrors(source, path, kept);
@@ -20,13 +22,15 @@ const staysInSync = (timing) => async (engine) => {
   assertAtMost(longestFrameMs, 70, 'the longest frame');
   const { outputMs, startMs, endMs } = kept.at(-1);
   const { video, audio } = inspect(path);
-  for (const { duration } of [video, audio]) assertNear(duration * 1000, outputMs + endMs - startMs, 45, 'the length');
+  for (const { duration } of [video, audio])
+    assertNear(duration * 1000, outputMs + endMs - startMs, 45, 'the length');
 };
 
 /** Asserts that a flat picture shows ink throughout the spans, to within a frame, and at no other time. */
 function assertInkDuring(path, spans) {
   const frames = decodeFrames(path);
-  const hasInk = (timeMs) => inkOf(frames.findLast((frame) => frame.timeMs <= timeMs) ?? frames[0]).count > 20;
+  const hasInk = (timeMs) =>
+    inkOf(frames.findLast((frame) => frame.timeMs <= timeMs) ?? frames[0]).count > 20;
   for (const [startMs, endMs] of spans) {
     const found = [startMs - 40, startMs + 40, endMs - 40, endMs + 40].map(hasInk);
     assert.deepEqual(found, [false, true, true, false], `around the caption at ${startMs} ms`);
@@ -42,7 +46,9 @@ export const TIMING_CASES = {
   'sound stays with its picture across cuts, at a variable rate': staysInSync("setpts='PTS+mod(N*N,7)*311'"),
 
   'captions follow the cuts, and cut words do not show': async (engine) => {
-    const captions = documentOf([[['gone', 300, 1200]], [['ලංකා', 2000, 3000]]], { cuts: cutsOf([[200, 1500]]) });
+    const captions = documentOf([[['gone', 300, 1200]], [['ලංකා', 2000, 3000]]], {
+      cuts: cutsOf([[200, 1500]]),
+    });
     const { path } = await engine.burn(makeVideo({ ...FRAME, seconds: 3.5 }), { captions });
     assertInkDuring(path, [[700, 1700]]);
     assert.equal(inkOf(decodeFrames(path, { indexes: [10] })[0]).count, 0);

@@ -1,3 +1,4 @@
+import type { LocalFile } from '@/types/files';
 import { AppError, throwIfCancelled } from '@/utils/errors';
 import { logFailure } from '@/utils/log';
 import { findGainDb, type Piece, planExport, planPieces, planSound, type SoundPlan } from '../plan';

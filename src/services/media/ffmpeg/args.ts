@@ -23,7 +23,10 @@ export const secondsArg = (seconds: number): string => seconds.toFixed(6);
  * An expression whose value is that of the last step that `variable` has reached, or else the first step's. It is
  * a balanced tree, so that a thousand steps are quick and stay within the depth that FFmpeg parses.
  */
-export function stepwise(variable: string, steps: readonly { from: number; value: string | number }[]): string {
+export function stepwise(
+  variable: string,
+  steps: readonly { from: number; value: string | number }[],
+): string {
   if (steps.length === 1) return String(steps[0]!.value);
   const half = steps.length >> 1;
   const [before, after] = [steps.slice(0, half), steps.slice(half)].map((part) => stepwise(variable, part));

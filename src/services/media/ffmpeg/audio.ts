@@ -17,7 +17,13 @@ const samplesIn = (ms: number) => Math.round((ms * SAMPLE_RATE) / 1000);
 const asSamples = (bytes: Uint8Array) => new Int16Array(bytes.buffer, bytes.byteOffset, bytes.length >> 1);
 
 /** One track as mono, from `soundOriginSeconds` on. */
-function decodeTrack(runner: FFmpegRunner, source: OpenFile, track: Stream, span: Span, signal?: AbortSignal) {
+function decodeTrack(
+  runner: FFmpegRunner,
+  source: OpenFile,
+  track: Stream,
+  span: Span,
+  signal?: AbortSignal,
+) {
   return withSoundInput(runner, source, [track], span, signal, (input, [stream]) =>
     withScratch(runner, async (scratch) => {
       const timed = timedSoundFilters(span, track.sample_rate!);
@@ -27,13 +33,21 @@ function decodeTrack(runner: FFmpegRunner, source: OpenFile, track: Stream, span
       ];
       const decode = async (args: string[]) =>
         asSamples(
-          await ffmpegBytes(runner, 'pcm', { args: [...input, ...args], failure: 'media.errors.audioFailed', signal }),
+          await ffmpegBytes(runner, 'pcm', {
+            args: [...input, ...args],
+            failure: 'media.errors.audioFailed',
+            signal,
+          }),
         );
       if (track.channels === 1) return decode(output([], 1, SAMPLE_RATE));
 
       // Mixing in JavaScript would take a phone seconds, so FFmpeg mixes and also gives a little to judge by.
       const pair = scratch('pcm');
-      const sum = await decode([...output([], 2, COMPARING_RATE), fileArg(pair), ...output([], 1, SAMPLE_RATE)]);
+      const sum = await decode([
+        ...output([], 2, COMPARING_RATE),
+        fileArg(pair),
+        ...output([], 1, SAMPLE_RATE),
+      ]);
       const both = asSamples(await pair.bytes());
       return channelsCancel(both, both.subarray(1), 2) ? decode(output([DIFFERENCE], 1, SAMPLE_RATE)) : sum;
     }),

@@ -24,7 +24,8 @@ export async function exportEngineFor(
         lanes: runner.lanes,
         hardware: encoder.hardware ?? false,
         lastResort: encoder.codec === 'mpeg4',
-        encode: (piece, drawings, watch) => encodePiece(runner, encoder, { ...watch, source, plan, piece, drawings }),
+        encode: (piece, drawings, watch) =>
+          encodePiece(runner, encoder, { ...watch, source, plan, piece, drawings }),
       })),
     measureLoudness: (sound, gainDb, signal) => measureLoudness(runner, source, sound, gainDb, signal),
     encodeSound: (sound, gainDb, watch) => encodeSound(runner, source, sound, gainDb, watch.signal),

@@ -26,7 +26,8 @@ export interface Encoding extends Watch {
   fastStart?: boolean;
 }
 
-export const containerOf = (encoder: Pick<Encoder, 'codec'>): string => (encoder.codec === 'prores' ? 'mov' : 'mp4');
+export const containerOf = (encoder: Pick<Encoder, 'codec'>): string =>
+  encoder.codec === 'prores' ? 'mov' : 'mp4';
 
 export const encoderArgs = (encoder: Encoder, plan: OutputPlan): string[] => [
   ...['-c:v', encoder.name, ...encoder.settings(plan)],

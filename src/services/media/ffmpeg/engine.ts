@@ -15,7 +15,8 @@ export function createFFmpegEngine(runner: FFmpegRunner): MediaEngine {
   let latest: { opened: OpenFile; source?: Source } | undefined;
 
   async function read(file: LocalFile, signal?: AbortSignal) {
-    if (latest?.opened.file.uri === file.uri && latest.opened.file.sizeBytes === file.sizeBytes) return latest;
+    if (latest?.opened.file.uri === file.uri && latest.opened.file.sizeBytes === file.sizeBytes)
+      return latest;
     return (latest = { opened: { ...(await readStreams(runner, file, signal)), file } });
   }
 
@@ -32,6 +33,7 @@ export function createFFmpegEngine(runner: FFmpegRunner): MediaEngine {
       decodeAudio(runner, (await read(file, signal)).opened, span, signal, track),
     encodeSpeech: (samples, signal) => encodeSpeech(runner, samples, signal),
     encodeFrames: (job) => encodeFrames(runner, job),
-    burnIn: async (job) => burnIn(await exportEngineFor(runner, await open(job.source, job.signal), job.signal), job),
+    burnIn: async (job) =>
+      burnIn(await exportEngineFor(runner, await open(job.source, job.signal), job.signal), job),
   };
 }

@@ -18,7 +18,11 @@ async function attempt(runner: FFmpegRunner, encoder: Encoder, job: FramesJob): 
   const output = planOutput(job);
   const { width, height } = output;
   const padding = paddingFilters(job);
-  const filters = [fromRgbFilter(BT709, padding.length ? 'yuv444p' : 'yuv420p'), labelFilter(BT709), ...padding];
+  const filters = [
+    fromRgbFilter(BT709, padding.length ? 'yuv444p' : 'yuv420p'),
+    labelFilter(BT709),
+    ...padding,
+  ];
   const file = await encode(runner, encoder, {
     signal,
     onProgress: job.onProgress,

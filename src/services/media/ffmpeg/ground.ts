@@ -65,7 +65,10 @@ function cropFilter({ frames, startUs }: Piece): string {
 /** Takes the picture at `area`'s size, and puts it on a blurred and dimmed part of itself. */
 function blurFilters({ video, output }: ExportPlan, area: Area, blurred: Area): string {
   const scale = BLUR_SHORT_SIDE / Math.min(output.width, output.height);
-  const small = evenSize({ width: Math.round(output.width * scale), height: Math.round(output.height * scale) });
+  const small = evenSize({
+    width: Math.round(output.width * scale),
+    height: Math.round(output.height * scale),
+  });
   const dimmed = (zero: number) => `${zero}+(val-${zero})*${BLUR.brightness}`;
   const ground = [
     `crop=iw*${blurred.width / video.width}:ih*${blurred.height / video.height}`,
@@ -100,7 +103,10 @@ export function footageGraph(
   const shown = evenSize(area);
   const fitted = `[1:${video.index}]${picture.fit(size)},${retimeFilters(source, piece)}`;
   return {
-    inputArgs: pictureInputArgs(source, video, [...decoderArgs, ...seekArgs(source, seekSecondsFor(source, piece))]),
+    inputArgs: pictureInputArgs(source, video, [
+      ...decoderArgs,
+      ...seekArgs(source, seekSecondsFor(source, piece)),
+    ]),
     graph: [
       onTheClock(fitted, evenSize(size), picture.format, picture.colour),
       ...(isCropped ? [cropFilter(piece), `scale=${shown.width}:${shown.height}`] : []),

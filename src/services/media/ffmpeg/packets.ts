@@ -27,7 +27,11 @@ export async function readPackets(
 ) {
   const text = await ffmpegText(runner, {
     args: [
-      ...['-copyts', ...seekArgs(source, (span?.startMs ?? 0) / 1000 - MARGIN_SECONDS), ...inputArgs(source.file)],
+      ...[
+        '-copyts',
+        ...seekArgs(source, (span?.startMs ?? 0) / 1000 - MARGIN_SECONDS),
+        ...inputArgs(source.file),
+      ],
       ...streams.flatMap(({ index }) => ['-map', `0:${index}`]),
       ...(span ? ['-to', secondsArg(source.startSeconds + span.endMs / 1000 + MARGIN_SECONDS)] : []),
       ...['-c', 'copy', '-copytb', '1', '-f', 'framecrc'],
@@ -35,7 +39,9 @@ export async function readPackets(
     failure: 'media.errors.damaged',
     signal,
   });
-  const ticksUs = [...text.matchAll(/^#tb \d+: (\d+)\/(\d+)/gm)].map(([, top, bottom]) => (1e6 * +top!) / +bottom!);
+  const ticksUs = [...text.matchAll(/^#tb \d+: (\d+)\/(\d+)/gm)].map(
+    ([, top, bottom]) => (1e6 * +top!) / +bottom!,
+  );
   const startUs = Math.round(source.startSeconds * 1e6);
   const [times, keyTimes]: [number[], number[]] = [[], []];
   let [count, endUs] = [0, 0];
@@ -52,7 +58,12 @@ export async function readPackets(
     times.push(timeUs);
     endUs = Math.max(endUs, timeUs + Number(duration) * tickUs);
   }
-  return { timesUs: Float64Array.from(times).sort(), keyTimesUs: Float64Array.from(keyTimes).sort(), count, endUs };
+  return {
+    timesUs: Float64Array.from(times).sort(),
+    keyTimesUs: Float64Array.from(keyTimes).sort(),
+    count,
+    endUs,
+  };
 }
 
 /** Reads only as much of the file as the span needs. */

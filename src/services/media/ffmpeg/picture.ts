@@ -79,7 +79,8 @@ export function pictureOf(video: Stream, scratch: FFmpegRunner['scratch']): Pict
       filters.push(toneMapFilters(transfer, pathOf(table), size), labelFilter(BT709));
     }
     // Captions are sRGB, and would come out too vivid in a wide-gamut file.
-    if (isWide(own)) filters.push(`colorspace=all=bt709:range=tv:format=yuv420p:ispace=${own.matrix}:irange=tv`);
+    if (isWide(own))
+      filters.push(`colorspace=all=bt709:range=tv:format=yuv420p:ispace=${own.matrix}:irange=tv`);
     return filters.join(',');
   }
 

@@ -11,7 +11,14 @@ import { withScratch, written } from './execute';
 import { flatGraph, footageGraph } from './ground';
 import { type FFmpegRunner, INPUT_PIPE } from './runner';
 import type { Source } from './source';
-import { clockFile, clockInputArgs, joinedBytes, spriteInputArgs, type Sprites, spriteStream } from './spriteStream';
+import {
+  clockFile,
+  clockInputArgs,
+  joinedBytes,
+  spriteInputArgs,
+  type Sprites,
+  spriteStream,
+} from './spriteStream';
 
 export interface PieceJob extends Watch {
   source: Source;

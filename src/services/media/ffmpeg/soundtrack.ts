@@ -15,13 +15,19 @@ const FRAME_SAMPLES = 16_384;
 
 const NOWHERE = ['-f', 'null'];
 
-export function soundTracksOf(runner: FFmpegRunner, source: Source, signal?: AbortSignal): Promise<SoundTrack[]> {
+export function soundTracksOf(
+  runner: FFmpegRunner,
+  source: Source,
+  signal?: AbortSignal,
+): Promise<SoundTrack[]> {
   async function isSteady({ index }: Stream) {
     if (!BROADCAST_CONTAINERS.includes(source.container)) return true;
     const args = [...STEADY_SOUND, ...inputArgs(source.file), '-map', `0:${index}`, ...NOWHERE];
-    const decoded = await ffmpegFile(runner, 'null', { args, failure: 'media.errors.audioFailed', signal }).catch(
-      () => throwIfCancelled(signal),
-    );
+    const decoded = await ffmpegFile(runner, 'null', {
+      args,
+      failure: 'media.errors.audioFailed',
+      signal,
+    }).catch(() => throwIfCancelled(signal));
     return decoded !== undefined;
   }
   return Promise.all(
@@ -90,7 +96,12 @@ function soundGraph(sound: EncodedSound, streams: string[], gainDb: number): str
 function runSound(
   runner: FFmpegRunner,
   source: Source,
-  { sound, gainDb, ending, output }: { sound: EncodedSound; gainDb: number; ending: string; output: string[] },
+  {
+    sound,
+    gainDb,
+    ending,
+    output,
+  }: { sound: EncodedSound; gainDb: number; ending: string; output: string[] },
   signal?: AbortSignal,
 ): Promise<LocalFile> {
   const tracks = sound.tracks.map((track) => source.sounds[track]!);

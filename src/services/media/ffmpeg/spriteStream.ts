@@ -98,5 +98,8 @@ export function clockFile(frames: readonly Timed[], frameRate: number): Uint8Arr
   const lead = Array.from({ length: LEAD_TICKS }, (_, index) => (index - LEAD_TICKS) * stepUs);
   const pixels = new Uint8Array(TICK.width * TICK.height * 4);
   const ticks = [...lead, ...frames.map(({ outputUs }) => outputUs - frames[0]!.outputUs)];
-  return joinedBytes([fileHeader(TICK), ...ticks.flatMap((timeUs) => [frameHeader(pixels.length, timeUs), pixels])]);
+  return joinedBytes([
+    fileHeader(TICK),
+    ...ticks.flatMap((timeUs) => [frameHeader(pixels.length, timeUs), pixels]),
+  ]);
 }

@@ -94,7 +94,9 @@ export async function readStreams(
   });
   const { streams, format } = reportSchema.parse(JSON.parse(text));
   // Cover art is not the video, and an iPhone's spatial audio track has no decoder.
-  const pictures = streams.filter((stream) => stream.codec_type === 'video' && !stream.disposition.attached_pic);
+  const pictures = streams.filter(
+    (stream) => stream.codec_type === 'video' && !stream.disposition.attached_pic,
+  );
   const videos = pictures.filter((stream) => stream.codec_name && stream.width && stream.pix_fmt);
   const video = videos.find((stream) => stream.disposition.default) ?? videos[0];
   const sounds = streams.filter(

@@ -23,12 +23,17 @@ export async function thumbnail(runner: FFmpegRunner, source: Source): Promise<U
       failure: 'media.errors.unsupported',
     });
   if (!video) {
-    return jpegOf([], `color=0x${DEFAULT_BACKDROP.color.slice(1)}:size=${size.width}x${size.height},format=rgb24`);
+    return jpegOf(
+      [],
+      `color=0x${DEFAULT_BACKDROP.color.slice(1)}:size=${size.width}x${size.height},format=rgb24`,
+    );
   }
 
   return withScratch(runner, async (scratch) => {
     const picture = pictureOf(video, scratch);
-    const filters = [picture.fit(size), picture.finish(evenSize(size)), toRgbFilter(picture.colour)].join(',');
+    const filters = [picture.fit(size), picture.finish(evenSize(size)), toRgbFilter(picture.colour)].join(
+      ',',
+    );
     const frameFrom = (ms: number) =>
       jpegOf(
         pictureInputArgs(source, video),

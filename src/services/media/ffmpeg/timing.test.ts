@@ -63,7 +63,12 @@ test('a sprite is drawn once, on the first frame that shows it, and stays to the
 });
 
 test('sprites keep their times past the 32 bits of an hour and a quarter', async () => {
-  const source = small({ audio: false, frameRate: 1, seconds: 4400, args: ['-g', '5000', '-sc_threshold', '0'] });
+  const source = small({
+    audio: false,
+    frameRate: 1,
+    seconds: 4400,
+    args: ['-g', '5000', '-sc_threshold', '0'],
+  });
   const { path } = await burn(
     source,
     numberedSprites((timeMs) => Math.floor(timeMs / 100_000)),

@@ -71,7 +71,14 @@ export function readLuma(
   ];
   return ffmpegBytes(runner, 'gray', {
     args: [
-      ...['-copyts', '-seek_timestamp', '1', '-noaccurate_seek', '-ss', secondsArg((timeUs + SLACK_US) / 1e6)],
+      ...[
+        '-copyts',
+        '-seek_timestamp',
+        '1',
+        '-noaccurate_seek',
+        '-ss',
+        secondsArg((timeUs + SLACK_US) / 1e6),
+      ],
       ...[...STRICTLY, ...inputArgs(file), '-map', '0:v', '-vf', filters.join(',')],
       ...['-frames:v', '1', '-fps_mode', 'passthrough', '-f', 'rawvideo'],
     ],

@@ -27,8 +27,8 @@ export interface ExportRequest {
   /** Absent for the source's size and quality. */
   shrink?: Shrink;
   overlay?: Overlay;
-  /** Whether the device has a font or a picture that the document names. An id never names other content. */
-  has?: (assetId: string) => boolean;
+  /** Whether the device has a font or a picture that the document names, and which edition if there can be several. */
+  has?: (assetId: string) => string | boolean | undefined;
 }
 
 /** What lies under the layers. */
@@ -55,7 +55,7 @@ export interface ExportPlan extends Pick<ExportRequest, 'video' | 'sourceId'> {
   layers: Layers;
   /** What the user asked of the sound. Null for a silent export. */
   sound: Sound | null;
-  has: (assetId: string) => boolean;
+  has: NonNullable<ExportRequest['has']>;
 }
 
 const KEYING_GREEN = '#00FF00';

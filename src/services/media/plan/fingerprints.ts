@@ -25,7 +25,7 @@ export function pictureOf(plan: ExportPlan, span: Span): unknown {
     plan.output,
     ground.kind === 'footage' ? [ground.area, ground.blurred] : ground.kind === 'colour' && ground.color,
     appearanceOf(layers, span),
-    assets.filter(plan.has),
+    assets.map((id) => [id, plan.has(id) || false]),
   ];
 }
 

@@ -91,7 +91,8 @@ export function timingFaults(sourcePath, outputPath) {
     if (Math.abs(timeMs - wanted[next]) < 0.05) {
       const sprite = Math.floor(wanted[next++] + 0.002) % 2 ** BITS;
       if (numbers[index] !== sprite) faults.push(`frame ${index} shows ${numbers[index]}, not ${sprite}`);
-    } else if (next > 0 && wanted[next] - wanted[next - 1] <= 101) faults.push(`a frame was added at ${timeMs}`);
+    } else if (next > 0 && wanted[next] - wanted[next - 1] <= 101)
+      faults.push(`a frame was added at ${timeMs}`);
   });
   return next < wanted.length ? [`the frame at ${wanted[next]} is missing`] : faults;
 }

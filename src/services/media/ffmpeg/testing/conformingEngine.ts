@@ -20,7 +20,11 @@ export function conformingEngine(programFolder) {
     decodeAudio: (path, span, track) => media.decodeAudio(localFile(path), span, undefined, track),
     async burn(path, job) {
       const renderer = await loadNodeRenderer(job.captions);
-      const { file, ...counts } = await burnCounting(media, { ...job, source: localFile(path), renderer }, moved);
+      const { file, ...counts } = await burnCounting(
+        media,
+        { ...job, source: localFile(path), renderer },
+        moved,
+      );
       return { path: pathOf(file), ...counts };
     },
   };
