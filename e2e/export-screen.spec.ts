@@ -97,6 +97,50 @@ test('several projects burn in a row', async ({ page }) => {
   await button(page, 'Cancel the export of Two').click();
   await release();
   await expect(page.getByText(/^Done · /)).toHaveCount(2);
+  const saved = [];
+  page.on('download', (file) => saved.push(file.suggestedFilename()));
+  await button(page, 'Save all (2)').click();
+  await expect.poll(() => saved.sort()).toEqual(['One captioned.mp4', 'Three captioned.mp4']);
+
   await button(page, 'Open the export of One').click();
-  expect((await download(page, button(page, 'Save'))).name).toBe('One captioned.mp4');
+  await button(page, /^Delete MP4/).click();
+  await button(page, 'Delete').click();
+  await button(page, 'Export several').click();
+  await expect(page.getByText(/^Done · /)).toHaveCount(1);
+});
+
+test('an export shows on Home, goes on after a reload, plays, and is marked once it is out of date', async ({
+  page,
+}) => {
+  await openExport(page, clip('Holiday.mp4'), A_CAPTION);
+  const exportScreen = page.url();
+  await holdEncoders(page);
+  await button(page, 'Burn in captions').click();
+  await expect(button(page, 'Cancel export')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByTestId('project-card')).toContainText(/Exporting \d+%/);
+
+  page.on('dialog', (dialog) => dialog.accept());
+  await page.goto(exportScreen);
+  await expect(page.getByText('Your video is ready')).toBeVisible();
+  const history = page.getByTestId('export-history');
+  await expect(history).toContainText(A_CAPTION.look.style.name);
+  await button(page, /^Play MP4/).click();
+  await button(page.getByRole('dialog'), 'Play').click();
+  await expect
+    .poll(() =>
+      page
+        .getByRole('dialog')
+        .locator('video')
+        .evaluate((video) => video.currentTime),
+    )
+    .toBeGreaterThan(0.2);
+
+  await page.goto(exportScreen.replace('export', 'transcript'));
+  await page.getByTestId('caption-row').first().click();
+  await page.getByLabel('Caption text', { exact: true }).fill('Changed');
+  await button(page, 'Continue to editor').click();
+  await button(page, 'Export').click();
+  await expect(history).toContainText('Out of date');
+  await expect(button(page, 'Burn in captions')).toBeVisible();
 });

@@ -5,9 +5,8 @@ import { Platform } from 'react-native';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useStore } from '@/hooks/useStore';
 import { useToast } from '@/hooks/useToast';
-import { describeError, i18n } from '@/i18n/i18n';
-import { type Burn, isUnderWay } from '@/services/exports/burnQueue';
-import { exportsOf } from '@/services/exports/exports';
+import { i18n, messageFor } from '@/i18n/i18n';
+import { type Burn, exportsOf, isUnderWay } from '@/services/exports';
 import { haptic } from '@/services/haptics';
 import { projectsOf } from '@/services/projects/projects';
 
@@ -23,7 +22,7 @@ function WhileBurning() {
   return null;
 }
 
-/** Exports outlive their screen, so their results are announced from here. */
+/** Exports outlive their screen and the app, so they are resumed and announced from here. */
 export function ExportHost() {
   const workspace = useWorkspace();
   const { burns } = exportsOf(workspace);
@@ -31,30 +30,29 @@ export function ExportHost() {
   const toast = useToast();
 
   useEffect(() => {
-    function announce(burn: Extract<Burn, { state: 'done' | 'failed' }>) {
-      const { projectId } = burn;
+    function announce({ projectId, failure }: Burn) {
       const route = navigation?.getCurrentRoute() as
         { name: string; params?: { projectId?: string } } | undefined;
       const inView =
         route?.name === 'ExportBatch' || (route?.name === 'Export' && route.params?.projectId === projectId);
-      if (inView) return haptic(burn.state === 'done' ? 'success' : 'error');
+      if (inView) return haptic(failure ? 'error' : 'success');
 
       const name = projectsOf(workspace).records.get().items.get(projectId)?.name;
       const open = {
         label: i18n.t('exports.toast.open'),
         onPress: () => navigation?.navigate('Export', { projectId }),
       };
-      if (burn.state === 'done') toast.success(i18n.t('exports.toast.done', { name }), open);
-      else toast.error(i18n.t('exports.toast.failed', { name, cause: describeError(burn.error) }), open);
+      if (!failure) toast.success(i18n.t('exports.toast.done', { name }), open);
+      else
+        toast.error(
+          i18n.t('exports.toast.failed', { name, cause: messageFor(failure.code, failure.params) }),
+          open,
+        );
     }
 
-    let before = burns.get();
-    return burns.subscribe(() => {
-      const changed = [...burns.get().values()].filter((burn) => burn !== before.get(burn.projectId));
-      before = burns.get();
-      for (const burn of changed) if (!isUnderWay(burn)) announce(burn);
-    });
+    burns.resume();
+    return burns.onResult(announce);
   }, [burns, navigation, toast, workspace]);
 
-  return useStore(burns, (all) => [...all.values()].some(isUnderWay)) ? <WhileBurning /> : null;
+  return useStore(burns, ({ items }) => [...items.values()].some(isUnderWay)) ? <WhileBurning /> : null;
 }

@@ -57,9 +57,16 @@ async function addCaptionedProject(workspace) {
   const { id } = await importVideo(workspace, picked('ගාල්ල'), { languageMode: 'mixed' });
   const project = await projectsOf(workspace).changeCaptions(id, () => captions);
   const history = exportHistoryOf(workspace);
-  await history.add(project, 'srt', '1\n00:00:00,000 --> 00:00:00,900\nශ්‍රී ලංකාව\n');
-  const video = { preset: 'source', width: 360, height: 640, lastResortEncoder: false };
-  await history.add(project, 'mp4', picked('burnt'), video);
+  const made = { projectId: project.id, fingerprint: 'f', style: { id: 'classic', name: 'Classic' } };
+  await history.add(
+    { ...made, kind: 'srt', name: 'ගාල්ල.srt' },
+    '1\n00:00:00,000 --> 00:00:00,900\nශ්‍රී ලංකාව\n',
+  );
+  const video = { width: 360, height: 640, durationMs: 4000, lastResortEncoder: false };
+  await history.add(
+    { ...made, kind: 'mp4', preset: 'source', name: 'ගාල්ල captioned.mp4', video },
+    picked('burnt'),
+  );
 }
 
 async function addQueuedProject(workspace) {

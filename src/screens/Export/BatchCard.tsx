@@ -4,22 +4,32 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Icon, IconButton, Row, Tappable } from '@/components';
 import { sizes, space } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
-import { describeError } from '@/i18n/i18n';
-import { isUnderWay } from '@/services/exports/burnQueue';
-import { exportsOf } from '@/services/exports/exports';
-import type { Project } from '@/types/project';
+import { messageFor } from '@/i18n/i18n';
+import { burnsOfProject, type ExportRecord, exportsOf, isUnderWay } from '@/services/exports';
+import { lengthOfProject, type Project } from '@/types/project';
 import { formatBytes, formatDuration } from '@/utils/format';
 import { BurnProgress } from './BurnProgress';
 
-export function BatchCard(props: { project: Project; selected: boolean; onToggle: () => void }) {
-  const { project, selected, onToggle } = props;
-  const { id, name, video } = project;
+interface BatchCardProps {
+  project: Project;
+  /** Its video, if one is there and up to date. */
+  finished?: ExportRecord;
+  selected: boolean;
+  onToggle: () => void;
+}
+
+export function BatchCard({ project, finished, selected, onToggle }: BatchCardProps) {
+  const { id, name } = project;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { burns } = exportsOf(useWorkspace());
-  const burn = useStore(burns, (all) => all.get(id));
-  const underWay = isUnderWay(burn);
+  const queue = exportsOf(useWorkspace()).burns;
+  const burns = burnsOfProject(useStore(queue).items, id);
+  const burning = burns.filter(isUnderWay);
+  const underWay = burning.length > 0;
+  const failure = underWay ? undefined : burns[0]?.failure;
+  const cancel = useAction(() => queue.cancel(id));
 
   const words = (
     <View style={styles.words}>
@@ -27,7 +37,7 @@ export function BatchCard(props: { project: Project; selected: boolean; onToggle
         {name}
       </AppText>
       <AppText variant="caption" color="textMuted">
-        {`${formatDuration(video.durationMs)} · ${video.width} × ${video.height}`}
+        {formatDuration(lengthOfProject(project))}
       </AppText>
     </View>
   );
@@ -42,7 +52,6 @@ export function BatchCard(props: { project: Project; selected: boolean; onToggle
             role="checkbox"
             aria-checked={selected}
             label={name}
-
             onPress={onToggle}
             style={styles.choice}
           >
@@ -51,16 +60,12 @@ export function BatchCard(props: { project: Project; selected: boolean; onToggle
           </Tappable>
         )}
         {underWay ? (
-          <IconButton
-            icon="close"
-            label={t('exports.cancelNamed', { name })}
-            onPress={() => burns.cancel(id)}
-          />
+          <IconButton icon="close" label={t('exports.cancelNamed', { name })} onPress={() => cancel.run()} />
         ) : (
-          burn && (
+          (finished ?? failure) && (
             <IconButton
               filled
-              icon={burn.state === 'done' ? 'download-outline' : 'chevron-forward'}
+              icon={finished ? 'download-outline' : 'chevron-forward'}
               color="accentBright"
               label={t('exports.batch.open', { name })}
               onPress={() => navigation.navigate('Export', { projectId: id })}
@@ -68,15 +73,15 @@ export function BatchCard(props: { project: Project; selected: boolean; onToggle
           )
         )}
       </Row>
-      {underWay && <BurnProgress projectId={id} />}
-      {burn?.state === 'done' && (
+      {underWay && <BurnProgress burns={burning} />}
+      {finished && !underWay && (
         <AppText variant="smallStrong" color="success">
-          {t('exports.batch.done', { size: formatBytes(burn.record.sizeBytes) })}
+          {t('exports.batch.done', { size: formatBytes(finished.sizeBytes) })}
         </AppText>
       )}
-      {burn?.state === 'failed' && (
+      {failure && (
         <AppText role="alert" variant="small" color="dangerText">
-          {describeError(burn.error)}
+          {messageFor(failure.code, failure.params)}
         </AppText>
       )}
     </Card>

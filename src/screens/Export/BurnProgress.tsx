@@ -3,15 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 import { AppText, Row } from '@/components';
 import { colors, space } from '@/constants/theme';
-import { useWorkspace } from '@/contexts/WorkspaceContext';
-import { useStore } from '@/hooks/useStore';
-import { exportsOf } from '@/services/exports/exports';
+import { useBurnStatus } from '@/hooks/useBurnStatus';
+import type { Burn } from '@/services/exports';
 
-/** It follows the burn by itself, so that progress re-renders nothing around it. */
-export function BurnProgress({ projectId }: { projectId: string }) {
+/** The first of a project's burns that are under way. It follows that by itself, so that progress re-renders nothing around it. */
+export function BurnProgress({ burns }: { burns: readonly Burn[] }) {
   const { t } = useTranslation();
-  const burn = useStore(exportsOf(useWorkspace()).burns, (burns) => burns.get(projectId));
-  const running = burn?.state === 'running' ? burn : undefined;
+  const running = useBurnStatus(burns[0]!);
 
   function status() {
     if (!running) return t('exports.waiting');
@@ -50,7 +48,7 @@ export function BurnProgress({ projectId }: { projectId: string }) {
         </CircularProgress>
       </View>
       <AppText variant="small" color="textSoft" style={styles.status}>
-        {status()}
+        {burns.length > 1 ? `${status()}\n${t('exports.moreWaiting', { n: burns.length - 1 })}` : status()}
       </AppText>
     </Row>
   );

@@ -6,17 +6,23 @@ import { space } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
-import { exportsOf } from '@/services/exports/exports';
-import { PRESET_IDS, type PresetId, presetFor } from '@/services/exports/presets';
+import { useToast } from '@/hooks/useToast';
+import { exportsOf, outputOf, PRESET_IDS, type PresetId, presetFor } from '@/services/exports';
 import { captionSessionsOf } from '@/services/projects/captionSession';
 import { projectsOf } from '@/services/projects/projects';
+import { saveToGallery } from '@/services/sharing/sharing';
+import { lengthOfProject } from '@/types/project';
 import { sum } from '@/utils/numbers';
 import { BatchCard } from './BatchCard';
 import { SizePicker } from './SizePicker';
+import { useCurrentVideos } from './useCurrentVideos';
 
 export function ExportBatchScreen() {
   const { t } = useTranslation();
   const workspace = useWorkspace();
+  const exporter = exportsOf(workspace);
+  const toast = useToast();
+  const finished = useCurrentVideos();
   const { loaded, items } = useStore(projectsOf(workspace).records);
   const [selected, setSelected] = useState<readonly string[]>([]);
   const [preset, setPreset] = useState<PresetId>('source');
@@ -31,20 +37,45 @@ export function ExportBatchScreen() {
 
   const start = useAction(async () => {
     await captionSessionsOf(workspace).flush();
-    for (const { id, video } of chosen) exportsOf(workspace).burns.start(id, presetFor(video, preset).id);
+    for (const { id, video } of chosen) {
+      const { captions } = await projectsOf(workspace).read(id);
+      await exporter.burns.start(id, {
+        kind: 'mp4',
+        preset: presetFor(outputOf(video, captions), preset).id,
+      });
+    }
     setSelected([]);
+  });
+
+  const saveAll = useAction(async () => {
+    for (const record of finished.values()) await exporter.deliver(record, saveToGallery);
+    toast.success(t('exports.batch.saved', { n: finished.size }));
   });
 
   const totals = PRESET_IDS.map((id) => ({
     id,
-    bytes: sum(chosen.map(({ video }) => presetFor(video, id).bytes)),
+    bytes: sum(
+      chosen.map(
+        (project) => presetFor({ ...project.video, durationMs: lengthOfProject(project) }, id).bytes,
+      ),
+    ),
   }));
-  const footer = chosen.length > 0 && (
-    <>
-      <SizePicker presets={totals} value={preset} onChange={setPreset} />
-      <Button icon="flame" label={t('exports.batch.start', { n: chosen.length })} onPress={start.run} />
-    </>
-  );
+  const footer =
+    chosen.length > 0 ? (
+      <>
+        <SizePicker presets={totals} value={preset} onChange={setPreset} />
+        <Button icon="flame" label={t('exports.batch.start', { n: chosen.length })} onPress={start.run} />
+      </>
+    ) : (
+      finished.size > 0 && (
+        <Button
+          icon="download"
+          label={t('exports.batch.saveAll', { n: finished.size })}
+          busy={saveAll.busy}
+          onPress={saveAll.run}
+        />
+      )
+    );
   const header = (
     <Row wrap>
       <AppText variant="small" color="textSoft" style={styles.hint}>
@@ -66,12 +97,17 @@ export function ExportBatchScreen() {
     <Screen title={t('exports.batch.title')} layout="fill" footer={footer}>
       <FlatList
         data={captioned}
-        extraData={selected}
+        extraData={[selected, finished]}
         contentContainerStyle={[screenContent, styles.list]}
         ListHeaderComponent={captioned.length ? header : null}
         ListEmptyComponent={loaded ? empty : <Pending />}
         renderItem={({ item }) => (
-          <BatchCard project={item} selected={selected.includes(item.id)} onToggle={() => toggle(item.id)} />
+          <BatchCard
+            project={item}
+            finished={finished.get(item.id)}
+            selected={selected.includes(item.id)}
+            onToggle={() => toggle(item.id)}
+          />
         )}
       />
     </Screen>

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Captions } from '@/captions/model';
+import { isCut, keptRanges } from '@/captions/cuts';
+import type { Captions, Span } from '@/captions/model';
 import { AppText, Row } from '@/components';
 import { PlayButton } from '@/components/PlayButton';
 import { VideoPreview } from '@/components/VideoPreview';
@@ -8,6 +9,7 @@ import { colors, radii, sizes, space } from '@/constants/theme';
 import type { OpenProject } from '@/hooks/useCaptionSession';
 import { usePlayback } from '@/hooks/usePlayback';
 import { useWide } from '@/hooks/useWide';
+import { outputOf } from '@/services/exports';
 import { formatDuration } from '@/utils/format';
 
 /** The most of the window's height that the picture takes. */
@@ -15,18 +17,24 @@ const HEIGHT_SHARE = { narrow: 0.32, wide: 0.45 };
 
 export function ExportPreview({ project, video, session, captions }: OpenProject & { captions: Captions }) {
   const playback = usePlayback(video, project.video, session);
+  const output = outputOf(project.video, captions);
   const window = useWindowDimensions();
   const widest = Math.min(window.width, sizes.column) - 2 * (space.gutter + space.md);
   const height = Math.min(
     window.height * HEIGHT_SHARE[useWide() ? 'wide' : 'narrow'],
-    (widest * project.video.height) / project.video.width,
+    (widest * output.height) / output.width,
   );
 
   // It opens on a caption whose words have all appeared.
   useEffect(() => {
-    const word = session.get().captions.segments[0]?.words.at(-1);
+    const { cuts, segments } = session.get().captions;
+    const isKept = (word: Span) => !isCut(keptRanges(cuts, project.video.durationMs), word);
+    const word = segments
+      .find(({ words }) => words.some(isKept))
+      ?.words.filter(isKept)
+      .at(-1);
     if (word) playback.seek((word.startMs + 3 * word.endMs) / 4);
-  }, [playback, session]);
+  }, [playback, session, project.video.durationMs]);
 
   return (
     <View style={styles.frame}>
@@ -37,7 +45,7 @@ export function ExportPreview({ project, video, session, captions }: OpenProject
           {project.name}
         </AppText>
         <AppText variant="small" color="textMuted">
-          {formatDuration(project.video.durationMs)}
+          {formatDuration(output.durationMs)}
         </AppText>
       </Row>
     </View>

@@ -13,43 +13,33 @@ import {
   Segmented,
 } from '@/components';
 import { MissingFontNotice } from '@/components/captions/MissingFontNotice';
-import { DeliveryButtons } from '@/components/DeliveryButtons';
+import { UndrawableNotice } from '@/components/captions/UndrawableNotice';
 import { SaveNotice } from '@/components/SessionControls';
 import { UnopenedProject } from '@/components/UnopenedProject';
 import { useDelivery } from '@/components/useDelivery';
 import { type OpenProject, useCaptionSession } from '@/hooks/useCaptionSession';
-import { usePlan } from '@/hooks/usePlan';
-import { describeError } from '@/i18n/i18n';
 import type { ScreenProps } from '@/navigation/routes';
-import { exportNeedsPro } from '@/services/exports/exporter';
-import { EXPORT_KINDS, type ExportKind } from '@/services/exports/history';
-import { formatBytes } from '@/utils/format';
-import { BurnProgress } from './BurnProgress';
+import { ExportFooter } from './ExportFooter';
 import { ExportHistory } from './ExportHistory';
 import { ExportPreview } from './ExportPreview';
 import { ProDialog } from './ProDialog';
-import { SizePicker } from './SizePicker';
-import { useExport } from './useExport';
+import { type Format, useExport } from './useExport';
+import { VideoOptions } from './VideoOptions';
 
-const ICONS: Record<ExportKind, IconName> = {
-  mp4: 'film-outline',
-  srt: 'document-text-outline',
-  vtt: 'globe-outline',
-  ass: 'color-palette-outline',
-};
+const FORMATS: [Format, IconName][] = [
+  ['mp4', 'film-outline'],
+  ['srt', 'document-text-outline'],
+  ['vtt', 'globe-outline'],
+  ['ass', 'color-palette-outline'],
+];
 
 function ExportChoices(open: OpenProject) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isPro } = usePlan();
   const state = useExport(open);
   const delivery = useDelivery();
   const [askingPro, setAskingPro] = useState(false);
-  const { project, captions, kind, finished, output } = state;
-  const isVideo = kind === 'mp4';
-  // A video that was made with Pro stays the user's.
-  const locked = !isPro && exportNeedsPro(captions, kind) && !(isVideo && finished);
-  const unlessLocked = (action: () => void) => (locked ? () => setAskingPro(true) : action);
+  const { project, captions, format } = state;
 
   if (!captions.segments.length) {
     const onPress = () => navigation.navigate('Editor', { projectId: project.id }, { pop: true });
@@ -62,42 +52,6 @@ function ExportChoices(open: OpenProject) {
     );
   }
 
-  const footer =
-    isVideo && state.burning ? (
-      <>
-        <BurnProgress projectId={project.id} />
-        <Button
-          variant="secondary"
-          label={t('exports.cancel')}
-          disabled={state.justTapped}
-          onPress={state.cancel}
-        />
-      </>
-    ) : (
-      <>
-        {isVideo && state.failure ? <Notice tone="danger" text={describeError(state.failure)} /> : null}
-        {isVideo && finished && (
-          <AppText role="status" variant="smallStrong" color="success" center>
-            {`${t('exports.ready')} · ${formatBytes(finished.sizeBytes)}`}
-          </AppText>
-        )}
-        {output ? (
-          <DeliveryButtons
-            busy={delivery.busy}
-            onSave={unlessLocked(() => delivery.save(output))}
-            onShare={unlessLocked(() => delivery.share(output))}
-          />
-        ) : (
-          <Button
-            icon={locked ? 'lock-closed' : 'flame'}
-            label={t('exports.burn')}
-            disabled={state.justTapped}
-            onPress={unlessLocked(state.burn)}
-          />
-        )}
-      </>
-    );
-
   const batch = (
     <IconButton
       icon="albums-outline"
@@ -107,35 +61,32 @@ function ExportChoices(open: OpenProject) {
   );
 
   return (
-    <Screen title={t('exports.title')} actions={batch} footer={footer}>
+    <Screen
+      title={t('exports.title')}
+      actions={batch}
+      footer={<ExportFooter state={state} delivery={delivery} onProLook={() => setAskingPro(true)} />}
+    >
       <ExportPreview {...open} project={project} captions={captions} />
-      {isVideo && finished?.video?.lastResortEncoder && (
+      {format === 'mp4' && state.finished?.video?.lastResortEncoder && (
         <Notice tone="warning" text={t('exports.lastResort')} />
       )}
       <SaveNotice session={open.session} />
       <MissingFontNotice captions={captions} />
+      {format === 'mp4' && <UndrawableNotice captions={captions} />}
       <Segmented
         label={t('exports.formats.label')}
-        options={EXPORT_KINDS.map((value) => ({
-          value,
-          label: t(`exports.formats.${value}`),
-          icon: ICONS[value],
-        }))}
-        value={kind}
-        onChange={state.setKind}
+        options={FORMATS.map(([value, icon]) => ({ value, icon, label: t(`exports.formats.${value}`) }))}
+        value={format}
+        onChange={state.setFormat}
       />
-      {isVideo && (
-        <SizePicker
-          presets={state.presets}
-          value={state.preset}
-          onChange={state.setPreset}
-          disabled={state.burning}
-        />
+      {format === 'mp4' ? (
+        <VideoOptions state={state} />
+      ) : (
+        <AppText variant="small" color="textMuted">
+          {t(`exports.formats.${format}Hint`)}
+        </AppText>
       )}
-      <AppText variant="small" color="textMuted">
-        {t(isVideo && state.burning ? 'exports.carriesOn' : `exports.formats.${kind}Hint`)}
-      </AppText>
-      <ExportHistory records={state.records} delivery={delivery} deliverable={state.deliverable} />
+      <ExportHistory state={state} delivery={delivery} />
       {delivery.sheet}
       {askingPro && (
         <ProDialog onClose={() => setAskingPro(false)} onSwitch={() => open.session.edit(withoutPro)} />

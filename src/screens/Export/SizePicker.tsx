@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Tappable } from '@/components';
 import { colors, radii, space } from '@/constants/theme';
-import type { PresetId } from '@/services/exports/presets';
+import type { PresetId } from '@/services/exports';
 import { formatBytes } from '@/utils/format';
 
 interface SizePickerProps {

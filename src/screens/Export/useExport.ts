@@ -1,92 +1,82 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import type { SubtitleFormat } from '@/captions/subtitles';
 import type { Deliverable } from '@/components/useDelivery';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import type { OpenProject } from '@/hooks/useCaptionSession';
 import { useStore } from '@/hooks/useStore';
-import { isUnderWay } from '@/services/exports/burnQueue';
-import { exportsOf } from '@/services/exports/exports';
-import { type ExportKind, exportName, type ExportRecord, exportsOfProject } from '@/services/exports/history';
-import { type PresetId, presetsFor } from '@/services/exports/presets';
+import {
+  burnsOfProject,
+  type ExportChoice,
+  exportName,
+  type ExportRecord,
+  exportsOf,
+  exportsOfProject,
+  isSameChoice,
+  isSameOutput,
+  isUnderWay,
+  outputOf,
+  type PresetId,
+  presetsFor,
+} from '@/services/exports';
 import { projectsOf } from '@/services/projects/projects';
 
-const DOUBLE_TAP_MS = 500;
+export type Format = 'mp4' | SubtitleFormat;
 
 /** The Export screen's choices, and what has been made from them. */
 export function useExport({ project: opened, session }: OpenProject) {
   const workspace = useWorkspace();
   const exporter = exportsOf(workspace);
-  const { burns } = exporter;
   const { id } = opened;
-  const projects = projectsOf(workspace).records;
-  const project = useStore(projects, ({ items }) => items.get(id)) ?? opened;
-  const { captions, saveError } = useStore(session);
+  const project = useStore(projectsOf(workspace).records, ({ items }) => items.get(id)) ?? opened;
+  const captions = useStore(session, (state) => state.captions);
   const records = exportsOfProject(useStore(exporter.history.records).items, id);
-  const burning = useStore(burns, (all) => isUnderWay(all.get(id)));
-  const failed = useStore(burns, (all) => (all.get(id)?.state === 'failed' ? all.get(id) : undefined));
+  const burns = burnsOfProject(useStore(exporter.burns).items, id);
+  useStore(exporter.assets);
 
-  const presets = presetsFor(project.video);
-  const [kind, setKind] = useState<ExportKind>('mp4');
-  const [chosen, setPreset] = useState<PresetId>(() => burns.get().get(id)?.preset ?? 'source');
-  const preset = presets.some((each) => each.id === chosen) ? chosen : 'source';
-  const finished = records.find(
-    ({ revision, video }) => video?.preset === preset && revision === project.revision && session.isSaved(),
+  // It opens on the video that is being made, or else on the last that was.
+  const [last] = useState(
+    () => burns[0] ?? records.find(({ kind, track, overlay }) => kind === 'mp4' && !track && !overlay),
   );
+  const [format, setFormat] = useState<Format>('mp4');
+  const [overlay, setOverlay] = useState(last?.overlay);
+  const [wanted, setPreset] = useState<PresetId>(last?.preset ?? 'source');
+  const presets = presetsFor(outputOf(project.video, captions));
+  const preset = !overlay && presets.some((each) => each.id === wanted) ? wanted : 'source';
+  const video: ExportChoice = { kind: overlay === 'transparent' ? 'mov' : 'mp4', preset, overlay };
 
-  // Burn and Cancel take each other's place, so the second of two quick taps would undo the first.
-  const [justTapped, setJustTapped] = useState(false);
-  useEffect(() => {
-    if (!justTapped) return;
-    const timer = setTimeout(() => setJustTapped(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [justTapped]);
+  const isCurrent = (record: ExportRecord) => exporter.isCurrent(record, project, captions);
+  const finished = records.find((record) => isSameChoice(record, video) && isCurrent(record));
 
   const burn = useAction(async () => {
     await session.flush();
     if (!session.isSaved()) throw session.get().saveError;
-    setJustTapped(true);
-    burns.start(id, preset);
+    await exporter.burns.start(id, video);
   });
+  const cancel = useAction(() => exporter.burns.cancel(id));
 
   const deliverable = (record: ExportRecord): Deliverable => ({
     kind: record.kind,
-    name: record.name,
+    name: exportName(project, record),
     send: (deliver) => exporter.deliver(record, deliver),
   });
 
-  const subtitles = (format: Exclude<ExportKind, 'mp4'>): Deliverable => ({
-    kind: format,
-    name: exportName(project, format),
-    async send(deliver) {
-      // Captions that could not be saved can still be exported.
-      if (!saveError) await session.flush();
-      const saved = projects.get().items.get(id) ?? project;
-      return exporter.deliverSubtitles(saved, session.get().captions, format, deliver);
-    },
+  const subtitles = (kind: SubtitleFormat): Deliverable => ({
+    kind,
+    name: exportName(project, { kind }),
+    send: (deliver) => exporter.deliverSubtitles(project, session.get().captions, { kind }, deliver),
   });
 
   return {
-    ...{
-      project,
-      captions,
-      records,
-      kind,
-      setKind,
-      presets,
-      preset,
-      setPreset,
-      burning,
-      finished,
-      deliverable,
-    },
-    failure: failed?.state === 'failed' && failed.preset === preset ? failed.error : undefined,
+    ...{ project, captions, records, format, setFormat, overlay, setOverlay, presets, preset, setPreset },
+    ...{ finished, isCurrent, deliverable },
+    choice: format === 'mp4' ? video : ({ kind: format } as ExportChoice),
+    burning: burns.filter(isUnderWay),
+    failure: burns.find((each) => each.failure && (each.track ?? isSameOutput(each, video)))?.failure,
     burn: burn.run,
-    justTapped,
-    cancel: () => {
-      setJustTapped(true);
-      burns.cancel(id);
-    },
+    cancel: () => cancel.run(),
     /** What Save and Share hand over. A video has to be burned first. */
-    output: kind === 'mp4' ? finished && deliverable(finished) : subtitles(kind),
+    output: format === 'mp4' ? finished && deliverable(finished) : subtitles(format),
   };
 }
+export type ExportState = ReturnType<typeof useExport>;

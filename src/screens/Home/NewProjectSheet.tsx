@@ -9,7 +9,7 @@ import { useAction } from '@/hooks/useAction';
 import { useHasKey } from '@/hooks/useHasKey';
 import { useMayTranscribe } from '@/hooks/useStartTranscription';
 import { describeError } from '@/i18n/i18n';
-import { discardScratch } from '@/services/exports/scratch';
+import { discardScratch } from '@/services/exports';
 import { importVideo } from '@/services/projects/importVideo';
 import { queueOf } from '@/services/queue/queue';
 import { settingsOf } from '@/services/settings/settings';

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +11,7 @@ import { isActive } from '@/services/queue/jobs';
 import { type ProjectStatus, projectStatus } from '@/services/queue/projectStatus';
 import { lengthOfProject, type Project } from '@/types/project';
 import { formatDuration } from '@/utils/format';
+import { BurnBadge, useProjectBurn } from './BurnBadge';
 
 const TONES = {
   queued: 'warning',
@@ -30,11 +32,17 @@ export const ProjectCard = memo(function ProjectCard({ project, onOpen, onMenu }
   const { t } = useTranslation();
   const job = useProjectJob(project.id);
   const status = projectStatus(project, job);
+  const navigation = useNavigation();
+  const burn = useProjectBurn(project.id);
   return (
     <Card testID="project-card" style={styles.card}>
       <Tappable
         label={`${project.name}, ${t(`home.status.${status}`)}`}
-        onPress={() => onOpen(project, job !== undefined && isActive(job))}
+        onPress={() =>
+          burn
+            ? navigation.navigate('Export', { projectId: project.id })
+            : onOpen(project, job !== undefined && isActive(job))
+        }
         style={styles.open}
       >
         <ProjectThumbnail projectId={project.id} size={76} />
@@ -46,7 +54,11 @@ export const ProjectCard = memo(function ProjectCard({ project, onOpen, onMenu }
             {`${formatDuration(lengthOfProject(project))} · ${formatDate(project.createdAt)}`}
           </AppText>
           <Row>
-            <Badge tone={TONES[status]} label={t(`home.status.${status}`)} />
+            {burn ? (
+              <BurnBadge burn={burn} />
+            ) : (
+              <Badge tone={TONES[status]} label={t(`home.status.${status}`)} />
+            )}
           </Row>
         </View>
       </Tappable>

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, Screen } from '@/components';
 import { SessionBanner } from '@/components/SessionBanner';
 import { useAccount } from '@/contexts/AccountContext';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { usePlan } from '@/hooks/usePlan';
 import { formatDate } from '@/i18n/dates';
+import { exportsOf, isUnderWay } from '@/services/exports';
 import { CaptionsSection } from './CaptionsSection';
 import { DeleteSection } from './DeleteSection';
 import { DeviceSection } from './DeviceSection';
@@ -27,11 +29,14 @@ export function SettingsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { account, signOut } = useAccount();
+  const workspace = useWorkspace();
   const planSummary = usePlanSummary();
   const confirm = useConfirm();
 
   const leave = useAction(async () => {
-    const question = { title: t('account.signOut.title'), text: t('account.signOut.text') };
+    const n = [...exportsOf(workspace).burns.get().items.values()].filter(isUnderWay).length;
+    const text = [t('account.signOut.text'), ...(n ? [t('exports.signOut', { n })] : [])].join(' ');
+    const question = { title: t('account.signOut.title'), text };
     if (await confirm({ ...question, confirmLabel: t('account.signOut.action') })) await signOut();
   });
 

@@ -1,26 +1,34 @@
+import { applyCuts } from '@/captions/cuts';
 import type { Captions } from '@/captions/model';
+import { frameSize } from '@/captions/framing';
 import { usesPro } from '@/captions/styles/pro';
-import { writeSubtitles } from '@/captions/subtitles';
+import { type SubtitleFormat, writeSubtitles } from '@/captions/subtitles';
 import type { CaptionRenderer } from '@/rendering/types';
 import type { LocalFile } from '@/types/files';
-import type { Project } from '@/types/project';
+import { lengthOfProject, type Project } from '@/types/project';
 import { AppError, throwIfCancelled } from '@/utils/errors';
-import { formatBytes } from '@/utils/format';
 import { logFailure } from '@/utils/log';
-import { estimateBytes } from '../media/outputPlan';
+import type { Store } from '@/utils/store';
+import { pieceCacheIn } from '../media/burnIn/pieceCache';
+import type { ExportRequest } from '../media/plan';
 import type { MediaEngine, Watch } from '../media/types';
 import { planOf } from '../plan/plan';
 import { projectsOf } from '../projects/projects';
 import type { Deliver } from '../sharing/types';
 import type { Workspace } from '../workspace/workspace';
-import { createBurnQueue } from './burnQueue';
-import { exportHistoryOf, type ExportKind, exportName, type ExportRecord, MIME_TYPES } from './history';
-import { type PresetId, SHRINK } from './presets';
+import { type Burn, createBurnQueue } from './burnQueue';
+import { choiceOf, documentFor, type ExportChoice, exportName, isVideo, MIME_TYPES } from './choice';
+import { createFingerprints, requestFor } from './fingerprint';
+import { exportHistoryOf, type ExportRecord, type NewExport } from './history';
+import { outputOf, presetFor } from './presets';
+import { makeRoom, piecesOf } from './room';
 
 /** What exporting needs from the device. */
 export interface ExportTools {
   burnIn: MediaEngine['burnIn'];
   rendererFor: (captions: Captions) => Promise<CaptionRenderer>;
+  /** The fonts and pictures that are there to draw with. */
+  assets: Store<unknown> & { ready: Promise<unknown>; has: NonNullable<ExportRequest['has']> };
   fontFamily: (fontId: string) => string;
   textFile: (text: string, name: string) => Promise<LocalFile>;
   keepRunning: (work: () => Promise<void>) => Promise<void>;
@@ -30,85 +38,99 @@ export interface ExportTools {
   copiesWhileStoring: number;
 }
 
-/** Encoders overshoot their bit rate a little, and a full device fails in other ways. */
-const SIZE_MARGIN = 1.15;
-const SPARE_BYTES = 20 * 2 ** 20;
-
 /** SRT and VTT carry no style, so they never need Pro. */
-export const exportNeedsPro = (captions: Captions, kind: ExportKind): boolean =>
-  (kind === 'mp4' || kind === 'ass') && usesPro(captions);
+export const lookNeedsPro = (captions: Captions, choice: ExportChoice): boolean =>
+  (isVideo(choice) || choice.kind === 'ass') && usesPro(captions);
 
 export function createExporter(workspace: Workspace, tools: ExportTools) {
   const projects = projectsOf(workspace);
   const history = exportHistoryOf(workspace);
   const plan = planOf(workspace);
+  const fingerprints = createFingerprints(tools.assets.has);
+  tools.assets.subscribe(fingerprints.forget);
   const countUse = (project: Project) =>
-    plan.recordUsage('export', Math.round(project.video.durationMs / 1000));
+    plan.recordUsage('export', Math.round(lengthOfProject(project) / 1000));
 
-  async function checkAllowed(captions: Captions, kind: ExportKind) {
+  /** Throws unless the export may be made, and gives what its record will say of it. */
+  async function prepare(project: Project, captions: Captions, choice: ExportChoice): Promise<NewExport> {
     if (!captions.segments.length) throw new AppError('exports.errors.noCaptions');
-    await plan.ready;
-    if (exportNeedsPro(captions, kind) && !plan.get().isPro) throw new AppError('exports.errors.needsPro');
+    await Promise.all([plan.ready, tools.assets.ready]);
+    if (!plan.get().isPro && choice.overlay) throw new AppError('exports.alone.needsPro');
+    if (!plan.get().isPro && lookNeedsPro(captions, choice)) throw new AppError('exports.errors.needsPro');
+    const { id, name } = captions.look.style;
+    return {
+      ...choiceOf(choice),
+      projectId: project.id,
+      name: exportName(project, choice),
+      fingerprint: fingerprints.of(project, captions, choice),
+      style: { id, name },
+    };
   }
 
-  async function checkRoom(project: Project, preset: PresetId) {
-    const bytes = estimateBytes(project.video, SHRINK[preset]);
-    const needed = bytes * SIZE_MARGIN * tools.copiesWhileStoring + SPARE_BYTES;
-    const free = await workspace.files.freeBytes();
-    if (free < needed) {
-      throw new AppError('exports.errors.noRoom', { needed: formatBytes(needed), free: formatBytes(free) });
-    }
-  }
-
-  async function burn(projectId: string, preset: PresetId, watch: Watch): Promise<ExportRecord> {
-    const { project, captions } = await projects.read(projectId);
-    await checkAllowed(captions, 'mp4');
-    await checkRoom(project, preset);
+  async function burn(choice: Burn, watch: Watch): Promise<void> {
+    const { project, captions } = await projects.read(choice.projectId);
+    const fields = await prepare(project, captions, choice);
+    const output = outputOf(project.video, captions);
+    await makeRoom(
+      workspace,
+      project.id,
+      presetFor(output, choice.preset ?? 'source').bytes,
+      tools.copiesWhileStoring,
+    );
+    const request = requestFor(project, captions, choice, tools.assets.has);
     const source = await projects.openVideo(project);
-    const renderer = await tools.rendererFor(captions);
-    const job = { ...watch, source, captions, renderer, shrink: SHRINK[preset] };
-    const { file, ...video } = await tools.burnIn(job).finally(() => renderer.dispose());
+    const renderer = await tools.rendererFor(request.captions);
+    const cache = pieceCacheIn(piecesOf(workspace, project.id));
+    const { signal, onProgress } = watch;
+    const { file, width, height, lastResortEncoder } = await tools
+      .burnIn({ ...request, signal, onProgress, source, renderer, cache })
+      .finally(() => renderer.dispose());
     try {
-      throwIfCancelled(watch.signal);
-      const record = await history.add(project, 'mp4', file, { ...video, preset });
+      throwIfCancelled(signal);
+      const video = { width, height, lastResortEncoder, durationMs: output.durationMs };
+      const record = await history.add({ ...fields, video }, file);
       // Storing a long video takes a while in a browser.
-      if (watch.signal?.aborted) await history.remove(record);
-      throwIfCancelled(watch.signal);
+      if (signal?.aborted) await history.remove(record);
+      throwIfCancelled(signal);
       await countUse(project);
-      return record;
     } finally {
       await tools.discardScratch(file);
     }
   }
 
-  const burns = createBurnQueue({ burn, keepRunning: tools.keepRunning, closed: workspace.closed });
-  const dropDeleted = () => {
-    for (const id of burns.get().keys()) if (!projects.records.get().items.has(id)) burns.cancel(id);
-  };
-  workspace.closed.addEventListener('abort', projects.records.subscribe(dropDeleted));
-
   return {
-    burns,
+    burns: createBurnQueue(workspace, { burn, keepRunning: tools.keepRunning }),
     history,
+    assets: tools.assets,
+
+    /** Whether an export still shows what the project would give now. It can change when `assets` does. */
+    isCurrent: (record: ExportRecord, project: Project, captions: Captions): boolean =>
+      record.fingerprint === fingerprints.of(project, captions, record),
 
     /** Saves or shares an earlier export. False when the user backs out. */
-    deliver: async (record: ExportRecord, deliver: Deliver): Promise<boolean> =>
-      deliver(await history.open(record), record.name, MIME_TYPES[record.kind]),
+    async deliver(record: ExportRecord, deliver: Deliver): Promise<boolean> {
+      const project = projects.records.get().items.get(record.projectId);
+      const name = project ? exportName(project, record) : record.name;
+      return deliver(await history.open(record), name, MIME_TYPES[record.kind]);
+    },
 
     /** Saves or shares the captions as a subtitle file. It needs no network, and no room in the history. */
     async deliverSubtitles(
       project: Project,
       captions: Captions,
-      kind: Exclude<ExportKind, 'mp4'>,
+      choice: ExportChoice & { kind: SubtitleFormat },
       deliver: Deliver,
-    ) {
-      await checkAllowed(captions, kind);
-      const text = writeSubtitles(captions, kind, { frame: project.video, fontFamily: tools.fontFamily });
-      const name = exportName(project, kind);
-      if (!(await deliver(await tools.textFile(text, name), name, MIME_TYPES[kind]))) return false;
-      await history.add(project, kind, text).catch((error) => logFailure('remember export', error));
+    ): Promise<boolean> {
+      const fields = await prepare(project, captions, choice);
+      const shown = applyCuts(documentFor(captions, choice), project.video.durationMs);
+      const frame = frameSize(project.video, captions.shape);
+      const text = writeSubtitles(shown, choice.kind, { frame, fontFamily: tools.fontFamily });
+      if (!(await deliver(await tools.textFile(text, fields.name), fields.name, MIME_TYPES[choice.kind])))
+        return false;
+      await history.add(fields, text).catch((error) => logFailure('remember export', error));
       await countUse(project);
       return true;
     },
   };
 }
+export type Exporter = ReturnType<typeof createExporter>;

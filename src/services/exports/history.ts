@@ -1,41 +1,39 @@
 import { z } from 'zod';
 import type { LocalFile } from '@/types/files';
-import type { Project } from '@/types/project';
 import { AppError } from '@/utils/errors';
 import { logFailure } from '@/utils/log';
-import { projectFolder } from '../projects/paths';
 import { projectsOf } from '../projects/projects';
-import { safeFileName } from '../sharing/fileNames';
 import { createCollection } from '../storage/collection';
 import { perWorkspace } from '../workspace/workspace';
-import { PRESET_IDS } from './presets';
+import { choiceSchema, isSameChoice } from './choice';
 
-export const MIME_TYPES = {
-  mp4: 'video/mp4',
-  srt: 'application/x-subrip',
-  vtt: 'text/vtt',
-  ass: 'text/x-ssa',
-} as const;
-export type ExportKind = keyof typeof MIME_TYPES;
-export const EXPORT_KINDS = Object.keys(MIME_TYPES) as ExportKind[];
-
-const exportSchema = z.object({
+const exportSchema = choiceSchema.extend({
   id: z.string(),
   projectId: z.string(),
-  kind: z.enum(EXPORT_KINDS),
+  /** The name that its file is stored under. */
   name: z.string(),
   sizeBytes: z.int(),
-  /** The project's revision that it shows. */
-  revision: z.int(),
+  /** What it shows. Exports of the first release have none, and count as out of date. */
+  fingerprint: z.string().optional(),
+  style: z.object({ id: z.string(), name: z.string() }).optional(),
   video: z
-    .object({ preset: z.enum(PRESET_IDS), width: z.int(), height: z.int(), lastResortEncoder: z.boolean() })
+    .object({
+      width: z.int(),
+      height: z.int(),
+      durationMs: z.int().optional(),
+      lastResortEncoder: z.boolean(),
+    })
     .optional(),
   createdAt: z.iso.datetime(),
 });
 export type ExportRecord = z.infer<typeof exportSchema>;
+export type NewExport = Omit<ExportRecord, 'id' | 'sizeBytes' | 'createdAt'>;
 
-export const exportName = (project: Pick<Project, 'name'>, kind: ExportKind): string =>
-  safeFileName(`${project.name}${kind === 'mp4' ? ' captioned' : ''}.${kind}`);
+const version1 = z.looseObject({ video: z.looseObject({ preset: z.string() }).optional() });
+const EXPORT_FORMAT = {
+  schema: exportSchema,
+  migrations: [(data: unknown) => ({ ...version1.parse(data), preset: version1.parse(data).video?.preset })],
+};
 
 /** A project's exports, newest first. */
 export const exportsOfProject = (
@@ -47,63 +45,55 @@ export const exportsOfProject = (
     .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
 
 /** Each file has a folder of its own, so that it keeps its real name and a phone shares it without a copy. */
-const folderOf = (record: ExportRecord) => `${projectFolder(record.projectId)}/exports/${record.id}`;
-const pathOf = (record: ExportRecord) => `${folderOf(record)}/${record.name}`;
+const pathOf = (record: ExportRecord) => `${record.id}/${record.name}`;
 
 /** The finished exports. Their files lie in their project's folder, and go with it. */
 export const exportHistoryOf = perWorkspace((workspace) => {
-  const { files, withLock } = workspace;
-  const projects = projectsOf(workspace).records;
-  const records = createCollection(workspace, 'exports', { schema: exportSchema });
+  const projects = projectsOf(workspace);
+  const records = createCollection(workspace, 'exports', EXPORT_FORMAT);
+  const filesOf = (projectId: string) => projects.filesOf(projectId, 'exports');
 
   async function remove(record: ExportRecord) {
-    await files.remove(folderOf(record));
+    await filesOf(record.projectId).remove(record.id);
     await records.remove(record.id);
   }
 
   /** A kill between storing a file and its record leaves a whole video that no list shows. */
   async function freeUnlisted(projectId: string) {
-    const folder = `${projectFolder(projectId)}/exports`;
-    for (const id of await files.list(folder))
-      if (!(await records.isStored(id))) await files.remove(`${folder}/${id}`);
+    const files = filesOf(projectId);
+    for (const id of await files.list('')) if (!(await records.isStored(id))) await files.remove(id);
   }
 
   async function forgetDeletedProjects() {
-    await Promise.all([projects.ready, records.ready]);
-    for (const record of records.get().items.values()) {
-      const { items, damaged } = projects.get();
-      if (!items.has(record.projectId) && !damaged.includes(record.projectId))
-        await records.remove(record.id);
+    await Promise.all([projects.records.ready, records.ready]);
+    for (const { id, projectId } of records.get().items.values()) {
+      const isListed = projects.records.get().items.has(projectId);
+      if (!isListed && !(await projects.records.isStored(projectId))) await records.remove(id);
     }
   }
   const tidy = () => void forgetDeletedProjects().catch((error) => logFailure('tidy exports', error));
-  workspace.closed.addEventListener('abort', projects.subscribe(tidy));
+  workspace.closed.addEventListener('abort', projects.records.subscribe(tidy));
   tidy();
 
   return {
     records,
     remove,
 
-    /** Stores text, or moves a scratch file in. It replaces an earlier export of the same thing. */
-    add: (project: Project, kind: ExportKind, content: string | LocalFile, video?: ExportRecord['video']) =>
-      withLock(`project:${project.id}`, async (): Promise<ExportRecord> => {
-        if (!projects.get().items.has(project.id)) throw new AppError('common.errors.projectMissing');
+    /** Stores text, or moves a scratch file in. It replaces an earlier export that shows the same. */
+    add: (fields: NewExport, content: string | LocalFile) =>
+      workspace.withLock(`exports:${fields.projectId}`, async (): Promise<ExportRecord> => {
+        const files = filesOf(fields.projectId);
         const isText = typeof content === 'string';
         const record = {
+          ...fields,
           id: workspace.newId(),
-          projectId: project.id,
-          kind,
-          name: exportName(project, kind),
           sizeBytes: isText ? new TextEncoder().encode(content).length : content.sizeBytes,
-          revision: project.revision,
-          video,
           createdAt: new Date().toISOString(),
         };
         await records.ready;
-        await freeUnlisted(project.id);
-        const replaced = exportsOfProject(records.get().items, project.id).filter(
-          (old) =>
-            old.kind === kind && old.revision === project.revision && old.video?.preset === video?.preset,
+        await freeUnlisted(record.projectId);
+        const replaced = exportsOfProject(records.get().items, record.projectId).filter(
+          (old) => isSameChoice(old, record) && old.fingerprint === record.fingerprint,
         );
         try {
           await (isText
@@ -111,7 +101,7 @@ export const exportHistoryOf = perWorkspace((workspace) => {
             : files.adopt(pathOf(record), content, 'move'));
           await records.put(record);
         } catch (error) {
-          await files.remove(folderOf(record));
+          await files.remove(record.id);
           throw error;
         }
         for (const old of replaced) await remove(old);
@@ -120,7 +110,7 @@ export const exportHistoryOf = perWorkspace((workspace) => {
 
     /** An export whose file has gone is dropped, so that it can be made again. */
     async open(record: ExportRecord): Promise<LocalFile> {
-      const file = await files.open(pathOf(record));
+      const file = await filesOf(record.projectId).open(pathOf(record));
       if (file) return file;
       await remove(record);
       throw new AppError('exports.errors.fileMissing');

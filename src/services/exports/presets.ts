@@ -1,3 +1,6 @@
+import { keptRanges, outputLength } from '@/captions/cuts';
+import { frameSize } from '@/captions/framing';
+import type { Captions } from '@/captions/model';
 import type { VideoInfo } from '@/types/video';
 import { estimateBytes, planOutput } from '../media/outputPlan';
 import type { BurnJob } from '../media/types';
@@ -10,6 +13,13 @@ export const SHRINK: Record<PresetId, BurnJob['shrink']> = {
   whatsapp: { shortSide: 720, bitsPerSecond: 2_000_000 },
   dataSaver: { shortSide: 480, bitsPerSecond: 800_000 },
 };
+
+/** The video as its cuts and shape leave it. */
+export const outputOf = (video: VideoInfo, { cuts, shape }: Pick<Captions, 'cuts' | 'shape'>): VideoInfo => ({
+  ...video,
+  ...frameSize(video, shape),
+  durationMs: outputLength(keptRanges(cuts, video.durationMs)),
+});
 
 /** The presets worth offering for a video: each gives a smaller file than the one before it. */
 export const presetsFor = (video: VideoInfo) =>

@@ -10,12 +10,18 @@ export interface PieceCache {
   remove(name: string): Promise<void>;
 }
 
-export const pieceCacheIn = (files: FileStore, folder: string): PieceCache => ({
-  list: () => files.list(folder),
-  open: (name) => files.open(`${folder}/${name}`),
-  keep: (name, file) => files.adopt(`${folder}/${name}`, file, 'move'),
-  remove: (name) => files.remove(`${folder}/${name}`),
-});
+export const pieceCacheIn = (
+  files: Pick<FileStore, 'list' | 'open' | 'adopt' | 'remove'>,
+  folder = '',
+): PieceCache => {
+  const at = (name: string) => (folder ? `${folder}/${name}` : name);
+  return {
+    list: () => files.list(folder),
+    open: (name) => files.open(at(name)),
+    keep: (name, file) => files.adopt(at(name), file, 'move'),
+    remove: (name) => files.remove(at(name)),
+  };
+};
 
 export interface Kept {
   file: LocalFile;
