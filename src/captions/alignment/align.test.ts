@@ -87,7 +87,7 @@ describe('alignWords', () => {
   test('keeps the times of words over silence, and is unsure of them', async () => {
     const words = speech.words.slice(0, 5);
     const found = await alignWords(silence(6000), words);
-    expect(found).toEqual(words.map((word) => ({ ...word, unsure: true, loudnessDb: 0 })));
+    expect(found).toEqual(words.map((word) => ({ ...word, unsure: true, weak: true, loudnessDb: 0 })));
   });
 
   test('refuses more words than there are milliseconds', async () => {

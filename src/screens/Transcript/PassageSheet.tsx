@@ -10,7 +10,7 @@ import { useEnsureConsent } from '@/hooks/useEnsureConsent';
 import { useTask } from '@/hooks/useTask';
 import { useToast } from '@/hooks/useToast';
 import { redoPassage } from '@/services/subtitles/fill';
-import { transcribePassage } from '@/services/transcription/passage';
+import { transcribePassage } from '@/services/transcription';
 import { AppError } from '@/utils/errors';
 import type { Review } from './review';
 import { readSpan, SpanFields, textOfSpan } from './SpanFields';

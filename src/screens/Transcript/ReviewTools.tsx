@@ -6,6 +6,7 @@ import { SidePreview } from '@/components/SidePreview';
 import { useStore } from '@/hooks/useStore';
 import { sum } from '@/utils/numbers';
 import { offerNewCaption } from './AddSheet';
+import { NextGapChip } from './gaps/NextGapChip';
 import type { Review } from './review';
 import { isUnsure } from './SegmentRow';
 
@@ -62,6 +63,7 @@ export function ReviewTools({ review, selectedId }: { review: Review; selectedId
             />
           </>
         )}
+        <NextGapChip review={review} selectedId={selectedId} />
         {unsureCount > 0 ? (
           <Chip
             tone="warning"

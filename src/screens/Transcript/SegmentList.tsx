@@ -5,6 +5,8 @@ import type { Segment } from '@/captions/model';
 import { space } from '@/constants/theme';
 import { usePlayingId } from '@/hooks/usePlayingId';
 import { useStore } from '@/hooks/useStore';
+import { GapRow } from './gaps/GapRow';
+import { type ListedGap, rowsOf } from './gaps/rows';
 import type { Review } from './review';
 import { SegmentEditor } from './SegmentEditor';
 import { SegmentRow } from './SegmentRow';
@@ -16,19 +18,20 @@ export interface Selection {
 
 const MAX_JUMPS = 6;
 
-/** Every caption, of which only those near the screen are mounted. */
+/** Every caption and gap, of which only those near the screen are mounted. */
 export function SegmentList({ review, selection }: { review: Review; selection: Selection }) {
   const { session, playback } = review;
-  const segments = useStore(session, (state) => state.captions.segments);
+  const rows = useStore(session, (state) => rowsOf(state.captions));
+  const finalId = useStore(session, (state) => state.captions.segments.at(-1)?.id);
   const playingId = usePlayingId(review);
-  const list = useRef<FlashListRef<Segment>>(null);
+  const list = useRef<FlashListRef<Segment | ListedGap>>(null);
   const height = useRef(0);
   const editing = useRef(false);
   const wanted = useRef<string | null>(null);
 
   /** Where a caption lies, measured from the top of what the list shows. */
   function placeOf(segmentId: string | null) {
-    const index = session.get().captions.segments.findIndex(({ id }) => id === segmentId);
+    const index = rowsOf(session.get().captions).findIndex(({ id }) => id === segmentId);
     const view = list.current;
     const row = index < 0 ? undefined : view?.getLayout(index);
     if (!view || !row) return null;
@@ -94,19 +97,17 @@ export function SegmentList({ review, selection }: { review: Review; selection: 
     <View style={styles.list} onLayout={resize} onFocus={() => (editing.current = true)}>
       <FlashList
         ref={list}
-        data={segments}
+        data={rows}
         extraData={selection}
-        keyExtractor={(segment) => segment.id}
+        keyExtractor={(row) => row.id}
+        getItemType={(row) => ('words' in row ? 'caption' : 'gap')}
         keyboardShouldPersistTaps="handled"
-        renderItem={({ item, index }) => (
+        renderItem={({ item }) => (
           <View style={styles.item}>
-            {item.id === selection.segmentId ? (
-              <SegmentEditor
-                key={item.id}
-                review={review}
-                segment={item}
-                isLast={index === segments.length - 1}
-              />
+            {!('words' in item) ? (
+              <GapRow key={item.id} review={review} gap={item} />
+            ) : item.id === selection.segmentId ? (
+              <SegmentEditor key={item.id} review={review} segment={item} isLast={item.id === finalId} />
             ) : (
               <SegmentRow review={review} segment={item} playingId={playingId} />
             )}

@@ -1,5 +1,5 @@
 import { timeText } from '@/captions/alignment';
-import { replaceSpan } from '@/captions/edits';
+import { fillGap, type Gap } from '@/captions/gaps';
 import { buildSegments } from '@/captions/lines';
 import { type Captions, type Span, textOf, type TimedWord } from '@/captions/model';
 import { type Subtitles, withSubtitles } from '@/captions/subtitles';
@@ -64,14 +64,14 @@ const textWithin = ({ segments }: Captions, span: Span) =>
 export async function redoPassage(
   session: CaptionSession,
   span: Span,
-  transcribe: () => Promise<TimedWord[]>,
+  transcribe: () => Promise<{ words: TimedWord[]; gaps: Gap[] }>,
   signal?: AbortSignal,
 ): Promise<void> {
   const asked = textWithin(session.get().captions, span);
-  const words = await transcribe();
+  const heard = await transcribe();
   throwIfCancelled(signal);
-  if (words.length === 0) throw new AppError('transcript.errors.nothingHeard');
+  if (heard.words.length === 0) throw new AppError('transcript.errors.nothingHeard');
   if (textWithin(session.get().captions, span) !== asked)
     throw new AppError('transcript.errors.editedMeanwhile');
-  session.edit((captions) => replaceSpan(captions, span, words));
+  session.edit((captions) => fillGap(captions, span, heard));
 }

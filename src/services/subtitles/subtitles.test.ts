@@ -136,7 +136,7 @@ describe('a passage heard again', () => {
 
   test('changes nothing when nothing is heard', async () => {
     start(spoken);
-    await expect(redoPassage(session, first, async () => [])).rejects.toThrow(
+    await expect(redoPassage(session, first, async () => ({ words: [], gaps: [] }))).rejects.toThrow(
       'transcript.errors.nothingHeard',
     );
     expect(now()).toBe(spoken);
@@ -144,7 +144,7 @@ describe('a passage heard again', () => {
 
   test('never overwrites a newer edit', async () => {
     start(spoken);
-    const late = redoPassage(session, first, async () => heard);
+    const late = redoPassage(session, first, async () => ({ words: heard, gaps: [] }));
     session.edit((captions) => setSegmentText(captions, first.id, 'mine'));
     await expect(late).rejects.toThrow('transcript.errors.editedMeanwhile');
     expect(textsOf(now())[0]).toBe('mine');

@@ -1,17 +1,56 @@
-import type { Span, TimedWord } from '@/captions/model';
+import type { Segment, Span, TimedWord } from '@/captions/model';
+import { holds, padded, within } from '@/captions/spans';
 import type { Project } from '@/types/project';
+import { AppError } from '@/utils/errors';
+import type { WorkOptions } from '@/utils/pacer';
 import { googleOf } from '../google/google';
 import { media } from '../media/engine';
 import type { Workspace } from '../workspace/workspace';
+import { mergeRepair } from './chunks/merge';
 import { transcribeProject } from './project';
+import type { Transcript } from './transcribe';
+
+/** A gap is sent with this much of the speech on each side, since models invent more on a moment of sound. */
+const GAP_CONTEXT_MS = 2000;
+/** The words beside a gap may have been stretched over this much of it. */
+const GAP_EDGE_MS = 400;
+
+type Passage = Pick<Transcript, 'words' | 'gaps'>;
 
 /** Asks Google again for one stretch of a project, outside the queue. Times are the video's. */
 export async function transcribePassage(
   workspace: Workspace,
   project: Project,
   span: Span,
-  { signal }: { signal?: AbortSignal } = {},
-): Promise<TimedWord[]> {
+  { signal, onProgress }: WorkOptions = {},
+): Promise<Passage> {
   const transcriber = { workspace, google: googleOf(workspace), media };
-  return (await transcribeProject(transcriber, project, { span, signal })).words;
+  try {
+    return await transcribeProject(transcriber, project, {
+      span,
+      signal,
+      onProgress: (_, share) => onProgress?.(share),
+    });
+  } catch (error) {
+    if (error instanceof AppError && error.code === 'transcription.errors.noSpeech')
+      return { words: [], gaps: [] };
+    throw error;
+  }
+}
+
+/** As `transcribePassage`, for a stretch between words that are to stay as they are. */
+export async function transcribeGap(
+  workspace: Workspace,
+  project: Project,
+  { gap, segments }: { gap: Span; segments: readonly Segment[] },
+  options?: WorkOptions,
+): Promise<Passage> {
+  const [sent = gap] = within(padded([gap], GAP_CONTEXT_MS), { startMs: 0, endMs: project.video.durationMs });
+  const { words, gaps } = await transcribePassage(workspace, project, sent, options);
+  const known: TimedWord[] = segments.flatMap((segment) => segment.words).filter((word) => holds(sent, word));
+  const [near = gap] = padded([gap], GAP_EDGE_MS);
+  return {
+    words: mergeRepair(known, words).filter((word) => !known.includes(word) && holds(near, word)),
+    gaps: gaps.flatMap((left) => (left.dropped && holds(gap, left) ? left : within([left], gap))),
+  };
 }

@@ -1,0 +1,1 @@
+export { transcribeGap, transcribePassage } from './passage';
