@@ -6,6 +6,7 @@ import { useStore } from '@/hooks/useStore';
 import { ExportHost } from '@/providers/ExportHost';
 import { ProjectsHost } from '@/providers/ProjectsHost';
 import { QueueHost } from '@/providers/QueueHost';
+import { TranslationHost } from '@/providers/TranslationHost';
 import { CutsScreen } from '@/screens/Cuts/CutsScreen';
 import { EditorScreen } from '@/screens/Editor/EditorScreen';
 import { ExportBatchScreen } from '@/screens/Export/ExportBatchScreen';
@@ -15,6 +16,7 @@ import { InvoiceEditorScreen } from '@/screens/Invoices/InvoiceEditorScreen';
 import { InvoicesScreen } from '@/screens/Invoices/InvoicesScreen';
 import { EarlierScreen } from '@/screens/Earlier/EarlierScreen';
 import { KeySetupScreen } from '@/screens/KeySetup/KeySetupScreen';
+import { LanguagesScreen } from '@/screens/Languages/LanguagesScreen';
 import { PaywallScreen } from '@/screens/Paywall/PaywallScreen';
 import { ScriptBriefScreen } from '@/screens/Scripts/ScriptBriefScreen';
 import { ScriptEditorScreen } from '@/screens/Scripts/ScriptEditorScreen';
@@ -50,6 +52,7 @@ export function RootNavigator({ workspace }: { workspace: Workspace }) {
             <ProjectsHost />
             <QueueHost />
             <ExportHost />
+            <TranslationHost />
           </>
         }
       >
@@ -58,6 +61,7 @@ export function RootNavigator({ workspace }: { workspace: Workspace }) {
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="Transcript" component={TranscriptScreen} />
             <Stack.Screen name="Cuts" component={CutsScreen} />
+            <Stack.Screen name="Languages" component={LanguagesScreen} />
             <Stack.Screen name="Editor" component={EditorScreen} options={NARROW_SWIPE} />
             <Stack.Screen name="Export" component={ExportScreen} />
             <Stack.Screen name="ExportBatch" component={ExportBatchScreen} />

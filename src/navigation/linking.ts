@@ -16,6 +16,7 @@ export const linking: LinkingOptions<Routes> = {
       Paywall: 'pro',
       Transcript: 'projects/:projectId/transcript',
       Cuts: 'projects/:projectId/cuts',
+      Languages: 'projects/:projectId/languages',
       Editor: 'projects/:projectId/editor',
       Export: 'projects/:projectId/export',
       ExportBatch: 'export',

@@ -15,6 +15,7 @@ export type Routes = {
   Transcript: { projectId: string };
   /** `offers` opens a list of cuts to approve. */
   Cuts: { projectId: string; offers?: CutOffer[] };
+  Languages: { projectId: string };
   Editor: { projectId: string };
   Export: { projectId: string };
   ExportBatch: undefined;

@@ -13,3 +13,17 @@ export function parseJsonReply<T>(schema: z.ZodType<T>, text: string): T | undef
     return undefined;
   }
 }
+
+/** An object that holds no other. */
+const FLAT_OBJECT = /\{(?:[^{}"]|"(?:[^"\\]|\\.)*")*\}/g;
+
+/** The whole items of a list. Finding them one by one gets past code fences, wrappers and a cut-off end. */
+export function jsonObjectsIn<T>(schema: z.ZodType<T>, text: string): T[] {
+  return (text.match(FLAT_OBJECT) ?? []).flatMap((json) => {
+    try {
+      return [schema.parse(JSON.parse(json))];
+    } catch {
+      return [];
+    }
+  });
+}

@@ -1,5 +1,6 @@
 import type { Captions } from '../model';
 import { importTrack, showTrack } from '../tracks';
+import { editableText } from '../words';
 import { type AssOptions, writeAss } from './assWrite';
 import type { Subtitles } from './read';
 import { writeSrt } from './srt';
@@ -9,6 +10,17 @@ export { type ReadOptions, readSubtitles, type Subtitles } from './read';
 
 export const SUBTITLE_FORMATS = ['srt', 'vtt', 'ass'] as const;
 export type SubtitleFormat = (typeof SUBTITLE_FORMATS)[number];
+
+export const SUBTITLE_EXTENSIONS = [...SUBTITLE_FORMATS, 'ssa', 'sbv', 'txt'];
+
+/** A file as another language's track. Of a bilingual file, that is the half that is not the speech. */
+export const cuesOfTrack = ({ segments, translation }: Subtitles) =>
+  translation ??
+  segments.map((segment) => ({
+    startMs: segment.startMs,
+    endMs: segment.endMs,
+    text: editableText(segment),
+  }));
 
 /** Puts a file's captions in the document. A bilingual file's other language becomes the second line. */
 export function withSubtitles(captions: Captions, { segments, look, translation }: Subtitles): Captions {

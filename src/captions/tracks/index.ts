@@ -4,4 +4,12 @@ export { languageOf, lettersOf, TRACK_LANGUAGES, type TrackLanguage } from './la
 export { entryFor, isWanted, keyOf, type Passage, passagesOf } from './passages';
 export type { Entry, Show, Track, TrackId } from './schema';
 export { romanise } from './singlish';
-export { progressOf, segmentsOfTrack, showOf, spokenLanguageOf, trackIdsOf, trackOf } from './view';
+export {
+  passagesUnder,
+  progressOf,
+  segmentsOfTrack,
+  showOf,
+  spokenLanguageOf,
+  trackIdsOf,
+  trackOf,
+} from './view';

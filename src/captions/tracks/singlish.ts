@@ -16,8 +16,7 @@ const CONSONANTS = table(`
 const VOWELS = table('අa ආa ඇa ඈae ඉi ඊi උu ඌu ඍri ඎri ඏli ඐli එe ඒe ඓai ඔo ඕo ඖau ංn ඃh ෴.');
 const SIGNS = table('් ාa ැa ෑae ිi ීi ුu ූu ෘru ෲru ෙe ේe ෛai ොo ෝo ෞau ෟlu ෳlu');
 
-const SYLLABLE =
-  /([\u0D9A-\u0DC6])[\u200C\u200D]?([\u0DCA-\u0DDF\u0DF2\u0DF3]?)[\u200C\u200D]*|[\u0D80-\u0DFF][\u200C\u200D]*/g;
+const SYLLABLE = /([\u0D9A-\u0DC6])\p{Cf}?((?!ං|ඃ)\p{M})?\p{Cf}*|[\u0D80-\u0DFF]\p{Cf}*/gu;
 
 /** Writes Sinhala in Latin letters, "mama heta gedara yanawa", and leaves all else as it is. */
 export const romanise = (text: string): string =>

@@ -73,11 +73,29 @@ export function segmentsOfTrack(captions: Tracked, id: TrackId): readonly Segmen
 }
 
 /** How many of a track's passages are in each state that needs the user. */
-export function progressOf(captions: Spoken, track: Track) {
+export function progressOf(captions: Spoken, track: Pick<Track, 'entries'>) {
   const progress = { missing: 0, stale: 0, staleEdited: 0 };
   for (const { state, entry } of passagesOf(captions, track)) {
     if (state === 'missing') progress.missing++;
     else if (state === 'stale') progress[entry?.edited ? 'staleEdited' : 'stale']++;
   }
   return progress;
+}
+
+const byCaption = new WeakMap<readonly Passage[], Map<string | undefined, Passage[]>>();
+
+/** The passages that end in a caption. One with no words goes with the caption that follows it. */
+export function passagesUnder(captions: Spoken, track: Track, segmentId: string): Passage[] {
+  const { segments } = captions;
+  const passages = passagesOf(captions, track);
+  let under = byCaption.get(passages);
+  if (!under) {
+    byCaption.set(passages, (under = new Map<string | undefined, Passage[]>()));
+    for (const passage of passages) {
+      const caption =
+        passage.holders.at(-1) ?? segments[firstEndingAfter(segments, passage.startMs)] ?? segments.at(-1);
+      under.set(caption?.id, [...(under.get(caption?.id) ?? []), passage]);
+    }
+  }
+  return under.get(segmentId) ?? [];
 }

@@ -16,6 +16,7 @@ import scripts from './scripts.json';
 import styles from './styles.json';
 import subtitles from './subtitles.json';
 import tools from './tools.json';
+import tracks from './tracks.json';
 import transcript from './transcript.json';
 import transcription from './transcription.json';
 
@@ -38,6 +39,7 @@ export const en = {
   styles,
   subtitles,
   tools,
+  tracks,
   transcript,
   transcription,
 };

@@ -21,6 +21,7 @@ import type { Panel, Review } from './review';
 import { ReviewTools } from './ReviewTools';
 import { SegmentList, type Selection } from './SegmentList';
 import { NoCaptions, SourcesMenu } from './Sources';
+import { TranslationSheet } from './TranslationSheet';
 import { useImport } from './useImport';
 
 function Sheets({ review, panel }: { review: Review; panel: Panel | null }) {
@@ -35,6 +36,8 @@ function Sheets({ review, panel }: { review: Review; panel: Panel | null }) {
       return <PassageSheet review={review} span={panel.span} />;
     case 'redo':
       return <RedoSheet review={review} />;
+    case 'translation':
+      return <TranslationSheet review={review} language={panel.language} passageKey={panel.key} />;
     case 'find':
       return <FindSheet review={review} />;
     default:

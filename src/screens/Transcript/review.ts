@@ -1,4 +1,5 @@
 import type { Span } from '@/captions/model';
+import type { TrackLanguage } from '@/captions/tracks';
 import type { Playback } from '@/hooks/usePlayback';
 import type { CaptionSession } from '@/services/projects/captionSession';
 import type { Recording } from '@/services/subtitles/realign';
@@ -8,7 +9,10 @@ import type { Project } from '@/types/project';
 export const MARGIN_MS = 250;
 
 /** What is open above the list. */
-export type Panel = { kind: 'menu' | 'find' | 'paste' | 'redo' } | { kind: 'add' | 'passage'; span: Span };
+export type Panel =
+  | { kind: 'menu' | 'find' | 'paste' | 'redo' }
+  | { kind: 'add' | 'passage'; span: Span }
+  | { kind: 'translation'; language: TrackLanguage; key: string };
 
 /** What the parts of Transcript review share. It stays the same while the screen is open. */
 export interface Review {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SUBTITLE_FORMATS } from '@/captions/subtitles';
+import { SUBTITLE_EXTENSIONS } from '@/captions/subtitles';
 import { INPUT_LIMITS } from '@/config/limits';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
@@ -18,8 +18,10 @@ export function useImport({ project, session, recording }: Review) {
   const aligning = useTask(`align/${session.id}`);
 
   const { run: pickAndImport } = useAction(async () => {
-    const extensions = [...SUBTITLE_FORMATS, 'ssa', 'sbv', 'txt'];
-    const file = await pickDocument({ extensions, maxBytes: INPUT_LIMITS.subtitleBytes });
+    const file = await pickDocument({
+      extensions: SUBTITLE_EXTENSIONS,
+      maxBytes: INPUT_LIMITS.subtitleBytes,
+    });
     if (!file) return;
     const { segments, look } = session.get().captions;
     const spoken = project.languageMode === 'en' ? 'en' : 'si';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Generated } from '@/api/google/client';
+import { jsonObjectsIn } from '@/api/google/jsonReply';
 
 const time = z.union([z.string(), z.number().transform(String)]).catch('');
 const lineSchema = z.object({ text: z.string(), start: time, end: time });
@@ -17,19 +18,6 @@ export const replySchema = z.object({
 });
 export type Reply = z.infer<typeof replySchema>;
 
-/** An object that holds no other. Finding these one by one gets past code fences, wrappers and a cut-off end. */
-const FLAT_OBJECT = /\{(?:[^{}"]|"(?:[^"\\]|\\.)*")*\}/g;
-
-function linesIn(text: string): Line[] {
-  return (text.match(FLAT_OBJECT) ?? []).flatMap((json) => {
-    try {
-      return lineSchema.parse(JSON.parse(json));
-    } catch {
-      return [];
-    }
-  });
-}
-
 export function readTranscript({ text, parts, finishReason, model, lighter }: Generated): Reply {
   const words = parts.flatMap((part) => part.audioTranscription?.words ?? []);
   const lines = words.length
@@ -38,7 +26,7 @@ export function readTranscript({ text, parts, finishReason, model, lighter }: Ge
         start: startOffset,
         end: endOffset,
       }))
-    : linesIn(text);
+    : jsonObjectsIn(lineSchema, text);
   const unclosed = !words.length && lines.length > 0 && !/[\]}][\s`]*$/.test(text);
   if (finishReason === 'MAX_TOKENS' || unclosed) return { lines, model, lighter, problem: 'cutShort' };
   if (!lines.length && !/\[\s*\]/.test(text)) return { lines, problem: 'emptyReply' };
