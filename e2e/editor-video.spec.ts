@@ -23,7 +23,9 @@ test('the ends are trimmed by their handles, a word is cut, and each is restored
   expect(cuts[0].startMs).toBeLessThanOrEqual(word.startMs + 40);
   expect(segments[0].words[0]).toEqual(word);
 
-  await page.getByTestId('caption-chip').last().click();
+  const { x, width } = await page.getByTestId('cut-marks').boundingBox();
+  const { y } = await page.getByTestId('timeline').boundingBox();
+  await page.mouse.click(x + width - 10, y + 25);
   await button(page, 'Restore this cut').click();
   await expectSaved(page, id, reasons).toEqual(['words']);
   await openTool(page, 'Sound');
