@@ -1,15 +1,18 @@
 import type { Logo, Title } from './branding/schema';
-import { type Captions, firstEndingAfter, type Look, lookOf, type Segment, type Span } from './model';
+import { type Captions, firstEndingAfter, lookOf, type Span } from './model';
 import { pagesOf } from './pages';
+import { stacked } from './secondLine';
+import type { Shown, ShownLook } from './shown';
+import { emphasesOf, shownText } from './styles/emphasis';
 import { segmentsOfTrack, showOf } from './tracks/view';
 
 /** What shows over the picture, as plain data. The preview, the sprites and an export's fingerprint all take it. */
 export interface Layers {
-  look: Look;
+  look: ShownLook;
   /** The main captions, a page at a time. In time order, never overlapping. */
-  segments: readonly Segment[];
+  segments: readonly Shown[];
   /** The smaller line under them. In time order, never overlapping. */
-  second: readonly Segment[];
+  second: readonly Shown[];
   titles: readonly Title[];
   logo: Logo | null;
 }
@@ -24,9 +27,8 @@ export function layersOf(captions: Captions): Layers {
     const { main, second } = showOf(captions);
     const segments = segmentsOfTrack(captions, main);
     layers = {
-      look,
+      ...stacked(look, segments, second ? segmentsOfTrack(captions, second) : []),
       segments: wordsPerCaption === null ? segments : pagesOf(segments, wordsPerCaption),
-      second: second ? segmentsOfTrack(captions, second) : [],
       titles,
       logo,
     };
@@ -35,7 +37,7 @@ export function layersOf(captions: Captions): Layers {
   return layers;
 }
 
-function showingIn(segments: readonly Segment[], { startMs, endMs }: Span): Segment[] {
+function showingIn(segments: readonly Shown[], { startMs, endMs }: Span): Shown[] {
   const from = firstEndingAfter(segments, startMs);
   let to = from;
   while (to < segments.length && segments[to]!.startMs < endMs) to++;
@@ -60,8 +62,8 @@ export function appearanceOf(layers: Layers, span = WHOLE): unknown {
   const { segments, second, titles, logo } = layersWithin(layers, span);
   const times = ({ startMs, endMs }: Span) => [startMs - span.startMs, endMs - span.startMs];
   const looks = new Map<string, number>();
-  const numbers = new Map<Segment['look'], number>();
-  function numberOfLook(segment: Segment) {
+  const numbers = new Map<Shown['look'], number>();
+  function numberOfLook(segment: Shown) {
     if (!numbers.has(segment.look)) {
       const look = lookOf(layers, segment);
       const key = JSON.stringify({ ...look, style: { ...look.style, id: undefined, name: undefined } });
@@ -70,10 +72,11 @@ export function appearanceOf(layers: Layers, span = WHOLE): unknown {
     }
     return numbers.get(segment.look);
   }
-  const caption = (segment: Segment) => [
+  const caption = (segment: Shown) => [
     times(segment),
     numberOfLook(segment),
-    segment.words.map((word) => [word.text, times(word), word.loudnessDb, word.breakAfter, word.emphasis]),
+    segment.words.map((word) => [shownText(word), times(word), word.breakAfter]),
+    emphasesOf(segment, lookOf(layers, segment).style),
   ];
   const { sinhalaFontId, englishFontId } = layers.look.style;
   const title = (each: Title) => [

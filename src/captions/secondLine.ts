@@ -4,19 +4,19 @@ import type { Shown, ShownLook } from './shown';
 import { FALLBACK_FONT_IDS } from './styles/fonts';
 import type { CaptionStyle } from './styles/schema';
 
-const SIZE = { share: 0.6, leastPt: 32, mostPt: 46 };
+const SIZE = { share: 0.64, leastPt: 36, mostPt: 46 };
 
-/** Plain and still, since it is read whole and must not compete. It has a plate where the main caption has one. */
-function quietStyle({ sizePt, background }: CaptionStyle): CaptionStyle {
+/** Plain and still, since it is read whole and must not compete. Small letters need a plate to read on any footage. */
+function quietStyle({ sizePt }: CaptionStyle): CaptionStyle {
   return {
     id: 'second',
     name: 'second',
     sinhalaFontId: FALLBACK_FONT_IDS.sinhala,
     englishFontId: FALLBACK_FONT_IDS.latin,
-    sizePt: clamp(sizePt * SIZE.share, SIZE.leastPt, SIZE.mostPt),
+    sizePt: Math.min(0.8 * sizePt, clamp(sizePt * SIZE.share, SIZE.leastPt, SIZE.mostPt)),
     color: '#FFFFFF',
-    outline: background === null ? { color: '#0A0A0F', widthEm: 0.09 } : null,
-    background: background === null ? null : '#000000BF',
+    outline: null,
+ background: '#000000A6',
     highlight: null,
     smart: null,
     animation: null,

@@ -27,7 +27,7 @@ interface Brush {
 }
 
 /** Where a gradient runs, as shares of the text size above the baseline. */
-const GRADIENT = { from: 0.62, to: 0.08 };
+const GRADIENT = { from: 0.62, to: -0.04 };
 /** A hard shadow that lies further off than this is joined to its letters, as their depth. */
 const DEPTH_STEP = 0.05;
 
@@ -101,7 +101,8 @@ export function recordFace(
     for (let step = 1; step <= steps; step++) {
       letters(canvas, brush, { xEm: (shadow.xEm * step) / steps, yEm: (shadow.yEm * step) / steps });
     }
-    if (isGlow(shadow)) letters(canvas, { ...brush, blurEm: shadow.blurEm / 3 });
+    // A glow has a bright core, and letters with no outline need a firmer edge.
+    if (isGlow(shadow) || (shadow.blurEm > 0 && !ink.outline)) letters(canvas, { ...brush, spreadEm: brush.spreadEm / (ink.outline ? 1 : 2), blurEm: shadow.blurEm / 3 });
   }
 
   const shape = JSON.stringify([

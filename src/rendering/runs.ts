@@ -25,7 +25,7 @@ const SYMBOL = /^[\u2010-\u2BFF]/;
 const BRACKET = /^[\u3001-\u301B]/;
 const LETTER = /^\p{L}/u;
 /** Joiners, selectors and tags steer the shaper, and need no glyph. */
-const UNSEEN = /[\s\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFE00-\uFE0F\uFEFF\u{E0020}-\u{E007F}]/gu;
+const UNSEEN = /[\s\p{Cf}]|[\uFE00-\uFE0F]/gu;
 
 export type UnitKind = 'sinhala' | 'tamil' | 'emoji' | 'latin';
 

@@ -11,11 +11,11 @@ export const EM = 100;
 
 const UNBOUNDED_WIDTH = 1_000_000;
 const MOST_CACHED_WORDS = 4000;
-/** A user's font may have long swashes. The built-in ones are known to need less room. */
+/** The least room above the baseline and the most below it. A user's font may have long swashes. */
 const ROOM = {
-  bundled: { overhang: 0.25, below: 0.36 },
-  tamil: { overhang: 0.25, below: 0.55 },
-  added: { overhang: 0.8, below: 0.9 },
+  bundled: { overhang: 0.25, above: 0.8, below: 0.36 },
+  tamil: { overhang: 0.25, above: 1.15, below: 0.55 },
+  added: { overhang: 0.8, above: 0.8, below: 0.9 },
 };
 
 /** As shares of the text size. The ink stays within `above` and `below` the baseline, and `overhang` of each end. */
@@ -56,7 +56,7 @@ function readFace(Skia: SkiaApi, id: string, typeface: SkTypeface) {
     font,
     scale,
     overhang: room.overhang,
-    above: clamp(-(bounds?.y ?? ascent) / EM, 0.8, 1.5) * scale,
+    above: clamp(-(bounds?.y ?? ascent) / EM, room.above, 1.5) * scale,
     below: clamp((bounds ? bounds.y + bounds.height : descent) / EM, 0.2, room.below) * scale,
     draws(character: string): boolean {
       if (!known.has(character)) {

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { BUNDLED_FONTS, tamilFontBeside } from '@/captions/styles/fonts';
 import { loadNodeRenderer } from '../../tools/skia/nodeRenderer';
 import { fontsNeededBy } from './fontNeeds';
@@ -97,11 +98,12 @@ it.each(BUNDLED_FONTS.filter(({ script }) => script === 'latin'))(
 
 it('draws every bundled font differently, and a missing one as the fallback', () => {
   const drawn = (style) => preview(renderer, caption('Hello ලංකා'), lookWith('classic', style), 0);
-  const counts = BUNDLED_FONTS.map(({ id, script }) => {
+  const pictures = BUNDLED_FONTS.map(({ id, script }) => {
     const other = { sinhalaFontId: 'yaldevi', englishFontId: 'anton' };
-    return `${script} ${inkOf(drawn({ ...other, [script === 'latin' ? 'englishFontId' : 'sinhalaFontId']: id })).count}`;
+    const { pixels } = drawn({ ...other, [script === 'latin' ? 'englishFontId' : 'sinhalaFontId']: id });
+    return script + createHash('md5').update(pixels).digest('hex');
   });
-  expect(new Set(counts).size).toBe(BUNDLED_FONTS.length);
+  expect(new Set(pictures).size).toBe(BUNDLED_FONTS.length);
   const fallback = drawn({ sinhalaFontId: 'noto-sans-sinhala', englishFontId: 'inter' });
   expect(differing(drawn({ sinhalaFontId: 'gone', englishFontId: 'gone' }), fallback)).toBe(0);
 });

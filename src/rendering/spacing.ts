@@ -12,7 +12,7 @@ export const BASELINE = { sinhala: 0.31, latin: 0.33, capitals: 0.37 };
 export const PILL = { paddingX: 0.2, radius: 0.26 };
 export const UNDERLINE = { thickness: 0.11 };
 export const CARET = { gap: 0.07, width: 0.08, height: 0.95 };
-export const BACKGROUND = { radius: 0.28, lines: { x: 0.36, y: 0.1 }, block: { x: 0.5, y: 0.28 } };
+export const BACKGROUND = { radius: 0.28, lines: { x: 0.38, y: 0.17 }, block: { x: 0.5, y: 0.28 } };
 
 const SPACE = 0.25;
 

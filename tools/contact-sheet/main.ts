@@ -1,7 +1,7 @@
 /** Draws every style and animation in both scripts into docs/: `npx tsx tools/contact-sheet/main.ts [FOLDER]`. */
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { ImageFormat, SkCanvas, TileMode } from '@shopify/react-native-skia';
+import type { SkCanvas } from '@shopify/react-native-skia';
 import { ANIMATION_IDS } from '@/captions/animations';
 import type { Size } from '@/captions/model';
 import { DEFAULT_LOOK, STYLE_PRESETS } from '@/captions/styles/presets';
@@ -9,13 +9,12 @@ import { sampleSegment } from '@/captions/styles/samples';
 import type { CaptionStyle } from '@/captions/styles/schema';
 import { en } from '@/locales/en';
 import { disposeLayout, drawCaption } from '@/rendering/draw';
+import { CLAMP, JPEG } from '@/rendering/skiaEnums';
 import type { CaptionRenderer } from '@/rendering/types';
 import { loadNodeRenderer } from '../skia/nodeRenderer';
 
-const CLAMP: TileMode.Clamp = 0;
-const JPEG: ImageFormat.JPEG = 3;
 const PORTRAIT = { width: 1080, height: 1920 };
-const CELL = { width: 1080, height: 340 };
+const CELL = { width: 1080, height: 400 };
 const LABEL_WIDTH = 460;
 const SHEET_SCALE = 0.46;
 
@@ -25,9 +24,9 @@ const GROUNDS = {
   busy: ['#3E7C3A', '#D9B45B', '#7A4A3A', '#8FB8D8'],
 };
 const TEXTS = {
-  english: 'Why do 3 million people\nlove this island?',
-  sinhala: 'ඇයි ශ්‍රී ලංකාවේ ක්‍රීඩා\nදෙකක් ජනප්‍රිය?',
-  mixed: 'අද මගේ camera එක 50%\nඅඩුවට ගත්තා 🔥',
+ english: 'Why do 3 million\npeople love it?',
+ sinhala: 'ඇයි ක්‍රීඩා දෙකක්\nජනප්‍රිය?',
+ mixed: 'මගේ camera එක\n50% අඩුවට 🔥',
 };
 
 interface Cell {
@@ -50,7 +49,8 @@ function drawCell(renderer: CaptionRenderer, canvas: SkCanvas, style: CaptionSty
   );
   canvas.drawRect({ x: 3, y: 3, width: size.width - 6, height: size.height - 6 }, paint);
   const look = { ...DEFAULT_LOOK, style, position: { x: 0.5, y: 0.5 } };
-  const layout = renderer.layout(sampleSegment(cell.text), look, PORTRAIT);
+  const text = style.stacked ? cell.text.replace('\n', ' ') : cell.text;
+  const layout = renderer.layout(sampleSegment(text), look, PORTRAIT);
   canvas.save();
   canvas.translate((size.width - PORTRAIT.width) / 2, (size.height - PORTRAIT.height) / 2);
   drawCaption(Skia, canvas, layout, cell.timeMs);

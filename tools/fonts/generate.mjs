@@ -26,9 +26,9 @@ const fontsource = (name, weight, script = 'sinhala') => ({
 const SOURCES = {
   'noto-sans-sinhala': expo('noto-sans-sinhala', '800ExtraBold', 'NotoSansSinhala'),
   yaldevi: { ...fontsource('yaldevi', 700), mend: true },
-  'gemunu-libre': { ...fontsource('gemunu-libre', 800), mend: true },
+  'gemunu-libre': { ...fontsource('gemunu-libre', 600), mend: true },
   'abhaya-libre': expo('abhaya-libre', '800ExtraBold', 'AbhayaLibre'),
-  'noto-serif-sinhala': fontsource('noto-serif-sinhala', 800),
+  'noto-serif-sinhala': fontsource('noto-serif-sinhala', 900),
   'stick-no-bills': { ...fontsource('stick-no-bills', 800), mend: true },
   poppins: expo('poppins', '700Bold', 'Poppins'),
   montserrat: expo('montserrat', '800ExtraBold', 'Montserrat'),

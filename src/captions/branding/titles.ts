@@ -29,7 +29,7 @@ export const TITLE_PRESETS: Record<Title['preset'], TitlePreset> = {
   },
   name: {
     color: '#0F766E',
-    position: { x: 0.5, y: 0.58 },
+    position: { x: 0.3, y: 0.57 },
     style: (color) => ({ ...onPlate(color), sizePt: 54, backgroundShape: 'block' }),
     line: (row) => (row === 0 ? {} : { scale: 0.68 }),
   },
@@ -42,11 +42,13 @@ export const TITLE_PRESETS: Record<Title['preset'], TitlePreset> = {
   },
   action: {
     color: '#E5153B',
-    position: { x: 0.5, y: 0.49 },
-    style: (color) => ({ ...onPlate(color), sizePt: 58, backgroundShape: 'block', uppercase: true }),
+    position: { x: 0.5, y: 0.48 },
+    style: (color) => ({ ...onPlate(color), sizePt: 66, backgroundShape: 'block', uppercase: true }),
   },
 };
 
+/** As a share of the frame's width. */
+const WIDEST = 0.88;
 /** A sticker longer than this is several, so that it can wrap. */
 const LONGEST_STICKER = 18;
 
@@ -102,7 +104,7 @@ function titleCaption(title: Title, { sinhalaFontId, englishFontId }: CaptionSty
     endMs,
     words,
     emphases,
-    look: { style, position, box: { mode: 'fit' }, side: undefined },
+    look: { style, position, box: { mode: 'fit', maxWidth: WIDEST }, side: undefined },
   };
 }
 

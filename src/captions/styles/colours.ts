@@ -23,3 +23,7 @@ export function shadeFor(colour: string, ground: string): string {
 
 /** A paler shade, for the top of a gradient that ends in the colour. */
 export const tintOf = (colour: string): string => tinycolor.mix(colour, '#FFFFFF', 65).toHex8String();
+
+/** The colour at a lightness from 0 to 1. At 0.5 it is at its most vivid. */
+export const hueOf = (colour: string, lightness: number): string =>
+  tinycolor({ ...tinycolor(colour).toHsl(), l: lightness }).toHex8String();

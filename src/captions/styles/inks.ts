@@ -1,5 +1,5 @@
 import { animationOf } from '../animations';
-import { inkOn, isDark, opacityOf, readsOn, shadeFor, tintOf } from './colours';
+import { hueOf, inkOn, isDark, opacityOf, readsOn, shadeFor, tintOf } from './colours';
 import type { CaptionStyle } from './schema';
 import type { Emphasis } from './smart';
 
@@ -53,14 +53,16 @@ const sticker = (pill: string): Ink => ({ pill, color: inkOn(pill), outline: nul
 
 /** Bare letters would vanish on footage of their own tone, so they get a halo of the opposite one. */
 function lettersIn(color: string, { plain, bare }: Palette): Ink {
-  const { shadow } = plain;
+  const { shadow, outline } = plain;
   if (color === plain.color && (!bare || (shadow && readsOn(color, shadow.color)))) return plain;
   const gradient = plain.gradient && (color === plain.color ? plain.gradient : color);
-  const ink = { ...plain, color: gradient && color !== plain.color ? tintOf(color) : color, gradient };
+  const ink = { ...plain, color: gradient && color !== plain.color && !isDark(color) ? tintOf(color) : color, gradient };
   if (bare && !(shadow && readsOn(color, shadow.color)))
     return { ...ink, shadow: { ...HALO, color: inkOn(color) } };
   // A glow is the light of its letters.
-  return !bare && shadow && isGlow(shadow) ? { ...ink, shadow: { ...shadow, color } } : ink;
+  if (bare || !shadow || !isGlow(shadow)) return ink;
+  const tube = outline && { ...outline, color: shadeFor(hueOf(color, 0.2), ink.color) };
+  return { ...ink, outline: tube, shadow: { ...shadow, color: hueOf(color, 0.5) } };
 }
 
 /** Every shadow that a word in this palette can have, whatever its colour. */

@@ -19,8 +19,8 @@ function shapeOf({ width, height, ink }: Print): number[] {
 }
 
 /**
- * How much more each letter resembles the same letter of a plain font than it does the others. Pictures, Greek
- * and legacy Sinhala on the keys A to Z come near 0, and even ornate alphabets lie well above.
+ * How much more each letter resembles the same letter of a plain font than it does the others. Pictures and
+ * legacy Sinhala on the keys A to Z come near 0, and ornate scripts and blackletter lie above 0.15.
  */
 export function likenessOf(tried: Proof, plain: Proof, alphabet: string): number {
   const [ours, theirs] = [tried, plain].map((proof) =>
