@@ -16,7 +16,7 @@ function quietStyle({ sizePt }: CaptionStyle): CaptionStyle {
     sizePt: Math.min(0.8 * sizePt, clamp(sizePt * SIZE.share, SIZE.leastPt, SIZE.mostPt)),
     color: '#FFFFFF',
     outline: null,
- background: '#000000A6',
+    background: '#000000A6',
     highlight: null,
     smart: null,
     animation: null,

@@ -102,7 +102,12 @@ export function recordFace(
       letters(canvas, brush, { xEm: (shadow.xEm * step) / steps, yEm: (shadow.yEm * step) / steps });
     }
     // A glow has a bright core, and letters with no outline need a firmer edge.
-    if (isGlow(shadow) || (shadow.blurEm > 0 && !ink.outline)) letters(canvas, { ...brush, spreadEm: brush.spreadEm / (ink.outline ? 1 : 2), blurEm: shadow.blurEm / 3 });
+    if (isGlow(shadow) || (shadow.blurEm > 0 && !ink.outline))
+      letters(canvas, {
+        ...brush,
+        spreadEm: brush.spreadEm / (ink.outline ? 1 : 2),
+        blurEm: shadow.blurEm / 3,
+      });
   }
 
   const shape = JSON.stringify([

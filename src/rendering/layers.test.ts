@@ -13,13 +13,22 @@ import { drawCaption } from './draw';
 
 const LANDSCAPE = { width: 960, height: 540 };
 const LONG = 'ඇයි ශ්‍රී ලංකාවේ ක්‍රීඩා 3ක් මෙච්චර පුදුම විදිහට popular වෙලා තියෙන්නේ?';
-const SECONDS = ['Why are three sports so amazingly popular in Sri Lanka, of all places?', 'இலங்கையில் மூன்று விளையாட்டுகள் ஏன் இவ்வளவு பிரபலமாக உள்ளன?'];
+const SECONDS = [
+  'Why are three sports so amazingly popular in Sri Lanka, of all places?',
+  'இலங்கையில் மூன்று விளையாட்டுகள் ஏன் இவ்வளவு பிரபலமாக உள்ளன?',
+];
 
 let renderer;
 beforeAll(async () => (renderer = await loadNodeRenderer()));
 
-const layersWith = (look, segments, lines = [], titles = []) => ({ ...stacked(look, segments, lines), segments, titles, logo: null });
-const arranged = (layers, segment, frame = PORTRAIT) => renderer.arrange(segment, lookOf(layers, segment), frame);
+const layersWith = (look, segments, lines = [], titles = []) => ({
+  ...stacked(look, segments, lines),
+  segments,
+  titles,
+  logo: null,
+});
+const arranged = (layers, segment, frame = PORTRAIT) =>
+  renderer.arrange(segment, lookOf(layers, segment), frame);
 const reachOf = (...args) => moved(arranged(...args).reach, centreOf(arranged(...args)));
 
 /** What the editor's overlay draws. */
@@ -40,9 +49,12 @@ describe('a second line', () => {
         for (const [at, y] of [0, 0.72, 1].entries()) {
           const look = lookWith(id, { animation }, { position: { x: 0.5, y } });
           const layers = layersWith(look, [caption(LONG)], [caption(SECONDS[at % 2])]);
-          const [main, second] = [...layers.segments, ...layers.second].map((each) => reachOf(layers, each, frame));
+          const [main, second] = [...layers.segments, ...layers.second].map((each) =>
+            reachOf(layers, each, frame),
+          );
           if (main.y + main.height > second.y) faults.push(['collides', animation, frame.width, y]);
-          if (main.y < 0 || second.y + second.height > frame.height) faults.push(['leaves', animation, frame.width, y]);
+          if (main.y < 0 || second.y + second.height > frame.height)
+            faults.push(['leaves', animation, frame.width, y]);
         }
       }
     }
@@ -56,7 +68,9 @@ describe('a second line', () => {
     const seam = (arranged(layers, pages[0]).seam - plan.rect.y) * plan.rect.width * 4;
     const under = [100, 1100, 1500, 2300].map((timeMs) => {
       const pixels = plan.render(timeMs);
-      expect(differing({ pixels }, shown(captionWindow(layers, PORTRAIT, timeMs), timeMs, plan.rect), 64)).toBeLessThan(5);
+      expect(
+        differing({ pixels }, shown(captionWindow(layers, PORTRAIT, timeMs), timeMs, plan.rect), 64),
+      ).toBeLessThan(5);
       return { pixels: pixels.slice(seam), width: plan.rect.width };
     });
     expect(inkOf(under[0]).count).toBeGreaterThan(1000);
@@ -83,7 +97,12 @@ describe('a second line', () => {
 
 describe('titles', () => {
   const titled = (text, presets = TITLE_PRESET_IDS) =>
-    layersWith(lookWith('classic'), [caption('අලුත් phone එක')], [], presets.map((preset) => newTitle({ preset, text }, 9000)));
+    layersWith(
+      lookWith('classic'),
+      [caption('අලුත් phone එක')],
+      [],
+      presets.map((preset) => newTitle({ preset, text }, 9000)),
+    );
 
   test('are each a small still that is the preview’s picture, clear of the others and the captions', () => {
     const layers = titled('Rs. 2,500 අද');
@@ -98,7 +117,10 @@ describe('titles', () => {
     });
     const all = [...inks, reachOf(layers, layers.segments[0])];
     expect(all.filter((one, at) => all.slice(0, at).some((other) => overlaps(one, other)))).toEqual([]);
-    expect([window.steady, stillWindow(layers, PORTRAIT, 3000).showing]).toEqual([{ startMs: 0, endMs: 3000 }, 0]);
+    expect([window.steady, stillWindow(layers, PORTRAIT, 3000).showing]).toEqual([
+      { startMs: 0, endMs: 3000 },
+      0,
+    ]);
   });
 
   test('draw markup as the text that it is, and nothing for blank text', () => {
@@ -123,7 +145,11 @@ describe('emphasis', () => {
   });
 
   test('a word is enlarged, or followed by its emoji', () => {
-    const { words } = renderer.arrange(withEmphasis({ large: true, emoji: '🔥' }), lookWith('classic'), PORTRAIT);
+    const { words } = renderer.arrange(
+      withEmphasis({ large: true, emoji: '🔥' }),
+      lookWith('classic'),
+      PORTRAIT,
+    );
     expect([words[1].text, words[1].em / words[0].em]).toEqual(['very\u00A0🔥', expect.closeTo(1.45)]);
   });
 
@@ -136,7 +162,9 @@ describe('emphasis', () => {
 
 test.each(['pop', 'rise'])('%s keeps the words that have appeared in the centre', (animation) => {
   for (const timeMs of [400, 650, 1300]) {
-    const { left, right } = inkOf(preview(renderer, caption('one more word'), lookWith('classic', { animation }), timeMs));
+    const { left, right } = inkOf(
+      preview(renderer, caption('one more word'), lookWith('classic', { animation }), timeMs),
+    );
     expect(Math.abs((left + right) / 2 - PORTRAIT.width / 2)).toBeLessThan(3);
   }
 });
@@ -144,7 +172,9 @@ test.each(['pop', 'rise'])('%s keeps the words that have appeared in the centre'
 test('a gradient runs down the letters, and line spacing moves the lines apart', () => {
   const look = lookWith('classic', { color: '#FF0000', gradient: '#0000FF', highlight: null });
   const picture = preview(renderer, caption('HELLO'), look, 0);
-  expect(inkOf(picture, (red) => red > 200).bottom).toBeLessThan(inkOf(picture, (_r, _g, blue) => blue > 200).top);
+  expect(inkOf(picture, (red) => red > 200).bottom).toBeLessThan(
+    inkOf(picture, (_r, _g, blue) => blue > 200).top,
+  );
   const pitch = (lineSpacing) => {
     const { words } = renderer.arrange(caption(SECONDS[0]), lookWith('subtitle', { lineSpacing }), LANDSCAPE);
     return words.at(-1).y - words[0].y;
@@ -154,5 +184,7 @@ test('a gradient runs down the letters, and line spacing moves the lines apart',
 
 test('a fitted box keeps within the width that it is given', () => {
   const look = lookWith('paper', {}, { box: { mode: 'fit', maxWidth: 0.6 } });
-  expect(renderer.arrange(caption(LONG), look, PORTRAIT).box.width).toBeLessThanOrEqual(0.6 * PORTRAIT.width + 0.01);
+  expect(renderer.arrange(caption(LONG), look, PORTRAIT).box.width).toBeLessThanOrEqual(
+    0.6 * PORTRAIT.width + 0.01,
+  );
 });

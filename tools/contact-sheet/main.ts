@@ -24,9 +24,9 @@ const GROUNDS = {
   busy: ['#3E7C3A', '#D9B45B', '#7A4A3A', '#8FB8D8'],
 };
 const TEXTS = {
- english: 'Why do 3 million\npeople love it?',
- sinhala: 'ඇයි ක්‍රීඩා දෙකක්\nජනප්‍රිය?',
- mixed: 'මගේ camera එක\n50% අඩුවට 🔥',
+  english: 'Why do 3 million\npeople love it?',
+  sinhala: 'ඇයි ක්‍රීඩා දෙකක්\nජනප්‍රිය?',
+  mixed: 'මගේ camera එක\n50% අඩුවට 🔥',
 };
 
 interface Cell {

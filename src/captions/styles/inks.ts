@@ -56,7 +56,11 @@ function lettersIn(color: string, { plain, bare }: Palette): Ink {
   const { shadow, outline } = plain;
   if (color === plain.color && (!bare || (shadow && readsOn(color, shadow.color)))) return plain;
   const gradient = plain.gradient && (color === plain.color ? plain.gradient : color);
-  const ink = { ...plain, color: gradient && color !== plain.color && !isDark(color) ? tintOf(color) : color, gradient };
+  const ink = {
+    ...plain,
+    color: gradient && color !== plain.color && !isDark(color) ? tintOf(color) : color,
+    gradient,
+  };
   if (bare && !(shadow && readsOn(color, shadow.color)))
     return { ...ink, shadow: { ...HALO, color: inkOn(color) } };
   // A glow is the light of its letters.

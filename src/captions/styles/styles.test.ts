@@ -40,7 +40,11 @@ describe('presets', () => {
         .flatMap((emphasis) => [[restingInk(palette, emphasis)], [spokenInk(palette, emphasis), travelling]])
         .filter(
           ([ink, pill]) =>
-            ink && !readsOn(ink.color, ink.outline?.color ?? ink.pill ?? pill ?? style.background ?? ink.shadow.color),
+            ink &&
+            !readsOn(
+              ink.color,
+              ink.outline?.color ?? ink.pill ?? pill ?? style.background ?? ink.shadow.color,
+            ),
         );
       expect(unreadable).toEqual([]);
     }
