@@ -104,6 +104,8 @@ test('a suggested clip is a project that outlives the one it came from', async (
   await expect(button(page, 'Options for video')).toHaveCount(0);
   await page.reload();
   await button(page, /^අද අපි බලන්නේ අලුත්/).click();
+  await expect(rows(page)).toHaveCount(2);
+  await button(page, 'Continue to editor').click();
   await button(page, 'Export').click();
   await expect(choice(page, 'SRT')).toBeVisible();
   await expect
