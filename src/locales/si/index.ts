@@ -12,6 +12,7 @@ import invoices from './invoices.json';
 import media from './media.json';
 import pictures from './pictures.json';
 import queue from './queue.json';
+import recording from './recording.json';
 import scripts from './scripts.json';
 import styles from './styles.json';
 import subtitles from './subtitles.json';
@@ -35,6 +36,7 @@ export const si = {
   media,
   pictures,
   queue,
+  recording,
   scripts,
   styles,
   subtitles,

@@ -14,6 +14,7 @@ import { blanksIn, spokenText } from '@/services/scripts/draft';
 import { SCRIPT_LIMITS } from '@/services/scripts/model';
 import type { ScriptSession } from '@/services/scripts/session';
 import { spanLabel } from '@/services/scripts/wording';
+import type { PickedFile } from '@/types/files';
 import { AppError } from '@/utils/errors';
 
 const PLACES_NAMED = 3;
@@ -42,14 +43,14 @@ export function useCaptioning(session: ScriptSession) {
     });
   }
 
-  const { run } = useAction(async (onPicked?: () => void) => {
+  const { run } = useAction(async (given?: PickedFile, onPicked?: () => void) => {
     const { draft } = session.get();
     const text = spokenText(draft);
     const problem = text
       ? lengthProblem(text, SCRIPT_LIMITS.spoken)
       : new AppError('scripts.errors.emptyScript');
     if (problem) throw problem;
-    const [file] = await pickVideos({ multiple: false });
+    const [file] = given ? [given] : await pickVideos({ multiple: false });
     if (!file) return;
     onPicked?.();
     const blanks = blanksIn(text).join(' ');
@@ -67,7 +68,12 @@ export function useCaptioning(session: ScriptSession) {
     else if (!(await startTranscription(captioned.project))) toast.info(t('scripts.captioning.onHome'));
   });
 
-  return { status: task.status, start: run, cancel: task.cancel };
+  return {
+    status: task.status,
+    start: (onPicked?: () => void) => run(undefined, onPicked),
+    startWith: (file: PickedFile) => run(file),
+    cancel: task.cancel,
+  };
 }
 
 export function CaptioningModal({ captioning }: { captioning: ReturnType<typeof useCaptioning> }) {

@@ -4,7 +4,7 @@ import type { SkiaApi } from '@/rendering/types';
 import { checkText } from '../assets/checkText';
 import { inlineBytes } from '../assets/inlineBytes';
 import { type Maker, MIME_TYPES } from '../assets/model';
-import { isCutShort } from './cutShort';
+import { isCutShort } from './wholeFile';
 import { type Photo, photoPart, sizeOf } from './photo';
 import type { ImageRequest } from './request';
 

@@ -7,7 +7,7 @@ import { JPEG, NEAREST_MIPMAP, PNG, RGBA_8888, SMOOTH, STRAIGHT_ALPHA } from '@/
 import type { Graphics } from '@/rendering/types';
 import { AppError } from '@/utils/errors';
 import { checkPhoto } from '../sharing/pickRules';
-import { isCutShort } from './cutShort';
+import { isCutShort } from './wholeFile';
 
 const FORMATS = { jpeg: JPEG, png: PNG };
 const QUALITY = 90;

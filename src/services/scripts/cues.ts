@@ -12,6 +12,8 @@ export interface Cue {
 
 /** A full stop after a title or a currency does not end a sentence. */
 const SENTENCE_END = /(?<=[.!?…]["”’]?)(?<!\b(?:Rs|Mrs?|Ms|Dr|No)\.|(?:^|\s)රු\.)\s+|\n+/;
+/** A line could break at this space, and leave the mark alone on the next. */
+const SPACE_BEFORE_STOP = /\s+(?=[.,!?…]+(?:\s|$))/g;
 /** Keeps time moving through a line with nothing to count, such as a row of dots. */
 const LEAST_CUE_MS = 300;
 
@@ -19,6 +21,7 @@ export function cuesOf(draft: Draft, pace: Pace): Cue[] {
   let endMs = 0;
   return spokenParts(draft).flatMap((part) =>
     part.spoken
+      .replace(SPACE_BEFORE_STOP, '')
       .split(SENTENCE_END)
       .map((text) => text.trim())
       .filter(Boolean)

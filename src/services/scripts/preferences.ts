@@ -21,6 +21,8 @@ const prompterSchema = z.object({
   size: z.number().min(PROMPTER_SIZE.least).max(PROMPTER_SIZE.most),
   mirror: z.boolean(),
   countdownSeconds: z.int().nonnegative(),
+  /** Absent while the camera is off. */
+  camera: z.enum(['front', 'back']).optional(),
 });
 export type PrompterSettings = z.infer<typeof prompterSchema>;
 

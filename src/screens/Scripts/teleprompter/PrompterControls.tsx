@@ -6,6 +6,8 @@ import type { KeptForm } from '@/hooks/useKeptForm';
 import { PROMPTER_SIZE, PROMPTER_SPEED, type PrompterSettings } from '@/services/scripts/preferences';
 import { lengthLabel } from '@/services/scripts/wording';
 import { clamp } from '@/utils/numbers';
+import { RecordButton } from './camera/CameraControls';
+import type { Filming } from './camera/useFilming';
 import type { Prompter } from './usePrompter';
 
 const COUNTDOWNS = [0, 3, 5, 10];
@@ -16,13 +18,16 @@ const stepped = (value: number, direction: number, range: { least: number; most:
 interface ControlsProps {
   prompter: Prompter;
   settings: KeptForm<PrompterSettings>;
+  /** Given while the camera is on. */
+  filming?: Filming;
   onAdjust: () => void;
 }
 
-export function PrompterControls({ prompter, settings, onAdjust }: ControlsProps) {
+export function PrompterControls({ prompter, settings, filming, onAdjust }: ControlsProps) {
   const { t } = useTranslation();
   const { speed } = settings.value;
   const paused = prompter.count === null;
+  const toggleLabel = t(paused ? 'scripts.prompter.start' : 'common.pause');
   const name = t('scripts.prompter.speed');
   const changeSpeed = (direction: number) =>
     settings.change({ speed: stepped(speed, direction, PROMPTER_SPEED) });
@@ -51,21 +56,24 @@ export function PrompterControls({ prompter, settings, onAdjust }: ControlsProps
           onPress={() => changeSpeed(1)}
         />
       </Row>
-      <Tappable
-        label={t(paused ? 'scripts.prompter.start' : 'common.pause')}
-        feel="medium"
-        onPress={prompter.toggle}
-        style={styles.play}
-      >
-        <Icon name={paused ? 'play' : 'pause'} size={28} color="ground" />
-      </Tappable>
+      {filming ? (
+        <RecordButton filming={filming} />
+      ) : (
+        <Tappable label={toggleLabel} feel="medium" onPress={prompter.toggle} style={styles.play}>
+          <Icon name={paused ? 'play' : 'pause'} size={28} color="ground" />
+        </Tappable>
+      )}
       <Row style={styles.others}>
-        <IconButton
-          filled
-          icon="play-skip-back"
-          label={t('scripts.prompter.restart')}
-          onPress={prompter.restart}
-        />
+        {filming ? (
+          <IconButton filled icon={paused ? 'play' : 'pause'} label={toggleLabel} onPress={prompter.toggle} />
+        ) : (
+          <IconButton
+            filled
+            icon="play-skip-back"
+            label={t('scripts.prompter.restart')}
+            onPress={prompter.restart}
+          />
+        )}
         <IconButton filled icon="options-outline" label={t('scripts.prompter.settings')} onPress={onAdjust} />
       </Row>
     </Row>

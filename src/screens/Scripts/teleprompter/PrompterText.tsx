@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo, useCallback, useMemo, useState } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { useCallback, useMemo, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
   scrollTo,
@@ -12,42 +12,14 @@ import Animated, {
 import { firstEndingAfter } from '@/captions/model';
 import { AppText, Icon } from '@/components';
 import { colors, sizes, space, tint } from '@/constants/theme';
-import { textStyle } from '@/constants/typography';
 import type { Cue } from '@/services/scripts/cues';
 import type { PrompterSettings } from '@/services/scripts/preferences';
+import { CueLine, LINE_EM } from './CueLine';
 import type { Prompter } from './usePrompter';
 
 /** The reading line is high on the screen, near the front camera, so that the eyes seem to meet the viewer's. */
 const READING_SHARE = 0.22;
-const LINE_EM = 1.5;
 const CLEAR = tint(colors.black, 0);
-
-interface CueLineProps {
-  cue: Cue;
-  index: number;
-  size: number;
-  sinhala: boolean;
-  current: boolean;
-  onHeight: (index: number, height: number) => void;
-}
-
-const CueLine = memo(function CueLine({ cue, index, size, sinhala, current, onHeight }: CueLineProps) {
-  const look = {
-    fontSize: size,
-    lineHeight: size * LINE_EM,
-    color: current ? colors.text : colors.textMuted,
-  };
-  return (
-    <View
-      onLayout={(event) => onHeight(index, event.nativeEvent.layout.height)}
-      style={{ paddingBottom: size * (cue.endsPart ? 0.9 : 0.3) }}
-    >
-      <Text allowFontScaling={false} style={[textStyle('bodyStrong', sinhala), look]}>
-        {cue.text}
-      </Text>
-    </View>
-  );
-});
 
 interface PrompterTextProps {
   cues: Cue[];
@@ -56,6 +28,8 @@ interface PrompterTextProps {
   sinhala: boolean;
   /** The text may be changing size, so its scrolling is not the user's. */
   held: boolean;
+  /** It lies over the camera's picture, which shows the countdown. */
+  overCamera: boolean;
 }
 
 /** Brings each sentence to the reading line when it is due. While paused, scrolling sets the place. */
@@ -65,10 +39,11 @@ export function PrompterText({
   settings: { size, mirror },
   sinhala,
   held,
+  overCamera,
 }: PrompterTextProps) {
   const { timeMs, count } = prompter;
   const scroller = useAnimatedRef<Animated.ScrollView>();
-  const [viewHeight, setViewHeight] = useState(0);
+  const [{ width, height: viewHeight }, setView] = useState({ width: 0, height: 0 });
   const [heights, setHeights] = useState<Record<number, number>>({});
   const onHeight = useCallback(
     // A screen that another covers measures as nothing.
@@ -105,13 +80,13 @@ export function PrompterText({
     [times, offsets, free],
   );
 
-  const readingY = Math.round(viewHeight * READING_SHARE);
+  const readingY = Math.round(overCamera ? size : viewHeight * READING_SHARE);
   const current = firstEndingAfter(cues, prompter.shownMs + 125);
   return (
     <View
       testID="prompter"
       style={[styles.stage, mirror && styles.mirrored]}
-      onLayout={(event) => setViewHeight(event.nativeEvent.layout.height)}
+      onLayout={(event) => setView(event.nativeEvent.layout)}
     >
       <Animated.ScrollView
         ref={scroller}
@@ -134,21 +109,26 @@ export function PrompterText({
               index={index}
               size={size}
               sinhala={sinhala}
-              current={index === current}
+              width={width - space.xxl - space.gutter}
+              color={index === current ? colors.text : overCamera ? colors.textSoft : colors.textMuted}
               onHeight={onHeight}
             />
           ))}
         </Pressable>
       </Animated.ScrollView>
-      <LinearGradient
-        colors={[colors.black, CLEAR]}
-        style={[styles.fade, { top: 0, height: readingY * 0.6 }]}
-      />
-      <LinearGradient colors={[CLEAR, colors.black]} style={[styles.fade, styles.lowFade]} />
+      {!overCamera && (
+        <>
+          <LinearGradient
+            colors={[colors.black, CLEAR]}
+            style={[styles.fade, { top: 0, height: readingY * 0.6 }]}
+          />
+          <LinearGradient colors={[CLEAR, colors.black]} style={[styles.fade, styles.lowFade]} />
+        </>
+      )}
       <View style={[styles.marker, { top: readingY, height: size * LINE_EM }]}>
         <Icon name="caret-forward" size={20} color="accent" />
       </View>
-      {count ? (
+      {count && !overCamera ? (
         <View style={[styles.countdown, { height: readingY }]}>
           <AppText
             testID="countdown"

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Button, IconButton, Pending, ProgressBar, Row, Screen } from '@/components';
-import { colors, sizes, space } from '@/constants/theme';
+import { colors, sizes, space, tint } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { type KeptForm, useKeptForm } from '@/hooks/useKeptForm';
 import { useStore } from '@/hooks/useStore';
@@ -19,6 +19,11 @@ import { clock } from '@/services/scripts/wording';
 import { AppError } from '@/utils/errors';
 import { CaptioningModal, useCaptioning } from '../captioning';
 import { usePace, useScript } from '../useScript';
+import { CameraRow } from './camera/CameraControls';
+import { CameraPicture, CameraStatus } from './camera/CameraStage';
+import { TakesSheet } from './camera/TakesSheet';
+import { useFilming } from './camera/useFilming';
+import { useTakes } from './camera/useTakes';
 import { PrompterControls, PrompterSettingsSheet } from './PrompterControls';
 import { PrompterText } from './PrompterText';
 import { usePrompter } from './usePrompter';
@@ -28,7 +33,8 @@ export function TeleprompterScreen({ route }: ScreenProps<'Teleprompter'>) {
   const { value: session, error } = useScript(route.params.scriptId);
   const settings = useKeptForm(prompterOf(useWorkspace()));
   const isEmpty = session && spokenText(session.get().draft) === '';
-  if (session && settings && !isEmpty) return <Teleprompter session={session} settings={settings} />;
+  if (session && settings && !isEmpty)
+    return <Teleprompter scriptId={route.params.scriptId} session={session} settings={settings} />;
   return (
     <Screen title={t('scripts.prompter.title')}>
       <Pending error={isEmpty ? new AppError('scripts.errors.emptyScript') : error} />
@@ -42,13 +48,13 @@ function FullScreen() {
   return <StatusBar hidden style="light" />;
 }
 
-function Teleprompter({
-  session,
-  settings,
-}: {
+interface TeleprompterProps {
+  scriptId: string;
   session: ScriptSession;
   settings: KeptForm<PrompterSettings>;
-}) {
+}
+
+function Teleprompter({ scriptId, session, settings }: TeleprompterProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -60,12 +66,19 @@ function Teleprompter({
   const prompter = usePrompter(totalMs, settings.value);
   const captioning = useCaptioning(session);
   const [adjusting, setAdjusting] = useState(false);
-  const edges = {
-    paddingTop: insets.top,
-    paddingBottom: insets.bottom,
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-  };
+  const { camera: facing, countdownSeconds } = settings.value;
+  const takes = useTakes(scriptId);
+  const filming = useFilming({ scriptId, prompter, countdownSeconds, onTake: takes.choose });
+  const [cameraTries, setCameraTries] = useState(0);
+  const title = draft.title.trim() || t('scripts.prompter.title');
+  const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+  // A take that plays has the loudspeaker to itself.
+  const cameraOn = facing && focused && !takes.open && !captioning.status;
+
+  function retake() {
+    takes.choose(undefined);
+    settings.change({ camera: facing ?? 'front' });
+  }
 
   function adjust() {
     prompter.pause();
@@ -73,46 +86,90 @@ function Teleprompter({
   }
 
   return (
-    <View role="main" style={[styles.screen, edges]}>
+    <View role="main" style={styles.screen}>
       {focused && <FullScreen />}
-      <Row style={styles.top}>
-        <IconButton icon="close" label={t('common.close')} onPress={() => navigation.goBack()} />
-        <View style={styles.grow}>
-          <AppText
-            role="heading"
-            aria-level={1}
-            variant="caption"
-            color="textMuted"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-          >
-            {draft.title.trim() || t('scripts.prompter.title')}
-          </AppText>
-          <ProgressBar share={prompter.shownMs / totalMs} label={t('scripts.prompter.progress')} />
-        </View>
-        <AppText role="timer" variant="smallStrong" color="textSoft" style={styles.left}>
-          {t('scripts.prompter.left', { time: clock((totalMs - prompter.shownMs) / settings.value.speed) })}
-        </AppText>
-      </Row>
-      <PrompterText
-        cues={cues}
-        prompter={prompter}
-        settings={settings.value}
-        sinhala={draft.language !== 'english'}
-        held={adjusting}
-      />
-      <View style={styles.bottom}>
-        <PrompterControls prompter={prompter} settings={settings} onAdjust={adjust} />
-        {prompter.finished && (
-          <Button
-            icon="film"
-            label={t('scripts.prompter.finished')}
-            onPress={() => captioning.start()}
-            style={styles.onward}
+      {cameraOn && <CameraPicture key={`${facing} ${cameraTries}`} facing={facing} filming={filming} />}
+      <View style={[styles.reading, sides, { paddingTop: insets.top }]}>
+        <Row style={styles.top}>
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            onPress={filming.busy ? filming.stop : () => navigation.goBack()}
           />
-        )}
+          <View style={styles.grow}>
+            <AppText
+              role="heading"
+              aria-level={1}
+              variant="caption"
+              color="textSoft"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
+              {title}
+            </AppText>
+            <ProgressBar share={prompter.shownMs / totalMs} label={t('scripts.prompter.progress')} />
+          </View>
+          <AppText role="timer" variant="smallStrong" color="textSoft" style={styles.left}>
+            {t('scripts.prompter.left', { time: clock((totalMs - prompter.shownMs) / settings.value.speed) })}
+          </AppText>
+        </Row>
+        <PrompterText
+          cues={cues}
+          prompter={prompter}
+          settings={settings.value}
+          sinhala={draft.language !== 'english'}
+          held={adjusting}
+          overCamera={facing !== undefined}
+        />
       </View>
-      {adjusting && <PrompterSettingsSheet settings={settings} onClose={() => setAdjusting(false)} />}
+      {facing && (
+        <CameraStatus
+          filming={filming}
+          count={prompter.count}
+          onRetry={() => setCameraTries(cameraTries + 1)}
+        />
+      )}
+      <View style={[styles.shade, sides, { paddingBottom: insets.bottom }]}>
+        <View style={styles.bottom}>
+          <CameraRow
+            facing={facing}
+            onFacing={(camera) => settings.change({ camera })}
+            filming={filming}
+            takeCount={takes.all.length}
+            onTakes={() => takes.choose(takes.all.at(-1))}
+          />
+          <PrompterControls
+            prompter={prompter}
+            settings={settings}
+            filming={facing && filming}
+            onAdjust={adjust}
+          />
+          {prompter.finished && !facing && (
+            <Button
+              icon="film"
+              label={t('scripts.prompter.finished')}
+              onPress={() => captioning.start()}
+              style={styles.onward}
+            />
+          )}
+        </View>
+      </View>
+      {adjusting && !takes.open && (
+        <PrompterSettingsSheet settings={settings} onClose={() => setAdjusting(false)} />
+      )}
+      {takes.open && (
+        <TakesSheet
+          takes={takes.all}
+          take={takes.open}
+          title={title}
+          onChoose={takes.choose}
+          onRetake={retake}
+          onCaption={(file) => {
+            takes.choose(undefined);
+            captioning.startWith(file);
+          }}
+        />
+      )}
       <CaptioningModal captioning={captioning} />
     </View>
   );
@@ -120,10 +177,18 @@ function Teleprompter({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.black },
+  reading: { flex: 1.6, backgroundColor: colors.scrim },
+  shade: { backgroundColor: tint(colors.black, 0.85) },
   top: { paddingLeft: space.xs, paddingRight: space.gutter, paddingVertical: space.xs },
   grow: { flex: 1, gap: space.xs },
   left: { minWidth: 72, textAlign: 'right', fontVariant: ['tabular-nums'] },
-  bottom: { width: '100%', maxWidth: sizes.column, alignSelf: 'center', paddingVertical: space.md },
+  bottom: {
+    width: '100%',
+    maxWidth: sizes.column,
+    alignSelf: 'center',
+    gap: space.md,
+    paddingVertical: space.md,
+  },
   onward: {
     position: 'absolute',
     left: space.gutter,

@@ -60,6 +60,11 @@ export function usePrompter(totalMs: number, { speed, countdownSeconds }: Prompt
     timeMs.set(0);
   }
 
+  function startOver() {
+    timeMs.set(0);
+    setCount(countdownSeconds);
+  }
+
   /** Only a start from the top counts down: after a pause the reader is already in place. */
   function toggle() {
     if (count !== null) return pause();
@@ -67,6 +72,6 @@ export function usePrompter(totalMs: number, { speed, countdownSeconds }: Prompt
     setCount(finished || shownMs === 0 ? countdownSeconds : 0);
   }
 
-  return { timeMs, shownMs, count, finished, toggle, pause, restart };
+  return { timeMs, shownMs, count, finished, toggle, pause, restart, startOver };
 }
 export type Prompter = ReturnType<typeof usePrompter>;
