@@ -127,7 +127,7 @@ test('a script starts from a transcript only after the user agrees to send it', 
   await captionedWords(page);
 
   await page.goto('/new-script');
-  for (const answer of ['Cancel', 'Use transcript']) {
+  for (const answer of ['Cancel', 'Agree and send']) {
     await button(page, 'Start from a transcript').click();
     await page.getByRole('dialog').getByRole('button', { name: /video/ }).click();
     await expect(page.getByText('will be sent to Google')).toBeVisible();

@@ -8,7 +8,6 @@ import { captionsSchema } from '@/captions/model';
 import { captionsOf } from '@/captions/testing/captions';
 import { holdsEveryBox, readEditList } from '@/services/media/web/reading/mp4Boxes';
 import { draftSchema } from '@/services/scripts/model';
-import { blankInvented } from '@/services/scripts/writing/invented';
 import { readDraft } from '@/services/scripts/writing/reply';
 import { decodeStored, encodeStored } from '@/services/storage/format';
 import { readTranscript, replySchema } from '@/services/transcription/replies/reply';
@@ -165,7 +164,7 @@ test('a script', () => {
     title: '# Rice',
     hashtags: ['#rice'],
   });
-  const tools = { censor: blankInvented('rice', 'mixed'), newId: () => 'id' };
+  const tools = { given: 'rice (5:55) - 3*4', newId: () => 'id' };
   const read = (text) => readDraft(text, { language: 'mixed', seconds: 30 }, tools);
   return expectReadOrRefused(spoilt(whole), read, draftSchema.parse);
 });

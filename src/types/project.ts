@@ -14,6 +14,8 @@ export const projectSchema = z.object({
   spellingHint: z.string().optional(),
   /** Our own sample, whose voice says nothing about the user's pace. */
   sample: z.boolean().optional(),
+  /** Made from a voiceover, so its voice is not the user's either. */
+  voiceover: z.boolean().optional(),
   /** The brand kit whose glossary applies, and the script that was read. Either may have been deleted since. */
   kitId: z.string().optional(),
   scriptId: z.string().optional(),
@@ -35,5 +37,5 @@ export type ProjectSource = Pick<Project, 'videoPath' | 'video'>;
 /** The fields that are the user's to set. */
 export type ProjectDetails = Pick<
   Project,
-  'name' | 'languageMode' | 'spellingHint' | 'sample' | 'kitId' | 'scriptId'
+  'name' | 'languageMode' | 'spellingHint' | 'sample' | 'voiceover' | 'kitId' | 'scriptId'
 >;

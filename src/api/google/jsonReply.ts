@@ -1,6 +1,15 @@
 import { jsonrepair } from 'jsonrepair';
 import type { z } from 'zod';
 
+/** Sound JSON is never mended, since the mender misreads a string that holds an unmatched bracket. */
+function parseMending(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return JSON.parse(jsonrepair(json));
+  }
+}
+
 /**
  * Reads a JSON object through a model's usual slips: prose or a fence around it, stray commas, and brackets
  * missing from a reply that was cut off. Undefined when it holds no such object.
@@ -8,7 +17,7 @@ import type { z } from 'zod';
 export function parseJsonReply<T>(schema: z.ZodType<T>, text: string): T | undefined {
   try {
     const body = text.slice(Math.max(0, text.indexOf('{'))).replace(/\}[^{}"]*$/, '}');
-    return schema.safeParse(JSON.parse(jsonrepair(body))).data;
+    return schema.safeParse(parseMending(body)).data;
   } catch {
     return undefined;
   }

@@ -25,13 +25,16 @@ export const speakingMs = (text: string, pace: Pace): number => syllablesMs(coun
 /** What some speech shows of its speaker: the syllables of each language and the time that they took. */
 export type PaceSample = Record<Tongue, { syllables: number; ms: number }>;
 
-export function samplePace(words: readonly TimedWord[]): PaceSample {
+export function samplePace(
+  words: readonly TimedWord[],
+  counts: (word: TimedWord) => boolean = () => true,
+): PaceSample {
   const sample = { sinhala: { syllables: 0, ms: 0 }, latin: { syllables: 0, ms: 0 } };
   const numbersIn = words.some(({ text }) => scriptOf(text) === 'sinhala') ? 'sinhala' : 'latin';
   words.forEach((word, index) => {
     const count = countSyllables(word.text, numbersIn);
     const total = count.sinhala + count.latin;
-    if (total === 0) return;
+    if (total === 0 || !counts(word)) return;
     const pauseMs = clamp((words[index + 1]?.startMs ?? word.endMs) - word.endMs, 0, LONGEST_PAUSE_MS);
     for (const tongue of ['sinhala', 'latin'] as const) {
       sample[tongue].syllables += count[tongue];

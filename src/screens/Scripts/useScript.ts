@@ -6,7 +6,7 @@ import { useLoaded } from '@/hooks/useLoaded';
 import { useStore } from '@/hooks/useStore';
 import { libraryOf } from '@/services/scripts/library';
 import { type ScriptSession, scriptSessionsOf } from '@/services/scripts/session';
-import { paceOf } from '@/services/scripts/transcripts';
+import { paceOf } from '@/services/scripts/pace';
 import { AppError } from '@/utils/errors';
 import { logFailure } from '@/utils/log';
 

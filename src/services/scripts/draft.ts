@@ -30,6 +30,13 @@ export const postText = ({ title, description, hashtags }: Draft): string =>
 /** Each different blank, once. */
 export const blanksIn = (text: string): string[] => [...new Set(text.match(BLANK))];
 
+export const withoutBlanks = (text: string): string =>
+  text.replace(BLANK, '').replace(/ +(?=[ .,!?]|$)|^ +/gm, '');
+
+/** The first line of the script or its post that holds a blank, to tell it from the others. */
+export const lineWith = (draft: Draft, blank: string): string | undefined =>
+  `${spokenText(draft)}\n${postText(draft)}`.split(/\n|(?<=[.!?]) /).find((line) => line.includes(blank));
+
 export const sameDraft = (a: Draft, b: Draft): boolean => a === b || contentOf(a) === contentOf(b);
 const contentOf = (draft: Draft) =>
   JSON.stringify([

@@ -23,6 +23,17 @@ export function deleteBeat(draft: Draft, id: string): Draft {
   return beats.length === draft.beats.length ? draft : { ...draft, beats };
 }
 
+/** Puts a deleted beat back where it stood in `earlier`: after the nearest beat before it that is still there. */
+export function restoreBeat(draft: Draft, earlier: Draft, id: string): Draft {
+  const placeOf = (beatId: string, { beats }: Draft) => beats.findIndex((beat) => beat.id === beatId);
+  const was = placeOf(id, earlier);
+  if (was < 0 || placeOf(id, draft) >= 0) return draft;
+  const places = earlier.beats.slice(0, was).map((beat) => placeOf(beat.id, draft));
+  const beats = [...draft.beats];
+  beats.splice((places.filter((place) => place >= 0).at(-1) ?? -1) + 1, 0, earlier.beats[was]!);
+  return { ...draft, beats };
+}
+
 export function moveBeat(draft: Draft, id: string, by: number): Draft {
   const from = draft.beats.findIndex((beat) => beat.id === id);
   if (from < 0 || !draft.beats[from + by]) return draft;

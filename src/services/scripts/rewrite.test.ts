@@ -60,6 +60,41 @@ test('the user’s edits, blanks and instruction are sent as data, and the edits
   expect([kept.reason, kept.draft.beats[0].spoken]).toEqual(['beforeRewrite', 'මිල [මිල] යි.']);
 });
 
+test.each([{ kind: 'funnier' }, { kind: 'fit' }, { kind: 'language', language: 'english' }])(
+  'the user’s title and hashtags stay through %j',
+  async (change) => {
+    const { session, draft, now } = await written();
+    session.edit((each) => ({ ...each, title: 'Mine', hashtags: '#Sri-Lanka #mine' }));
+    await studio.rewrite(session, null, change);
+    expect(now()).toMatchObject({ title: 'Mine', hashtags: '#Sri-Lanka #mine' });
+    expect(now().description === draft.description).toBe(change.kind !== 'language');
+  },
+);
+
+const IN_ENGLISH = JSON.stringify({
+  hooks: ['Want a tip?'],
+  beats: ['Film beside a window.'],
+  ending: 'Follow me.',
+});
+
+test.each([
+  { kind: 'simpler' },
+  { kind: 'own', instruction: 'Rhyme it' },
+  { kind: 'language', language: 'formal' },
+])('a whole script in the wrong language is not applied after %j', async (change) => {
+  const { session, draft, now } = await written();
+  await google.fail({ fault: 'say', text: IN_ENGLISH });
+  await expect(studio.rewrite(session, null, change)).rejects.toThrow('scripts.errors.wrongLanguage');
+  expect(now()).toBe(draft);
+});
+
+test('an instruction that names a language gets it', async () => {
+  const { session, now } = await written();
+  await google.fail({ fault: 'say', text: IN_ENGLISH });
+  await studio.rewrite(session, null, { kind: 'own', instruction: 'Say it in English' });
+  expect(now().ending.spoken).toBe('Follow me.');
+});
+
 test('an empty beat is written from an instruction', async () => {
   const { session, now } = await written();
   session.edit((draft) => addBeat(draft, 'new'));

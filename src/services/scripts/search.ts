@@ -13,17 +13,18 @@ const fold = (text: string) =>
     .replace(/[\u200B-\u200D]/g, '')
     .toLowerCase();
 
-/** Searches the whole text of every script. Each is read once, at the first search after it changes. */
+/** Searches the topic and the whole text of every script. Each is read once, at the first search after it changes. */
 export const searchOf = perWorkspace((workspace) => {
   const library = libraryOf(workspace);
   const texts = new Map<string, { revision: number; text: string }>();
 
   async function index({ id, revision, title, opening }: ScriptSummary) {
     const draft = await library.readDraft(id).catch((error) => logFailure('index script', error));
+    const { topic } = await library.readBrief(id);
     const pieces = draft
       ? [postText(draft), ...allParts(draft).flatMap((part) => [part.spoken, part.shot])]
       : [title, opening];
-    texts.set(id, { revision, text: fold(pieces.join('\n')) });
+    texts.set(id, { revision, text: fold([topic, ...pieces].join('\n')) });
   }
 
   /** The scripts that hold every word of the query, those with them in the title first. */

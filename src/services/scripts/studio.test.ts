@@ -59,6 +59,7 @@ describe('a new script', () => {
       text: 'යනවා',
       startMs: at * 900,
       endMs: at * 900 + 800,
+      loudnessDb: 1,
     }));
     const now = new Date().toISOString();
     const video = { durationMs: 60_000, width: 2, height: 2, frameRate: 30, hasAudio: true };
@@ -145,10 +146,9 @@ describe('a faulty draft', () => {
 
   test('has blanks where it invented a price or a number, but not where the brief gave them', async () => {
     await google.fail({ fault: 'scriptInvents' });
-    expect(blanksIn((await write({ language: 'english' })).text)).toEqual(['[price]', '[phone number]']);
-    expect(blanksIn((await write({ language: 'english', facts: '2500 rupees' })).text)).toEqual([
-      '[phone number]',
-    ]);
+    const kindsIn = ({ text }) => blanksIn(text).map((blank) => blank.replace(/ \d/, ''));
+    expect(kindsIn(await write({ language: 'english' }))).toEqual(['[price]', '[phone number]']);
+    expect(kindsIn(await write({ language: 'english', facts: '2500 rupees' }))).toEqual(['[phone number]']);
   });
 
   test.each(['scriptProse', 'scriptCutInBeats'])('%s is asked for again', async (fault) => {

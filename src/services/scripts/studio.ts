@@ -11,7 +11,7 @@ import { libraryOf, type NewVersion } from './library';
 import type { Brief, Draft } from './model';
 import { voiceOf } from './preferences';
 import type { ScriptSession } from './session';
-import { paceOf } from './transcripts';
+import { paceOf } from './pace';
 import { askGoogle } from './writing/ask';
 import type { Change } from './writing/requests';
 import {
@@ -54,7 +54,8 @@ export const studioOf = perWorkspace((workspace) => {
     const context = await contextFor(await library.readBrief(session.id));
     const part = partId === null ? undefined : findPart(sent, partId);
     if (!part) {
-      const { draft } = await rewriteScript(context, sent, change, { signal });
+      const first = (await library.readVersions(session.id)).find(({ reason }) => reason === 'first')?.draft;
+      const draft = await rewriteScript(context, sent, change, { signal, first });
       return { sent, apply: () => draft, isCurrent: (now: Draft) => sameDraft(now, sent) };
     }
     const fields = await rewritePart(context, sent, part, change, { signal });

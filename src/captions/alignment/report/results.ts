@@ -82,8 +82,8 @@ export async function timedWords(
   const { texts, words, evidence } = analysis;
   const spans = spansOf(analysis, fitted, given);
   const peaks: (number | null)[] = [];
-  for (const { start, end } of fitted) {
-    peaks.push(end > start ? quantiles(evidence.levels.subarray(start, end), [0.85])[0] : null);
+  for (const { start, end, match } of fitted) {
+    peaks.push(match !== 'absent' ? quantiles(evidence.levels.subarray(start, end), [0.85])[0] : null);
     await pacer.breathe();
   }
   const timed: AlignedWord[] = [];

@@ -5,7 +5,7 @@ import { AppText, Card, Chip, Icon, IconButton, ListRow, Row, Sheet } from '@/co
 import { space } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
-import { useConfirm } from '@/hooks/useConfirm';
+import { useAgreeToSendText } from '@/hooks/useAgreeToSendText';
 import { useStore } from '@/hooks/useStore';
 import { formatDate } from '@/i18n/dates';
 import { projectsOf } from '@/services/projects/projects';
@@ -23,17 +23,13 @@ interface SourceChoiceProps {
 export function SourceChoice({ source, onChange }: SourceChoiceProps) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const confirm = useConfirm();
+  const agree = useAgreeToSendText();
   const projects = ownTranscripts(useStore(projectsOf(workspace).records).items.values());
   const [choosing, setChoosing] = useState(false);
 
   const choose = useAction(async (project: Project) => {
     const chosen = await readSource(workspace, project);
-    const agreed = await confirm({
-      title: t('scripts.source.consentTitle'),
-      text: t('scripts.source.consentText', { name: project.name }),
-      confirmLabel: t('scripts.source.use'),
-    });
+    const agreed = await agree(project);
     setChoosing(false);
     if (agreed) onChange(chosen);
   });

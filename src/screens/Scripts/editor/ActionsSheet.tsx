@@ -14,6 +14,7 @@ import { tasksOf } from '@/services/tasks';
 import { scriptSheet } from '@/services/scripts/wording';
 import { canShare, saveToFiles, shareFile, textFile } from '@/services/sharing/sharing';
 import type { Deliver } from '@/services/sharing/types';
+import { useTextToSpeak } from '../useTextToSpeak';
 import { useCopy } from './useCopy';
 
 interface ActionsSheetProps {
@@ -55,6 +56,13 @@ export function ActionsSheet({ session, pace, onCaption, onVersions, onClose }: 
     await libraryOf(workspace).remove(session.id);
   });
 
+  const textToSpeak = useTextToSpeak();
+  const toVoiceover = useAction(async () => {
+    const text = await textToSpeak(draft);
+    onClose();
+    if (text) navigation.navigate('Voiceover', { text });
+  });
+
   const andClose = (act: () => void) => () => {
     act();
     onClose();
@@ -64,12 +72,7 @@ export function ActionsSheet({ session, pace, onCaption, onVersions, onClose }: 
     <Sheet title={t('scripts.editor.more')} onClose={onClose}>
       <ListRow icon="film" label={t('scripts.onward.caption')} onPress={onCaption} />
       <ListRow icon="time" label={t('scripts.versions.title')} onPress={onVersions} />
-      <ListRow
-        icon="mic"
-        tone="ai"
-        label={t('scripts.onward.voiceover')}
-        onPress={andClose(() => navigation.navigate('Voiceover', { text: spokenText(draft) }))}
-      />
+      <ListRow icon="mic" tone="ai" label={t('scripts.onward.voiceover')} onPress={() => toVoiceover.run()} />
       <ListRow
         icon="copy"
         trailing={false}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, Sheet } from '@/components';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useToast } from '@/hooks/useToast';
-import { addBeat, deleteBeat, moveBeat } from '@/services/scripts/edits';
+import { addBeat, deleteBeat, moveBeat, restoreBeat } from '@/services/scripts/edits';
 import type { Draft } from '@/services/scripts/model';
 import type { ScriptSession } from '@/services/scripts/session';
 
@@ -17,7 +17,8 @@ export function BeatSheet({ session, partId, title, onClose }: BeatSheetProps) {
   const { t } = useTranslation();
   const toast = useToast();
   const { newId } = useWorkspace();
-  const { beats } = session.get().draft;
+  const { draft: opened } = session.get();
+  const { beats } = opened;
 
   const row = (change: (draft: Draft) => Draft, after?: () => void) => ({
     trailing: false,
@@ -29,8 +30,7 @@ export function BeatSheet({ session, partId, title, onClose }: BeatSheetProps) {
   });
 
   function offerUndo() {
-    const { draft } = session.get();
-    const undo = () => session.get().draft === draft && session.undo();
+    const undo = () => session.edit((now) => restoreBeat(now, opened, partId));
     toast.info(t('scripts.editor.beatDeleted'), { label: t('common.undo'), onPress: undo });
   }
 

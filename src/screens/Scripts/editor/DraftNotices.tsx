@@ -7,7 +7,7 @@ import { colors, radii, space, tint } from '@/constants/theme';
 import { useHasKey } from '@/hooks/useHasKey';
 import { describeError } from '@/i18n/i18n';
 import { lengthProblem } from '@/services/scripts/brief';
-import { blanksIn, fitOf, postText, spokenText } from '@/services/scripts/draft';
+import { blanksIn, fitOf, lineWith, postText, spokenText } from '@/services/scripts/draft';
 import { fillBlank } from '@/services/scripts/edits';
 import { type Draft, SCRIPT_LIMITS } from '@/services/scripts/model';
 import type { ScriptSession } from '@/services/scripts/session';
@@ -31,10 +31,12 @@ export function RewritingNotice({ onCancel }: { onCancel: () => void }) {
 
 function FillBlankModal({
   blank,
+  line,
   onFill,
   onClose,
 }: {
   blank: string;
+  line?: string;
   onFill: (value: string) => void;
   onClose: () => void;
 }) {
@@ -51,6 +53,7 @@ function FillBlankModal({
       onClose={onClose}
       footer={<Button label={t('common.done')} disabled={!value.trim()} onPress={fill} />}
     >
+      {line && <AppText color="textSoft">{line}</AppText>}
       <Field
         autoFocus
         label={blank.slice(1, -1)}
@@ -128,6 +131,7 @@ export function DraftNotices({ session, pace, rewriting, ...props }: DraftNotice
       {filling && (
         <FillBlankModal
           blank={filling}
+          line={lineWith(draft, filling)}
           onFill={(value) => session.edit((now) => fillBlank(now, filling, value))}
           onClose={() => setFilling(null)}
         />

@@ -9,6 +9,7 @@ import type { Draft } from '@/services/scripts/model';
 import type { ScriptSession } from '@/services/scripts/session';
 import { clock, fitLabel } from '@/services/scripts/wording';
 import { LengthPicker } from '../LengthPicker';
+import { PaceCard } from '../PaceCard';
 import type { RewritingControls } from './useRewriting';
 
 /** The script's length against its target, with a stretch of the bar for each part. */
@@ -84,9 +85,7 @@ export function TargetSheet({ session, draft, pace, rewriting, onClose }: Target
         seconds={draft.seconds}
         onChange={(seconds) => session.edit((now) => ({ ...now, seconds }), { group: 'target' })}
       />
-      <AppText variant="small" color="textMuted">
-        {t(pace.learned ? 'scripts.fit.learned' : 'scripts.fit.usual')}
-      </AppText>
+      <PaceCard language={draft.language} />
     </Sheet>
   );
 }

@@ -47,11 +47,24 @@ describe('spoken text', () => {
 });
 
 describe('invented figures', () => {
-  const censor = blankInvented('Rs 1500.00, 20% off, call 0771234567, see kade.lk or @kade', 'english');
+  const censor = (text) =>
+    blankInvented('Rs 1500.00, 20% off, call 0771234567, see kade.lk or @kade', 'english')(text);
 
   test.each([
     ['Just Rs. 2,500/= today.', 'Just [price] today.'],
-    ['It is 900 rupees, or $3.', 'It is [price], or [price].'],
+    ['It is 900 rupees, or $3.', 'It is [price], or [price 2].'],
+    [
+      'Rs. 900 here, Rs. 450 there, and again 900 rupees.',
+      '[price] here, [price 2] there, and again [price].',
+    ],
+    [
+      '[price] for tea, [price] for rice, Rs. 80 for a bun at [shop], [shop].',
+      '[price] for tea, [price 2] for rice, [price 3] for a bun at [shop], [shop].',
+    ],
+    ['It costs 2,500. Yours for 1999.', 'It costs [price]. Yours for 1999.'],
+    ['Only 350, for just 500 people.', 'Only [price], for just 500 people.'],
+    ['Call (071) 555 0000.', 'Call [phone number].'],
+    ['It is Rs. 500, not 15.00 rupees.', 'It is [price], not [price 2].'],
     ['Save 35%.', 'Save [percentage].'],
     ['Call 071 555 0000.', 'Call [phone number].'],
     ['Write to me@shop.com or visit www.shop.lk/buy.', 'Write to [email] or visit [link].'],
@@ -63,8 +76,17 @@ describe('invented figures', () => {
     expect(censor(text)).toBe(text);
   });
 
-  test('blanks are in Sinhala for a Sinhala script', () => {
-    expect(blankInvented('', 'mixed')('රුපියල් 500 යි. අකුරු 5 යි.')).toBe('[මිල] යි. අකුරු 5 යි.');
+  test.each([
+    ['රුපියල් 500 යි. අකුරු 5 යි.', '[මිල] යි. අකුරු 5 යි.'],
+    ['එකක් 2500යි, දෙකක් 4,000 යි.', 'එකක් [මිල]යි, දෙකක් [මිල 2] යි.'],
+    ['ගාණ නම් 750ක් විතර.', 'ගාණ නම් [මිල]ක් විතර.'],
+    ['බර ග්‍රෑම් 500යි. 2024ට ආවා.', 'බර ග්‍රෑම් 500යි. 2024ට ආවා.'],
+  ])('in Sinhala: %s', (text, blanked) => expect(blankInvented('', 'mixed')(text)).toBe(blanked));
+
+  test('a new blank never takes the name of one that the script has', () => {
+    expect(blankInvented('Tea is [price].', 'english')('Tea is [price], rice Rs. 90, tea [price].')).toBe(
+      'Tea is [price], rice [price 2], tea [price].',
+    );
   });
 });
 
@@ -83,11 +105,7 @@ test.each([
 
 describe('a reply', () => {
   const read = (reply) =>
-    readDraft(
-      JSON.stringify(reply),
-      { language: 'english', seconds: 30 },
-      { censor: (text) => text, newId: () => 'id' },
-    );
+    readDraft(JSON.stringify(reply), { language: 'english', seconds: 30 }, { given: '', newId: () => 'id' });
 
   test('may give parts as strings, omit the post, and loop', () => {
     const draft = read({

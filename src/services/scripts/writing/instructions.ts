@@ -21,6 +21,7 @@ WRITING
 TRUTH
 - Never invent a price, discount, statistic, date, address, phone number, link, account name, quotation, or an experience of the creator's.
 - Where the script needs one that was not given, leave a blank: a short name for it in double square brackets, in the script's language, such as [[price]], [[phone number]], [[මිල]] or [[කඩේ නම]].
+- Give each different one a name of its own, such as [[kottu price]] and [[tea price]].
 - Keep blanks that are already there. Use brackets for nothing else.
 - Write prices, measures and phone numbers in digits.`;
 

@@ -31,3 +31,9 @@ export function languageFault(spoken: string, language: ScriptLanguage): Languag
   const literary = sentences.filter((sentence) => LITERARY_ENDING.test(sentence)).length;
   return literary > MOST_LITERARY * sentences.length ? 'register' : null;
 }
+
+const LANGUAGE_NAME =
+  /english|sinhal|singlish|tamil|hindi|translat|language|සිංහල|ඉංග්‍?ර[ීි]සි|ඉංග්ලිෂ්|දෙමළ|දෙමල|පරිවර්ත|භාෂා/i;
+
+/** Whether an instruction may be asking for another language. */
+export const asksForLanguage = (instruction: string): boolean => LANGUAGE_NAME.test(instruction);

@@ -1,8 +1,10 @@
-import { jsonrepair } from 'jsonrepair';
 import { z } from 'zod';
+import { parseJsonReply } from '@/api/google/jsonReply';
 import { AppError } from '@/utils/errors';
 import { spokenText } from '../draft';
-import { type Draft, type Part, SCRIPT_LIMITS } from '../model';
+import { type Draft, type Part, SCRIPT_LIMITS, type ScriptLanguage } from '../model';
+import { blankInvented } from './invented';
+import { shieldOwnText } from './ownText';
 import { cleanHashtags, cleanSpoken, plainText } from './spoken';
 
 const MOST_HOOKS = 3;
@@ -20,30 +22,38 @@ const scriptReply = z.object({
   hashtags: z.union([z.array(z.string()), z.string().transform((tags) => tags.split(/\s+/))]).catch([]),
 });
 
-export const unusableReply = (cause?: unknown) => new AppError('scripts.errors.malformed', {}, { cause });
+const unusableReply = () => new AppError('scripts.errors.malformed');
 
-/** Reads JSON through a model's usual slips: prose or a fence around it, stray commas, missing brackets. */
 function parse<T>(schema: z.ZodType<T>, text: string): T {
-  try {
-    const body = text.slice(Math.max(0, text.indexOf('{'))).replace(/\}[^{}"]*$/, '}');
-    return schema.parse(JSON.parse(jsonrepair(body)));
-  } catch (cause) {
-    throw unusableReply(cause);
+  const reply = parseJsonReply(schema, text);
+  if (!reply) throw unusableReply();
+  return reply;
+}
+
+/** Cleans the pieces of one reply, for all that the audience would hear or read. `given` is what the user wrote. */
+export function cleanerFor(reply: string, given: string, language: ScriptLanguage) {
+  const shield = shieldOwnText(given);
+  const censor = blankInvented(given, language, reply);
+
+  function plain(text: string): string {
+    const { masked, unmask } = shield(text);
+    return censor(unmask(plainText(masked)));
   }
+
+  function part(written: z.infer<typeof partReply>): Omit<Part, 'id'> {
+    if (written.spoken.length > SCRIPT_LIMITS.spoken) throw unusableReply();
+    const { masked, unmask } = shield(written.spoken);
+    const { spoken, directions } = cleanSpoken(masked);
+    const said = censor(unmask(spoken));
+    const notes = directions.map((direction) => censor(unmask(direction)));
+    return { spoken: said, shot: [plain(written.shot), ...notes].filter(Boolean).join(' · ') };
+  }
+
+  return { plain, part };
 }
 
-/** Applied to everything that the audience would hear or read. */
-type Censor = (text: string) => string;
-
-function cleanPart(reply: z.infer<typeof partReply>, censor: Censor): Omit<Part, 'id'> {
-  if (reply.spoken.length > SCRIPT_LIMITS.spoken) throw unusableReply();
-  const { spoken, directions } = cleanSpoken(reply.spoken);
-  const shot = [plainText(reply.shot), ...directions].filter(Boolean).join(' · ');
-  return { spoken: censor(spoken), shot: censor(shot) };
-}
-
-export function readPart(text: string, censor: Censor): Omit<Part, 'id'> {
-  const part = cleanPart(parse(wholePart, text), censor);
+export function readPart(text: string, language: ScriptLanguage, given: string): Omit<Part, 'id'> {
+  const part = cleanerFor(text, given, language).part(parse(wholePart, text));
   if (!part.spoken) throw unusableReply();
   return part;
 }
@@ -52,14 +62,16 @@ export function readPart(text: string, censor: Censor): Omit<Part, 'id'> {
 export function readDraft(
   text: string,
   target: Pick<Draft, 'language' | 'seconds'>,
-  { censor, newId }: { censor: Censor; newId: () => string },
+  { given, newId }: { given: string; newId: () => string },
 ): Draft {
   const reply = parse(scriptReply, text);
+  const clean = cleanerFor(text, given, target.language);
   const parts = (replies: z.infer<typeof partReply>[]) =>
     replies
-      .map((each) => ({ id: newId(), ...cleanPart(each, censor) }))
       // A model that loops repeats a part word for word.
-      .filter((part, at, all) => part.spoken && part.spoken !== all[at - 1]?.spoken);
+      .filter((part, at, all) => part.spoken !== all[at - 1]?.spoken)
+      .map((each) => ({ id: newId(), ...clean.part(each) }))
+      .filter((part) => part.spoken);
   const [hooks, beats, [ending]] = [parts(reply.hooks), parts(reply.beats), parts([reply.ending])];
   if (!hooks.length || !beats.length || !ending) throw unusableReply();
 
@@ -70,8 +82,8 @@ export function readDraft(
     chosenHook: 0,
     beats,
     ending,
-    title: censor(plainText(reply.title)).replaceAll('\n', ' '),
-    description: censor(plainText(reply.description)),
+    title: clean.plain(reply.title).replaceAll('\n', ' '),
+    description: clean.plain(reply.description),
     hashtags: cleanHashtags(reply.hashtags),
   };
   if (spokenText(draft).length > SCRIPT_LIMITS.spoken) throw unusableReply();

@@ -54,7 +54,7 @@ const AVERAGE_WORD = {
 const countWords = (spoken: string) => splitWords(spoken).length;
 
 /** Models count words better than seconds. Given text in the same language, its own words set the rate. */
-function wordsFor({ language, seconds }: Target, pace: Pace, like = ''): number {
+export function wordsFor({ language, seconds }: Target, pace: Pace, like = ''): number {
   const likeMs = syllablesMs(syllablesOf(like, language), pace);
   const wordMs = likeMs > 3000 ? likeMs / countWords(like) : syllablesMs(AVERAGE_WORD[language], pace);
   return Math.max(2, Math.round((1000 * seconds) / wordMs));

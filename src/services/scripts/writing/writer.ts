@@ -3,9 +3,8 @@ import { AppError, throwIfCancelled } from '@/utils/errors';
 import { clamp } from '@/utils/numbers';
 import { briefProblems, lengthProblem } from '../brief';
 import { fitOf, partMs, spokenText } from '../draft';
-import { type Draft, type Part, SCRIPT_LIMITS, SCRIPT_SECONDS } from '../model';
-import { blankInvented } from './invented';
-import { languageFault } from './language';
+import { type Draft, type Part, SCRIPT_LIMITS, SCRIPT_SECONDS, type ScriptLanguage } from '../model';
+import { asksForLanguage, languageFault } from './language';
 import { readDraft, readPart } from './reply';
 import {
   type Change,
@@ -62,7 +61,7 @@ async function askFor<T>(
 const wholeParts = (text: string) => text.slice(0, text.lastIndexOf('}') + 1);
 
 const reader = (context: WritingContext, target: Target, given: string) => (text: string) =>
-  readDraft(text, target, { censor: blankInvented(given, target.language), newId: context.newId });
+  readDraft(text, target, { given, newId: context.newId });
 
 const faultOf = (draft: Draft) => languageFault(spokenText(draft), draft.language);
 
@@ -114,13 +113,27 @@ function checkRewrite(draft: Draft, change: Change): void {
 const languageAfter = (change: Change, draft: Draft) =>
   change.kind === 'language' ? change.language : draft.language;
 
+/** Text that the user keeps in another language than the script's may stay in it, and they may ask for any. */
+function checksLanguage(change: Change, spoken: string, language: ScriptLanguage): boolean {
+  if (change.kind === 'language') return true;
+  if (change.kind === 'own' && asksForLanguage(change.instruction)) return false;
+  return languageFault(spoken, language) !== 'language';
+}
+
+/** A rewrite is of the spoken words. The post's text stays, unless it is empty or as in `replaceable`. */
+function withPostOf(draft: Draft, result: Draft, replaceable?: Draft): Draft {
+  const pick = (name: 'title' | 'description' | 'hashtags') =>
+    !draft[name].trim() || draft[name] === replaceable?.[name] ? result[name] || draft[name] : draft[name];
+  return { ...result, title: pick('title'), description: pick('description'), hashtags: pick('hashtags') };
+}
+
 /** Shorter and Longer move the target with them, so that the result is not flagged for missing the old one. */
 export async function rewriteScript(
   context: WritingContext,
   draft: Draft,
   change: Change,
-  options: WriteOptions = {},
-): Promise<Written> {
+  { first, ...options }: WriteOptions & { first?: Draft } = {},
+): Promise<Draft> {
   checkRewrite(draft, change);
   if (!spokenText(draft)) throw new AppError('scripts.errors.emptyScript');
   const factor = LENGTH_FACTORS[change.kind];
@@ -131,15 +144,18 @@ export async function rewriteScript(
   const request = rewriteScriptRequest(context, draft, change, asked);
   const read = reader(context, target, givenText(context, draft, change));
   const result = await askFor(context, request, read, { signal: options.signal, tries: 2 });
-  const kept = {
-    ...result,
-    title: result.title || draft.title,
-    description: result.description || draft.description,
-    hashtags: result.hashtags || draft.hashtags,
-  };
-  // The user's own instruction may ask for any language or length.
-  if (change.kind === 'own') return { draft: kept };
-  return repair(context, kept, { ...options, length: change.kind === 'fit' || change.kind === 'language' });
+  const checked = checksLanguage(change, spokenText(draft), draft.language);
+  const fits = change.kind === 'fit' || change.kind === 'language';
+  const mayStand = change.kind === 'own' && (!checked || faultOf(result) !== 'language');
+  const written: Written = mayStand
+    ? { draft: result }
+    : await repair(context, result, { ...options, length: fits });
+  if (checked && faultOf(written.draft) === 'language')
+    throw written.repairError instanceof Error
+      ? written.repairError
+      : new AppError('scripts.errors.wrongLanguage');
+  // What the user never changed of the first draft's post text follows the script into another language.
+  return withPostOf(draft, written.draft, change.kind === 'language' ? first : undefined);
 }
 
 export async function rewritePart(
@@ -155,20 +171,18 @@ export async function rewritePart(
     language: languageAfter(change, draft),
     seconds: seconds * (LENGTH_FACTORS[change.kind] ?? 1),
   };
-  const censor = blankInvented(givenText(context, draft, change), target.language);
+  const given = givenText(context, draft, change);
   const attempt = (again: boolean) =>
     askFor(
       context,
       rewritePartRequest(context, draft, part, change, target, again),
-      (text) => readPart(text, censor),
+      (text) => readPart(text, target.language, given),
       {
         signal,
         tries: again ? 1 : 2,
       },
     );
-  // A part that the user keeps in another language than the script's may stay in it.
-  const checked =
-    change.kind === 'language' || (change.kind !== 'own' && !languageFault(part.spoken, draft.language));
+  const checked = checksLanguage(change, part.spoken, draft.language);
   const isWrong = ({ spoken }: Omit<Part, 'id'>) =>
     checked && languageFault(spoken, target.language) === 'language';
 
