@@ -4,6 +4,8 @@ import type { LocalFile } from '@/types/files';
 
 /** An export as JSON, which can cross into a browser's page. */
 export interface ConformanceJob extends Pick<BurnJob, 'captions' | 'shrink' | 'overlay'> {
+  /** The bytes of the pictures that the document names, which the renderer needs. */
+  images?: Record<string, number[]>;
   /** Exports that give the same name share a cache. */
   cache?: string;
   /** Cancels the export once it has stored this many parts. */

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { decodeFrames, frameAt, inkOf, inspect, pixelAt } from '../support/frames';
 import { frameDifference, previewOf } from '../support/preview';
 import { makeFile, makeVideo } from '../support/videos';
@@ -125,6 +126,27 @@ export const PICTURE_CASES = {
       [400, 1300].map((ms) => inkOf(frameAt(path, ms)).count > 50),
       [true, false],
     );
+  },
+
+  'photos fill the frame in turn, and move slowly under the captions': async (engine) => {
+    const photo = (rgb) => {
+      const picture = lavfi(`color=${hex(rgb)}:size=600x400,format=rgb24,drawbox=0:40:600:30:white:fill`);
+      return [...readFileSync(makeFile('photo.png', [...picture, '-frames:v', '1']))];
+    };
+    const photos = ['red', 'blue'].map((imageId, index) => ({ imageId, aspect: 1.5, startMs: index * 2000 }));
+    const { path } = await engine.burn(makeFile('voice.wav', rumble(2.5)), {
+      captions: documentOf(WORDS, { backdrop: { color: '#000000', photos } }),
+      images: { red: photo(RED), blue: photo(BLUE) },
+      shrink: { shortSide: 180, bitsPerSecond: 900_000 },
+    });
+    const frames = decodeFrames(path);
+    for (const frame of frames) assertColour(frame, 3, 316, frame.timeMs < 1999 ? RED : BLUE);
+    // The stripe's lower edge, in fractions of a pixel, rises in every few frames as the photo grows.
+    const edgeOf = (frame) =>
+      Array.from({ length: 30 }, (_, y) => (pixelAt(frame, 90, 40 + y)[1] - 30) / 225).reduce((a, b) => a + b, 40);
+    for (const index of [0, 20, 40, 59]) assertNear(edgeOf(frames[index]), 56 - index * 0.083, 0.7, 'the edge');
+    const lowerHalf = (frame) => ({ ...frame, height: 200, rgba: frame.rgba.subarray(120 * 180 * 4) });
+    assert.deepEqual([12, 40].map((index) => inkOf(lowerHalf(frames[index])).count > 50), [true, false]);
   },
 
   'captions alone lie on green, at an even rate and without sound': async (engine) => {

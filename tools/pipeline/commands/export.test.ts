@@ -73,6 +73,14 @@ test.each([
   ['an MP4 without a video', () => ({ video: undefined }), /needs --video/],
   ['an unknown style', () => ({ style: 'gothic' }), /Unknown style "gothic".*classic/],
   ['an unknown animation', () => ({ animation: 'spin' }), /Unknown animation "spin"/],
+  ['a range that runs backwards', () => ({ keep: '0-500,900-700' }), /--keep takes.*"900-700"/],
+  ['keeping only what is past the end', () => ({ keep: '9000-9900' }), /cuts.errors.everything/],
+  ['a pause in seconds', () => ({ 'remove-pauses': '0.5s' }), /whole number/],
+  ['an unknown shape', () => ({ shape: '3:2' }), /--shape must be one of: 9:16/],
+  ['an unknown overlay', () => ({ overlay: 'blue' }), /green or transparent/],
+  ['transparency in an MP4', () => ({ overlay: 'transparent' }), /end in .mov/],
+  ['a logo that is no picture', () => ({ logo: written('logo.png', 'text') }), /pictures.errors/],
+  ['a cache that is a file', () => ({ cache: written('cache', '') }), /Cannot keep a cache/],
   ['a missing video', () => ({ video: 'absent.mp4' }), /No such file: absent.mp4/],
   ['a missing folder', () => ({ out: join(scratchFolder(), 'absent/a.mp4') }), /Cannot write in/],
   ['words that are not JSON', () => ({ captions: written('w.json', '[{') }), /not JSON/],
@@ -134,7 +142,8 @@ test('an interrupted export leaves nothing', async () => {
     'export',
     ...argsOf({ captions, video: long, out: join(folder, 'a.mp4') }),
   ]);
-  const watcher = watch(folder, (_, name) => name.endsWith('.mp4') && !child.killed && child.kill('SIGINT'));
+  const interrupt = (_, name) => name.endsWith('.mp4') && !child.killed && child.kill('SIGINT');
+  const watcher = watch(folder, { recursive: true }, interrupt).on('error', () => {});
   const [code] = await once(child, 'close');
   watcher.close();
   expect([code, readdirSync(folder)]).toEqual([1, []]);

@@ -4,6 +4,7 @@ import { measureCaptions, planSprites } from '@/rendering/sprites';
 import { drawStills } from '@/rendering/stills';
 import type { CaptionRenderer } from '@/rendering/types';
 import type { ExportPlan } from '../plan';
+import { slideshow } from './slideshow';
 import type { Drawings } from './types';
 
 /** Lends `work` the drawings of a span of the output. Only that span's captions are measured. */
@@ -19,9 +20,13 @@ export async function withDrawings<T>(
   const reaches = await measureCaptions(renderer, layers, picture, signal);
   const stills = drawStills(renderer, layers, picture);
   const sprites = planSprites(renderer, layers, picture, reaches);
+  const { ground } = plan;
+  const hasPhotos = ground.kind === 'colour' && ground.slides.length > 0;
+  const composed = hasPhotos ? slideshow(renderer, plan, ground, { stills, sprites }) : undefined;
   try {
-    return await work({ stills, sprites });
+    return await work(composed ? { stills: [], sprites: composed } : { stills, sprites });
   } finally {
+    composed?.dispose();
     sprites.dispose();
   }
 }

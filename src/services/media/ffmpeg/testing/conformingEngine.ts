@@ -19,7 +19,8 @@ export function conformingEngine(programFolder) {
     probe: (path) => media.probe(localFile(path)),
     decodeAudio: (path, span, track) => media.decodeAudio(localFile(path), span, undefined, track),
     async burn(path, job) {
-      const renderer = await loadNodeRenderer(job.captions);
+      const images = Object.entries(job.images ?? {}).map(([id, bytes]) => [id, Uint8Array.from(bytes)]);
+      const renderer = await loadNodeRenderer(job.captions, new Map(images));
       const { file, ...counts } = await burnCounting(
         media,
         { ...job, source: localFile(path), renderer },
