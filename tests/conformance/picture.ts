@@ -143,10 +143,17 @@ export const PICTURE_CASES = {
     for (const frame of frames) assertColour(frame, 3, 316, frame.timeMs < 1999 ? RED : BLUE);
     // The stripe's lower edge, in fractions of a pixel, rises in every few frames as the photo grows.
     const edgeOf = (frame) =>
-      Array.from({ length: 30 }, (_, y) => (pixelAt(frame, 90, 40 + y)[1] - 30) / 225).reduce((a, b) => a + b, 40);
-    for (const index of [0, 20, 40, 59]) assertNear(edgeOf(frames[index]), 56 - index * 0.083, 0.7, 'the edge');
+      Array.from({ length: 30 }, (_, y) => (pixelAt(frame, 90, 40 + y)[1] - 30) / 225).reduce(
+        (a, b) => a + b,
+        40,
+      );
+    for (const index of [0, 20, 40, 59])
+      assertNear(edgeOf(frames[index]), 56 - index * 0.083, 0.7, 'the edge');
     const lowerHalf = (frame) => ({ ...frame, height: 200, rgba: frame.rgba.subarray(120 * 180 * 4) });
-    assert.deepEqual([12, 40].map((index) => inkOf(lowerHalf(frames[index])).count > 50), [true, false]);
+    assert.deepEqual(
+      [12, 40].map((index) => inkOf(lowerHalf(frames[index])).count > 50),
+      [true, false],
+    );
   },
 
   'captions alone lie on green, at an even rate and without sound': async (engine) => {

@@ -32,7 +32,9 @@ export const DOCUMENT_OPTIONS = {
 } as const;
 
 type Options = {
-  [Name in keyof typeof DOCUMENT_OPTIONS]?: (typeof DOCUMENT_OPTIONS)[Name]['type'] extends 'string' ? string : boolean;
+  [Name in keyof typeof DOCUMENT_OPTIONS]?: (typeof DOCUMENT_OPTIONS)[Name]['type'] extends 'string'
+    ? string
+    : boolean;
 };
 
 interface Recording {
@@ -86,13 +88,20 @@ export function documentBuilder(options: Options) {
       ...(ratio && { shape: { ratio, fill: 'crop', centre: { x: 0.5, y: 0.5 } } }),
       ...(options.level && { sound: { level: true } }),
     };
-    if (options.second !== undefined) captions = withSecondLine(captions, options.second, recording?.durationMs);
+    if (options.second !== undefined)
+      captions = withSecondLine(captions, options.second, recording?.durationMs);
     if (options.romanise) captions = showTrack(captions, { ...showOf(captions), main: 'singlish' });
 
-    const durationMs = recording?.durationMs ?? Math.max(read.segments.at(-1)!.endMs, ...(keep ?? []).map(({ endMs }) => endMs));
+    const durationMs =
+      recording?.durationMs ??
+      Math.max(read.segments.at(-1)!.endMs, ...(keep ?? []).map(({ endMs }) => endMs));
     if (keep) captions = keepOnly(captions, keep, durationMs);
     if (longestPause !== undefined) {
-      const pauses = await findPauses(captions, createListener(recording?.readAudio ?? null, durationMs), durationMs);
+      const pauses = await findPauses(
+        captions,
+        createListener(recording?.readAudio ?? null, durationMs),
+        durationMs,
+      );
       captions = removePauses(captions, pauses, Number(longestPause), durationMs);
     }
     if (title !== undefined) captions = withTitle(captions, title, durationMs);

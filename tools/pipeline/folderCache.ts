@@ -22,7 +22,8 @@ export function folderCache(folder: string): PieceCache {
     list: () => readdir(folder),
     open: async (name) => (existsSync(join(folder, name)) ? localFile(join(folder, name)) : null),
     // A copy to another disk can be cut short by a kill, but a piece's name holds its size.
-    keep: (name, file) => rename(pathOf(file), join(folder, name)).catch(() => copyFile(pathOf(file), join(folder, name))),
+    keep: (name, file) =>
+      rename(pathOf(file), join(folder, name)).catch(() => copyFile(pathOf(file), join(folder, name))),
     remove: (name) => rm(join(folder, name), { force: true }),
   };
 }

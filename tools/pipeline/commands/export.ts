@@ -38,8 +38,10 @@ function parse(args: string[]) {
   const out = resolve(values.out);
   const format = FORMATS.find((name) => `.${name}` === extname(out).toLowerCase());
   const overlay = OVERLAYS.find((name) => name === values.overlay);
-  if (values.overlay !== undefined && !overlay) throw new Error(`--overlay must be ${OVERLAYS.join(' or ')}.`);
-  if (overlay === 'transparent' && format !== 'mov') throw new Error('With transparency, --out must end in .mov.');
+  if (values.overlay !== undefined && !overlay)
+    throw new Error(`--overlay must be ${OVERLAYS.join(' or ')}.`);
+  if (overlay === 'transparent' && format !== 'mov')
+    throw new Error('With transparency, --out must end in .mov.');
   if (!format || (format === 'mov' && overlay !== 'transparent')) {
     throw new Error('--out must end in .mp4, .srt, .vtt or .ass.');
   }
@@ -50,12 +52,17 @@ function parse(args: string[]) {
 
 function subtitleText(captions: Captions, format: SubtitleFormat, source: Size) {
   const frame = frameSize(source, captions.shape);
-  return loadSubtitles().writeSubtitles(captions, format, { frame, fontFamily: (id) => bundledFont(id)?.family ?? id });
+  return loadSubtitles().writeSubtitles(captions, format, {
+    frame,
+    fontFamily: (id) => bundledFont(id)?.family ?? id,
+  });
 }
 
 async function burn(media: MediaEngine, job: Omit<BurnJob, 'renderer'>, images: Map<string, Uint8Array>) {
   const renderer = await loadNodeRenderer(job.captions, images);
-  const undrawable = new Set(findUndrawable(renderer, layersOf(job.captions)).flatMap(({ characters }) => characters));
+  const undrawable = new Set(
+    findUndrawable(renderer, layersOf(job.captions)).flatMap(({ characters }) => characters),
+  );
   if (undrawable.size) console.error(`No font can draw these: ${[...undrawable].join(' ')}`);
   const { file, lastResortEncoder } = await media.burnIn({ ...job, renderer });
   if (lastResortEncoder) console.error('No H.264 encoder worked, so the video is MPEG-4 Part 2.');
@@ -63,14 +70,25 @@ async function burn(media: MediaEngine, job: Omit<BurnJob, 'renderer'>, images: 
 }
 
 /** Gives the path of the finished file, in `folder`. */
-async function write(options: ReturnType<typeof parse>, folder: string, signal: AbortSignal): Promise<string> {
+async function write(
+  options: ReturnType<typeof parse>,
+  folder: string,
+  signal: AbortSignal,
+): Promise<string> {
   const { subtitles, overlay } = options;
   const buildDocument = documentBuilder(options);
   const media = createFFmpegEngine(desktopRunner(folder));
   const source = options.video ? localFile(options.video) : undefined;
-  const [video] = await Promise.all([source && probeWithinLimits(media, source), subtitles ?? loadNodeGraphics()]);
-  const readAudio = source && video?.hasAudio ? (span: Span) => media.decodeAudio(source, span, signal) : null;
-  const { captions, images, durationMs } = await buildDocument(options.captions, video && { ...video, readAudio });
+  const [video] = await Promise.all([
+    source && probeWithinLimits(media, source),
+    subtitles ?? loadNodeGraphics(),
+  ]);
+  const readAudio =
+    source && video?.hasAudio ? (span: Span) => media.decodeAudio(source, span, signal) : null;
+  const { captions, images, durationMs } = await buildDocument(
+    options.captions,
+    video && { ...video, readAudio },
+  );
 
   if (subtitles) {
     const path = join(folder, 'subtitles');

@@ -1,7 +1,14 @@
 import { copyFileSync, readdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { loudnessOf } from '../../../tests/conformance/sound';
-import { colourDistance, decodeFrames, frameAt, inkOf, inspect, pixelAt } from '../../../tests/support/frames';
+import {
+  colourDistance,
+  decodeFrames,
+  frameAt,
+  inkOf,
+  inspect,
+  pixelAt,
+} from '../../../tests/support/frames';
 import { makeFile, makeVideo, scratchFolder } from '../../../tests/support/videos';
 import { run } from './export';
 
@@ -47,7 +54,12 @@ test('subtitles follow --keep, with no video', async () => {
 test('--remove-pauses shortens only the longer pause, alike in the video and the subtitles', async () => {
   const voice = WORDS.map(({ startMs, endMs }) => `between(t,${startMs / 1000},${endMs / 1000})`).join('+');
   const audio = makeFile('voice.wav', ['-f', 'lavfi', '-i', `aevalsrc='0.3*sin(1900*t)*(${voice})':d=7`]);
-  const args = ['--video', makeVideo({ width: 180, height: 320, seconds: 7, audio }), '--remove-pauses', '2000'];
+  const args = [
+    '--video',
+    makeVideo({ width: 180, height: 320, seconds: 7, audio }),
+    '--remove-pauses',
+    '2000',
+  ];
   const cues = cuesIn(await exported('a.srt', ...args));
   expect(cues[1]).toBe('00:00:02,500 --> 00:00:03,400 | Cut.');
   const startMs = Number(/^00:00:0(\d),(\d+)/.exec(cues[2]).slice(1).join(''));
@@ -58,7 +70,9 @@ test('--remove-pauses shortens only the longer pause, alike in the video and the
 
 test('--second and --romanise reach a subtitle file', async () => {
   const second = written('en.srt', '1\n00:00:00,500 --> 00:00:01,400\nHello there.\n');
-  expect(cuesIn(await exported('a.srt', '--second', second, '--romanise'))[0]).toMatch(/ \| a+yubowan\. \| Hello there\.$/i);
+  expect(cuesIn(await exported('a.srt', '--second', second, '--romanise'))[0]).toMatch(
+    / \| a+yubowan\. \| Hello there\.$/i,
+  );
 });
 
 test('a cut, a shape, even sound, a title and a logo work together', async () => {
@@ -81,9 +95,15 @@ test('captions alone keep real transparency', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const out = await exported('a.mov', '--video', video, '--overlay', 'transparent');
   expect(inspect(out).streams).toMatchObject([{ codec_name: 'prores', profile: '4444', nb_frames: '30' }]);
-  const [before, during] = decodeFrames(out, { indexes: [5, 25] }).map(({ rgba }) => rgba.filter((_, at) => at % 4 === 3));
+  const [before, during] = decodeFrames(out, { indexes: [5, 25] }).map(({ rgba }) =>
+    rgba.filter((_, at) => at % 4 === 3),
+  );
   expect(Math.max(...before)).toBe(0);
-  expect([during[0], Math.max(...during), during.some((alpha) => alpha > 40 && alpha < 200)]).toEqual([0, 255, true]);
+  expect([during[0], Math.max(...during), during.some((alpha) => alpha > 40 && alpha < 200)]).toEqual([
+    0,
+    255,
+    true,
+  ]);
 });
 
 test('a cache never shows a replaced video or a damaged piece, and leaves other files alone', async () => {
@@ -91,7 +111,8 @@ test('a cache never shows a replaced video or a damaged piece, and leaves other 
   const [video, cache] = [clip('0xC81E1E'), scratchFolder()];
   writeFileSync(join(cache, 'notes.txt'), 'mine');
   const pieces = () => readdirSync(cache).filter((name) => name !== 'notes.txt');
-  const corner = async () => pixelAt(frameAt(await exported('a.mp4', '--video', video, '--cache', cache), 0), 1, 1);
+  const corner = async () =>
+    pixelAt(frameAt(await exported('a.mp4', '--video', video, '--cache', cache), 0), 1, 1);
   expect(colourDistance(await corner(), [200, 30, 30])).toBeLessThan(8);
   const held = pieces();
 

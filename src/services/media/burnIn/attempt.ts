@@ -3,7 +3,7 @@ import { throwIfCancelled } from '@/utils/errors';
 import { sum } from '@/utils/numbers';
 import type { ExportPlan, Piece } from '../plan';
 import { fingerprintOf } from '../plan/fingerprints';
-import type { BurnJob } from '../types';
+import type { BurnJob, Watch } from '../types';
 import { captionProbes, checkCaption, checkFile, encodeFailure } from './checks';
 import { withDrawings } from './drawings';
 import type { Kept, Parts } from './pieceCache';
@@ -45,21 +45,37 @@ export async function encodePieces(
 ): Promise<LocalFile[]> {
   const kept = new Map<Piece, Kept>();
   let parameters: string | undefined;
-  function admit(piece: Piece, part: Kept) {
+  function matching(part: Kept): Kept {
     parameters ??= part.parameters;
     if (part.parameters !== parameters) throw encodeFailure('the pieces do not match');
-    kept.set(piece, part);
+    return part;
   }
   for (const piece of pieces) {
     const part = await parts.find(keyOf(encoder, piece));
-    if (part) admit(piece, part);
+    if (part) kept.set(piece, matching(part));
   }
 
   const missing = pieces.filter((piece) => !kept.has(piece));
   const frameCount = sum(missing.map(({ frames }) => frames.length));
   let framesDone = 0;
 
-  async function encode(piece: Piece, signal: AbortSignal) {
+  async function encodeChecked(piece: Piece, watch: Watch): Promise<Kept> {
+    const file = await withDrawings(job.renderer, plan, piece.layerSpan, watch.signal, (drawings) =>
+      encoder.encode(piece, drawings, watch),
+    );
+    try {
+      const isProof = encoder.hardware && piece === missing[0];
+      const decodedCount = isProof ? Math.min(PROOF_FRAMES, piece.frames.length) : 1;
+      const expected = { ...expectedOf(plan, [piece]), decodedCount, hasSound: false };
+      const found = await checkFile(engine, file, expected, watch.signal);
+      return matching({ file, parameters: fingerprintOf(found.parameters) });
+    } catch (error) {
+      await engine.discard(file);
+      throw error;
+    }
+  }
+
+  async function make(piece: Piece, signal: AbortSignal) {
     let reached = 0;
     const onProgress = (share: number) => {
       if (!(share > reached)) return;
@@ -67,22 +83,9 @@ export async function encodePieces(
       reached = share;
       job.onProgress?.((framesDone / frameCount) * ENCODING_SHARE);
     };
-    const file = await withDrawings(job.renderer, plan, piece.layerSpan, signal, (drawings) =>
-      encoder.encode(piece, drawings, { signal, onProgress }),
-    );
-    try {
-      const isProof = encoder.hardware && piece === missing[0];
-      const decodedCount = isProof ? Math.min(PROOF_FRAMES, piece.frames.length) : 1;
-      const expected = { ...expectedOf(plan, [piece]), decodedCount, hasSound: false };
-      const part = {
-        file,
-        parameters: fingerprintOf((await checkFile(engine, file, expected, signal)).parameters),
-      };
-      admit(piece, await parts.keep(keyOf(encoder, piece), part));
-    } catch (error) {
-      await engine.discard(file);
-      throw error;
-    }
+    const work = () => encodeChecked(piece, { signal, onProgress });
+    const part = await (encoder.persist?.(work, signal) ?? work());
+    kept.set(piece, await parts.keep(keyOf(encoder, piece), part));
     onProgress(1);
   }
 
@@ -90,7 +93,7 @@ export async function encodePieces(
   const lane = async (signal: AbortSignal) => {
     while (next < missing.length) {
       throwIfCancelled(signal);
-      await encode(missing[next++]!, signal);
+      await make(missing[next++]!, signal);
     }
   };
   await together(

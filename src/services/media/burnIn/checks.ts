@@ -7,6 +7,12 @@ import type { Drawings, ExportEngine, Inspection } from './types';
 export const encodeFailure = (fault: string): AppError =>
   new AppError('media.errors.encodeFailed', {}, { cause: new Error(fault) });
 
+export const noEncoder = ({ width, height }: Size): AppError =>
+  new AppError('exports.errors.noEncoder', { width, height });
+
+export const isMissingEncoder = (error: unknown): boolean =>
+  error instanceof AppError && error.code === 'exports.errors.noEncoder';
+
 /** Whether another way of encoding might succeed. */
 export const isEncodeFailure = (error: unknown): boolean =>
   error instanceof AppError && error.code === 'media.errors.encodeFailed';

@@ -1,10 +1,10 @@
 import type { LocalFile } from '@/types/files';
-import { AppError, throwIfCancelled } from '@/utils/errors';
+import { throwIfCancelled } from '@/utils/errors';
 import { logFailure } from '@/utils/log';
 import { findGainDb, type Piece, planExport, planPieces, planSound, type SoundPlan } from '../plan';
 import type { BurnJob, EncodedVideo } from '../types';
 import { encodePieces, type Export, joinPieces, keyOf } from './attempt';
-import { isEncodeFailure } from './checks';
+import { isEncodeFailure, isMissingEncoder, noEncoder } from './checks';
 import { openParts } from './pieceCache';
 import { together } from './together';
 import type { ExportEngine, JoinedSound, PieceEncoder } from './types';
@@ -64,16 +64,15 @@ export async function burnIn(engine: ExportEngine, job: BurnJob): Promise<Encode
   let furthest = 0;
   const onProgress = (share: number) => share > furthest && job.onProgress?.((furthest = share));
   const run = { engine, plan, parts, job: { ...job, onProgress } };
-  const ways = encoders.map((encoder) => ({ encoder, pieces: planPieces(plan, frames, encoder.lanes) }));
+  const laneCounts = [...new Set(encoders.map(({ lanes }) => lanes))];
+  const piecesFor = new Map(laneCounts.map((lanes) => [lanes, planPieces(plan, frames, lanes)]));
+  const ways = encoders.map((encoder) => ({ encoder, pieces: piecesFor.get(encoder.lanes)! }));
   // The encoder that worked last time goes first, or trying the others would throw its pieces away.
   const resumed = ways.find(
     ({ encoder, pieces }) => !encoder.lastResort && pieces.some((piece) => parts.has(keyOf(encoder, piece))),
   );
 
-  let failure: unknown = new AppError('exports.errors.noEncoder', {
-    width: output.width,
-    height: output.height,
-  });
+  let failure: unknown = noEncoder(output);
   try {
     for (const { encoder, pieces } of new Set([resumed ?? [], ways].flat())) {
       for (const onePass of pieces.length > 1 ? [false, true] : [false]) {
@@ -88,6 +87,7 @@ export async function burnIn(engine: ExportEngine, job: BurnJob): Promise<Encode
           return { file, width: output.width, height: output.height, lastResortEncoder: encoder.lastResort };
         } catch (error) {
           throwIfCancelled(job.signal);
+          if (isMissingEncoder(error)) break;
           if (!isEncodeFailure(error)) throw error;
           logFailure(`encode (${encoder.id}, ${onePass ? 'one pass' : 'pieces'})`, error);
           failure = error;

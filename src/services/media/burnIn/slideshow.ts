@@ -22,7 +22,9 @@ function photoFor(renderer: CaptionRenderer, slide: Slide, frame: Size): SkImage
   const photo = renderer.imageOf(slide.imageId);
   if (!photo) return null;
   const full = { width: photo.width(), height: photo.height() };
-  const shownWidth = Math.max(...[slide.startMs, slide.endMs].map((ms) => slideAreaAt(slide, frame, ms).width));
+  const shownWidth = Math.max(
+    ...[slide.startMs, slide.endMs].map((ms) => slideAreaAt(slide, frame, ms).width),
+  );
   const scale = Math.min(1, shownWidth / full.width);
   const size = { width: Math.ceil(full.width * scale), height: Math.ceil(full.height * scale) };
   const raster = renderer.createRaster(size);
@@ -45,7 +47,10 @@ export function slideshow(
 ): Drawings['sprites'] & { dispose(): void } {
   const rect = whole(output);
   const raster = renderer.createRaster(rect);
-  const stillImages = stills.map((still) => ({ ...still, image: imageFrom(renderer, still.pixels, still.rect) }));
+  const stillImages = stills.map((still) => ({
+    ...still,
+    image: imageFrom(renderer, still.pixels, still.rect),
+  }));
   let photo: { slide: Slide; image: SkImage | null } | undefined;
   let caption: { key: string | null; image: SkImage | null } | undefined;
 
@@ -59,7 +64,10 @@ export function slideshow(
     const key = sprites.keyAt(timeMs);
     if (caption?.key !== key) {
       caption?.image?.dispose();
-      caption = { key, image: key === null ? null : imageFrom(renderer, sprites.render(timeMs), sprites.rect) };
+      caption = {
+        key,
+        image: key === null ? null : imageFrom(renderer, sprites.render(timeMs), sprites.rect),
+      };
     }
     const { image } = photo;
     const shown = stillImages.filter(({ startMs, endMs }) => startMs <= timeMs && timeMs < endMs);
@@ -68,9 +76,16 @@ export function slideshow(
       canvas.drawColor(renderer.Skia.Color(color));
       if (image) {
         const size = { width: image.width(), height: image.height() };
-        canvas.drawImageRectOptions(image, whole(size), slideAreaAt(slide, output.picture, sourceMs), SMOOTH, NO_MIPMAP);
+        canvas.drawImageRectOptions(
+          image,
+          whole(size),
+          slideAreaAt(slide, output.picture, sourceMs),
+          SMOOTH,
+          NO_MIPMAP,
+        );
       }
-      for (const overlay of overlays) if (overlay.image) canvas.drawImage(overlay.image, overlay.rect.x, overlay.rect.y);
+      for (const overlay of overlays)
+        if (overlay.image) canvas.drawImage(overlay.image, overlay.rect.x, overlay.rect.y);
     });
     return raster.pixels;
   }

@@ -26,6 +26,8 @@ export interface PieceEncoder {
   lastResort: boolean;
   /** A scratch file with exactly the piece's frames, each at its time less the piece's start, and no sound. */
   encode(piece: Piece, drawings: Drawings, watch: Watch): Promise<LocalFile>;
+  /** Runs the encoding and checking of a piece, and runs it again after a failure that was not the encoder's own. */
+  persist?<T>(work: () => Promise<T>, signal?: AbortSignal): Promise<T>;
 }
 
 /** What reading a video back shows. */

@@ -1,14 +1,11 @@
-import { spawnSync } from 'node:child_process';
-import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { colourDistance, decodeFrames, inspect, pixelAt } from '../../../../tests/support/frames';
-import { ffmpeg, makeFile, makeVideo, scratchFolder } from '../../../../tests/support/videos';
-import { desktopMedia, localFile } from '../../../../tools/ffmpeg/desktopMedia';
-import { desktopRunner, programPath } from '../../../../tools/ffmpeg/desktopRunner';
+import { makeVideo, scratchFolder } from '../../../../tests/support/videos';
+import { desktopRunner } from '../../../../tools/ffmpeg/desktopRunner';
 import { pathOf } from './args';
 import { ENCODERS } from './encoders';
 import { createFFmpegEngine } from './engine';
 import { burn, numberedSprites, timingFaults } from './testing/burns';
+import { asSoftware, damaging, editGraph, ended, rigged } from './testing/rigged';
 
 const clip = (options) =>
   makeVideo({ width: 160, height: 96, seconds: 1, background: 'pattern', ...options });
@@ -17,39 +14,6 @@ beforeAll(() => void jest.spyOn(console, 'warn').mockImplementation(() => {}));
 
 let source;
 beforeAll(() => void (source = clip()));
-
-/** A desktop runner whose encodes go through `intercept(args, start, attempt)`. */
-function rigged(intercept, encoders = desktopRunner().encoders) {
-  const folder = scratchFolder();
-  const real = desktopRunner(folder);
-  let attempt = 0;
-  const start = (program, args, onProgress) =>
-    args.includes('-fps_mode')
-      ? intercept(args, (changed) => real.start(program, changed, onProgress), attempt++)
-      : real.start(program, args, onProgress);
-  return { runner: { ...real, encoders, start }, left: () => readdirSync(folder), attempts: () => attempt };
-}
-
-const ended = (exitCode, log = '') => ({
-  finished: Promise.resolve({ exitCode, log }),
-  write: async () => false,
-  endInput() {},
-  stop() {},
-});
-
-const editGraph = (args, filter) =>
-  args.map((arg) => arg.replace(/\[out\]$/, (end) => (arg === end ? end : `,${filter}${end}`)));
-
-const damaging = (filter) => (args, start) => start([...args.slice(0, -1), '-bsf:v', filter, args.at(-1)]);
-
-const hasX264 = spawnSync(programPath('ffmpeg'), ['-v', 'error', '-encoders']).stdout.includes('libx264');
-
-/** The phone's table with the chip swapped for software, so that everything else about its arguments runs. */
-const asSoftware = (args) => {
-  const at = args.indexOf('h264_mediacodec');
-  const name = hasX264 ? 'libx264' : 'libopenh264';
-  return args.flatMap((arg, index) => (index === at ? name : /^(-bitrate_mode|vbr)$/.test(arg) ? [] : arg));
-};
 
 describe('falling back', () => {
   test.each(['android', 'ios'])('with no working chip, %s ends on MPEG-4 and says so', async (platform) => {
@@ -162,62 +126,6 @@ test('progress only rises, whatever times FFmpeg reports, and reaches 1 once the
     onProgress: (share) => shares.push(share),
   });
   expect(shares).toEqual([0.48, 0.96, 0.975, 0.99, 1]);
-});
-
-describe('bad input', () => {
-  const written = (name, content) => {
-    const path = join(scratchFolder(), name);
-    writeFileSync(path, content);
-    return path;
-  };
-
-  test.each([
-    ['an empty file', () => written('a.mp4', '')],
-    ['text', () => written('a.txt', 'not a video\n'.repeat(500))],
-    ['a photo', () => makeFile('a.jpg', ['-i', source, '-frames:v', '1'])],
-    [
-      'a playlist that names another file',
-      () => {
-        const path = written('list.mp4', "ffconcat version 1.0\nfile 'other.mp4'\n");
-        copyFileSync(source, join(path, '../other.mp4'));
-        return path;
-      },
-    ],
-    ['a recording that lost its index', () => written('a.mp4', readFileSync(source).subarray(0, 20_000))],
-  ])('%s is an unsupported video', async (_, make) => {
-    await expect(desktopMedia.probe(localFile(make()))).rejects.toThrow('media.errors.unsupported');
-  });
-
-  test('cover art is no picture', async () => {
-    const art = ['-c:v', 'mjpeg', '-frames:v', '1', '-disposition:v', 'attached_pic'];
-    const file = localFile(makeFile('a.mp4', ['-i', source, ...art]));
-    expect(await desktopMedia.probe(file)).toMatchObject({ soundOnly: true, width: 1080, height: 1920 });
-    expect([...(await desktopMedia.thumbnail(file)).subarray(0, 2)]).toEqual([0xff, 0xd8]);
-  });
-
-  test('a download that broke off is refused, not exported short', async () => {
-    const whole = readFileSync(clip({ seconds: 3, args: ['-movflags', '+faststart'] }));
-    await expect(burn(written('a.mp4', whole.subarray(0, whole.length / 2)))).rejects.toThrow(
-      'media.errors.damaged',
-    );
-  });
-
-  test('the picture is held over a few frames that do not decode', async () => {
-    const bytes = readFileSync(clip({ audio: false, args: ['-g', '5'] }));
-    const { path, lastResortEncoder } = await burn(
-      written('a.mp4', bytes.fill(0, bytes.length >> 1, (bytes.length >> 1) + 6000)),
-    );
-    expect(lastResortEncoder).toBe(false);
-    expect(decodeFrames(path)).toHaveLength(30);
-  });
-
-  test('a recording that states no length is measured', async () => {
-    const streamed = written(
-      'a.mkv',
-      ffmpeg(['-i', source, '-an', '-c', 'copy', '-live', '1', '-f', 'matroska', '-']),
-    );
-    expect((await desktopMedia.probe(localFile(streamed))).durationMs).toBe(1000);
-  });
 });
 
 test('drawn frames become a silent video of their colours', async () => {

@@ -1,13 +1,13 @@
 import type { LocalFile } from '@/types/files';
 import { throwIfCancelled } from '@/utils/errors';
 import { clamp } from '@/utils/numbers';
-import { encodeFailure } from '../burnIn/checks';
+import { encodeFailure, noEncoder } from '../burnIn/checks';
 import type { OutputPlan } from '../outputPlan';
 import type { Watch } from '../types';
 import { NO_TAGS } from './args';
 import { type Colour, colourTagArgs } from './colour';
 import type { Encoder } from './encoders';
-import { ffmpegFile, graphArgs, withScratch } from './execute';
+import { failedWith, ffmpegFile, graphArgs, withScratch } from './execute';
 import type { FFmpegRunner } from './runner';
 
 /** An encoder that writes nothing for this long has hung. */
@@ -73,6 +73,7 @@ export async function encode(runner: FFmpegRunner, encoder: Encoder, job: Encodi
     );
   } catch (error) {
     throwIfCancelled(job.signal);
+    if (failedWith(error, /Unknown encoder|Unrecognized option/)) throw noEncoder(job.output);
     throw attempt.signal.aborted ? encodeFailure('the encoder hung') : error;
   } finally {
     clearInterval(watchdog);

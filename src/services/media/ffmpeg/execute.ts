@@ -17,6 +17,10 @@ export interface Task {
   onProgress?: (writtenMs: number) => void;
 }
 
+/** Whether a run failed with this in its log. */
+export const failedWith = (error: unknown, words: RegExp): boolean =>
+  error instanceof AppError && error.cause instanceof Error && words.test(error.cause.message);
+
 async function feed(run: Run, input: Iterable<Uint8Array>, isStopped: () => boolean) {
   for (const chunk of input) {
     if (!(await run.write(chunk)) || isStopped()) break;

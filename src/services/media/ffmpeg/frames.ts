@@ -1,10 +1,11 @@
 import type { LocalFile } from '@/types/files';
-import { checkFile, encodeFailure, isEncodeFailure } from '../burnIn/checks';
+import { checkFile, isEncodeFailure, isMissingEncoder, noEncoder } from '../burnIn/checks';
 import { planOutput } from '../outputPlan';
 import type { EncodedVideo, FramesJob } from '../types';
 import { BT709, fromRgbFilter, labelFilter } from './colour';
 import { encode } from './encode';
 import type { Encoder } from './encoders';
+import { despiteLeaving } from './leaving';
 import { paddingFilters } from './picture';
 import { type FFmpegRunner, INPUT_PIPE } from './runner';
 import { inspect } from './verify';
@@ -53,11 +54,13 @@ async function attempt(runner: FFmpegRunner, encoder: Encoder, job: FramesJob): 
 
 /** Tries each encoder in turn until one writes a file that passes inspection. */
 export async function encodeFrames(runner: FFmpegRunner, job: FramesJob): Promise<EncodedVideo> {
-  let failure: unknown = encodeFailure('no encoder');
+  let failure: unknown = noEncoder(job);
   for (const encoder of runner.encoders) {
     try {
-      return await attempt(runner, encoder, job);
+      const screen = encoder.hardware ? runner.screen : undefined;
+      return await despiteLeaving(screen, job.signal, () => attempt(runner, encoder, job));
     } catch (error) {
+      if (isMissingEncoder(error)) continue;
       if (!isEncodeFailure(error)) throw error;
       failure = error;
     }

@@ -1,13 +1,26 @@
 import { randomUUID } from 'expo-crypto';
 import { File } from 'expo-file-system';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { startSession } from '@modules/ffmpeg';
 import { cacheFolder } from '../../storage/phoneCache';
 import { ENCODERS } from './encoders';
-import type { FFmpegRunner } from './runner';
+import { HARDWARE_DECODERS } from './hardwareDecoder';
+import type { FFmpegRunner, Screen } from './runner';
+
+const platform = Platform.OS === 'ios' ? 'ios' : 'android';
+
+const screen: Screen = {
+  isAway: () => AppState.currentState !== 'active',
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', listener);
+    return () => subscription.remove();
+  },
+};
 
 export const phoneRunner: FFmpegRunner = {
-  encoders: Platform.OS === 'ios' ? ENCODERS.ios : ENCODERS.android,
+  encoders: ENCODERS[platform],
+  hardwareDecoder: HARDWARE_DECODERS[platform],
+  screen: platform === 'ios' ? screen : undefined,
   // A phone has one encoding chip.
   lanes: 1,
   // With `-nostats` and nowhere to write progress, FFmpegKit ignores `-stats_period` and reports every packet.

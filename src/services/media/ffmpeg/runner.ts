@@ -28,12 +28,23 @@ export interface ScratchFile {
   write(content: string | Uint8Array): void;
 }
 
+/** Whether the app is in the background. */
+export interface Screen {
+  isAway(): boolean;
+  /** Reports each change, until the function that it returns is called. */
+  subscribe(listener: () => void): () => void;
+}
+
 /** All that differs between FFmpeg inside the phone app and FFmpeg as a desktop program. */
 export interface FFmpegRunner {
   /** In the order to try them. */
   encoders: readonly Encoder[];
   /** How many pieces of an export to encode at once. */
   lanes: number;
+  /** The options that hand a codec to the device's decoding chip. */
+  hardwareDecoder?: (codec: string) => string[];
+  /** Only where leaving the screen ends the work of the chips. */
+  screen?: Screen;
   start(program: Program, args: string[], onProgress: (writtenMs: number) => void): Run;
   scratch(extension: string): ScratchFile;
   /** Does nothing if the file is gone. */

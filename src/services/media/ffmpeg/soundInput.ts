@@ -1,7 +1,6 @@
 import type { Span } from '@/captions/model';
-import { AppError } from '@/utils/errors';
 import { fileArg, secondsArg } from './args';
-import { ffmpegFile } from './execute';
+import { failedWith, ffmpegFile } from './execute';
 import type { FFmpegRunner } from './runner';
 import { type OpenFile, timelineInputArgs } from './source';
 import type { Stream } from './streams';
@@ -25,11 +24,6 @@ export const timedSoundFilters = (span: Span, sampleRate: number): string =>
     `aresample=async=1:min_comp=0.00001:min_hard_comp=0.02:first_pts=0:rematrix_maxval=1:out_sample_rate=${sampleRate}`,
   ].join(',');
 
-const changedMidway = (error: unknown) =>
-  error instanceof AppError &&
-  error.cause instanceof Error &&
-  error.cause.message.includes('Changing audio frame properties');
-
 /**
  * Lends `work` the arguments that open a span of some tracks, and each track's name in them. Where a track turns out
  * to change its rate or channels, `work` runs again on a steady copy.
@@ -51,7 +45,7 @@ export async function withSoundInput<T>(
   try {
     return await work([...STEADY_SOUND, ...input], streams);
   } catch (error) {
-    if (!changedMidway(error)) throw error;
+    if (!failedWith(error, /Changing audio frame properties/)) throw error;
   }
   const copy = await ffmpegFile(runner, 'mka', {
     args: [
