@@ -26,8 +26,8 @@ test('a style, its colours and its size survive a reload, and can be saved for o
   await button(page, 'Done').click();
   await choice(page, 'Size').click();
   await button(page, 'Increase Text size').click();
-  await choice(page, 'My styles').click();
-  await button(page, 'Save this style').click();
+  await choice(page, 'Kits').click();
+  await button(page, 'Save as kit').click();
   await page.getByLabel('Name', { exact: true }).fill('මගේ brand');
   await button(page, 'Save').click();
   await expectSaved(page, id, style).toMatchObject({
@@ -38,7 +38,7 @@ test('a style, its colours and its size survive a reload, and can be saved for o
   });
 
   await page.reload();
-  await choice(page, 'My styles').click();
+  await choice(page, 'Kits').click();
   await expect(choice(page, 'මගේ brand')).toBeChecked();
 });
 

@@ -55,6 +55,21 @@ export const TOURS = {
     await button(page, 'Fonts').click();
     await see('Fonts');
     await back(page);
+    await button(page, 'Backup and restore').click();
+    await expect(page.getByText('What takes the space')).toBeVisible();
+    await see('Backup');
+    await back(page);
+    await button(page, 'Brand kits').click();
+    await see('Kits, empty');
+    await button(page, 'New kit').click();
+    await page.getByLabel('Name', { exact: true }).fill(LONG_NAME);
+    await button(page, 'Save').click();
+    await expect(button(page, 'Add logo')).toBeVisible();
+    await see('Kit');
+    await peek(page, see, 'Kit colour', button(page, 'Add colour'));
+    await back(page);
+    await see('Kits');
+    await back(page);
     await tool(page, /^Image tools/);
     await expect(button(page, /^Get Pro/)).toBeVisible();
     await see('Paywall');
@@ -78,6 +93,23 @@ export const TOURS = {
     await openTab(page, 'Home');
     await see('Home, full');
     await peek(page, see, 'Project menu', button(page, `Options for ${LONG_NAME}`));
+    await button(page, 'Options for Done').click();
+    await button(page, 'Save project file').click();
+    await see('Project file');
+    await button(page, 'Close').click();
+    await button(page, 'Options for Done').click();
+    await button(page, 'Replace video').click();
+    await see('Replace video');
+    await pickFiles(page, button(page, 'Pick the new video'), paths[0]);
+    await expect(button(page, 'Use this video')).toBeVisible();
+    await see('Replace video, compared');
+    await button(page, 'Use this video').click();
+    await button(page, 'More').click();
+    await button(page, 'Earlier captions').click();
+    await expect(button(page, 'Restore')).toBeEnabled();
+    await see('Earlier captions');
+    await back(page);
+    await back(page);
     await button(page, 'Export several projects').click();
     await see('Export several');
     await back(page);
@@ -95,7 +127,7 @@ export const TOURS = {
       await choice(page, name).click();
       await see(`Editor, ${name}`);
     }
-    for (const name of ['Animation', 'Fonts', 'Size', 'Colours', 'My styles']) {
+    for (const name of ['Animation', 'Fonts', 'Size', 'Colours', 'Kits']) {
       await choice(page, name).click();
       await see(`Editor, ${name}`);
     }

@@ -15,6 +15,10 @@ import { FontsScreen } from '@/screens/Fonts/FontsScreen';
 import { InvoiceEditorScreen } from '@/screens/Invoices/InvoiceEditorScreen';
 import { InvoicesScreen } from '@/screens/Invoices/InvoicesScreen';
 import { EarlierScreen } from '@/screens/Earlier/EarlierScreen';
+import { KitsScreen } from '@/screens/Kits/KitsScreen';
+import { KitScreen } from '@/screens/Kits/KitScreen';
+import { BackupScreen } from '@/screens/Backup/BackupScreen';
+import { ReplaceVideoScreen } from '@/screens/ReplaceVideo/ReplaceVideoScreen';
 import { KeySetupScreen } from '@/screens/KeySetup/KeySetupScreen';
 import { LanguagesScreen } from '@/screens/Languages/LanguagesScreen';
 import { PaywallScreen } from '@/screens/Paywall/PaywallScreen';
@@ -66,6 +70,10 @@ export function RootNavigator({ workspace }: { workspace: Workspace }) {
             <Stack.Screen name="Export" component={ExportScreen} />
             <Stack.Screen name="ExportBatch" component={ExportBatchScreen} />
             <Stack.Screen name="Earlier" component={EarlierScreen} />
+            <Stack.Screen name="Kits" component={KitsScreen} />
+            <Stack.Screen name="Kit" component={KitScreen} />
+            <Stack.Screen name="Backup" component={BackupScreen} />
+            <Stack.Screen name="ReplaceVideo" component={ReplaceVideoScreen} />
             <Stack.Screen name="Fonts" component={FontsScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
             <Stack.Screen name="Scripts" component={ScriptsScreen} />

@@ -20,6 +20,10 @@ export type Routes = {
   Export: { projectId: string };
   ExportBatch: undefined;
   Earlier: { projectId: string };
+  Kits: undefined;
+  Kit: { kitId: string };
+  Backup: undefined;
+  ReplaceVideo: { projectId: string };
   Fonts: undefined;
   Scripts: undefined;
   ScriptBrief: undefined;

@@ -3,13 +3,17 @@ import { AppState, Platform } from 'react-native';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { warmUpRenderer } from '@/services/fonts/warmUp';
 import { invoicesOf } from '@/services/invoices/invoices';
+import { picturesOf } from '@/services/pictures';
 import { captionSessionsOf } from '@/services/projects/captionSession';
-import { sweepProjects } from '@/services/projects/upkeep';
+import { picturesInUse, sweepProjects } from '@/services/projects/upkeep';
 import { scriptSessionsOf } from '@/services/scripts/session';
 import { logFailure } from '@/utils/log';
 
 /** By then Home has been drawn. */
 const WARM_UP_AFTER_MS = 700;
+
+/** Finding unused pictures reads every project, so it waits until the launch is well over. */
+const SWEEP_PICTURES_AFTER_MS = 60_000;
 
 /** Saves edits when the app is left, tidies up after a kill, and readies a browser for the editor. */
 export function ProjectsHost() {
@@ -36,6 +40,15 @@ export function ProjectsHost() {
       leaving.remove();
       removeEventListener('beforeunload', beforeUnload);
     };
+  }, [workspace]);
+
+  useEffect(() => {
+    const sweep = () =>
+      picturesOf(workspace)
+        .sweep(() => picturesInUse(workspace))
+        .catch((error) => logFailure('sweep pictures', error));
+    const timer = setTimeout(() => void sweep(), SWEEP_PICTURES_AFTER_MS);
+    return () => clearTimeout(timer);
   }, [workspace]);
 
   useEffect(() => {

@@ -15,11 +15,3 @@ export const videoInfoSchema = z.object({
   startMs: z.int().optional(),
 });
 export type VideoInfo = z.infer<typeof videoInfoSchema>;
-
-export type Aspect = 'portrait' | 'square' | 'landscape';
-
-export function aspectOf({ width, height }: Pick<VideoInfo, 'width' | 'height'>): Aspect {
-  const ratio = width / height;
-  if (ratio < 0.9) return 'portrait';
-  return ratio <= 1.1 ? 'square' : 'landscape';
-}

@@ -100,7 +100,7 @@ describe('the main job', () => {
   test("the editor's tools open, and its worklets draw the caption on show", async () => {
     const { workspace } = await launch({ isPro: true });
     await tap('Try the sample');
-    for (const section of ['Smart', 'Animation', 'Fonts', 'Size', 'Colours', 'My styles', 'Styles'])
+    for (const section of ['Smart', 'Animation', 'Fonts', 'Size', 'Colours', 'Kits', 'Styles'])
       await tap(section);
     await tap('Neon');
     for (const [tool, words] of Object.entries({

@@ -15,12 +15,12 @@ import { fillAccount } from './fillAccount';
 import { openAccount } from './openAccount';
 
 // Each fixture is an account as one release stored it. Never edit one: when a format changes, add the next with
-//   SAVE_ACCOUNT=tests/fixtures/account-2.json npx jest tests/storage
+//   SAVE_ACCOUNT=tests/fixtures/account-3.json npx jest tests/storage
 const FIXTURES = join(__dirname, '../fixtures');
 const fixtures = readdirSync(FIXTURES).filter((name) => name.startsWith('account-'));
 const stored = (name, scope) => fromFixture(JSON.parse(readFileSync(join(FIXTURES, name), 'utf8'))[scope]);
 
-const WHOLE = {
+const FIRST = {
   projects: ['Episode', 'ගාල්ල'],
   captions: ['', '0 ශ්‍රී ලංකාව pop fit | 1500 phone pop fixed'],
   jobs: ['waiting හරි'],
@@ -40,9 +40,21 @@ const WHOLE = {
   mirror: true,
   voice: 'Puck',
   prompt: 'A cat',
+  ...{ parts: [], earlier: [], pictures: [], nextWordsAtOnce: null, lastBackupMs: undefined },
 };
+const WHOLE = {
+  ...FIRST,
+  projects: ['Clip', ...FIRST.projects],
+  captions: [...FIRST.captions, '1000 හරි null fit'],
+  parts: ['backdrop cuts gaps logo shape show sound titles tracks'],
+  earlier: ['typed'],
+  pictures: ['a logo'],
+  nextWordsAtOnce: 2,
+  lastBackupMs: 1,
+};
+const HELD_BY = { 'account-1.json': FIRST, 'account-2.json': WHOLE };
 
-const kindOf = (key) => key.replace(/[\da-f]{8}-[\da-f-]{27}/g, 'ID');
+const kindOf = (key) => key.replace(/[\da-f]{8}-[\da-f-]{27}|\d{13}/g, 'ID');
 const kindsIn = ({ records, files }) => [...records.keys(), ...files.keys()].map(kindOf);
 const keyLike = (map, pattern) => [...map.keys()].find((key) => pattern.test(key));
 
@@ -75,13 +87,15 @@ afterEach(() => warnings.mockRestore());
 
 test.each(fixtures)('%s opens whole', async (name) => {
   const workspace = memoryWorkspace(stored(name, 'account'));
-  const unread = new Set([...workspace.disk.files.keys()].filter((path) => !path.endsWith('.spare')));
+  const unread = new Set(
+    [...workspace.disk.files.keys()].filter((path) => !/\.spare$|source\.txt$/.test(path)),
+  );
   for (const method of ['readText', 'readBytes', 'open']) {
     const read = workspace.files[method];
     workspace.files[method] = (path) => (unread.delete(path), read(path));
   }
   const accounts = await launch(stored(name, 'device'), workspace);
-  expect(await openAccount(accounts.get().workspace)).toEqual(WHOLE);
+  expect(await openAccount(accounts.get().workspace)).toEqual(HELD_BY[name]);
   expect(accounts.get()).toMatchObject({ account: { email: 'creator@example.com' }, sessionExpired: false });
   expect([warnings.mock.calls, [...unread]]).toEqual([[], []]);
 });
@@ -96,7 +110,7 @@ test('killed after any write, the account opens with nothing damaged and no stra
   for (const disk of kills) {
     const { projects } = await openAccount(memoryWorkspace(disk));
     expect([...disk.files.keys()].filter((path) => path.endsWith('/video.mp4'))).toHaveLength(
-      projects.length,
+      projects.filter((name) => name !== 'Clip').length,
     );
   }
   expect(warnings.mock.calls).toEqual([]);

@@ -3,17 +3,19 @@ import { writeLocalReceipt } from '@contract/localReceipt';
 import { changeLook } from '@/captions/edits/look';
 import { captionsOf } from '@/captions/testing/captions';
 import { assetsOf } from '@/services/assets/assets';
+import { createBackups } from '@/services/backup/createBackups';
 import { exportHistoryOf } from '@/services/exports/history';
-import { createFontLibrary } from '@/services/fonts/fontLibrary';
+import { addedFontsOf } from '@/services/fonts/addedFonts';
+import { readFontFacts } from '@/services/fonts/fontFile';
 import { englishFont } from '@/services/fonts/testing/fontFiles';
 import { imageFormOf } from '@/services/images/request';
 import { invoicesOf } from '@/services/invoices/invoices';
 import { draftOf } from '@/services/invoices/testing/drafts';
+import { kitsOf } from '@/services/kits';
 import { planOf } from '@/services/plan/plan';
 import { cachePlan } from '@/services/plan/testing/cachePlan';
 import { importVideo } from '@/services/projects/importVideo';
 import { projectsOf } from '@/services/projects/projects';
-import { savedStylesOf } from '@/services/projects/savedStyles';
 import { jobRecordsOf } from '@/services/queue/jobs';
 import { libraryOf } from '@/services/scripts/library';
 import { FIRST_BRIEF } from '@/services/scripts/model';
@@ -25,7 +27,7 @@ import { encodeStored } from '@/services/storage/format';
 import { projectCheckpoints } from '@/services/transcription/checkpoints';
 import { takesOf } from '@/services/voiceover/takes';
 import { voiceoverFormOf } from '@/services/voiceover/voiceover';
-import { loadNodeGraphics } from '../../tools/skia/nodeRenderer';
+import { addClip } from './addClip';
 
 export const READING = { text: 'ආයුබෝවන්', voice: 'Puck', language: 'si' };
 
@@ -33,8 +35,8 @@ const picked = (name) => ({ name: `${name}.mp4`, uri: 'a video', sizeBytes: 7 })
 const set = (record, fields) => record.update((was) => ({ ...was, ...fields }));
 
 async function addCaptionedProject(workspace) {
-  const fonts = createFontLibrary(workspace, { graphics: await loadNodeGraphics() });
-  const font = await fonts.add({ name: 'Own.ttf', bytes: englishFont() });
+  const bytes = englishFont();
+  const fontId = await addedFontsOf(workspace).add(bytes, readFontFacts(bytes, 'Own.ttf'), 'latin');
   let captions = captionsOf(
     [
       ['ශ්‍රී', 0, 400],
@@ -44,7 +46,7 @@ async function addCaptionedProject(workspace) {
   );
   captions = changeLook(captions, null, 'style', (style) => ({
     ...style,
-    englishFontId: font.id,
+    englishFontId: fontId,
     animation: 'pop',
   }));
   captions = changeLook(captions, captions.segments[1].id, 'box', () => ({
@@ -52,7 +54,7 @@ async function addCaptionedProject(workspace) {
     width: 0.8,
     height: 0.2,
   }));
-  await savedStylesOf(workspace).put({ ...captions.look.style, id: workspace.newId(), name: 'Mine' });
+  await kitsOf(workspace).add('Mine', { captions, video: { width: 360, height: 640 } });
 
   const { id } = await importVideo(workspace, picked('ගාල්ල'), { languageMode: 'mixed' });
   const project = await projectsOf(workspace).changeCaptions(id, () => captions);
@@ -82,6 +84,7 @@ async function addQueuedProject(workspace) {
     replies: { first: { lines: [{ text: 'හරි', start: '00:00.0', end: '00:02.0' }], model: 'a-model' } },
     finished: { ...span, words: [{ text: 'හරි', ...span }], missing: [], repairs: 0, lighter: false },
   });
+  return id;
 }
 
 async function useTools(workspace) {
@@ -134,7 +137,8 @@ export async function fillAccount(workspace) {
   });
   await workspace.records.set('receipts', encodeStored({}, [receipt]));
   await workspace.records.set('spent-models', encodeStored({}, { keyTag: 7, untilMs: { 'a-model': 1 } }));
+  await set(createBackups(workspace, {}).history, { lastBackupMs: 1 });
   await addCaptionedProject(workspace);
-  await addQueuedProject(workspace);
+  await addClip(workspace, await addQueuedProject(workspace));
   await useTools(workspace);
 }

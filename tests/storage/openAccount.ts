@@ -1,16 +1,20 @@
 import './withoutDevice';
 import { textOf } from '@/captions/model';
 import { assetsOf } from '@/services/assets/assets';
+import { createBackups } from '@/services/backup/createBackups';
 import { billingOf } from '@/services/billing/billing';
 import { exportHistoryOf } from '@/services/exports/history';
 import { createFontLibrary } from '@/services/fonts/fontLibrary';
 import { createGoogle } from '@/services/google/createGoogle';
 import { imageFormOf } from '@/services/images/request';
 import { invoicesOf } from '@/services/invoices/invoices';
+import { kitsOf, withStartingLook } from '@/services/kits';
+import { picturePath } from '@/services/pictures/files';
+import { pictureRecordsOf } from '@/services/pictures/pictureStore';
 import { planOf } from '@/services/plan/plan';
 import { captionSessionsOf } from '@/services/projects/captionSession';
-import { projectsOf } from '@/services/projects/projects';
-import { savedStylesOf } from '@/services/projects/savedStyles';
+import { openingOf } from '@/services/projects/earlierCaptions';
+import { NO_CAPTIONS, projectsOf } from '@/services/projects/projects';
 import { recoverProject, sweepProjects } from '@/services/projects/upkeep';
 import { jobRecordsOf } from '@/services/queue/jobs';
 import { spokenText } from '@/services/scripts/draft';
@@ -53,12 +57,35 @@ export async function openAccount(workspace) {
         )
         .join(' | ');
     }),
+    parts: (
+      await each(projects.records, async ({ id }) => {
+        const { segments, look, wordsPerCaption, ...parts } = (
+          await captionSessionsOf(workspace).open(id)
+        ).get().captions;
+        return Object.keys(parts).sort().join(' ');
+      })
+    ).filter(Boolean),
+    earlier: (
+      await each(projects.records, async ({ id }) => {
+        const earlier = projects.earlier(id);
+        return (await Promise.all((await earlier.list()).map(earlier.read))).map(
+          (kept) => kept && openingOf(kept),
+        );
+      })
+    ).flat(),
+    pictures: await each(
+      pictureRecordsOf(workspace),
+      async ({ id }) => await workspace.files.readText(picturePath(id)),
+    ),
+    nextWordsAtOnce: (await withStartingLook(workspace, NO_CAPTIONS, { width: 1, height: 1 }))
+      .wordsPerCaption,
+    lastBackupMs: (await valueOf(createBackups(workspace, {}).history)).lastBackupMs,
     jobs: await each(jobRecordsOf(workspace), async ({ state, projectId }) => {
       const page = await projectCheckpoints(workspace, projectId, 'si').read(0);
       return `${state} ${page?.finished.words[0].text}`;
     }),
     exports: await each(history.records, (record) => history.open(record).then(() => record.name)),
-    styles: await each(savedStylesOf(workspace), ({ name }) => name),
+    styles: await each(kitsOf(workspace).records, ({ name }) => name),
     fonts: await Promise.all(
       (await valueOf(fonts)).fonts
         .filter(({ userAdded }) => userAdded)

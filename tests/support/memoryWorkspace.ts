@@ -69,7 +69,8 @@ export function memoryWorkspace(disk = memoryDisk()) {
         ...new Set(inside(folder).map((path) => path.slice(folder ? folder.length + 1 : 0).split('/')[0])),
       ],
       remove: async (path) => [path, ...inside(path)].forEach((each) => disk.files.delete(each)),
-      usedBytes: async () => [...disk.files.values()].reduce((total, bytes) => total + bytes.length, 0),
+      usedBytes: async (folder) =>
+        inside(folder).reduce((total, path) => total + disk.files.get(path).length, 0),
       freeBytes: async () => (disk.full ? 0 : 2 ** 40),
     },
     secrets: {

@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { cropAround, type Shape, type Sound } from '../framing';
+import { followShape } from '../layouts';
 import type { Captions, Size } from '../model';
 import { byStart, gapsIn } from '../spans';
 
@@ -12,7 +13,8 @@ const withShape = (captions: Captions, shape: Shape): Captions =>
 export function setRatio(captions: Captions, source: Size, ratio: Shape['ratio'] | null): Captions {
   const { shape, ...unshaped } = captions;
   if (ratio === (shape?.ratio ?? null)) return captions;
-  return ratio ? withShape(captions, { fill: 'crop', centre: MIDDLE, ...shape, ratio }) : unshaped;
+  const shaped = ratio ? withShape(captions, { fill: 'crop', centre: MIDDLE, ...shape, ratio }) : unshaped;
+  return followShape(captions, shaped, source);
 }
 
 export const setFill = (captions: Captions, fill: Shape['fill']): Captions =>

@@ -17,7 +17,11 @@ export function pieceHolding(pieces: readonly Piece[], span: Span): Piece | unde
 /** What is left of a span, in the new time. It is in several parts where something has come between them. */
 function partsOf(pieces: readonly Piece[], span: Span, bounds: Span): Span[] {
   const parts: Span[] = [];
-  for (let at = firstEndingAfter(pieces, span.startMs); (pieces[at]?.startMs ?? Infinity) < span.endMs; at++) {
+  for (
+    let at = firstEndingAfter(pieces, span.startMs);
+    (pieces[at]?.startMs ?? Infinity) < span.endMs;
+    at++
+  ) {
     const [part] = within(shifted(within([span], pieces[at]!), pieces[at]!.shiftMs), bounds);
     const last = parts.at(-1);
     if (part && last && Math.abs(part.startMs - last.endMs) <= MOST_STRETCH_MS)
@@ -71,7 +75,9 @@ function settled(segments: Segment[], durationMs: number): Segment[] {
 export function followCut(captions: Captions, { pieces, added }: Match, durationMs: number): Captions {
   const bounds = { startMs: 0, endMs: durationMs };
   const eachPart = <T extends Span>(items: readonly T[] | undefined) =>
-    items?.flatMap((item) => partsOf(pieces, item, bounds).map((part) => ({ ...item, ...part }))).sort(byStart);
+    items
+      ?.flatMap((item) => partsOf(pieces, item, bounds).map((part) => ({ ...item, ...part })))
+      .sort(byStart);
   const longestPart = <T extends Span>(item: T): T[] =>
     partsOf(pieces, item, bounds)
       .sort((a, b) => lengthOf(b) - lengthOf(a))
@@ -94,7 +100,8 @@ export function followCut(captions: Captions, { pieces, added }: Match, duration
     cuts: eachPart(cuts)?.map((cut) => {
       const moved = { ...cut, id: newId() };
       if (cut.reason === 'trimStart' && cut.startMs <= EDGE_MS) return { ...moved, startMs: 0 };
-      if (cut.reason === 'trimEnd' && cut.endMs >= durationMs - EDGE_MS) return { ...moved, endMs: durationMs };
+      if (cut.reason === 'trimEnd' && cut.endMs >= durationMs - EDGE_MS)
+        return { ...moved, endMs: durationMs };
       return cut.reason.startsWith('trim') ? { ...moved, reason: 'pause' } : moved;
     }),
     // A title is the user's own text, so one whose footage has gone shows over what follows it.
@@ -105,7 +112,9 @@ export function followCut(captions: Captions, { pieces, added }: Match, duration
       return part && lengthOf(part) >= length / 2 ? part : { ...title, startMs, endMs: startMs + length };
     }),
     tracks: tracks?.map((track) => ({ ...track, entries: apart(track.entries.flatMap(longestPart)) })),
-    gaps: [...(eachPart(gaps.map(({ startMs, endMs }) => ({ startMs, endMs }))) ?? []), ...added].sort(byStart),
+    gaps: [...(eachPart(gaps.map(({ startMs, endMs }) => ({ startMs, endMs }))) ?? []), ...added].sort(
+      byStart,
+    ),
     shape: shape && { ...shape, reframes: shape.reframes && apart(eachPart(shape.reframes) ?? []) },
     backdrop: backdrop && {
       ...backdrop,

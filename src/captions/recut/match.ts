@@ -88,6 +88,9 @@ export async function matchCut(old: Heard, next: Heard, words: readonly Span[], 
     const endMs = Math.min((frame + 1) * FRAME_MS, next.durationMs);
     if (!isTaken && isLoud(frame)) unclaimed.push({ startMs: frame * FRAME_MS, endMs });
   });
-  const added = joined(joined(unclaimed, 100).filter((span) => lengthOf(span) > 100), ADDED_MS.apart);
+  const added = joined(
+    joined(unclaimed, 100).filter((span) => lengthOf(span) > 100),
+    ADDED_MS.apart,
+  );
   return { pieces, added: added.filter((span) => lengthOf(span) >= ADDED_MS.least) } satisfies Match;
 }

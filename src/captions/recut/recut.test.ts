@@ -26,7 +26,10 @@ test('words follow a cut that drops a passage and adds an opening, and both are 
 });
 
 test('a passage that was moved to the front is captioned there', async () => {
-  const { onTime, found, lost, added } = await recut(talk, [[at(16), at(21)], [0, at(16)]]);
+  const { onTime, found, lost, added } = await recut(talk, [
+    [at(16), at(21)],
+    [0, at(16)],
+  ]);
   expect([onTime, added, lost.length]).toEqual([1, [], 1]);
   expect(textsOf(found)).toEqual(textsOf([...talk.words.slice(16, 21), ...talk.words.slice(0, 16)]));
 });
@@ -36,7 +39,10 @@ test('cuts, titles and translations follow, and no cut swallows what was added',
   const title = { id: 't', text: 'Sale', preset: 'price', position: { x: 0.5, y: 0.2 }, scale: 1 };
   const fields = {
     cuts: [{ id: 'c', reason: 'words', ...span(12, 15) }],
-    titles: [{ ...title, ...span(16, 18) }, { ...title, id: 'gone', ...span(0, 2) }],
+    titles: [
+      { ...title, ...span(16, 18) },
+      { ...title, id: 'gone', ...span(0, 2) },
+    ],
     tracks: [{ id: 'en', entries: [0, 6].map((from) => ({ text: 'x', ...span(from, from + 4) })) }],
   };
   const { captions } = await recut(talk, [[at(6), at(14)], other.samples, [at(14), 20_000]], { fields });
@@ -46,7 +52,10 @@ test('cuts, titles and translations follow, and no cut swallows what was added',
   });
   const [before, after] = [-at(6), 3000 - at(6)];
   expect(captions.cuts).toMatchObject([near(span(12, 13), before), near(span(14, 15), after)]);
-  expect(captions.titles).toMatchObject([near(span(16, 18), after), { id: 'gone', startMs: expect.closeTo(0, -2) }]);
+  expect(captions.titles).toMatchObject([
+    near(span(16, 18), after),
+    { id: 'gone', startMs: expect.closeTo(0, -2) },
+  ]);
   expect(captions.tracks[0].entries).toMatchObject([near(span(6, 10), before)]);
 });
 

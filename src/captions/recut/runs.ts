@@ -47,11 +47,17 @@ export function believable(runs: Run[]): Run[] {
     if (run === sure[passed]) return ++passed;
     const [before, after] = [sure[passed - 1], sure[passed]];
     const { from, to } = placeOf(run);
-    const [earliest, latest] = [before ? placeOf(before).to : -Infinity, after ? placeOf(after).from : Infinity];
+    const [earliest, latest] = [
+      before ? placeOf(before).to : -Infinity,
+      after ? placeOf(after).from : Infinity,
+    ];
     const inPlace = [(from + to) / 2 > earliest, (from + to) / 2 < latest];
     // Where the sure runs have changed places, one of them is all that it can keep to.
     const swapped = earliest > latest;
     const usual = Math.min(...[before, after].flatMap((each) => (each ? beyondChance(each) : [])));
-    return (swapped ? inPlace.some(Boolean) : inPlace.every(Boolean)) && beyondChance(run) >= LIKE_NEIGHBOURS * usual;
+    return (
+      (swapped ? inPlace.some(Boolean) : inPlace.every(Boolean)) &&
+      beyondChance(run) >= LIKE_NEIGHBOURS * usual
+    );
   });
 }

@@ -39,7 +39,11 @@ async function samplesFor(readAudio: ReadAudio, first: number, count: number): P
   return samples;
 }
 
-export async function soundprintOf(readAudio: ReadAudio, durationMs: number, pacer: Pacer): Promise<Soundprint> {
+export async function soundprintOf(
+  readAudio: ReadAudio,
+  durationMs: number,
+  pacer: Pacer,
+): Promise<Soundprint> {
   const frames = Math.ceil(durationMs / FRAME_MS);
   const print = { codes: new Uint16Array(frames), decibels: new Float32Array(frames) };
   const fft = new FFT(WINDOW);

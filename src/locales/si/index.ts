@@ -1,4 +1,5 @@
 import account from './account.json';
+import backup from './backup.json';
 import browser from './browser.json';
 import common from './common.json';
 import cuts from './cuts.json';
@@ -9,10 +10,12 @@ import fonts from './fonts.json';
 import google from './google.json';
 import home from './home.json';
 import invoices from './invoices.json';
+import kits from './kits.json';
 import media from './media.json';
 import pictures from './pictures.json';
 import queue from './queue.json';
 import recording from './recording.json';
+import replaceVideo from './replaceVideo.json';
 import scripts from './scripts.json';
 import styles from './styles.json';
 import subtitles from './subtitles.json';
@@ -23,6 +26,7 @@ import transcription from './transcription.json';
 
 export const si = {
   account,
+  backup,
   browser,
   common,
   cuts,
@@ -33,10 +37,12 @@ export const si = {
   google,
   home,
   invoices,
+  kits,
   media,
   pictures,
   queue,
   recording,
+  replaceVideo,
   scripts,
   styles,
   subtitles,

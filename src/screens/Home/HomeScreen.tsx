@@ -14,16 +14,19 @@ import {
   screenContent,
   Tappable,
 } from '@/components';
+import { RestoreStatus } from '@/components/backup/RestoreStatus';
 import { SessionBanner } from '@/components/SessionBanner';
 import { sizes, space } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { usePlan } from '@/hooks/usePlan';
+import { useRestore } from '@/hooks/useRestore';
 import { useStore } from '@/hooks/useStore';
 import { useWide } from '@/hooks/useWide';
 import { projectsOf } from '@/services/projects/projects';
 import { createSampleProject } from '@/services/projects/sample';
 import type { Project } from '@/types/project';
+import { BackupReminder } from './BackupReminder';
 import { DamagedNotice } from './DamagedNotice';
 import { NewProjectCard } from './NewProjectCard';
 import { NewProjectSheet } from './NewProjectSheet';
@@ -63,7 +66,8 @@ export function HomeScreen() {
   const columns = useWide() ? 2 : 1;
   const { records } = projectsOf(workspace);
   const { loaded, items } = useStore(records);
-  const { candidates, setCandidates, pick } = useNewProject();
+  const restore = useRestore();
+  const { candidates, setCandidates, pick } = useNewProject(restore.run);
   const [menuFor, setMenuFor] = useState<Project>();
   const [typed, setTyped] = useState('');
   const searchable = items.size >= SEARCH_FROM;
@@ -96,6 +100,7 @@ export function HomeScreen() {
       <SessionBanner />
       <NoKeyBanner />
       <DamagedNotice />
+      <RestoreStatus restore={restore} />
 
       {searchable && (
         <Field
@@ -128,6 +133,19 @@ export function HomeScreen() {
     </EmptyState>
   );
 
+  const footer = (
+    <View style={styles.footer}>
+      <BackupReminder />
+      <Button
+        compact
+        variant="plain"
+        icon="folder-open"
+        label={t('backup.open')}
+        onPress={() => restore.run()}
+      />
+    </View>
+  );
+
   const actions = (
     <>
       <PlanBadge />
@@ -154,6 +172,7 @@ export function HomeScreen() {
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
+        ListFooterComponent={footer}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
@@ -171,6 +190,7 @@ const HALF_GAP = space.md / 2;
 const styles = StyleSheet.create({
   list: { ...screenContent, gap: 0, paddingHorizontal: space.gutter - HALF_GAP },
   header: { gap: space.lg, paddingHorizontal: HALF_GAP, paddingBottom: space.md },
+  footer: { gap: space.sm, padding: HALF_GAP },
   cell: { padding: HALF_GAP },
   plan: {
     minHeight: sizes.touch,

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LanguageMode } from '@/captions/model';
 import { AppText, Button, IconButton, ListRow, NoKeyBanner, Sheet } from '@/components';
+import { KitChoice } from '@/components/kits/KitChoice';
 import { LanguageModePicker } from '@/components/LanguageModePicker';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
@@ -14,7 +15,7 @@ import { importVideo } from '@/services/projects/importVideo';
 import { queueOf } from '@/services/queue/queue';
 import { settingsOf } from '@/services/settings/settings';
 import type { Project } from '@/types/project';
-import { aspectOf } from '@/types/video';
+import { aspectOf } from '@/captions/aspect';
 import { formatDuration } from '@/utils/format';
 import type { Candidate } from './useNewProject';
 
@@ -72,6 +73,7 @@ export function NewProjectSheet({ candidates, onChange, onPickAgain }: NewProjec
   const hasKey = useHasKey();
   const mayTranscribe = useMayTranscribe();
   const [languageMode, setLanguageMode] = useState<LanguageMode>(settingsOf(workspace).get().defaultLanguage);
+  const [kitId, setKitId] = useState<string>();
   const usable = candidates.flatMap(({ file, video }) => (video ? [{ file, video }] : []));
   const spoken = usable.filter(({ video }) => video.hasAudio);
   const hide = () => onChange(() => []);
@@ -86,7 +88,7 @@ export function NewProjectSheet({ candidates, onChange, onPickAgain }: NewProjec
   async function importEach(then?: (project: Project) => Promise<unknown>) {
     const made: Project[] = [];
     for (const { file, video } of usable) {
-      const project = await importVideo(workspace, file, { languageMode, video });
+      const project = await importVideo(workspace, file, { languageMode, video, kitId });
       made.push(project);
       try {
         await then?.(project);
@@ -164,6 +166,7 @@ export function NewProjectSheet({ candidates, onChange, onPickAgain }: NewProjec
           <NoKeyBanner />
         </>
       )}
+      {usable.length > 0 && <KitChoice value={kitId} onChange={setKitId} />}
       {/* A long list would push the question out of sight. */}
       {candidates.length > 1 && rows}
     </Sheet>

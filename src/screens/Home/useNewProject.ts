@@ -7,6 +7,7 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { useToast } from '@/hooks/useToast';
 import { inspectVideo, pickVideos } from '@/services/projects/importVideo';
 import { watchIncomingVideos } from '@/services/projects/incomingVideos';
+import { extensionOf } from '@/services/sharing/fileNames';
 import type { PickedFile } from '@/types/files';
 import type { VideoInfo } from '@/types/video';
 import { AppError } from '@/utils/errors';
@@ -31,8 +32,8 @@ async function inspectAll(files: PickedFile[]): Promise<Candidate[]> {
   return candidates;
 }
 
-/** Gathers the videos for new projects: picked, shared by another app, or dropped on the page. */
-export function useNewProject() {
+/** Gathers the videos for new projects: picked, shared by another app, or dropped on the page. A ZIP file among them goes to `onZip`. */
+export function useNewProject(onZip: (file: PickedFile) => void) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -54,9 +55,13 @@ export function useNewProject() {
     () =>
       watchIncomingVideos((files) => {
         navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
-        void inspectAll(files).then((more) => setCandidates((held) => [...held, ...more]));
+        const zip = files.find(({ name }) => extensionOf(name) === 'zip');
+        if (zip) onZip(zip);
+        void inspectAll(files.filter((file) => file !== zip)).then((more) =>
+          setCandidates((held) => [...held, ...more]),
+        );
       }, failure),
-    [navigation, failure],
+    [navigation, failure, onZip],
   );
 
   return { candidates, setCandidates, pick };

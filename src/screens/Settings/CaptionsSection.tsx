@@ -42,6 +42,12 @@ export function CaptionsSection() {
         onPress={() => setGlossaryOpen(true)}
       />
       <ListRow
+        icon="briefcase"
+        label={t('kits.title')}
+        description={t('kits.summary')}
+        onPress={() => navigation.navigate('Kits')}
+      />
+      <ListRow
         icon="text"
         label={t('account.settings.fonts')}
         description={t('account.settings.fontsText')}

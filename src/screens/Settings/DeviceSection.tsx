@@ -1,7 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components';
+import { LastBackupRow } from '@/components/backup/LastBackupRow';
 import { InterfaceLanguageSwitch } from '@/components/InterfaceLanguageSwitch';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { formatBytes } from '@/utils/format';
@@ -10,6 +11,8 @@ import { Section } from './Section';
 
 export function DeviceSection() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openBackup = () => navigation.navigate('Backup');
   const { files } = useWorkspace();
   const [bytes, setBytes] = useState<[used: number, free: number]>();
   useFocusEffect(
@@ -24,8 +27,10 @@ export function DeviceSection() {
     <Section title={t('account.settings.device')}>
       <ListRow icon="language" label={t('account.settings.interfaceLanguage')} />
       <InterfaceLanguageSwitch />
+      <LastBackupRow label={t('backup.title')} onPress={openBackup} />
       <ListRow
         icon="server"
+        onPress={openBackup}
         label={t('account.settings.storage')}
         description={
           bytes &&

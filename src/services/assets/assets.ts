@@ -9,7 +9,7 @@ import { type Asset, assetSchema, type Made } from './model';
 const FOLDER = 'assets';
 const KEPT_WORDS = /^\S{1,60}(\s+\S{1,60}){0,29}/u;
 
-const pathOf = ({ id, extension }: Asset) => `${FOLDER}/${id}.${extension}`;
+export const assetPath = ({ id, extension }: Asset) => `${FOLDER}/${id}.${extension}`;
 
 /** What the voiceover, image and 3D clip tools have made. */
 export const assetsOf = perWorkspace((workspace) => {
@@ -40,7 +40,7 @@ export const assetsOf = perWorkspace((workspace) => {
         createdAt: new Date().toISOString(),
       };
       await locked(async () => {
-        const path = pathOf(asset);
+        const path = assetPath(asset);
         await ('uri' in content ? files.adopt(path, content, 'move') : files.write(path, content));
         await records.put(asset);
       });
@@ -49,13 +49,13 @@ export const assetsOf = perWorkspace((workspace) => {
     },
 
     async open(asset: Asset): Promise<LocalFile> {
-      const file = await files.open(pathOf(asset));
+      const file = await files.open(assetPath(asset));
       if (!file) throw new AppError('tools.errors.fileMissing');
       return file;
     },
 
     async read(asset: Asset): Promise<Uint8Array> {
-      const bytes = await files.readBytes(pathOf(asset));
+      const bytes = await files.readBytes(assetPath(asset));
       if (!bytes) throw new AppError('tools.errors.fileMissing');
       return bytes;
     },

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { FontScript } from '@/captions/styles/fonts';
 import { AppError } from '@/utils/errors';
 import { createCollection } from '../storage/collection';
-import type { Workspace } from '../workspace/workspace';
+import { perWorkspace } from '../workspace/workspace';
 import type { FontFacts } from './fontFile';
 
 const addedFontSchema = z.object({
@@ -22,7 +22,7 @@ export type AddedFont = z.infer<typeof addedFontSchema>;
 export const fontPath = (id: string) => `fonts/${id}.ttf`;
 
 /** The records and files of the user's own fonts. */
-export function createAddedFonts(workspace: Workspace) {
+export const addedFontsOf = perWorkspace((workspace) => {
   const { files } = workspace;
   const records = createCollection(workspace, 'fonts', { schema: addedFontSchema });
   const locked = <T>(work: () => Promise<T>) => workspace.withLock('add-font', work);
@@ -53,4 +53,4 @@ export function createAddedFonts(workspace: Workspace) {
         await files.remove(fontPath(id));
       }),
   };
-}
+});

@@ -17,7 +17,7 @@ import { AppError } from '@/utils/errors';
 import { createStore } from '@/utils/store';
 import { picturesIn, readPictures } from '../pictures/files';
 import type { Workspace } from '../workspace/workspace';
-import { createAddedFonts, fontPath } from './addedFonts';
+import { addedFontsOf, fontPath } from './addedFonts';
 import { checkFont } from './checkFont';
 import { readFontFacts } from './fontFile';
 
@@ -48,7 +48,7 @@ const BUILT_IN = BUNDLED_FONTS.map(({ id, family, script }) => ({
 
 export function createFontLibrary(workspace: Workspace, { graphics, bundledBytes }: FontSources) {
   const { files } = workspace;
-  const added = createAddedFonts(workspace);
+  const added = addedFontsOf(workspace);
   const { records } = added;
   const list = createStore<FontList>({ loaded: false, fonts: BUILT_IN });
   records.subscribe(() => {

@@ -17,7 +17,7 @@ import { nextNumber, sequenceOf } from './numbers';
 export type InvoiceSession = EditSession<'draft', Draft>;
 
 const folderOf = (id: string) => `invoices/${id}`;
-const pathOf = (id: string) => `${folderOf(id)}/draft.json`;
+export const invoicePath = (id: string) => `${folderOf(id)}/draft.json`;
 
 /** Each invoice is a small record for the list, and a file that holds what was typed. */
 export const invoicesOf = perWorkspace((workspace) => {
@@ -52,7 +52,7 @@ export const invoicesOf = perWorkspace((workspace) => {
   });
 
   async function recover(id: string): Promise<Recovery<Draft>> {
-    const copy = await drafts.recover(pathOf(id));
+    const copy = await drafts.recover(invoicePath(id));
     if (copy) return { value: copy, from: 'copy' };
     const summary = summaries.get().items.get(id);
     if (!summary) throw new AppError('invoices.errors.missing');
@@ -61,14 +61,14 @@ export const invoicesOf = perWorkspace((workspace) => {
   }
 
   async function read(id: string): Promise<Draft> {
-    const draft = await readDocument(files, pathOf(id), DRAFT);
+    const draft = await readDocument(files, invoicePath(id), DRAFT);
     if (!draft) throw new AppError('invoices.errors.missing');
     return draft;
   }
 
   async function write(record: { id: string; sequence: number; revision: number }, draft: Draft) {
     const { invoice, totals } = checkDraft(draft);
-    await drafts.write(pathOf(record.id), draft);
+    await drafts.write(invoicePath(record.id), draft);
     await summaries.put({
       ...record,
       number: draft.number.slice(0, INVOICE_LIMITS.numberCharacters),
@@ -85,7 +85,7 @@ export const invoicesOf = perWorkspace((workspace) => {
       const summary = await summaries.read(id);
       if (!summary) return undefined;
       if (summary.revision !== basedOn) return STALE;
-      const before = await readIfWhole(files, pathOf(id), DRAFT);
+      const before = await readIfWhole(files, invoicePath(id), DRAFT);
       const sender = senderSchema.parse(draft);
       // Correcting an older invoice says nothing about the next one.
       if (newest()?.id === id && !equal(before && senderSchema.parse(before), sender)) {
@@ -103,6 +103,8 @@ export const invoicesOf = perWorkspace((workspace) => {
     summaries,
     sessions,
     newItem,
+    lastSequence,
+    remembered,
 
     /** Its number follows the newest invoice's, even if that one has been deleted. */
     async create(): Promise<string> {
@@ -124,7 +126,7 @@ export const invoicesOf = perWorkspace((workspace) => {
     relist: () =>
       locked(async () => {
         for (const id of summaries.get().damaged) {
-          const draft = await readIfWhole(files, pathOf(id), DRAFT);
+          const draft = await readIfWhole(files, invoicePath(id), DRAFT);
           if (draft) await write({ id, sequence: sequenceOf(draft.number), revision: 1 }, draft);
         }
       }),

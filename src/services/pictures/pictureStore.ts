@@ -1,11 +1,15 @@
 import { z } from 'zod';
 import type { Graphics } from '@/rendering/types';
 import { createCollection } from '../storage/collection';
-import type { Workspace } from '../workspace/workspace';
+import { perWorkspace, type Workspace } from '../workspace/workspace';
 import { PICTURE_ID, picturePath } from './files';
 import { type PictureKind, preparePicture } from './prepare';
 
 const pictureSchema = z.object({ id: z.string().regex(PICTURE_ID), addedAt: z.number() });
+
+export const pictureRecordsOf = perWorkspace((workspace) =>
+  createCollection(workspace, 'pictures', { schema: pictureSchema }),
+);
 
 /** A picture this new may be in a form or an undo history that nothing stored knows of. */
 const GRACE_MS = 24 * 60 * 60_000;
@@ -13,7 +17,7 @@ const GRACE_MS = 24 * 60 * 60_000;
 /** Logos and photos, each stored once under a name made from its content, for projects and kits to share. */
 export function createPictureStore(workspace: Workspace, graphics: Graphics) {
   const { files } = workspace;
-  const records = createCollection(workspace, 'pictures', { schema: pictureSchema });
+  const records = pictureRecordsOf(workspace);
   const locked = <T>(work: () => Promise<T>) => workspace.withLock('pictures', work);
   const has = (imageId: string) => records.get().items.has(imageId);
 

@@ -1,4 +1,5 @@
 import type { Captions } from '@/captions/model';
+import { rememberLook } from '../kits';
 import { createEditSessions, type EditSession } from '../storage/editSession';
 import { perWorkspace } from '../workspace/workspace';
 import { mergeCaptions } from './mergeCaptions';
@@ -21,7 +22,12 @@ export const captionSessionsOf = perWorkspace((workspace) => {
       },
       save: projects.saveCaptions,
       keep: (id, captions, reason) => projects.earlier(id).keep(captions, reason),
+      async onSaved(id, before, after) {
+        const project = projects.records.get().items.get(id);
+        if (project) await rememberLook(workspace, before, after, project.video);
+      },
       merge: mergeCaptions,
+      basisOf: (id) => projects.records.get().items.get(id)?.videoPath,
       isBlank: ({ segments }) => segments.length === 0,
     },
     workspace.closed,

@@ -5,6 +5,7 @@ import type { VideoInfo } from '@/types/video';
 import { AppError } from '@/utils/errors';
 import { formatBytes, formatDuration } from '@/utils/format';
 import { logFailure } from '@/utils/log';
+import { withStartingLook } from '../kits';
 import { media } from '../media/engine';
 import { probeWithinLimits } from '../media/probeWithinLimits';
 import type { Workspace } from '../workspace/workspace';
@@ -43,11 +44,9 @@ export async function importVideo(
   const id = workspace.newId();
   const name = details.name ?? (file.name.replace(EXTENSION, '') || file.name);
   const videoPath = sourcePath(id, file.name);
-  return projectsOf(workspace).add(
-    id,
-    { ...details, name, videoPath, video },
-    prepare(NO_CAPTIONS, video),
-    () => storeVideo(workspace, id, videoPath, file),
+  const blank = await withStartingLook(workspace, NO_CAPTIONS, video, details.kitId);
+  return projectsOf(workspace).add(id, { ...details, name, videoPath, video }, prepare(blank, video), () =>
+    storeVideo(workspace, id, videoPath, file),
   );
 }
 

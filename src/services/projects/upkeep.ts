@@ -1,6 +1,9 @@
 import type { VideoInfo } from '@/types/video';
-import { isDamage } from '../storage/format';
+import { AppError } from '@/utils/errors';
+import { kitsOf } from '../kits';
 import { media } from '../media/engine';
+import { picturesIn } from '../pictures/files';
+import { isDamage } from '../storage/format';
 import type { Workspace } from '../workspace/workspace';
 import { isSourceName, projectFolder, PROJECTS_FOLDER, sourceLinkPath } from './paths';
 import { NO_CAPTIONS, projectsOf } from './projects';
@@ -10,6 +13,17 @@ export async function sweepProjects(workspace: Workspace): Promise<void> {
   const projects = projectsOf(workspace);
   await projects.records.ready;
   for (const id of await workspace.files.list(PROJECTS_FOLDER)) await projects.sweep(id);
+}
+
+/** Every logo and photo that a project or a kit names. It throws rather than miss one that cannot be read. */
+export async function picturesInUse(workspace: Workspace): Promise<string[]> {
+  const [projects, kits] = [projectsOf(workspace), kitsOf(workspace).records];
+  await Promise.all([projects.records.reload(), kits.reload()]);
+  const { items, damaged } = projects.records.get();
+  if (kits.get().damaged.length > 0) throw new AppError('common.errors.damagedRecord');
+  const used = [...kits.get().items.values()].flatMap(picturesIn);
+  for (const id of [...items.keys(), ...damaged]) used.push(...picturesIn(await projects.readCaptions(id)));
+  return used;
 }
 
 /** Stands in for the shape of a video that is gone or unreadable, until the user picks it again. */
@@ -27,7 +41,7 @@ export async function recoverProject(workspace: Workspace, id: string, name: str
   for (const videoPath of link ? [link] : own.sort((a, b) => a.length - b.length || a.localeCompare(b))) {
     const video = await projects
       .openVideo({ videoPath })
-      .then(media.probe)
+      .then((file) => media.probe(file))
       .catch(() => undefined);
     if (video) found = { videoPath, video };
   }

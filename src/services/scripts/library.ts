@@ -28,6 +28,13 @@ const SUMMARY_CHARACTERS = 140;
 const folder = (id: string) => `scripts/${id}`;
 const path = (id: string, name: 'brief' | 'draft' | 'versions') => `${folder(id)}/${name}.json`;
 
+/** A script's documents, its text first. */
+export const scriptPaths = (id: string): string[] => [
+  path(id, 'draft'),
+  path(id, 'brief'),
+  path(id, 'versions'),
+];
+
 /** Cuts between words, so that no Sinhala letter loses its signs. */
 function excerpt(text: string): string {
   const flat = text.replace(/\s+/g, ' ').trim();

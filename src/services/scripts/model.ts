@@ -28,6 +28,8 @@ export const briefSchema = z.object({
   audience: z.string(),
   facts: z.string(),
   callToAction: z.string(),
+  /** The brand kit whose voice the script is written in, in place of the user's own. */
+  kitId: z.string().optional(),
   /** One of the user's own transcripts, which they agreed to send. */
   source: z.object({ name: z.string(), text: z.string() }).nullable(),
 });

@@ -1,5 +1,6 @@
 import { AppError, isCancelled, throwIfCancelled } from '@/utils/errors';
 import { googleOf } from '../google/google';
+import { kitsOf } from '../kits';
 import { planOf } from '../plan/plan';
 import { settingsOf } from '../settings/settings';
 import { tasksOf } from '../tasks';
@@ -37,13 +38,15 @@ export const studioOf = perWorkspace((workspace) => {
     const [pace] = await Promise.all([
       paceOf(workspace).refresh(),
       voice.ready,
+      kitsOf(workspace).records.ready,
       settings.ready,
       google.ready,
     ]);
-    if (Object.keys(voiceProblems(voice.get())).length) throw new AppError('scripts.errors.longVoice');
-    const glossary = [voice.get().glossary, ...settings.get().glossary].join('\n');
+    const chosen = kitsOf(workspace).find(brief.kitId)?.voice ?? voice.get();
+    if (Object.keys(voiceProblems(chosen)).length) throw new AppError('scripts.errors.longVoice');
+    const glossary = [chosen.glossary, ...settings.get().glossary].join('\n');
     const ask = askGoogle(google.client());
-    return { brief, pace, voice: { ...voice.get(), glossary }, ask, newId: workspace.newId };
+    return { brief, pace, voice: { ...chosen, glossary }, ask, newId: workspace.newId };
   }
 
   const recordUse = ({ seconds }: Draft) => void planOf(workspace).recordUsage('script', seconds);

@@ -82,7 +82,8 @@ export function browserFiles(scope: string): FileStore {
       await Promise.all([del(path, db), delMany(paths, db)]);
       [path, ...paths].forEach(forget);
     },
-    usedBytes: async () => sum((await entriesOf<Stored>(db, '')).map(([, { size }]) => size)),
+    usedBytes: async (folder = '') =>
+      sum((await entriesOf<Stored>(db, inside(folder))).map(([, { size }]) => size)),
     async freeBytes() {
       const { quota = Infinity, usage = 0 } = (await storageManager()?.estimate()) ?? {};
       return (quota - usage) % MADE_UP_BYTES === 0 && quota > usage ? Infinity : quota - usage;

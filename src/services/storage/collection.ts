@@ -21,6 +21,9 @@ export interface Collection<T> extends Store<CollectionState<T>> {
   read(id: string): Promise<T | undefined>;
   /** Whether storage holds the record now, readable or not. */
   isStored(id: string): Promise<boolean>;
+  /** A record as the text that is stored, and back. */
+  encode: (item: T) => string;
+  decode: (text: string) => T;
   /** Reads every record again, for work that another tab may just have changed. */
   reload(): Promise<void>;
 }
@@ -78,6 +81,8 @@ export function createCollection<T extends { id: string }>(
       const text = await records.get(prefix + id);
       return text === null ? undefined : decodeStored(format, text);
     },
+    encode: (item) => encodeStored(format, item),
+    decode: (text) => decodeStored(format, text),
     isStored: async (id) => (await records.get(prefix + id)) !== null,
     put: (item) => locked(() => write(item)),
     update: (id, change) =>

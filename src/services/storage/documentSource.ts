@@ -31,7 +31,11 @@ export interface DocumentSource<Key extends string, T> {
   save(id: string, value: T, basedOn: number | undefined): Promise<SaveResult>;
   /** Stores a version that is about to be replaced. */
   keep?(id: string, value: T, reason: Replacement): Promise<unknown>;
+  /** Told of each save that went through. */
+  onSaved?(id: string, before: T, after: T): Promise<unknown>;
   /** In place of the plain merge, for a document with rules between its items. */
   merge?: (base: T, mine: T, theirs: T) => Merged<T>;
   isBlank?(value: T): boolean;
+  /** What the document's times refer to. Undo never goes back past a change of it. */
+  basisOf?(id: string): unknown;
 }

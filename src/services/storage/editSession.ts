@@ -58,6 +58,7 @@ async function openSession<Key extends string, T>(
   await source.records.ready;
   const listedRevision = () => source.records.get().items.get(id)?.revision;
   let revision = listedRevision();
+  let basis = source.basisOf?.(id);
   /** What storage held at `revision`. Undefined while that is nothing readable. */
   let saved: T | undefined;
   let history: History<T>;
@@ -100,7 +101,8 @@ async function openSession<Key extends string, T>(
     saved = mine === saved ? value : theirs;
     // Undo must not take a first transcription back to nothing.
     const isFirst = source.isBlank?.(mine) && !source.isBlank(value);
-    move(isFirst ? startHistory(value) : record(history, value));
+    const isRebased = basis !== (basis = source.basisOf?.(id));
+    move(isFirst || isRebased ? startHistory(value) : record(history, value));
   }
 
   async function save() {
@@ -108,8 +110,15 @@ async function openSession<Key extends string, T>(
       for (; toKeep[0]; toKeep.shift()) await source.keep?.(id, ...toKeep[0]);
       const value = history.present;
       const result = value === saved ? revision : await source.save(id, value, revision);
-      if (result !== STALE) return void ([saved, revision] = [value, result]);
-      await catchUp((await source.records.read(id))?.revision);
+      if (result === STALE) {
+        await catchUp((await source.records.read(id))?.revision);
+        continue;
+      }
+      const before = saved;
+      [saved, revision] = [value, result];
+      if (before)
+        await source.onSaved?.(id, before, value).catch((error) => logFailure('after a save', error));
+      return;
     }
   }
 

@@ -67,7 +67,10 @@ export function phoneFiles(scope: string): FileStore {
         if (directory.exists) directory.delete();
         else if (path) [settled(path), fileAt(path + DRAFT)].forEach(discard);
       }),
-    usedBytes: async () => (root.exists ? (root.size ?? 0) : 0),
+    async usedBytes(folder = '') {
+      const directory = new Directory(root, folder);
+      return directory.exists ? (directory.size ?? 0) : 0;
+    },
     freeBytes: async () => Paths.availableDiskSpace,
   };
 }

@@ -24,7 +24,8 @@ export interface FileStore {
   list(folder: string): Promise<string[]>;
   /** Removes a file, or a folder with all it holds. The empty path is the whole store. */
   remove(path: string): Promise<void>;
-  usedBytes(): Promise<number>;
+  /** The size of all that a folder holds, by default the whole store. */
+  usedBytes(folder?: string): Promise<number>;
   /** Infinity where a browser does not tell. */
   freeBytes(): Promise<number>;
 }

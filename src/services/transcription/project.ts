@@ -1,9 +1,9 @@
 import type { Project } from '@/types/project';
 import { AppError } from '@/utils/errors';
 import type { Google } from '../google/createGoogle';
+import { glossaryFor } from '../kits';
 import type { MediaEngine } from '../media/types';
 import { projectsOf } from '../projects/projects';
-import { settingsOf } from '../settings/settings';
 import type { Workspace } from '../workspace/workspace';
 import { withConsent } from './requests/consent';
 import type { TranscribeJob } from './chunks/nextChunk';
@@ -15,7 +15,7 @@ export interface Transcriber {
   media: Pick<MediaEngine, 'decodeAudio' | 'encodeSpeech'>;
 }
 
-/** Transcribes a span of a project's video with the account's key, consent and glossary. */
+/** Transcribes a span of a project's video with the account's key and consent, and the project's glossary. */
 export function transcribeProject(
   { workspace, google, media }: Transcriber,
   project: Project,
@@ -31,7 +31,7 @@ export function transcribeProject(
       signal,
       // The key may be changed or removed between two chunks.
       client: { generate: (...call) => google.client().generate(...call) },
-      guide: { languageMode, spellingHint, glossary: settingsOf(workspace).get().glossary },
+      guide: { languageMode, spellingHint, glossary: await glossaryFor(workspace, project) },
       readAudio: (span) => media.decodeAudio(video, span, signal),
       encodeSpeech: (samples) => media.encodeSpeech(samples, signal),
     });

@@ -16,8 +16,8 @@ import { Cancelled } from '@/utils/errors';
 import { googleOf } from '../google/google';
 import { planOf } from '../plan/plan';
 import { type CaptionSession, captionSessionsOf } from '../projects/captionSession';
+import { glossaryFor } from '../kits';
 import { projectsOf } from '../projects/projects';
-import { settingsOf } from '../settings/settings';
 import { createSingleRecord } from '../storage/singleRecord';
 import { type TaskControls, tasksOf } from '../tasks';
 import { perWorkspace, type Workspace } from '../workspace/workspace';
@@ -50,8 +50,9 @@ export function createTranslator(workspace: Workspace, wait?: Wait) {
     controls: TaskControls,
     only?: string,
   ) {
-    const [google, settings] = [googleOf(workspace), settingsOf(workspace)];
-    await Promise.all([google.ready, settings.ready]);
+    const google = googleOf(workspace);
+    const project = projectsOf(workspace).records.get().items.get(session.id);
+    const [glossary] = await Promise.all([glossaryFor(workspace, project ?? {}), google.ready]);
     const { captions } = session.get();
     const track = trackOf(captions, language);
     if (!track?.agreed) throw new Cancelled();
@@ -82,7 +83,7 @@ export function createTranslator(workspace: Workspace, wait?: Wait) {
         ...controls,
         sentences: passages.map(({ source }) => source),
         wanted,
-        target: { id: language, formal: track.formal, glossary: settings.get().glossary },
+        target: { id: language, formal: track.formal, glossary },
         keep,
       });
     } finally {

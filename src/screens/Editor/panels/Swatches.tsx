@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import tinycolor from 'tinycolor2';
 import { Chip, Icon, Tappable } from '@/components';
 import { colors, sizes } from '@/constants/theme';
+import { useProjectKit } from '@/hooks/useKits';
 import { useEditor } from '../editor';
 import { Strip } from './controls';
 
@@ -29,29 +30,39 @@ interface SwatchesProps {
 }
 
 const Swatch = memo(function Swatch({
-  name,
+  label,
+  colour,
   chosen,
   onChange,
-}: Pick<SwatchesProps, 'onChange'> & { name: keyof typeof PALETTE; chosen: boolean }) {
-  const { t } = useTranslation();
+}: Pick<SwatchesProps, 'onChange'> & { label: string; colour: string; chosen: boolean }) {
   return (
     <Tappable
       role="radio"
       aria-checked={chosen}
-      label={t(`editor.colours.names.${name}`)}
-      onPress={() => onChange(PALETTE[name])}
+      label={label}
+      onPress={() => onChange(colour)}
       style={[styles.swatch, chosen && styles.chosen]}
     >
-      <View style={[styles.dot, { backgroundColor: PALETTE[name] }]} />
+      <View style={[styles.dot, { backgroundColor: colour }]} />
     </Tappable>
   );
 });
 
 export function Swatches({ value, none, onChange }: SwatchesProps) {
   const { t } = useTranslation();
-  const { colourChoice } = useEditor();
+  const { colourChoice, project } = useEditor();
+  const own: { colour: string; label: string }[] = (Object.keys(PALETTE) as (keyof typeof PALETTE)[]).map(
+    (name) => ({
+      colour: PALETTE[name],
+      label: t(`editor.colours.names.${name}`),
+    }),
+  );
+  const brand = (useProjectKit(project.id)?.colours ?? []).map(
+    (colour) => own.find((each) => each.colour === colour) ?? { colour, label: t('kits.colour', { colour }) },
+  );
+  const offered = [...new Set([...brand, ...own])];
   const opaque = value && tinycolor(value).toHexString();
-  const custom = opaque !== null && !Object.values<string>(PALETTE).includes(opaque);
+  const custom = opaque !== null && !offered.some(({ colour }) => colour === opaque);
   return (
     <Strip gap={2} label={t('editor.style.colours')}>
       {none && <Chip label={none} selected={value === null} onPress={() => onChange(null)} />}
@@ -66,8 +77,8 @@ export function Swatches({ value, none, onChange }: SwatchesProps) {
           <Icon name="eyedrop" size={16} color={custom && tinycolor(opaque).isLight() ? 'ground' : 'text'} />
         </View>
       </Tappable>
-      {(Object.keys(PALETTE) as (keyof typeof PALETTE)[]).map((name) => (
-        <Swatch key={name} name={name} chosen={PALETTE[name] === opaque} onChange={onChange} />
+      {offered.map((swatch) => (
+        <Swatch key={swatch.colour} {...swatch} chosen={swatch.colour === opaque} onChange={onChange} />
       ))}
     </Strip>
   );

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, ChipGroup, Field, Icon, ListRow, Tappable } from '@/components';
 import type { FieldProps } from '@/components/Field';
+import { KitChoice } from '@/components/kits/KitChoice';
 import { sizes, space } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import type { KeptForm } from '@/hooks/useKeptForm';
+import { useKits } from '@/hooks/useKits';
 import { useStore } from '@/hooks/useStore';
 import type { BriefField } from '@/services/scripts/brief';
 import { type Brief, FORMATS, PLATFORMS } from '@/services/scripts/model';
@@ -20,11 +22,14 @@ interface MoreOptionsProps {
 export function MoreOptions({ form: { value: brief, change }, field }: MoreOptionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const voice = useStore(voiceOf(useWorkspace()));
+  const own = useStore(voiceOf(useWorkspace()));
+  const kit = useKits().find(({ id }) => id === brief.kitId);
+  const voice = kit?.voice ?? own;
   const [asked, setAsked] = useState(false);
   const open = asked || (['audience', 'facts', 'callToAction'] as const).some((name) => field(name).error);
   // Remembered choices show while folded, so that none is sent unawares.
   const summary = [
+    kit?.name,
     t(`scripts.platforms.${brief.platform}`),
     t(`scripts.formats.${brief.format}`),
     ...[brief.audience, brief.callToAction, brief.facts].map((text) => text.trim().split('\n')[0]),
@@ -63,12 +68,15 @@ export function MoreOptions({ form: { value: brief, change }, field }: MoreOptio
         <Field {...field('audience')} placeholder={voice.audience || t('scripts.brief.audienceExample')} />
         <Field {...field('facts')} hint={t('scripts.brief.factsHint')} />
         <Field {...field('callToAction')} placeholder={t('scripts.brief.callToActionExample')} />
+        <KitChoice value={brief.kitId} onChange={(kitId) => change({ kitId })} />
         <ListRow
           icon="person-circle-outline"
           tone="ai"
-          label={t('scripts.voice.title')}
+          label={kit?.name ?? t('scripts.voice.title')}
           description={t('scripts.voice.summary')}
-          onPress={() => navigation.navigate('ScriptVoice')}
+          onPress={() =>
+            kit ? navigation.navigate('Kit', { kitId: kit.id }) : navigation.navigate('ScriptVoice')
+          }
         />
       </View>
     </Card>

@@ -1,0 +1,3 @@
+export { glossaryFor, inNameOrder, kitsOf, mayAddKit } from './kits';
+export { type Kit, MOST_COLOURS, withKit, withLookOf } from './model';
+export { rememberLook, withStartingLook } from './startingLook';
