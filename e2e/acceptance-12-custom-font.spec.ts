@@ -1,4 +1,4 @@
-import { englishFont, iconFont, sinhalaFont } from '../src/services/fonts/testing/fontFiles';
+import { englishFont, iconFont, misspellingFont, sinhalaFont } from '../src/services/fonts/testing/fontFiles';
 import {
   button,
   choice,
@@ -40,7 +40,7 @@ async function openEditor(page) {
 /** The width of the letters, as a share of the picture. It is zero if the preview changes their colour. */
 const captionWidth = async (page) => (await previewPixels(page, [0xc8, 0x32, 0x96])).width;
 
-test('an added English font is listed, drawn in the preview, kept, and visibly replaced once removed', async ({
+test('an added English font is listed, drawn in the preview, kept, and visibly replaced until it is added again', async ({
   page,
 }) => {
   await startAsNewUser(page);
@@ -67,6 +67,12 @@ test('an added English font is listed, drawn in the preview, kept, and visibly r
   await page.goto(editor);
   await expect(page.getByText('was removed, so Inter is drawn in its place')).toBeVisible();
   await expect.poll(() => captionWidth(page)).toBeCloseTo(inInter, 1);
+
+  await page.goto('/fonts');
+  await addFont(page, fontFile(englishFont()));
+  await expect(button(page, `Remove ${FONT}`)).toBeVisible();
+  await page.goto(editor);
+  await expect.poll(() => captionWidth(page)).toBeGreaterThan(1.8 * inInter);
 });
 
 test('the Fonts screen refuses bad files with the cause, and shows licences', async ({ page }) => {
@@ -89,4 +95,13 @@ test('the Fonts screen refuses bad files with the cause, and shows licences', as
   await expect(button(page, `Remove ${FONT}`)).toBeVisible();
   await button(page, 'Licence of Yaldevi').click();
   await expect(page.getByText(/Copyright .*Yaldevi[^]*SIL OPEN FONT LICENSE/)).toBeVisible();
+});
+
+test('a Sinhala font is added only if it spells every syllable apart', async ({ page }) => {
+  await startAsNewUser(page);
+  await page.goto('/fonts');
+  await pickFiles(page, button(page, 'Add Sinhala font'), fontFile(await misspellingFont()));
+  await expect(page.getByRole('alert')).toContainText('draws කො and කෝ alike');
+  await pickFiles(page, button(page, 'Add Sinhala font'), fontFile(sinhalaFont()));
+  await expect(button(page, 'Remove Abhaya Libre')).toBeVisible();
 });

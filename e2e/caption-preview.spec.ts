@@ -42,3 +42,30 @@ test('the preview follows playback past the captions that it had ready, in their
   expect(Math.abs((top + bottom) / 2 - 0.2)).toBeLessThan(0.02);
   expect((await previewPixels(page, COLOURS[0])).count).toBe(0);
 });
+
+test('the preview shows the output: pages and titles after the cuts', async ({ page }) => {
+  await startAsNewUser(page);
+  const id = await openSample(page);
+  const words = COLOURS.slice(0, 3).map((colour, index) => ({
+    id: `word-${index}`,
+    text: 'ක්‍රීඩා',
+    script: 'sinhala',
+    startMs: index * 1000,
+    endMs: index * 1000 + 1000,
+    emphasis: { color: hex(colour) },
+  }));
+  const title = { id: 'title', text: 'Sale', preset: 'headline', position: { x: 0.5, y: 0.2 }, scale: 1 };
+  await storeCaptions(page, id, {
+    look: { ...DEFAULT_LOOK, style: { ...DEFAULT_LOOK.style, sizePt: 140 } },
+    wordsPerCaption: 2,
+    segments: [{ id: 'caption', startMs: 0, endMs: 3000, words }],
+    cuts: [{ id: 'cut', reason: 'words', startMs: 1000, endMs: 2000 }],
+    titles: [{ ...title, startMs: 0, endMs: 2500, color: hex(COLOURS[3]) }],
+  });
+  await page.reload();
+  const shows = async (index) => (await previewPixels(page, COLOURS[index])).count > 20;
+  await expect.poll(async () => [await shows(0), await shows(1), await shows(2), await shows(3)]).toEqual([true, false, true, true]);
+
+  await button(page, 'Play').first().click();
+  await expect.poll(() => shows(3)).toBe(false);
+});

@@ -1,5 +1,5 @@
 import type { SkCanvas, SkPaint, SkPicture } from '@shopify/react-native-skia';
-import { type Ink, isGlow } from '@/captions/styles/inks';
+import type { Ink } from '@/captions/styles/inks';
 import { centred, grown } from './geometry';
 import { recordPicture } from './record';
 import { release } from './release';
@@ -28,8 +28,6 @@ interface Brush {
 
 /** Where a gradient runs, as shares of the text size above the baseline. */
 const GRADIENT = { from: 0.62, to: -0.04 };
-/** A hard shadow that lies further off than this is joined to its letters, as their depth. */
-const DEPTH_STEP = 0.05;
 
 function withPaint(Skia: SkiaApi, { color, gradient, blurEm }: Brush, draw: (paint: SkPaint) => void) {
   const paint = Skia.Paint();
@@ -95,19 +93,10 @@ export function recordFace(
     canvas.restore();
   }
   function cast(canvas: SkCanvas, shadow: NonNullable<Ink['shadow']>) {
-    const brush = { ...shadow, spreadEm: shadowSpread(ink) };
-    const deep = shadow.blurEm === 0 && brush.spreadEm > 0;
-    const steps = deep ? Math.max(1, Math.floor(Math.hypot(shadow.xEm, shadow.yEm) / DEPTH_STEP)) : 1;
-    for (let step = 1; step <= steps; step++) {
-      letters(canvas, brush, { xEm: (shadow.xEm * step) / steps, yEm: (shadow.yEm * step) / steps });
-    }
-    // A glow has a bright core, and letters with no outline need a firmer edge.
-    if (isGlow(shadow) || (shadow.blurEm > 0 && !ink.outline))
-      letters(canvas, {
-        ...brush,
-        spreadEm: brush.spreadEm / (ink.outline ? 1 : 2),
-        blurEm: shadow.blurEm / 3,
-      });
+    const spreadEm = shadowSpread(ink);
+    letters(canvas, { ...shadow, spreadEm }, shadow);
+    // Letters with no outline need a firmer edge than a blur gives.
+    if (shadow.blurEm > 0 && !ink.outline) letters(canvas, { ...shadow, spreadEm: spreadEm / 2, blurEm: shadow.blurEm / 3 });
   }
 
   const shape = JSON.stringify([

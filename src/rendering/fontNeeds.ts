@@ -1,6 +1,7 @@
 import { titleCaptions } from '@/captions/branding/titles';
 import type { Layers } from '@/captions/layers';
-import { lookOf, type Segment, type Word } from '@/captions/model';
+import type { Word } from '@/captions/model';
+import type { Shown } from '@/captions/shown';
 import { shownText } from '@/captions/styles/emphasis';
 import { FALLBACK_FONT_IDS } from '@/captions/styles/fonts';
 import { splitUnits } from '@/captions/units';
@@ -14,7 +15,7 @@ export const isUnusual = (word: Word): boolean => UNUSUAL.test(shownText(word));
 const samples = new WeakMap<readonly Word[], string[]>();
 
 /** One unit for each set of fonts that the words' unusual characters call for. */
-function unusualUnitsOf({ words }: Segment): string[] {
+function unusualUnitsOf(words: readonly Word[]): string[] {
   let units = samples.get(words);
   if (!units) {
     const all = words.filter(isUnusual).flatMap((word) => splitUnits(shownText(word)));
@@ -28,22 +29,31 @@ function unusualUnitsOf({ words }: Segment): string[] {
 type SomeLayers = Pick<Layers, 'look' | 'segments'> & Partial<Layers>;
 
 /** Every caption, second line and title. */
-export const textsIn = ({ look, segments, second = [], titles = [] }: SomeLayers): Segment[] => [
+export const textsIn = ({ look, segments, second = [], titles = [] }: SomeLayers): Shown[] => [
   ...segments,
   ...second,
   ...titleCaptions(titles, look.style),
 ];
 
+const needs = new WeakMap<SomeLayers, string[]>();
+
+function fontsOf(layers: SomeLayers): string[] {
+  const base = layers.look.style;
+  const ids = new Set([...Object.values(FALLBACK_FONT_IDS), base.sinhalaFontId, base.englishFontId]);
+  let seen: readonly Word[] | undefined;
+  for (const { look, words, whole } of textsIn(layers)) {
+    // The pages of a caption are looked at together.
+    if (whole && whole.words === seen) continue;
+    seen = whole?.words ?? words;
+    const style = look?.style ?? base;
+    if (style !== base) ids.add(style.sinhalaFontId).add(style.englishFontId);
+    for (const unit of unusualUnitsOf(seen)) for (const id of candidatesFor(unit, style)) ids.add(id);
+  }
+  return [...ids];
+}
+
 /** The fonts that drawing these layers takes, sorted. An edit costs only a look at the segments it changed. */
 export function fontsNeededBy(...all: SomeLayers[]): string[] {
-  const ids = new Set<string>(Object.values(FALLBACK_FONT_IDS));
-  for (const layers of all) {
-    ids.add(layers.look.style.sinhalaFontId).add(layers.look.style.englishFontId);
-    for (const segment of textsIn(layers)) {
-      const { style } = lookOf(layers, segment);
-      if (style !== layers.look.style) ids.add(style.sinhalaFontId).add(style.englishFontId);
-      for (const unit of unusualUnitsOf(segment)) for (const id of candidatesFor(unit, style)) ids.add(id);
-    }
-  }
-  return [...ids].sort();
+  for (const layers of all) if (!needs.has(layers)) needs.set(layers, fontsOf(layers));
+  return [...new Set(all.flatMap((layers) => needs.get(layers)!))].sort();
 }

@@ -11,12 +11,12 @@ export const EM = 100;
 
 const UNBOUNDED_WIDTH = 1_000_000;
 const MOST_CACHED_WORDS = 4000;
-/** The least room above the baseline and the most below it. A user's font may have long swashes. */
+/** Bounds on the room that a font's own metrics ask for. Tamil's signs reach past them, and a user's font may have long swashes. */
 const ROOM = {
-  bundled: { overhang: 0.25, above: 0.8, below: 0.36 },
-  tamil: { overhang: 0.25, above: 1.15, below: 0.55 },
-  added: { overhang: 0.8, above: 0.8, below: 0.9 },
-};
+  bundled: { overhang: 0.25, above: [0.8, 1.5], below: [0.2, 0.36] },
+  tamil: { overhang: 0.25, above: [1.05, 1.5], below: [0.55, 0.55] },
+  added: { overhang: 0.8, above: [0.8, 1.5], below: [0.2, 0.9] },
+} as const;
 
 /** As shares of the text size. The ink stays within `above` and `below` the baseline, and `overhang` of each end. */
 export interface Measure {
@@ -56,8 +56,8 @@ function readFace(Skia: SkiaApi, id: string, typeface: SkTypeface) {
     font,
     scale,
     overhang: room.overhang,
-    above: clamp(-(bounds?.y ?? ascent) / EM, room.above, 1.5) * scale,
-    below: clamp((bounds ? bounds.y + bounds.height : descent) / EM, 0.2, room.below) * scale,
+    above: clamp(-(bounds?.y ?? ascent) / EM, room.above[0], room.above[1]) * scale,
+    below: clamp((bounds ? bounds.y + bounds.height : descent) / EM, room.below[0], room.below[1]) * scale,
     draws(character: string): boolean {
       if (!known.has(character)) {
         const [glyph] = typeface.getGlyphIDs(character, 1);

@@ -1,4 +1,4 @@
-import { shadowsOf, type Ink, type Palette } from '@/captions/styles/inks';
+import { isGlow, shadowsOf, type Ink, type Palette } from '@/captions/styles/inks';
 import type { Emphasis } from '@/captions/styles/smart';
 
 // Every length here is a share of the text size.
@@ -31,6 +31,7 @@ export const stickerPadding = ({ badge }: Emphasis): number => (badge ? PILL.pad
 export function shadowSpread({ outline, shadow }: Ink): number {
   if (!shadow) return 0;
   const around = outline?.widthEm ?? 0;
+  if (isGlow(shadow)) return around + 0.07;
   if (shadow.blurEm > 0) return Math.max(around, 0.06);
   // A stroke is hollow, which shows once it has moved out from under a thin outline.
   return Math.hypot(shadow.xEm, shadow.yEm) > 2 * around ? 0 : around;

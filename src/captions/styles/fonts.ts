@@ -20,7 +20,7 @@ export const SPARE_FONTS = {
 /** `scale` evens out how large the families look at one size, so that any Sinhala font sits well beside any English one. */
 export const BUNDLED_FONTS = [
   { id: 'noto-sans-sinhala', family: 'Noto Sans Sinhala', script: 'sinhala', scale: 0.96 },
-  { id: 'yaldevi', family: 'Yaldevi', script: 'sinhala', scale: 1.08 },
+  { id: 'yaldevi', family: 'Yaldevi', script: 'sinhala', scale: 1 },
   { id: 'gemunu-libre', family: 'Gemunu Libre', script: 'sinhala', scale: 1.24 },
   { id: 'abhaya-libre', family: 'Abhaya Libre', script: 'sinhala', scale: 1.26 },
   { id: 'noto-serif-sinhala', family: 'Noto Serif Sinhala', script: 'sinhala', scale: 0.96 },

@@ -36,7 +36,6 @@ export const STYLE_PRESETS = [
     englishFontId: 'anton',
     sizePt: 100,
     uppercase: true,
-    lineSpacing: 0.94,
     outline: { color: INK, widthEm: 0.075 },
     shadow: { ...HARD_SHADOW, xEm: 0.04, yEm: 0.06 },
     highlight: '#3DFF6E',
@@ -60,7 +59,7 @@ export const STYLE_PRESETS = [
     englishFontId: 'fredoka',
     sizePt: 90,
     outline: { color: '#B8007A', widthEm: 0.05 },
-    shadow: { color: '#FF1FB8', blurEm: 0.18, xEm: 0, yEm: 0 },
+    shadow: { color: '#FF1FB8', blurEm: 0.13, xEm: 0, yEm: 0 },
     highlight: '#B5FFFC',
   }),
   preset('comic', 'Comic', {
@@ -70,7 +69,7 @@ export const STYLE_PRESETS = [
     color: '#FFF23D',
     gradient: '#FF8A00',
     outline: { color: INK, widthEm: 0.085 },
-    shadow: { color: INK, blurEm: 0, xEm: 0.07, yEm: 0.11 },
+    shadow: { color: INK, blurEm: 0, xEm: 0.06, yEm: 0.09 },
     highlight: '#FFFFFF',
   }),
   preset('cinema', 'Cinema', {
@@ -112,7 +111,6 @@ export const STYLE_PRESETS = [
     englishFontId: 'anton',
     sizePt: 82,
     uppercase: true,
-    lineSpacing: 0.92,
     outline: { color: '#2B0500', widthEm: 0.075 },
     shadow: { ...HARD_SHADOW, color: '#2B0500' },
     smart: 'loudness',
