@@ -3,7 +3,7 @@ import type { Layers } from '@/captions/layers';
 import type { Word } from '@/captions/model';
 import type { Shown } from '@/captions/shown';
 import { shownText } from '@/captions/styles/emphasis';
-import { FALLBACK_FONT_IDS } from '@/captions/styles/fonts';
+import { FALLBACK_FONT_IDS, SPARE_FONTS, tamilFontBeside } from '@/captions/styles/fonts';
 import { splitUnits } from '@/captions/units';
 import { candidatesFor } from './runs';
 
@@ -12,18 +12,18 @@ const UNUSUAL = /[^ -~\u0D80-\u0DFF\u200D]/;
 
 export const isUnusual = (word: Word): boolean => UNUSUAL.test(shownText(word));
 
-const samples = new WeakMap<readonly Word[], string[]>();
+const NO_CHOICE = { sinhalaFontId: FALLBACK_FONT_IDS.sinhala, englishFontId: FALLBACK_FONT_IDS.latin };
+const spares = new WeakMap<readonly Word[], string[]>();
 
-/** One unit for each set of fonts that the words' unusual characters call for. */
-function unusualUnitsOf(words: readonly Word[]): string[] {
-  let units = samples.get(words);
-  if (!units) {
-    const all = words.filter(isUnusual).flatMap((word) => splitUnits(shownText(word)));
-    const anyFonts = { sinhalaFontId: '', englishFontId: '' };
-    units = [...new Map(all.map((unit) => [candidatesFor(unit, anyFonts).join(), unit])).values()];
-    samples.set(words, units);
+/** The fonts that the words' unusual characters call for in the plainest style. */
+function sparesOf(words: readonly Word[]): string[] {
+  let ids = spares.get(words);
+  if (!ids) {
+    const units = words.filter(isUnusual).flatMap((word) => splitUnits(shownText(word)));
+    ids = [...new Set(units.flatMap((unit) => candidatesFor(unit, NO_CHOICE)))];
+    spares.set(words, ids);
   }
-  return units;
+  return ids;
 }
 
 type SomeLayers = Pick<Layers, 'look' | 'segments'> & Partial<Layers>;
@@ -47,7 +47,7 @@ function fontsOf(layers: SomeLayers): string[] {
     seen = whole?.words ?? words;
     const style = look?.style ?? base;
     if (style !== base) ids.add(style.sinhalaFontId).add(style.englishFontId);
-    for (const unit of unusualUnitsOf(seen)) for (const id of candidatesFor(unit, style)) ids.add(id);
+    for (const id of sparesOf(seen)) ids.add(id === SPARE_FONTS.tamil.id ? tamilFontBeside(style.englishFontId) : id);
   }
   return [...ids];
 }

@@ -34,7 +34,7 @@ export const STYLE_PRESETS = [
   preset('impact', 'Impact', {
     sinhalaFontId: 'yaldevi',
     englishFontId: 'anton',
-    sizePt: 100,
+    sizePt: 96,
     uppercase: true,
     outline: { color: INK, widthEm: 0.075 },
     shadow: { ...HARD_SHADOW, xEm: 0.04, yEm: 0.06 },
