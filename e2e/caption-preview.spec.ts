@@ -64,7 +64,9 @@ test('the preview shows the output: pages and titles after the cuts', async ({ p
   });
   await page.reload();
   const shows = async (index) => (await previewPixels(page, COLOURS[index])).count > 20;
-  await expect.poll(async () => [await shows(0), await shows(1), await shows(2), await shows(3)]).toEqual([true, false, true, true]);
+  await expect
+    .poll(async () => [await shows(0), await shows(1), await shows(2), await shows(3)])
+    .toEqual([true, false, true, true]);
 
   await button(page, 'Play').first().click();
   await expect.poll(() => shows(3)).toBe(false);

@@ -96,7 +96,8 @@ export function recordFace(
     const spreadEm = shadowSpread(ink);
     letters(canvas, { ...shadow, spreadEm }, shadow);
     // Letters with no outline need a firmer edge than a blur gives.
-    if (shadow.blurEm > 0 && !ink.outline) letters(canvas, { ...shadow, spreadEm: spreadEm / 2, blurEm: shadow.blurEm / 3 });
+    if (shadow.blurEm > 0 && !ink.outline)
+      letters(canvas, { ...shadow, spreadEm: spreadEm / 2, blurEm: shadow.blurEm / 3 });
   }
 
   const shape = JSON.stringify([

@@ -47,7 +47,8 @@ function fontsOf(layers: SomeLayers): string[] {
     seen = whole?.words ?? words;
     const style = look?.style ?? base;
     if (style !== base) ids.add(style.sinhalaFontId).add(style.englishFontId);
-    for (const id of sparesOf(seen)) ids.add(id === SPARE_FONTS.tamil.id ? tamilFontBeside(style.englishFontId) : id);
+    for (const id of sparesOf(seen))
+      ids.add(id === SPARE_FONTS.tamil.id ? tamilFontBeside(style.englishFontId) : id);
   }
   return [...ids];
 }

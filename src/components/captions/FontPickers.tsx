@@ -51,7 +51,12 @@ export function FontPickers(props: FontPickersProps) {
   return (
     <View style={styles.pickers}>
       <FontGrid script="sinhala" {...props} />
-      <AddFontButton compact script="sinhala" variant="secondary" onAdded={(sinhalaFontId) => props.onChange({ sinhalaFontId })} />
+      <AddFontButton
+        compact
+        script="sinhala"
+        variant="secondary"
+        onAdded={(sinhalaFontId) => props.onChange({ sinhalaFontId })}
+      />
       <FontGrid script="latin" {...props} />
       <AddFontButton
         compact

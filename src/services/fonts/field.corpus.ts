@@ -11,7 +11,9 @@ test('the long o and its misspelling differ in every Sinhala font', async () => 
   const { library } = await open();
   const [right, wrong] = cuesOf('long-o.srt');
   for (const { id } of BUNDLED_FONTS.filter(({ script }) => script === 'sinhala')) {
-    const [one, other] = await Promise.all([right, wrong].map((text) => drawn(library, 'inter', text, { sinhalaFontId: id })));
+    const [one, other] = await Promise.all(
+      [right, wrong].map((text) => drawn(library, 'inter', text, { sinhalaFontId: id })),
+    );
     expect([id, differing(one, other, 64) > 30]).toEqual([id, true]);
   }
 });

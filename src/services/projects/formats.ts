@@ -21,7 +21,10 @@ function rejoined(segments: readonly Segment[]): Segment[] {
   }
   return runs.flatMap((run) => {
     const { look } = run[0]!;
-    const lines = groupWords(run.flatMap(({ words }) => words), spanOf(run));
+    const lines = groupWords(
+      run.flatMap(({ words }) => words),
+      spanOf(run),
+    );
     // The ids come from stored ones, so that every reading of the file gives the same document.
     return lines.map((line) => ({ ...line, id: `${line.words[0]!.id}-line`, ...(look && { look }) }));
   });
