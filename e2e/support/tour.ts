@@ -127,14 +127,15 @@ export const TOURS = {
       await choice(page, name).click();
       await see(`Editor, ${name}`);
     }
-    for (const name of ['Animation', 'Fonts', 'Size', 'Colours', 'Kits']) {
+    for (const name of ['Animation', 'Fonts', 'Size', 'Colours', 'Emphasis', 'Kits']) {
       await choice(page, name).click();
       await see(`Editor, ${name}`);
     }
     await choice(page, 'More').click();
     await see('Editor, More');
-    for (const name of ['Cut', 'Shape', 'Sound']) {
+    for (const name of ['Cut', 'Shape', 'Titles', 'Logo', 'Languages', 'Sound']) {
       await openTool(page, name);
+      if (name === 'Titles') await button(page, 'Headline').click();
       await see(`Editor, ${name}`);
     }
     await choice(page, 'Text').click();

@@ -2,18 +2,23 @@ import { useEvent } from 'expo';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { frameSize } from '@/captions/framing';
+import { DEFAULT_BACKDROP, frameSize } from '@/captions/framing';
 import type { Captions, Size } from '@/captions/model';
 import { colors, radii, space } from '@/constants/theme';
 import type { Playback } from '@/hooks/usePlayback';
+import type { VideoInfo } from '@/types/video';
 import { AppText } from './AppText';
 import { CaptionOverlay } from './captions/CaptionOverlay';
 import { Footage } from './preview/Footage';
+import { Slides } from './preview/Slides';
 
-interface VideoPreviewProps extends Pick<ComponentProps<typeof CaptionOverlay>, 'onBounds' | 'offset'> {
+interface VideoPreviewProps extends Pick<
+  ComponentProps<typeof CaptionOverlay>,
+  'onBounds' | 'onTitleBounds' | 'offset'
+> {
   playback: Playback;
-  /** The source's displayed size. */
-  frame: Size;
+  /** The source: its displayed size, and its length if it has only sound. */
+  frame: Size & Partial<Pick<VideoInfo, 'soundOnly' | 'durationMs'>>;
   /** Left out, the bare video shows. */
   captions?: Captions;
   /** Gives the space that the picture is fitted into. */
@@ -45,7 +50,20 @@ export function VideoPreview({
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout)}
     >
       <View testID="video-preview" style={[styles.picture, shown]}>
-        <Footage playback={playback} source={source} shape={captions?.shape} {...shown} />
+        <Footage
+          playback={playback}
+          source={source}
+          shape={source.soundOnly ? undefined : captions?.shape}
+          {...shown}
+        />
+        {source.soundOnly && scale > 0 && (
+          <Slides
+            backdrop={captions?.backdrop ?? DEFAULT_BACKDROP}
+            durationMs={source.durationMs ?? 0}
+            timeMs={playback.timeMs}
+            {...shown}
+          />
+        )}
         {unplayable && (
           <AppText role="alert" variant="caption" color="textSoft" center style={styles.unplayable}>
             {t('editor.unplayable')}

@@ -100,7 +100,7 @@ describe('the main job', () => {
   test("the editor's tools open, and its worklets draw the caption on show", async () => {
     const { workspace } = await launch({ isPro: true });
     await tap('Try the sample');
-    for (const section of ['Smart', 'Animation', 'Fonts', 'Size', 'Colours', 'Kits', 'Styles'])
+    for (const section of ['Smart', 'Animation', 'Fonts', 'Size', 'Colours', 'Emphasis', 'Kits', 'Styles'])
       await tap(section);
     await tap('Neon');
     for (const [tool, words] of Object.entries({
@@ -113,6 +113,7 @@ describe('the main job', () => {
       await control(new RegExp(words));
     }
     await tap('More', 'Cut', 'Cut word from video', 'Restore word');
+    await tap('More', 'Titles', 'Price', 'Whole video', 'Delete title', 'More', 'Logo');
     await tap('More', 'Shape', '16:9', 'Whole, on a blur');
     expect(players.map(({ muted }) => muted ?? false)).toEqual([false, true]);
     await tap('Original', 'Style', 'Colours', 'Custom colour', 'Done', 'Box');

@@ -1,6 +1,7 @@
 import account from './account.json';
 import backup from './backup.json';
 import browser from './browser.json';
+import branding from './branding.json';
 import common from './common.json';
 import cuts from './cuts.json';
 import earlier from './earlier.json';
@@ -28,6 +29,7 @@ export const si = {
   account,
   backup,
   browser,
+  branding,
   common,
   cuts,
   earlier,

@@ -3,6 +3,7 @@ import { changeLook, moveCaptions } from '@/captions/edits/look';
 import { type Captions, type Look, lookOf, type ReadAudio } from '@/captions/model';
 import type { SafeZoneName } from '@/captions/placement';
 import type { CaptionStyle } from '@/captions/styles/schema';
+import type { TitleBounds } from '@/components/captions/CaptionOverlay';
 import type { OpenProject } from '@/hooks/useCaptionSession';
 import type { Playback } from '@/hooks/usePlayback';
 import { useStore } from '@/hooks/useStore';
@@ -50,7 +51,7 @@ export function createEditor({ project, session }: OpenProject, playback: Playba
     colourChoice.set(null);
     typing.set({ taps: typing.get().taps });
     if (next === 'text' || next === 'timing') zoom.toWords();
-    if (next === 'cut') zoom.toWhole();
+    if (next === 'cut' || next === 'titles') zoom.toWhole();
     tool.set(next);
   }
 
@@ -72,6 +73,8 @@ export function createEditor({ project, session }: OpenProject, playback: Playba
     safeZone: createStore<SafeZoneName | null>(null),
     fullScreen: createStore(false),
     titleId: createStore<string | null>(null),
+    /** The titles on show. */
+    titleBounds: createStore<TitleBounds[]>([]),
     zoom,
     trial,
     colourChoice,

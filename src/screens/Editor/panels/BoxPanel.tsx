@@ -1,18 +1,21 @@
 import { useTranslation } from 'react-i18next';
+import { DEFAULT_LAYOUTS, frameAspect } from '@/captions/layouts';
 import type { Look } from '@/captions/model';
-import { AppText, Chip } from '@/components';
-import { useEditor, useLook } from '../editor';
-import { LookSlider, Strip } from './controls';
+import { Chip } from '@/components';
+import { useEditor, useLook, usePart } from '../editor';
+import { Hint, LookSlider, Strip } from './controls';
 
-const BOXES = {
-  fit: { mode: 'fit' },
-  fixed: { mode: 'fixed', width: 0.8, height: 0.16 },
-} as const satisfies Record<string, Look['box']>;
+const FIXED_HEIGHT = 0.16;
 
 export function BoxPanel() {
   const { t } = useTranslation();
-  const { changeLook } = useEditor();
+  const { changeLook, project } = useEditor();
   const box = useLook('box');
+  const usual = DEFAULT_LAYOUTS[frameAspect({ shape: usePart('shape') }, project.video)].box;
+  const boxes: Record<Look['box']['mode'], Look['box']> = {
+    fit: usual,
+    fixed: { mode: 'fixed', width: (box.mode === 'fit' && box.maxWidth) || 0.8, height: FIXED_HEIGHT },
+  };
   return (
     <>
       <Strip label={t('editor.tools.box')}>
@@ -21,7 +24,7 @@ export function BoxPanel() {
             key={mode}
             label={t(`editor.box.${mode}`)}
             selected={box.mode === mode}
-            onPress={() => changeLook('box', (held) => (held.mode === mode ? held : BOXES[mode]))}
+            onPress={() => changeLook('box', (held) => (held.mode === mode ? held : boxes[mode]))}
           />
         ))}
       </Strip>
@@ -44,9 +47,19 @@ export function BoxPanel() {
           />
         ))
       ) : (
-        <AppText variant="small" color="textSoft">
-          {t('editor.box.fitHint')}
-        </AppText>
+        <>
+          <LookSlider
+            label={t('branding.widest')}
+            unit="%"
+            min={30}
+            max={100}
+            value={Math.round((box.maxWidth ?? 1) * 100)}
+            onChange={(percent, group) =>
+              changeLook('box', () => ({ mode: 'fit', maxWidth: percent / 100 }), group)
+            }
+          />
+          <Hint>{t('editor.box.fitHint')}</Hint>
+        </>
       )}
     </>
   );

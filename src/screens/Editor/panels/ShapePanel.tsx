@@ -6,6 +6,7 @@ import { AppText, Button, Chip, Row, Tappable } from '@/components';
 import { colors, radii, space } from '@/constants/theme';
 import { useStore } from '@/hooks/useStore';
 import { useEditor, usePart } from '../editor';
+import { BackdropControls } from './BackdropControls';
 import { Hint, LookSlider, Strip } from './controls';
 
 const OUTLINE = { width: 28, height: 28 };
@@ -91,7 +92,7 @@ export function ShapePanel() {
   return (
     <>
       <Ratios shape={shape} />
-      {!shape && <Hint>{t('editor.shape.hint')}</Hint>}
+      {project.video.soundOnly ? <BackdropControls /> : !shape && <Hint>{t('editor.shape.hint')}</Hint>}
       {shape && !project.video.soundOnly && (
         <>
           <Strip label={t('editor.shape.fill')}>

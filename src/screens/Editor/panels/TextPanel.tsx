@@ -15,7 +15,17 @@ import { CutChip } from './CutChip';
 const Actions = memo(function Actions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { session, selection, playback, project, durationMs, editSelected, typeInCaption } = useEditor();
+  const {
+    session,
+    selection,
+    playback,
+    project,
+    durationMs,
+    editSelected,
+    typeInCaption,
+    tool,
+    styleSection,
+  } = useEditor();
   const id = useStore(selection, (selected) => selected?.segment.id);
   const onFirstWord = useStore(selection, (selected) => selected?.word === selected?.segment.words[0]);
   const isLast = useStore(session, ({ captions }) => captions.segments.at(-1)?.id === id);
@@ -48,6 +58,14 @@ const Actions = memo(function Actions() {
             label={t('editor.text.merge')}
             disabled={isLast}
             onPress={() => editSelected((captions, { segment }) => mergeWithNext(captions, segment.id))}
+          />
+          <Chip
+            icon="sparkles"
+            label={t('editor.style.emphasis')}
+            onPress={() => {
+              styleSection.set('emphasis');
+              tool.set('style');
+            }}
           />
           <Chip
             icon="trash"

@@ -10,6 +10,8 @@ import type { Tool } from '../tools';
 import { BoxPanel } from './BoxPanel';
 import { ColourMixer } from './ColourMixer';
 import { CutPanel } from './CutPanel';
+import { LanguagesPanel } from './LanguagesPanel';
+import { LogoPanel } from './LogoPanel';
 import { PositionPanel } from './PositionPanel';
 import { ScopeBar, TrialBar } from './ScopeBar';
 import { ShapePanel } from './ShapePanel';
@@ -17,6 +19,7 @@ import { SoundPanel } from './SoundPanel';
 import { StylePanel, StyleTabs } from './style/StylePanel';
 import { TextPanel } from './TextPanel';
 import { TimingPanel } from './TimingPanel';
+import { TitlesPanel } from './TitlesPanel';
 import { MorePanel } from './ToolBar';
 
 const PANELS: Record<Tool, ComponentType> = {
@@ -28,6 +31,9 @@ const PANELS: Record<Tool, ComponentType> = {
   more: MorePanel,
   cut: CutPanel,
   shape: ShapePanel,
+  titles: TitlesPanel,
+  logo: LogoPanel,
+  languages: LanguagesPanel,
   sound: SoundPanel,
 };
 
@@ -40,10 +46,13 @@ export function ToolPanel() {
   const section = useStore(editor.styleSection);
   const trial = useStore(editor.trial);
   const colour = useStore(editor.colourChoice);
-  const cropped = useStore(editor.session, ({ captions }) => captions.shape?.fill === 'crop');
+  const cropped = useStore(
+    editor.session,
+    ({ captions }) => captions.shape?.fill === 'crop' && !editor.project.video.soundOnly,
+  );
   const scoped =
     tool === 'style'
-      ? section !== 'saved'
+      ? section !== 'saved' && section !== 'emphasis'
       : tool === 'position' || tool === 'box' || (tool === 'shape' && cropped);
   const Panel = PANELS[tool];
   return (

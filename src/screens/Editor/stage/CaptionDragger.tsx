@@ -8,8 +8,8 @@ import { type Area, SAFE_ZONES, snapPosition } from '@/captions/placement';
 import { colors, radii, tint } from '@/constants/theme';
 import { useStore } from '@/hooks/useStore';
 import { haptic } from '@/services/haptics';
-import { useEditor } from '../editor';
-import { isOn } from './hit';
+import { type Editor, useEditor } from '../editor';
+import { isOn, titleUnder } from './hit';
 
 interface CaptionDraggerProps extends Size {
   /** Where the caption on show lies, if there is one. */
@@ -29,7 +29,19 @@ function SafeZone({ zone, width, height }: Size & { zone: Area }) {
   return <View testID="safe-zone" style={[StyleSheet.absoluteFill, styles.unsafe, edges]} />;
 }
 
-/** A drag anywhere on the picture moves the caption, so the thumb need not hide it. A tap on the caption edits it; elsewhere it plays or pauses. */
+/** A tap on the caption or a title edits it. Elsewhere it plays or pauses. */
+function openWhatIsAt(editor: Editor, touch: Look['position'], caption: Area | null, shown: Size) {
+  const { playback, fullScreen, titleBounds, titleId, tool } = editor;
+  const title = titleUnder(titleBounds.get(), touch, shown);
+  if (fullScreen.get()) return playback.toggle();
+  if (isOn(caption, touch, shown)) return editor.typeInCaption();
+  if (!title) return playback.toggle();
+  playback.pause();
+  titleId.set(title);
+  tool.set('titles');
+}
+
+/** A drag anywhere on the picture moves the caption, so the thumb need not hide it. */
 export const CaptionDragger = memo(function CaptionDragger({
   width,
   height,
@@ -42,7 +54,7 @@ export const CaptionDragger = memo(function CaptionDragger({
   const landing = useSharedValue<ReturnType<typeof snapPosition> | null>(null);
 
   const gesture = useMemo(() => {
-    const { pause, toggle } = editor.playback;
+    const { pause } = editor.playback;
     const commit = (x: number, y: number) => {
       const before = editor.session.get().captions;
       const segment = editor.selection.settle()?.segment;
@@ -76,12 +88,7 @@ export const CaptionDragger = memo(function CaptionDragger({
     const tap = Gesture.Tap()
       .maxDistance(4)
       .runOnJS(true)
-      .onEnd(({ x, y }, tapped) => {
-        if (!tapped) return;
-        if (!editor.fullScreen.get() && isOn(bounds.get(), { x, y }, { width, height }))
-          editor.typeInCaption();
-        else toggle();
-      });
+      .onEnd((touch, tapped) => tapped && openWhatIsAt(editor, touch, bounds.get(), { width, height }));
     return Gesture.Race(drag, tap);
   }, [editor, width, height, zone, bounds, offset, landing]);
 

@@ -13,6 +13,7 @@ import { useStore } from '@/hooks/useStore';
 import { useEditor } from '../editor';
 import { CaptionDragger } from './CaptionDragger';
 import { CropDragger } from './CropDragger';
+import { TitleDragger } from './TitleDragger';
 
 const SPEEDS = [1, 1.5, 2, 0.5];
 
@@ -74,9 +75,11 @@ function useShownCaptions() {
 
 /** Alone in following the whole document. What a drag on it moves depends on the tool. */
 function Picture() {
-  const { project, playback, tool } = useEditor();
+  const { project, playback, tool, titleBounds } = useEditor();
   const captions = useShownCaptions();
-  const dragged = useStore(tool, (open) => (open === 'shape' ? open : 'caption'));
+  const dragged = useStore(tool, (open) =>
+    open === 'titles' || (open === 'shape' && !project.video.soundOnly) ? open : 'caption',
+  );
   const { bounds, offset, onBounds } = useMemo(() => {
     const shown = makeMutable<Area | null>(null);
     return {
@@ -97,10 +100,13 @@ function Picture() {
         captions={captions}
         offset={offset}
         onBounds={onBounds}
+        onTitleBounds={titleBounds.set}
         style={styles.picture}
       >
         {(shown) =>
-          dragged === 'shape' ? (
+          dragged === 'titles' ? (
+            <TitleDragger {...shown} />
+          ) : dragged === 'shape' ? (
             <CropDragger {...shown} />
           ) : (
             <CaptionDragger {...shown} bounds={bounds} offset={offset} />

@@ -12,6 +12,7 @@ import { CaptionChips } from './CaptionChips';
 import { CutMarks, TrimHandles } from './CutMarks';
 import { TIMELINE_HEIGHT, WAVE_HEIGHT } from './metrics';
 import { SelectedWord } from './SelectedWord';
+import { TitleChips } from './TitleChips';
 import { useWheel } from './useWheel';
 import { useViewport } from './viewport';
 import { WaveTile } from './WaveTile';
@@ -54,8 +55,12 @@ function Track({ width }: { width: number }) {
               scale={scale}
             />
           ))}
-          <CaptionChips {...near} isTap={isTap} />
-          {detailAt(scale) === 'words' && <SelectedWord scale={scale} scrub={scrub} />}
+          {tool === 'titles' ? (
+            <TitleChips scale={scale} scrub={scrub} isTap={isTap} />
+          ) : (
+            <CaptionChips {...near} isTap={isTap} />
+          )}
+          {tool !== 'titles' && detailAt(scale) === 'words' && <SelectedWord scale={scale} scrub={scrub} />}
           <CutMarks {...near} />
           {tool === 'cut' && <TrimHandles scale={scale} scrub={scrub} sliding={sliding} />}
         </Animated.View>

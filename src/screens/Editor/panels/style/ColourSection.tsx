@@ -1,47 +1,58 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import tinycolor from 'tinycolor2';
 import type { CaptionStyle } from '@/captions/styles/schema';
 import { Chip, ChipGroup } from '@/components';
 import { useEditor, useLook } from '../../editor';
 import { LookSlider, Strip } from '../controls';
 import { Swatches } from '../Swatches';
+import { COLOUR_PARTS, opacityOf, type PartName, partsOf, withOpacity } from './colourParts';
 import { useStyling } from './useStyling';
 
-const OUTLINE_EM = 0.08;
-
-/** How each coloured part is read from a style and written to it. Null switches the part off. */
-const PARTS = {
-  text: { read: (style) => style.color, write: (color, style) => ({ color: color ?? style.color }) },
-  highlight: { read: (style) => style.highlight, write: (highlight) => ({ highlight }) },
-  outline: {
-    read: (style) => style.outline?.color ?? null,
-    write: (color, style) => ({
-      outline: color === null ? null : { color, widthEm: style.outline?.widthEm ?? OUTLINE_EM },
-    }),
-  },
-  background: {
-    read: (style) => style.background,
-    write: (color, style) => ({
-      background: color && withOpacity(color, opacityOf(style.background ?? color)),
-    }),
-  },
-} satisfies Record<
-  string,
-  {
-    read: (style: CaptionStyle) => string | null;
-    write: (color: string | null, style: CaptionStyle) => Partial<CaptionStyle>;
-  }
->;
-type PartName = keyof typeof PARTS;
-
-const opacityOf = (color: string) => tinycolor(color).getAlpha();
-const withOpacity = (color: string, opacity: number) => tinycolor(color).setAlpha(opacity).toHex8String();
+function ShadowOptions({ shadow }: { shadow: NonNullable<CaptionStyle['shadow']> }) {
+  const { t } = useTranslation();
+  const { patch } = useStyling();
+  const change = (fields: Partial<typeof shadow>, group: string) =>
+    patch({ shadow: { ...shadow, ...fields } }, group);
+  return (
+    <>
+      <LookSlider
+        label={t('branding.shadow.blur')}
+        min={0}
+        max={50}
+        value={Math.round(shadow.blurEm * 100)}
+        onChange={(hundredths, group) => change({ blurEm: hundredths / 100 }, group)}
+      />
+      <LookSlider
+        label={t('branding.shadow.distance')}
+        min={0}
+        max={20}
+        value={Math.round(shadow.yEm * 100)}
+        // A shadow that falls to the side keeps its direction.
+        onChange={(hundredths, group) =>
+          change(
+            { yEm: hundredths / 100, xEm: shadow.yEm ? (shadow.xEm / shadow.yEm) * (hundredths / 100) : 0 },
+            group,
+          )
+        }
+      />
+      <LookSlider
+        label={t('editor.colours.opacity')}
+        unit="%"
+        min={10}
+        max={100}
+        step={5}
+        value={Math.round(opacityOf(shadow.color) * 100)}
+        onChange={(percent, group) => change({ color: withOpacity(shadow.color, percent / 100) }, group)}
+      />
+    </>
+  );
+}
 
 function PartOptions({ part }: { part: PartName }) {
   const { t } = useTranslation();
   const { style, patch } = useStyling();
   const { outline, background, highlight } = style;
+  if (part === 'shadow' && style.shadow) return <ShadowOptions shadow={style.shadow} />;
   if (part === 'outline' && outline) {
     return (
       <LookSlider
@@ -94,7 +105,7 @@ function PartOptions({ part }: { part: PartName }) {
 function PartColour({ part }: { part: PartName }) {
   const { t } = useTranslation();
   const { changeLook } = useEditor();
-  const { read, write } = PARTS[part];
+  const { read, write, optional } = COLOUR_PARTS[part];
   const choose = useCallback(
     (color: string | null, group?: string) =>
       changeLook('style', (style) => ({ ...style, ...write(color, style) }), group),
@@ -103,7 +114,7 @@ function PartColour({ part }: { part: PartName }) {
   return (
     <Swatches
       value={read(useLook('style'))}
-      none={part === 'text' ? undefined : t('editor.style.none')}
+      none={optional ? t('editor.style.none') : undefined}
       onChange={choose}
     />
   );
@@ -111,11 +122,13 @@ function PartColour({ part }: { part: PartName }) {
 
 export function ColourSection() {
   const { t } = useTranslation();
-  const [part, setPart] = useState<PartName>('text');
+  const [chosen, setPart] = useState<PartName>('text');
+  const parts = partsOf(useLook('style'));
+  const part = parts.includes(chosen) ? chosen : 'text';
   return (
     <>
       <Strip label={t('editor.colours.part')}>
-        {(Object.keys(PARTS) as PartName[]).map((name) => (
+        {parts.map((name) => (
           <Chip
             key={name}
             label={t(`editor.colours.parts.${name}`)}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { rebuildLines } from '@/captions/edits';
+import { LINE_SPACING } from '@/captions/styles/schema';
 import { Button, ChipGroup, ToggleRow } from '@/components';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
@@ -56,6 +57,15 @@ export function SizeSection() {
             count === captions.wordsPerCaption ? captions : { ...captions, wordsPerCaption: count },
           )
         }
+      />
+      <LookSlider
+        label={t('branding.lineSpacing')}
+        unit="%"
+        min={Math.round(LINE_SPACING.least * 100)}
+        max={Math.round(LINE_SPACING.most * 100)}
+        step={5}
+        value={Math.round((style.lineSpacing ?? 1) * 100)}
+        onChange={(percent, group) => patch({ lineSpacing: percent / 100 }, group)}
       />
       <ToggleRow
         label={t('editor.style.uppercase')}

@@ -8,6 +8,7 @@ import { useEditor } from '../../editor';
 import { STYLE_SECTIONS, type StyleSection } from '../../tools';
 import { Strip } from '../controls';
 import { ColourSection } from './ColourSection';
+import { EmphasisSection } from './EmphasisSection';
 import { AnimationSection, FontSection, PresetSection, SmartSection } from './pickerSections';
 import { SavedSection } from './SavedSection';
 import { SizeSection } from './SizeSection';
@@ -20,6 +21,7 @@ const SECTIONS: Record<StyleSection, ComponentType> = {
   colours: ColourSection,
   size: SizeSection,
   fonts: FontSection,
+  emphasis: EmphasisSection,
 };
 
 export function StyleTabs() {
