@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import type { CaptionRenderer } from '@/rendering/types';
 import { fontsOf } from '@/services/fonts/fonts';
+import { picturesOf } from '@/services/pictures';
 import { useStore } from './useStore';
 import { useToast } from './useToast';
 
@@ -14,11 +15,13 @@ export function useCaptionRenderer(
   imageIds: readonly string[] = [],
   { exact = false } = {},
 ): CaptionRenderer | undefined {
-  const library = fontsOf(useWorkspace());
+  const workspace = useWorkspace();
+  const library = fontsOf(workspace);
+  const { items: pictures } = useStore(picturesOf(workspace));
   const { fonts } = useStore(library);
   const { failure } = useToast();
   const [held, setHeld] = useState<{ renderer: CaptionRenderer; wanted: string }>();
-  const wanted = JSON.stringify([fontIds, imageIds]);
+  const wanted = JSON.stringify([fontIds, imageIds.filter((id) => pictures.has(id))]);
 
   useEffect(() => {
     let current = true;

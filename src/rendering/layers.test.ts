@@ -4,7 +4,7 @@ import { lookOf } from '@/captions/model';
 import { stacked } from '@/captions/secondLine';
 import { STYLE_PRESETS } from '@/captions/styles/presets';
 import { loadNodeRenderer } from '../../tools/skia/nodeRenderer';
-import { captionBox, centreOf, moved, overlaps } from './geometry';
+import { boxInShares, captionBox, centreOf, moved, overlaps } from './geometry';
 import { captionWindow, stillWindow } from './previewWindow';
 import { planSprites } from './sprites';
 import { drawStills } from './stills';
@@ -122,6 +122,20 @@ describe('titles', () => {
       0,
     ]);
   });
+
+  test.each([PORTRAIT, LANDSCAPE])(
+    'stay inside a $width×$height frame at their longest and largest',
+    (frame) => {
+      for (const text of [LONG.repeat(3), 'W'.repeat(200), 'a\n'.repeat(100), 'Rs. 12,500,000/=']) {
+        const layers = titled(text);
+        const titles = layers.titles.map((title) => ({ ...title, scale: 3, position: { x: 1, y: 0 } }));
+        for (const { segment } of stillWindow({ ...layers, titles }, frame, 0).requests) {
+          const { x, y, width, height } = boxInShares(arranged(layers, segment, frame));
+          expect([Math.min(x, y) >= 0, Math.max(x + width, y + height) <= 1]).toEqual([true, true]);
+        }
+      }
+    },
+  );
 
   test('draw markup as the text that it is, and nothing for blank text', () => {
     const layers = titled("<b>{\\an8}%{pts}'</b>", ['headline']);

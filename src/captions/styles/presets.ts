@@ -57,9 +57,9 @@ export const STYLE_PRESETS = [
   preset('neon', 'Neon', {
     sinhalaFontId: 'yaldevi',
     englishFontId: 'fredoka',
-    sizePt: 90,
+    sizePt: 80,
     outline: { color: '#B8007A', widthEm: 0.05 },
-    shadow: { color: '#FF1FB8', blurEm: 0.13, xEm: 0, yEm: 0 },
+    shadow: { color: '#FF1FB8', blurEm: 0.115, xEm: 0, yEm: 0 },
     highlight: '#B5FFFC',
   }),
   preset('comic', 'Comic', {

@@ -41,7 +41,7 @@ export const FONT_SAMPLES = {
 };
 
 const SMART_SAMPLES: Record<string, string> = {
-  keywords: 'මේක the\nsecret එක',
+  keywords: 'මේක the secret',
   numbers: 'අද 50%\nඅඩුවට',
   loudness: 'මේක නම්\nwow',
   script: 'මගේ new\nvideo එක',
