@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
+import { write } from '@/services/subtitles/testing/write';
 import { createCaptions } from './create';
-import { readSubtitles, SUBTITLE_FORMATS, writeSubtitles } from './subtitles';
+import { readSubtitles, SUBTITLE_FORMATS } from './subtitles';
 import { lineFaults, spoken, textsOf, timingFaults } from './testing/captions';
 import { splitUnits, splitWords } from './units';
 
@@ -41,8 +42,8 @@ test.each([
   expect(textsOf(captions).join(' ')).toBe(sentences.flat().join(' '));
 });
 
-test.each(SUBTITLE_FORMATS)('real sentences come back from %s letter for letter', (format) => {
+test.each(SUBTITLE_FORMATS)('real sentences come back from %s letter for letter', async (format) => {
   const captions = createCaptions(speech(130, 500), {});
-  const file = writeSubtitles(captions, format, { frame: { width: 1080, height: 1920 }, fontFamily: String });
+  const file = await write(captions, format);
   expect(textsOf(readSubtitles(Buffer.from(file)))).toEqual(textsOf(captions));
 });

@@ -96,6 +96,7 @@ export function createCaptionRenderer(
     layoutLogo: (logo, frame, recorded) =>
       layOutLogo(graphics.Skia, logo, frame, images.imageOf(logo.imageId), recorded),
     imageOf: images.imageOf,
+    runsOf: (text, fonts) => shaper.runsOf(text, fonts),
     missingFrom: (text, fonts) => shaper.runsOf(text, fonts).flatMap((run) => (run.missing ? run.text : [])),
     dispose() {
       shaper.dispose();

@@ -3,7 +3,7 @@ import type { Timeline } from '@/captions/animations/timeline';
 import type { Logo } from '@/captions/branding/schema';
 import type { Size } from '@/captions/model';
 import type { Shown, ShownLook } from '@/captions/shown';
-import type { FontChoice } from './runs';
+import type { FontChoice, Run } from './runs';
 
 export type SkiaApi = typeof Skia;
 
@@ -100,6 +100,8 @@ export interface CaptionRenderer extends Graphics {
   layoutLogo(logo: Logo, frame: Size, recorded?: ReadonlyMap<string, SkPicture>): CaptionLayout;
   /** A logo or a photo. It is the renderer's, and lasts until two others have been asked for. */
   imageOf(imageId: string): SkImage | null;
+  /** A word, cut where its font changes. */
+  runsOf(text: string, fonts: FontChoice): Run[];
   /** The parts of a word that no font has. */
   missingFrom(text: string, fonts: FontChoice): string[];
   dispose(): void;

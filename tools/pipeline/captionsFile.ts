@@ -10,8 +10,10 @@ import { INPUT_LIMITS } from '@/config/limits';
 import { localFile } from '../ffmpeg/desktopMedia';
 
 /** Loaded on use: burning in a words file needs none of it, and start-up is part of an export's time. */
-export const loadSubtitles = () =>
+const loadSubtitles = () =>
   createRequire(__filename)('@/captions/subtitles') as typeof import('@/captions/subtitles');
+export const loadWriter = () =>
+  createRequire(__filename)('@/services/subtitles/write') as typeof import('@/services/subtitles/write');
 
 const time = z.number().nonnegative();
 

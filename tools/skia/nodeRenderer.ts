@@ -55,3 +55,12 @@ export async function loadNodeRenderer(
   }
   return createCaptionRenderer(graphics, typefaces, { images });
 }
+
+/** What writing an ASS file takes. */
+export async function loadNodeTypesetting(captions: Captions) {
+  const ids = fontsNeededBy(layersOf(captions)).filter(isBundledFontId);
+  return {
+    renderer: await loadNodeRenderer(captions),
+    fontFiles: new Map(ids.map((id) => [id, readFileSync(bundledFontPath(id))])),
+  };
+}

@@ -1,39 +1,10 @@
-import type { Size } from '../model';
-import { BUNDLED_FONTS, bundledFont } from '../styles/fonts';
+import { guardBackslashes } from './markup';
 
-/** Each font's Windows ascent plus descent. ASS sizes a font by that, where we size it by its em. */
-export const LINE_HEIGHTS_EM: Record<(typeof BUNDLED_FONTS)[number]['id'], number> = {
-  'noto-sans-sinhala': 1.304,
-  yaldevi: 1.56,
-  'gemunu-libre': 1.196,
-  'abhaya-libre': 1.18,
-  'noto-serif-sinhala': 1.304,
-  'stick-no-bills': 1.859,
-  poppins: 1.762,
-  montserrat: 1.562,
-  inter: 1.43,
-  anton: 1.733,
-  fredoka: 1.251,
-  bangers: 1.757,
-  'dm-serif-display': 1.371,
-  'courier-prime': 1.318,
-};
-const USUAL_LINE_HEIGHT_EM = 1.25;
+export const centis = (timeMs: number): number => Math.round(timeMs / 10);
+export const tenths = (value: number): number => Math.round(value * 10) / 10;
 
-/** The ASS font size that draws a font as large as the app draws it at a size of 1. */
-export function assSizeOf(fontId = ''): number {
-  const font = BUNDLED_FONTS.find(({ id }) => id === fontId);
-  return font ? LINE_HEIGHTS_EM[font.id] * font.scale : USUAL_LINE_HEIGHT_EM;
-}
-
-const ONE_WEIGHT: readonly string[] = ['anton', 'bangers', 'dm-serif-display'];
-
-/** The bundled fonts are their families' bold faces. Asking for a bold that doesn't exist smears the letters. */
-export const isBold = (fontId: string): boolean =>
-  bundledFont(fontId) !== undefined && !ONE_WEIGHT.includes(fontId);
-
-/** Our sizes are points on a frame whose shorter side is 1080. */
-export const pixelsPerPoint = (frame: Size): number => Math.min(frame.width, frame.height) / 1080;
+/** libass draws `\{` as a brace. Other renderers open a comment there, which the empty block closes. */
+export const escapeText = (text: string): string => guardBackslashes(text).replaceAll('{', '\\{{}');
 
 const byte = (value: number) => value.toString(16).padStart(2, '0');
 
@@ -62,6 +33,7 @@ export const EFFECTS = {
   broken: 'new line',
   cutWord: 'rest of word',
   second: 'second language',
+  singlish: 'singlish',
   title: 'title',
   shape: 'shape',
 } as const;

@@ -3,7 +3,7 @@ import type { Look, Size, Span } from '../model';
 import type { CaptionStyle } from '../styles/schema';
 import { EFFECTS, LOOK_KEY, readNote } from './assFormat';
 import { type Fields, ownLooksOf, positionOf, styleOf } from './assLook';
-import { type Cue, type FoundCues, type Run, wordsOfRuns } from './cues';
+import { type Cue, type CueWord, type FoundCues, type Run, wordsOfRuns } from './cues';
 import { withoutJoiners } from './markup';
 import { spanBetween } from './timingLine';
 
@@ -21,18 +21,17 @@ function fieldsOf(columns: readonly string[], line: string): Fields {
 /** An escape, an override block, or a run of text. */
 const TOKEN = /\\\{(?:\{\})?|\\[Nnh}]|\{[^{}]*\}|[^\\{]+|[^]/g;
 const ESCAPES: Record<string, string> = { N: '\n', n: ' ', h: ' ', '{': '{', '}': '}' };
-const TAG = /\\(t\(|z[tex]|fn|fsc[xy]|fs|alpha|[1-4]?c(?!l)|[1-4]a|k[fo]?|K|bord|[bpu](?=\d)|r)([^\\}]*)/g;
+const TAG = /\\(t\(|z[te]|fn|fsc[xy]|fs|alpha|[1-4]?c(?!l)|[1-4]a|k[fo]?|K|bord|[bpu](?=\d)|r)([^\\}]*)/g;
 
 function runsOf(source: string, span: Span, styleFont?: string): Run[] {
   const runs: Run[] = [];
   const looks = new Map<string, string>();
   let run: Omit<Run, 'text'> = { font: styleFont };
   let drawing = false;
-  let added = false;
   for (const token of source.match(TOKEN) ?? []) {
     if (token.length === 1 || !token.startsWith('{')) {
       const text = token.length > 1 && token.startsWith('\\') ? ESCAPES[token[1]!]! : withoutJoiners(token);
-      if (!drawing && !added) runs.push({ ...run, text, markup: [...looks].join() });
+      if (!drawing) runs.push({ ...run, text, markup: [...looks].join() });
       continue;
     }
     for (const [, tag = '', value = ''] of token.matchAll(TAG)) {
@@ -43,12 +42,10 @@ function runsOf(source: string, span: Span, styleFont?: string): Run[] {
           startMs,
           endMs: startMs + Math.max(0, Math.round(parseFloat(value) * 10) || 0),
         };
-        added = false;
       } else if (tag === 'p') drawing = parseInt(value) > 0;
       else if (tag === 'fn') run.font = value || styleFont;
       else if (tag === 'zt') run.typed = String(readNote(value));
       else if (tag === 'ze') run.emphasis = wordEmphasisSchema.safeParse(readNote(value)).data;
-      else if (tag === 'zx') added = true;
       else if (tag === 'r') looks.clear();
       else if (value) looks.set(tag, value);
       else looks.delete(tag);
@@ -63,6 +60,14 @@ function withWordTimes(cue: Cue): Cue {
   if (starts.size > cue.words.length / 2) return cue;
   return { ...cue, words: cue.words.map(({ startMs: _, endMs: __, ...word }) => word) };
 }
+
+/** The emoji that a word was given is drawn after it, and is no word itself. */
+const withoutEmoji = (words: CueWord[]) =>
+  words.flatMap((word, at) => {
+    const isGiven = (each?: CueWord) => each?.emphasis && each.text === each.emphasis.emoji;
+    if (at > 0 && isGiven(word)) return [];
+    return isGiven(words[at + 1]) ? { ...word, breakAfter: words[at + 1]!.breakAfter } : word;
+  });
 
 function readSections(lines: readonly string[]) {
   const frame: Size = { ...DEFAULT_FRAME };
@@ -96,7 +101,7 @@ function readSections(lines: readonly string[]) {
 const LINE_JOINS = new Map<string | undefined, string>([
   [EFFECTS.wrapped, ' '],
   [EFFECTS.broken, '\n'],
-  [EFFECTS.second, '\n'],
+  [EFFECTS.second, ' '],
   [EFFECTS.cutWord, ''],
 ]);
 
@@ -109,7 +114,7 @@ export function readAss(lines: readonly string[], base: CaptionStyle) {
   for (const event of events) {
     const source = event.get('text') ?? '';
     const effect = own ? event.get('effect') : undefined;
-    if (effect === EFFECTS.shape || effect === EFFECTS.title) continue;
+    if (effect === EFFECTS.shape || effect === EFFECTS.title || effect === EFFECTS.singlish) continue;
     const style = styles.get(event.get('style') ?? '');
     uses.set(style, (uses.get(style) ?? 0) + 1);
     const span = spanBetween(event.get('start') ?? '', event.get('end') ?? '');
@@ -117,7 +122,8 @@ export function readAss(lines: readonly string[], base: CaptionStyle) {
       span && source.length <= MAX_EVENT_CHARACTERS && runsOf(source, span, style?.get('fontname'));
     const join = LINE_JOINS.get(effect);
     const open = found.at(-1);
-    if (runs && join !== undefined && open?.span.startMs === span.startMs)
+    const sameTrack = (open?.event.get('effect') === EFFECTS.second) === (effect === EFFECTS.second);
+    if (runs && join !== undefined && sameTrack && open?.span.startMs === span.startMs)
       open.runs.push({ text: join }, ...runs);
     else found.push(runs ? { event, span, runs } : null);
   }
@@ -127,9 +133,16 @@ export function readAss(lines: readonly string[], base: CaptionStyle) {
     const name = each.event.get('style') ?? '';
     const position = own ? undefined : positionOf(each.event, styles.get(name), frame, isSsa);
     const look: Partial<Look> | undefined = own ? own.overrides.get(name) : position && { position };
-    return withWordTimes({ ...each.span, words: wordsOfRuns(each.runs), look });
+    return withWordTimes({ ...each.span, words: withoutEmoji(wordsOfRuns(each.runs)), look });
   });
-  if (own) return { cues, ownLook: own.look };
+  if (own) {
+    const isSecond = (at: number) => found[at]?.event.get('effect') === EFFECTS.second;
+    return {
+      cues: cues.filter((_, at) => !isSecond(at)),
+      second: cues.filter((_, at) => isSecond(at)),
+      ownLook: own.look,
+    };
+  }
   const [usual] = [...uses].reduce((best, each) => (each[1] > best[1] ? each : best), [undefined, 0]);
   const karaoke = cues.some((cue) => cue?.words[0]?.startMs !== undefined);
   return { cues, offeredStyle: usual && styleOf(usual, frame, base, karaoke) };

@@ -43,7 +43,7 @@ export function wordsOfRuns(given: readonly Run[]): CueWord[] {
     const { typed, ...first } = runAt(offset);
     offset += word.text.length;
     // A word that was changed in another program keeps that change.
-    const unchanged = typed && word.text === typed.toUpperCase();
+    const unchanged = typed && word.text.toUpperCase() === typed.toUpperCase();
     return { ...first, ...word, text: unchanged ? typed : word.text, endMs: runAt(offset - 1).endMs };
   });
 }

@@ -1,11 +1,12 @@
 import type { Captions } from '../model';
 import { importTrack, showTrack } from '../tracks';
 import { editableText } from '../words';
-import { type AssOptions, writeAss } from './assWrite';
+import { textCuesOf, type WriteOptions } from './lines';
 import type { Subtitles } from './read';
 import { writeSrt } from './srt';
 import { writeVtt } from './vtt';
 
+export { type PlainTextOptions, writePlainText } from './plainText';
 export { type ReadOptions, readSubtitles, type Subtitles } from './read';
 
 export const SUBTITLE_FORMATS = ['srt', 'vtt', 'ass'] as const;
@@ -30,7 +31,6 @@ export function withSubtitles(captions: Captions, { segments, look, translation 
   return showTrack(track.captions, { main: 'spoken', second: track.id });
 }
 
-export function writeSubtitles(captions: Captions, format: SubtitleFormat, options: AssOptions): string {
-  if (format === 'ass') return writeAss(captions, options);
-  return format === 'srt' ? writeSrt(captions.segments) : writeVtt(captions.segments);
-}
+/** SRT or VTT. An ASS file is set by the renderer, in `services/subtitles`. */
+export const writeSubtitles = (captions: Captions, format: 'srt' | 'vtt', options?: WriteOptions): string =>
+  (format === 'srt' ? writeSrt : writeVtt)(textCuesOf(captions, options));

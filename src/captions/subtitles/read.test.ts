@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { AppError } from '@/utils/errors';
 import { DEFAULT_LOOK } from '../styles/presets';
 import { hourOfCaptions, textsOf, timesOf, timingFaults } from '../testing/captions';
-import { SUBTITLE_FORMATS, writeSubtitles } from '.';
+import { write } from '@/services/subtitles/testing/write';
+import { SUBTITLE_FORMATS } from '.';
 import { cuesOf as cues, read } from './testing/files';
 
 const code = (name) => `subtitles.errors.${name}`;
@@ -142,11 +143,8 @@ describe('ASS', () => {
   });
 });
 
-test.each(SUBTITLE_FORMATS)('a damaged %s file gives valid captions or a named cause', (format) => {
-  const whole = writeSubtitles(hourOfCaptions(40), format, {
-    frame: { width: 360, height: 640 },
-    fontFamily: String,
-  });
+test.each(SUBTITLE_FORMATS)('a damaged %s file gives valid captions or a named cause', async (format) => {
+  const whole = await write(hourOfCaptions(40), format);
   const junk = fc.oneof(
     fc.string({ unit: 'binary', maxLength: 3 }),
     fc.constantFrom(

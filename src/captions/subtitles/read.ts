@@ -76,7 +76,9 @@ function withoutChat(lines: string[]): string[] {
 
 interface Found {
   cues: FoundCues;
+  /** These two come only from a file that this app wrote. */
   ownLook?: Look;
+  second?: FoundCues;
   offeredStyle?: CaptionStyle;
 }
 
@@ -114,7 +116,7 @@ export function cuesIn(text: string, style = DEFAULT_LOOK.style) {
     throw new AppError('subtitles.errors.badTimes', { line: at + 1, text: lines[at]!.trim().slice(0, 60) });
   }
 
-  let cues = withoutRepeats(inOrder(usable));
+  let cues = found.ownLook ? inOrder(usable) : withoutRepeats(inOrder(usable));
   if (sum(cues.map((cue) => cue.words.length)) > MAX_WORDS) throw tooMuchText();
   const sample = cues.slice(0, 200).flatMap((cue) => cue.words.slice(0, 20).map((word) => word.text));
   checkLetters(sample);
@@ -155,7 +157,7 @@ function sharePosition(cues: readonly Cue[], look: Look): { cues: readonly Cue[]
 /** Reads a subtitle file. Throws the cause when it gives no caption at all. */
 export function readSubtitles(bytes: Uint8Array, options: ReadOptions = {}): Subtitles {
   const { durationMs = Infinity, look: present = DEFAULT_LOOK, spoken = 'si' } = options;
-  const { cues: found, ownLook, ...report } = cuesIn(decodeText(bytes), present.style);
+  const { cues: found, ownLook, second = [], ...report } = cuesIn(decodeText(bytes), present.style);
 
   // Editing programs start their timeline at 01:00:00, and broadcasters at 10:00:00.
   const hours = found[0]!.startMs >= durationMs ? Math.floor(found[0]!.startMs / HOUR_MS) : 0;
@@ -166,8 +168,13 @@ export function readSubtitles(bytes: Uint8Array, options: ReadOptions = {}): Sub
   const shown = resolved.filter(fits).map((cue) => ({ ...cue, endMs: Math.min(cue.endMs, durationMs) }));
   if (shown.length === 0) throw new AppError('subtitles.errors.pastEnd', { time: formatClock(durationMs) });
 
-  const halves = splitBilingual(shown, spoken);
-  const main = halves?.main ?? shown;
+  const ownHalves = { main: shown, other: resolveOverlaps(inOrder(second.filter(isUsable))).filter(fits) };
+  const { main, other } = (!ownLook && splitBilingual(shown, spoken)) || ownHalves;
+  const translation = other.map((cue) => ({
+    startMs: cue.startMs,
+    endMs: cue.endMs,
+    text: editableText(cue),
+  }));
   const { cues, look } = ownLook ? { cues: main, look: ownLook } : sharePosition(main, present);
   const guessed = new Set<string>();
   const segments = cues.flatMap((cue) => {
@@ -179,11 +186,7 @@ export function readSubtitles(bytes: Uint8Array, options: ReadOptions = {}): Sub
     ...report,
     segments,
     guessed,
-    translation: halves?.other.map((cue) => ({
-      startMs: cue.startMs,
-      endMs: cue.endMs,
-      text: editableText(cue),
-    })),
+    translation: translation.length > 0 ? translation : undefined,
     pastEnd: onTime.length - inVideo.length + resolved.length - shown.length,
     hoursRemoved: hours,
     look,

@@ -1,8 +1,7 @@
 import { decodeHTMLStrict } from 'entities/decode';
-import { wrapLines } from '../lines';
-import { type Segment, textOf } from '../model';
 import { positionInRow, taggedRow } from './assLook';
 import type { FoundCues } from './cues';
+import type { TextCue } from './lines';
 import { formatTimestamp, guardBackslashes, WORD_JOINER } from './markup';
 import { taggedWords } from './tags';
 import { looksLikeTiming, parseTimingLine, textOnTimingLine } from './timingLine';
@@ -10,12 +9,12 @@ import { looksLikeTiming, parseTimingLine, textOnTimingLine } from './timingLine
 /** What players would take for a tag, an entity, an override block or a cue's arrow. */
 const MARKUP = /<(?=[a-z/]|[^<]*>)|&(?=#?\w+;)|\{(?=\\|[a-z]:)|--(?=>)/gi;
 
-export function writeSrt(segments: readonly Segment[]): string {
-  return segments
-    .map((segment, index) => {
-      const lines = wrapLines(segment.words).map((words) => textOf({ words }));
+export function writeSrt(cues: readonly TextCue[]): string {
+  return cues
+    .map((cue, index) => {
+      const lines = [...cue.main, ...cue.second];
       const text = guardBackslashes(lines.join('\n')).replace(MARKUP, `$&${WORD_JOINER}`);
-      const times = `${formatTimestamp(segment.startMs, ',')} --> ${formatTimestamp(segment.endMs, ',')}`;
+      const times = `${formatTimestamp(cue.startMs, ',')} --> ${formatTimestamp(cue.endMs, ',')}`;
       return `${index + 1}\n${times}\n${text}\n\n`;
     })
     .join('');

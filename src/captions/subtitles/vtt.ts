@@ -1,8 +1,7 @@
 import { decodeHTML } from 'entities/decode';
-import { wrapLines } from '../lines';
-import { type Segment, textOf } from '../model';
 import { positionInRow } from './assLook';
 import type { FoundCues } from './cues';
+import type { TextCue } from './lines';
 import { formatTimestamp } from './markup';
 import { taggedWords } from './tags';
 import { parseTimingLine } from './timingLine';
@@ -10,13 +9,13 @@ import { parseTimingLine } from './timingLine';
 const escapeText = (text: string) =>
   text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');
 
-export function writeVtt(segments: readonly Segment[]): string {
-  const cues = segments.map((segment) => {
-    const lines = wrapLines(segment.words).map((words) => escapeText(textOf({ words })));
-    const times = `${formatTimestamp(segment.startMs, '.')} --> ${formatTimestamp(segment.endMs, '.')}`;
+export function writeVtt(cues: readonly TextCue[]): string {
+  const blocks = cues.map((cue) => {
+    const lines = [...cue.main, ...cue.second].map(escapeText);
+    const times = `${formatTimestamp(cue.startMs, '.')} --> ${formatTimestamp(cue.endMs, '.')}`;
     return `${times}\n${lines.join('\n')}\n\n`;
   });
-  return `WEBVTT\n\n${cues.join('')}`;
+  return `WEBVTT\n\n${blocks.join('')}`;
 }
 
 const TAG = /(<\/?[a-z\d][^<>]{0,200}>)/i;

@@ -2,16 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { withoutPro } from '@/captions/styles/pro';
-import {
-  AppText,
-  Button,
-  EmptyState,
-  IconButton,
-  type IconName,
-  Notice,
-  Screen,
-  Segmented,
-} from '@/components';
+import { showOf } from '@/captions/tracks';
+import { Button, EmptyState, IconButton, type IconName, Notice, Screen, Segmented } from '@/components';
 import { MissingFontNotice } from '@/components/captions/MissingFontNotice';
 import { UndrawableNotice } from '@/components/captions/UndrawableNotice';
 import { SaveNotice } from '@/components/SessionControls';
@@ -19,10 +11,14 @@ import { UnopenedProject } from '@/components/UnopenedProject';
 import { useDelivery } from '@/components/useDelivery';
 import { type OpenProject, useCaptionSession } from '@/hooks/useCaptionSession';
 import type { ScreenProps } from '@/navigation/routes';
+import { AllLanguages } from './AllLanguages';
 import { ExportFooter } from './ExportFooter';
 import { ExportHistory } from './ExportHistory';
 import { ExportPreview } from './ExportPreview';
+import { PlainText } from './PlainText';
 import { ProDialog } from './ProDialog';
+import { SubtitleOptions } from './SubtitleOptions';
+import { TrackNotices } from './TrackNotices';
 import { type Format, useExport } from './useExport';
 import { VideoOptions } from './VideoOptions';
 
@@ -73,19 +69,16 @@ function ExportChoices(open: OpenProject) {
       <SaveNotice session={open.session} />
       <MissingFontNotice captions={captions} />
       {format === 'mp4' && <UndrawableNotice captions={captions} />}
+      <TrackNotices state={state} ids={Object.values(showOf(captions))} />
       <Segmented
         label={t('exports.formats.label')}
         options={FORMATS.map(([value, icon]) => ({ value, icon, label: t(`exports.formats.${value}`) }))}
         value={format}
         onChange={state.setFormat}
       />
-      {format === 'mp4' ? (
-        <VideoOptions state={state} />
-      ) : (
-        <AppText variant="small" color="textMuted">
-          {t(`exports.formats.${format}Hint`)}
-        </AppText>
-      )}
+      {format === 'mp4' ? <VideoOptions state={state} /> : <SubtitleOptions state={state} format={format} />}
+      <AllLanguages state={state} onProLook={() => setAskingPro(true)} />
+      <PlainText state={state} />
       <ExportHistory state={state} delivery={delivery} />
       {delivery.sheet}
       {askingPro && (

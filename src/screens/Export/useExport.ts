@@ -39,6 +39,7 @@ export function useExport({ project: opened, session }: OpenProject) {
     () => burns[0] ?? records.find(({ kind, track, overlay }) => kind === 'mp4' && !track && !overlay),
   );
   const [format, setFormat] = useState<Format>('mp4');
+  const [pages, setPages] = useState(false);
   const [overlay, setOverlay] = useState(last?.overlay);
   const [wanted, setPreset] = useState<PresetId>(last?.preset ?? 'source');
   const presets = presetsFor(outputOf(project.video, captions));
@@ -48,11 +49,12 @@ export function useExport({ project: opened, session }: OpenProject) {
   const isCurrent = (record: ExportRecord) => exporter.isCurrent(record, project, captions);
   const finished = records.find((record) => isSameChoice(record, video) && isCurrent(record));
 
-  const burn = useAction(async () => {
+  async function burnEach(choices: ExportChoice[]) {
     await session.flush();
     if (!session.isSaved()) throw session.get().saveError;
-    await exporter.burns.start(id, video);
-  });
+    for (const choice of choices) await exporter.burns.start(id, choice);
+  }
+  const burn = useAction(() => burnEach([video]));
   const cancel = useAction(() => exporter.burns.cancel(id));
 
   const deliverable = (record: ExportRecord): Deliverable => ({
@@ -64,13 +66,13 @@ export function useExport({ project: opened, session }: OpenProject) {
   const subtitles = (kind: SubtitleFormat): Deliverable => ({
     kind,
     name: exportName(project, { kind }),
-    send: (deliver) => exporter.deliverSubtitles(project, session.get().captions, { kind }, deliver),
+    send: (deliver) => exporter.deliverSubtitles(project, session.get().captions, { kind, pages }, deliver),
   });
 
   return {
     ...{ project, captions, records, format, setFormat, overlay, setOverlay, presets, preset, setPreset },
-    ...{ finished, isCurrent, deliverable },
-    choice: format === 'mp4' ? video : ({ kind: format } as ExportChoice),
+    ...{ finished, isCurrent, deliverable, pages, setPages, burnEach },
+    choice: format === 'mp4' ? video : ({ kind: format, pages } as ExportChoice),
     burning: burns.filter(isUnderWay),
     failure: burns.find((each) => each.failure && (each.track ?? isSameOutput(each, video)))?.failure,
     burn: burn.run,

@@ -9,6 +9,7 @@ import { offerNewCaption } from './AddSheet';
 import { NextGapChip } from './gaps/NextGapChip';
 import type { Review } from './review';
 import { isUnsure } from './SegmentRow';
+import { RefreshChip } from './Translations';
 
 const unsureCounts = new WeakMap<Segment, number>();
 
@@ -61,8 +62,16 @@ export function ReviewTools({ review, selectedId }: { review: Review; selectedId
               label={t('cuts.title')}
               onPress={() => navigation.navigate('Cuts', { projectId: project.id }, { pop: true })}
             />
+            <IconButton
+              filled
+              icon="language"
+              color="accentBright"
+              label={t('tracks.title')}
+              onPress={() => navigation.navigate('Languages', { projectId: project.id }, { pop: true })}
+            />
           </>
         )}
+        <RefreshChip review={review} />
         <NextGapChip review={review} selectedId={selectedId} />
         {unsureCount > 0 ? (
           <Chip

@@ -10,6 +10,7 @@ import { type ListedGap, rowsOf } from './gaps/rows';
 import type { Review } from './review';
 import { SegmentEditor } from './SegmentEditor';
 import { SegmentRow } from './SegmentRow';
+import { Translations } from './Translations';
 
 /** A new object each time, so that choosing the same caption again scrolls back to it. */
 export interface Selection {
@@ -111,6 +112,7 @@ export function SegmentList({ review, selection }: { review: Review; selection: 
             ) : (
               <SegmentRow review={review} segment={item} playingId={playingId} />
             )}
+            {'words' in item && <Translations review={review} segment={item} />}
           </View>
         )}
       />

@@ -21,6 +21,8 @@ export const choiceSchema = z.object({
   preset: z.enum(PRESET_IDS).optional(),
   /** The captions alone, to lay over the video in another editor. */
   overlay: z.enum(['green', 'transparent']).optional(),
+  /** A subtitle file has a cue for each page of words at once, in place of full lines. */
+  pages: z.boolean().optional(),
   /** One track in place of those on show, and the language code that names its file. */
   track: z.object({ id: showSchema.shape.main, code: z.string() }).optional(),
 });
@@ -28,10 +30,11 @@ export type ExportChoice = z.infer<typeof choiceSchema>;
 
 export const isVideo = ({ kind }: Pick<ExportChoice, 'kind'>): boolean => kind === 'mp4' || kind === 'mov';
 
-export const choiceOf = ({ kind, preset, overlay, track }: ExportChoice): ExportChoice => ({
+export const choiceOf = ({ kind, preset, overlay, pages, track }: ExportChoice): ExportChoice => ({
   kind,
   preset,
   overlay,
+  pages,
   track,
 });
 
@@ -42,8 +45,10 @@ export const isSameOutput = (a: ExportChoice, b: ExportChoice): boolean =>
 export const isSameChoice = (a: ExportChoice, b: ExportChoice): boolean =>
   isSameOutput(a, b) && a.preset === b.preset;
 
-export const documentFor = (captions: Captions, { track }: ExportChoice): Captions =>
-  track ? { ...captions, show: { main: track.id, second: null } } : captions;
+export function documentFor(captions: Captions, choice: ExportChoice): Captions {
+  const shown = choice.track ? { ...captions, show: { main: choice.track.id, second: null } } : captions;
+  return isVideo(choice) || choice.pages ? shown : { ...shown, wordsPerCaption: null };
+}
 
 /** A file is named when it is handed over, so it follows a project that has been renamed. */
 export function exportName({ name }: Pick<Project, 'name'>, choice: ExportChoice): string {

@@ -2,7 +2,7 @@ import { applyCuts } from '@/captions/cuts';
 import type { Captions } from '@/captions/model';
 import { frameSize } from '@/captions/framing';
 import { usesPro } from '@/captions/styles/pro';
-import { type SubtitleFormat, writeSubtitles } from '@/captions/subtitles';
+import type { SubtitleFormat } from '@/captions/subtitles';
 import type { CaptionRenderer } from '@/rendering/types';
 import type { LocalFile } from '@/types/files';
 import { lengthOfProject, type Project } from '@/types/project';
@@ -15,6 +15,7 @@ import type { MediaEngine, Watch } from '../media/types';
 import { planOf } from '../plan/plan';
 import { projectsOf } from '../projects/projects';
 import type { Deliver } from '../sharing/types';
+import { type LoadTypesetting, subtitleText } from '../subtitles/write';
 import type { Workspace } from '../workspace/workspace';
 import { type Burn, createBurnQueue } from './burnQueue';
 import { choiceOf, documentFor, type ExportChoice, exportName, isVideo, MIME_TYPES } from './choice';
@@ -29,7 +30,7 @@ export interface ExportTools {
   rendererFor: (captions: Captions) => Promise<CaptionRenderer>;
   /** The fonts and pictures that are there to draw with. */
   assets: Store<unknown> & { ready: Promise<unknown>; has: NonNullable<ExportRequest['has']> };
-  fontFamily: (fontId: string) => string;
+  typesettingFor: LoadTypesetting;
   textFile: (text: string, name: string) => Promise<LocalFile>;
   keepRunning: (work: () => Promise<void>) => Promise<void>;
   /** Frees a temporary file, whether or not it has been moved into storage. */
@@ -124,7 +125,11 @@ export function createExporter(workspace: Workspace, tools: ExportTools) {
       const fields = await prepare(project, captions, choice);
       const shown = applyCuts(documentFor(captions, choice), project.video.durationMs);
       const frame = frameSize(project.video, captions.shape);
-      const text = writeSubtitles(shown, choice.kind, { frame, fontFamily: tools.fontFamily });
+      const text = await subtitleText(
+        shown,
+        { format: choice.kind, frame, pages: choice.pages },
+        tools.typesettingFor,
+      );
       if (!(await deliver(await tools.textFile(text, fields.name), fields.name, MIME_TYPES[choice.kind])))
         return false;
       await history.add(fields, text).catch((error) => logFailure('remember export', error));

@@ -21,7 +21,7 @@ export const requestFor = (
 });
 
 function textFingerprint({ captions, video }: ExportRequest): string {
-  const { segments, second } = layersOf({ ...applyCuts(captions, video.durationMs), wordsPerCaption: null });
+  const { segments, second } = layersOf(applyCuts(captions, video.durationMs));
   return fingerprintOf(
     [segments, second].map((line) =>
       line.map(({ startMs, endMs, words }) => [

@@ -4,6 +4,7 @@ import { fontsOf } from '../fonts/fonts';
 import { media } from '../media/engine';
 import type { Overlay } from '../media/plan';
 import { textFile } from '../sharing/sharing';
+import { typesettingFor } from '../subtitles/ass/fonts';
 import { perWorkspace } from '../workspace/workspace';
 import { drawingAssets } from './assets';
 import { createExporter } from './exporter';
@@ -31,7 +32,7 @@ export const exportsOf = perWorkspace((workspace) =>
     burnIn: (job) => media.burnIn(job),
     rendererFor: (captions) => fontsOf(workspace).rendererFor(captions),
     assets: drawingAssets(workspace),
-    fontFamily: (fontId) => fontsOf(workspace).familyOf(fontId),
+    typesettingFor: (captions) => typesettingFor(workspace, captions),
     keepRunning: (work) =>
       keepRunning(
         { title: i18n.t('exports.notification.title'), text: i18n.t('exports.notification.text') },

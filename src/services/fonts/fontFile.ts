@@ -98,3 +98,17 @@ export function readFontFacts(bytes: Uint8Array, fileName: string): FontFacts {
     throw new AppError('fonts.errors.damaged', {}, { cause });
   }
 }
+
+const BOLD_BIT = 0x20;
+
+/** How subtitle players choose and size a font: by its Windows ascent and descent, here as shares of its em. */
+export function readPlayerMetrics(bytes: Uint8Array) {
+  const tables = readTables(bytes);
+  const [os2, hhea, em] = [tables.get('OS/2'), tables.get('hhea')!, tables.get('head')!.getUint16(18)];
+  const forWindows = os2 && os2.byteLength >= 78 && os2.getUint16(74) > 0;
+  return {
+    bold: ((os2?.getUint16(62) ?? 0) & BOLD_BIT) !== 0,
+    ascent: (forWindows ? os2.getInt16(74) : hhea.getInt16(4)) / em,
+    descent: (forWindows ? os2.getInt16(76) : -hhea.getInt16(6)) / em,
+  };
+}

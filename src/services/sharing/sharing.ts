@@ -61,16 +61,20 @@ export const saveToGallery: Deliver = async (file, name) => {
   return saveUnderName(file, name, (copy) => Asset.create(withPlainName(copy.uri)));
 };
 
-/** Asks for a folder, and never replaces a file in it. */
-export const saveToFiles: Deliver = async (file, name) => {
+/** Asks for a folder, and gives a way to save any number of files there. None replaces a file in it. */
+export async function chooseFolder(): Promise<Deliver | null> {
   const folder = await Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
     if (error.code?.endsWith('_CANCELLED')) return null;
     throw error;
   });
-  if (!folder) return false;
-  const taken = folder.list().map((entry) => entry.name);
-  return saveUnderName(file, unusedName(safeFileName(name), taken), (copy) => copy.copy(folder));
-};
+  if (!folder) return null;
+  return (file, name) => {
+    const taken = folder.list().map((entry) => entry.name);
+    return saveUnderName(file, unusedName(safeFileName(name), taken), (copy) => copy.copy(folder));
+  };
+}
+
+export const saveToFiles: Deliver = async (...file) => (await chooseFolder())?.(...file) ?? false;
 
 export const shareFile: Deliver = async (file, name, mimeType) => {
   const copy = await explainingFailure(() => underName(file, name));

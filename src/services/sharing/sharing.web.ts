@@ -24,6 +24,9 @@ export const saveToFiles: Deliver = async (file, name, mimeType) => {
 
 export const saveToGallery = saveToFiles;
 
+/** A browser has its own folder for downloads. */
+export const chooseFolder = async (): Promise<Deliver | null> => saveToFiles;
+
 /** Browsers share only some kinds and sizes of file. The others are downloaded. */
 export const shareFile: Deliver = async (file, name, mimeType) => {
   const files = [await named(file, name, mimeType)];

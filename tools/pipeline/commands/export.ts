@@ -4,9 +4,7 @@ import { parseArgs } from 'node:util';
 import { applyCuts } from '@/captions/cuts';
 import { frameSize, SOUND_ONLY_FRAME } from '@/captions/framing';
 import { layersOf } from '@/captions/layers';
-import type { Captions, Size, Span } from '@/captions/model';
-import { bundledFont } from '@/captions/styles/fonts';
-import type { SubtitleFormat } from '@/captions/subtitles';
+import type { Span } from '@/captions/model';
 import { findUndrawable } from '@/rendering/undrawable';
 import { pathOf } from '@/services/media/ffmpeg/args';
 import { createFFmpegEngine } from '@/services/media/ffmpeg/engine';
@@ -16,8 +14,8 @@ import type { BurnJob, MediaEngine } from '@/services/media/types';
 import { isCancelled } from '@/utils/errors';
 import { localFile } from '../../ffmpeg/desktopMedia';
 import { desktopRunner } from '../../ffmpeg/desktopRunner';
-import { loadNodeGraphics, loadNodeRenderer } from '../../skia/nodeRenderer';
-import { loadSubtitles } from '../captionsFile';
+import { loadNodeGraphics, loadNodeRenderer, loadNodeTypesetting } from '../../skia/nodeRenderer';
+import { loadWriter } from '../captionsFile';
 import { checkDestination } from '../destination';
 import { DOCUMENT_OPTIONS, documentBuilder } from '../exportDocument';
 import { folderCache, sourceIdOf } from '../folderCache';
@@ -48,14 +46,6 @@ function parse(args: string[]) {
   const subtitles = format === 'mp4' || format === 'mov' ? undefined : format;
   if (!subtitles && !values.video) throw new Error('A video export needs --video.');
   return { ...values, captions: values.captions, out, overlay, subtitles };
-}
-
-function subtitleText(captions: Captions, format: SubtitleFormat, source: Size) {
-  const frame = frameSize(source, captions.shape);
-  return loadSubtitles().writeSubtitles(captions, format, {
-    frame,
-    fontFamily: (id) => bundledFont(id)?.family ?? id,
-  });
 }
 
 async function burn(media: MediaEngine, job: Omit<BurnJob, 'renderer'>, images: Map<string, Uint8Array>) {
@@ -92,7 +82,11 @@ async function write(
 
   if (subtitles) {
     const path = join(folder, 'subtitles');
-    writeFileSync(path, subtitleText(applyCuts(captions, durationMs), subtitles, video ?? SOUND_ONLY_FRAME));
+    const request = { format: subtitles, frame: frameSize(video ?? SOUND_ONLY_FRAME, captions.shape) };
+    writeFileSync(
+      path,
+      await loadWriter().subtitleText(applyCuts(captions, durationMs), request, loadNodeTypesetting),
+    );
     return path;
   }
   const cache = options.cache === undefined ? undefined : folderCache(resolve(options.cache));

@@ -3,6 +3,7 @@ import { captionsOf } from '@/captions/testing/captions';
 import { Cancelled } from '@/utils/errors';
 import { createStore } from '@/utils/store';
 import { memoryWorkspace } from '../../../../tests/support/memoryWorkspace';
+import { loadNodeTypesetting } from '../../../../tools/skia/nodeRenderer';
 import { planOf } from '../../plan/plan';
 import { cachePlan } from '../../plan/testing/cachePlan';
 import { projectsOf } from '../../projects/projects';
@@ -36,7 +37,7 @@ export function launch(disk?) {
       }),
     rendererFor: async () => ({ dispose() {} }),
     assets: { ...removed, ready: Promise.resolve(), has: (id) => !removed.get().includes(id) },
-    fontFamily: (id) => id,
+    typesettingFor: loadNodeTypesetting,
     textFile: async (text) => ({ uri: text, sizeBytes: text.length }),
     keepRunning: jest.fn((work) => work()),
     discardScratch: jest.fn(async () => {}),
