@@ -24,7 +24,7 @@ test('Retry asks before it replaces typed captions, and they can be restored aft
 }) => {
   const google = await startAsNewUser(page, { key: true });
   const { paths } = await spokenVideos(google, ['talk'], 4);
-  await google.fail({ fault: 'safety', times: 1 });
+  await google.fail({ fault: 'region' });
   await transcribeVideos(page, paths);
   await button(jobCard(page, 'talk'), 'Open').click();
   await button(page, 'Type captions').click();
@@ -33,6 +33,7 @@ test('Retry asks before it replaces typed captions, and they can be restored aft
   const review = page.url();
   await expect.poll(async () => (await storedCaptions(page, review.split('/')[4])).segments).toHaveLength(1);
 
+  await google.fail();
   await page.goto('/queue');
   await button(jobCard(page, 'talk'), 'Retry').click();
   await expect(page.getByText('Replace the captions of “talk”?')).toBeVisible();

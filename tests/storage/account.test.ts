@@ -40,7 +40,7 @@ const FIRST = {
   mirror: true,
   voice: 'Puck',
   prompt: 'A cat',
-  ...{ parts: [], earlier: [], pictures: [], nextWordsAtOnce: null, lastBackupMs: undefined },
+  ...{ parts: [], earlier: [], pictures: [], nextWordsAtOnce: null, lastBackupMs: undefined, paceSinceMs: 0 },
 };
 const WHOLE = {
   ...FIRST,
@@ -51,6 +51,7 @@ const WHOLE = {
   pictures: ['a logo'],
   nextWordsAtOnce: 2,
   lastBackupMs: 1,
+  paceSinceMs: 2,
 };
 const HELD_BY = { 'account-1.json': FIRST, 'account-2.json': WHOLE };
 

@@ -19,6 +19,7 @@ import { projectsOf } from '@/services/projects/projects';
 import { jobRecordsOf } from '@/services/queue/jobs';
 import { libraryOf } from '@/services/scripts/library';
 import { FIRST_BRIEF } from '@/services/scripts/model';
+import { paceResetOf } from '@/services/scripts/pace';
 import { briefOf, prompterOf, voiceOf } from '@/services/scripts/preferences';
 import { draftWith } from '@/services/scripts/testing/drafts';
 import { aiKeyOf } from '@/services/settings/aiKey';
@@ -92,6 +93,7 @@ async function useTools(workspace) {
   await libraryOf(workspace).create(brief, draftWith(), [{ reason: 'first', draft: draftWith() }]);
   await set(briefOf(workspace), brief);
   await set(voiceOf(workspace), { channel: 'Kandy Eats' });
+  await set(paceResetOf(workspace), { sinceMs: 2 });
   await set(prompterOf(workspace), { mirror: true });
 
   await set(voiceoverFormOf(workspace), READING);

@@ -19,6 +19,7 @@ import { recoverProject, sweepProjects } from '@/services/projects/upkeep';
 import { jobRecordsOf } from '@/services/queue/jobs';
 import { spokenText } from '@/services/scripts/draft';
 import { libraryOf } from '@/services/scripts/library';
+import { paceResetOf } from '@/services/scripts/pace';
 import { briefOf, prompterOf, voiceOf } from '@/services/scripts/preferences';
 import { scriptSessionsOf } from '@/services/scripts/session';
 import { aiKeyOf } from '@/services/settings/aiKey';
@@ -109,6 +110,7 @@ export async function openAccount(workspace) {
     unsentEvents: (await valueOf(plan)).unsentEvents,
     topic: (await valueOf(briefOf(workspace))).topic,
     channel: (await valueOf(voiceOf(workspace))).channel,
+    paceSinceMs: (await valueOf(paceResetOf(workspace))).sinceMs,
     mirror: (await valueOf(prompterOf(workspace))).mirror,
     voice: (await valueOf(voiceoverFormOf(workspace))).voice,
     prompt: (await valueOf(imageFormOf(workspace))).prompt,

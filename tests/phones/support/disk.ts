@@ -81,6 +81,25 @@ class FileSystemFile extends Entry {
   text = async () => fs.readFileSync(this.path, 'utf8');
   bytes = async () => new Uint8Array(fs.readFileSync(this.path));
   write = (content) => writeInHalves(this.path, content);
+  /** After FileSystemFileHandle.kt: a read stops at the end, and a closed handle refuses. */
+  open(mode) {
+    const { path } = this;
+    const descriptor = fs.openSync(path, mode === 'r' ? 'r' : 'r+');
+    return {
+      offset: 0,
+      readBytes(length) {
+        const bytes = new Uint8Array(length);
+        const count = fs.readSync(descriptor, bytes, 0, length, this.offset);
+        this.offset += count;
+        return bytes.slice(0, count);
+      },
+      writeBytes(bytes) {
+        if (disk.full) throw new Error('Unable to write to a file handle: No space left on device');
+        step(() => (this.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset)));
+      },
+      close: () => fs.closeSync(descriptor),
+    };
+  }
   /** Both platforms delete what they overwrite first, as a step of its own. */
   clear(to, options) {
     const path = to instanceof FileSystemDirectory ? join(to.path, basename(this.path)) : to.path;
