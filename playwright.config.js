@@ -24,7 +24,8 @@ module.exports = defineConfig({
     launchOptions: { executablePath: findChromium(), args: ['--enable-unsafe-swiftshader', '--mute-audio'] },
   },
   projects: [
-    { name: 'app', testDir: 'e2e', testIgnore: '**/corpus/**' },
+    { name: 'app', testDir: 'e2e', testIgnore: ['**/corpus/**', '**/browsers/**'] },
+    { name: 'browsers', testDir: 'e2e/browsers', timeout: 300_000 },
     { name: 'corpus', testDir: 'e2e/corpus' },
     { name: 'bench', testDir: 'bench/browser', timeout: 900_000 },
   ],

@@ -25,6 +25,7 @@ export const test = base.extend({
         callMedia(page, name, site.serve(path), ...args);
     await use({
       probe: onFile('probe'),
+      burn: onFile('conform'),
       thumbnail: onFile('thumbnail'),
       encodeSpeech: onFile('encodeSpeech'),
       burnIn: (path, captions = A_CAPTION, options = {}) => onFile('burnIn')(path, captions, options),

@@ -1,3 +1,4 @@
+import '@/services/offline/globals';
 import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web';
 import CanvasKitInit from 'canvaskit-wasm/bin/full/canvaskit';
 import type { Captions, Size, Span } from '@/captions/model';
@@ -11,6 +12,7 @@ import type { BurnJob } from '@/services/media/types';
 import { fileOfBlob } from '@/services/media/web/blobs';
 import { browserFiles } from '@/services/storage/browserFiles';
 import { isCancelled } from '@/utils/errors';
+import { burnCounting, type ConformanceJob } from '../../tests/conformance/memoryCache';
 
 const open = async (url: string) => fileOfBlob(await (await fetch(url)).blob());
 const save = async (body: Blob | Uint8Array | Int16Array) =>
@@ -57,6 +59,13 @@ const calls = {
       new Uint8Array(size.width * size.height * 4).map((_, at) => colours[index]![at % 4] ?? 255);
     const { file } = await media.encodeFrames({ ...size, frame, frameCount: colours.length, frameRate: 30 });
     return save(file.blob!);
+  },
+
+  async conform(url: string, job: ConformanceJob) {
+    const [source, renderer] = await Promise.all([open(url), rendererFor(job.captions)]);
+    const { file, ...counts } = await burnCounting(media, { ...job, source, renderer }, async (scratch) => scratch);
+    renderer.dispose();
+    return { path: await save(file.blob!), ...counts };
   },
 
   async burnIn(

@@ -14,3 +14,8 @@ export const findChromium = () =>
   process.env.CHROMIUM_PATH ??
   findOnPath('chromium', 'chromium-browser', 'google-chrome') ??
   [MAC_CHROME].find(existsSync);
+
+export const findFirefox = () =>
+  process.env.FIREFOX_PATH ??
+  findOnPath('firefox-esr', 'firefox') ??
+  ['/Applications/Firefox.app/Contents/MacOS/firefox'].find(existsSync);

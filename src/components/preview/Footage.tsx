@@ -7,6 +7,7 @@ import type { Size } from '@/captions/model';
 import type { Playback } from '@/hooks/usePlayback';
 import { BlurredGround } from './BlurredGround';
 import { coverWith } from './ground';
+import { Redrawn } from './Redrawn';
 
 interface FootageProps extends Size {
   playback: Playback;
@@ -48,6 +49,7 @@ export const Footage = memo(function Footage({ playback, source, shape, ...shown
             surfaceType="textureView"
             style={{ width, height }}
           />
+          <Redrawn view={view} width={width} height={height} />
         </Animated.View>
       </View>
     </>

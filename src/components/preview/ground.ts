@@ -15,6 +15,8 @@ export interface GroundProps {
   shown: Size;
 }
 
+export type RedrawnProps = Pick<GroundProps, 'view'> & Size;
+
 /** Where the whole source lies when a part of it fills a room. */
 export function coverWith(source: Size, part: Area, room: Size) {
   'worklet';

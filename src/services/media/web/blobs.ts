@@ -7,3 +7,8 @@ export const fileOfBlob = (blob: Blob): LocalFile => ({
   sizeBytes: blob.size,
   blob,
 });
+
+export const bytesOf = (source: AllowSharedBufferSource): Uint8Array =>
+  ArrayBuffer.isView(source)
+    ? new Uint8Array(source.buffer, source.byteOffset, source.byteLength)
+    : new Uint8Array(source);

@@ -25,13 +25,15 @@ export interface Layout {
 /** A frame whose proportions differ from the source's by less than this is stretched to them. */
 const STRETCH = 0.02;
 
+export const hasOtherShape = (frame: Size, source: Size): boolean =>
+  Math.abs(frame.width / frame.height / (source.width / source.height) - 1) >= STRETCH;
+
 const whole = ({ width, height }: Size): Area => ({ x: 0, y: 0, width, height });
 
 /** Where a frame lies in the source. A recording can change its size part-way, as when the phone is turned. */
 function placeInSource(sample: VideoSample, { source, stored }: Layout): Area {
   const frame = { width: sample.displayWidth, height: sample.displayHeight };
-  const stretch = frame.width / frame.height / (source.width / source.height);
-  if (isSameSize(sample.visibleRect, stored) || Math.abs(stretch - 1) < STRETCH) return whole(source);
+  if (isSameSize(sample.visibleRect, stored) || !hasOtherShape(frame, source)) return whole(source);
   const { width, height } = fitted(frame, source);
   return { x: (source.width - width) / 2, y: (source.height - height) / 2, width, height };
 }

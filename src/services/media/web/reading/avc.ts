@@ -1,4 +1,5 @@
 import { EncodedPacketSink, type InputVideoTrack } from 'mediabunny';
+import { bytesOf } from '../blobs';
 
 // What H.264's headers say and Mediabunny does not tell. Section numbers are those of ITU-T H.264.
 
@@ -7,11 +8,6 @@ const RECOVERY_POINT = 6;
 const PROFILES_WITH_CHROMA_FORMAT = [44, 83, 86, 100, 110, 118, 122, 128, 134, 135, 138, 139, 244];
 /** Headers come first in a packet, and are far shorter than this. */
 const HEADER_BYTES = 4096;
-
-export const bytesOf = (source: AllowSharedBufferSource): Uint8Array =>
-  ArrayBuffer.isView(source)
-    ? new Uint8Array(source.buffer, source.byteOffset, source.byteLength)
-    : new Uint8Array(source);
 
 /** The starts of a packet's units of one type. With a description they follow lengths, and else start codes. */
 function unitsIn(data: Uint8Array, { description }: VideoDecoderConfig, type: number): Uint8Array[] {

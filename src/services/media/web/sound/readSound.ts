@@ -28,28 +28,21 @@ const LAYOUTS: Record<number, number[][]> = {
   8: [LEFT, RIGHT, CENTRE, BASS, ...REAR, ...REAR],
 };
 
-/** Adds a sample's frames to the left and right planes, from `at` on. A side's weights sum to 1, so none clips. */
+/** Writes a sample into the left and right planes, from `at` on. A side's weights sum to 1, so none clips. */
 function mixInto(sides: Float32Array[], sample: AudioSample, at: number) {
-  const { numberOfChannels, numberOfFrames } = sample;
   const begin = Math.max(0, -at);
-  const end = Math.min(numberOfFrames, sides[0]!.length - at);
+  const end = Math.min(sample.numberOfFrames, sides[0]!.length - at);
   if (begin >= end) return;
-  const part = { format: 'f32-planar', frameOffset: begin, frameCount: end - begin } as const;
-  const targets = sides.map((side) => side.subarray(at + begin, at + end));
-  if (numberOfChannels <= 2) {
-    return targets.forEach((target, side) =>
-      sample.copyTo(target, { ...part, planeIndex: side % numberOfChannels }),
-    );
-  }
-
-  const layout = LAYOUTS[numberOfChannels] ?? Array.from({ length: numberOfChannels }, () => CENTRE);
-  const plane = new Float32Array(end - begin);
-  for (const target of targets) target.fill(0);
-  layout.forEach((shares, planeIndex) => {
-    sample.copyTo(plane, { ...part, planeIndex });
-    targets.forEach((target, side) =>
-      addTo(target, plane, shares[side]! / sum(layout.map((each) => each[side]!))),
-    );
+  const planes = Array.from({ length: sample.numberOfChannels }, (_, planeIndex) => {
+    const plane = new Float32Array(sample.numberOfFrames);
+    sample.copyTo(plane, { planeIndex, format: 'f32-planar' });
+    return plane.subarray(begin, end);
+  });
+  sides.forEach((side, index) => {
+    if (planes.length <= 2) return side.set(planes[index] ?? planes[0]!, at + begin);
+    const shares = planes.map((_, channel) => (LAYOUTS[planes.length]?.[channel] ?? CENTRE)[index]!);
+    const target = side.subarray(at + begin, at + end).fill(0);
+    planes.forEach((plane, channel) => addTo(target, plane, shares[channel]! / sum(shares)));
   });
 }
 

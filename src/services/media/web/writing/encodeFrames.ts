@@ -1,6 +1,6 @@
 import { AppError } from '@/utils/errors';
 import { logFailure } from '@/utils/log';
-import { checkFile } from '../../burnIn/checks';
+import { checkFile, isEncodeFailure } from '../../burnIn/checks';
 import { planOutput } from '../../outputPlan';
 import type { EncodedVideo, FramesJob } from '../../types';
 import { blend, type Picture } from '../picture/yuv';
@@ -30,7 +30,7 @@ export async function encodeFrames(job: FramesJob): Promise<EncodedVideo> {
     blend(picture, padded(job.frame(index), job, width, height), { x: 0, y: 0, width, height });
   const lastFrameUs = ((frameCount - 1) * 1e6) / frameRate;
 
-  let failure = new AppError('exports.errors.noEncoder', { width, height });
+  let failure: unknown = new AppError('exports.errors.noEncoder', { width, height });
   for (const config of await findConfigs(settings)) {
     try {
       const file = await writePictures(config, times, painterOf, job);
@@ -42,7 +42,7 @@ export async function encodeFrames(job: FramesJob): Promise<EncodedVideo> {
       );
       return { file, width, height, lastResortEncoder: false };
     } catch (error) {
-      if (!(error instanceof AppError && error.code === 'media.errors.encodeFailed')) throw error;
+      if (!isEncodeFailure(error)) throw error;
       logFailure(`encode (${config.hardwareAcceleration})`, error);
       failure = error;
     }

@@ -113,14 +113,7 @@ export function openEncoder(config: VideoEncoderConfig, signal?: AbortSignal) {
   }
   signal?.addEventListener('abort', close);
 
-  return {
-    close,
-
-    /** Waits while the encoder is busy, and gives the packets finished so far. Times are in seconds. */
-    async encode(picture: Picture, timestamp: number, duration: number): Promise<Encoded[]> {
-      const keyFrame = timestamp - lastKeySeconds >= KEY_FRAME_SECONDS - 1e-6;
-      if (keyFrame) lastKeySeconds = timestamp;
-      timings.set(count, { timestamp, duration });
+  function send(picture: Picture, keyFrame: boolean) {
       const frame = new VideoFrame(picture.data, {
         format: 'I420',
         codedWidth: picture.width,
@@ -136,6 +129,17 @@ export function openEncoder(config: VideoEncoderConfig, signal?: AbortSignal) {
       } finally {
         frame.close();
       }
+  }
+
+  return {
+    close,
+
+    /** Waits while the encoder is busy, and gives the packets finished so far. Times are in seconds. */
+    async encode(picture: Picture, timestamp: number, duration: number): Promise<Encoded[]> {
+      const keyFrame = timestamp - lastKeySeconds >= KEY_FRAME_SECONDS - 1e-6;
+      if (keyFrame) lastKeySeconds = timestamp;
+      timings.set(count, { timestamp, duration });
+      send(picture, keyFrame);
       while (encoder.state === 'configured' && encoder.encodeQueueSize >= QUEUED_FRAMES) {
         await new Promise<void>((resolve) => (wake = resolve));
       }
@@ -143,9 +147,11 @@ export function openEncoder(config: VideoEncoderConfig, signal?: AbortSignal) {
     },
 
     /** Gives the last packets. */
-    async flush(): Promise<Encoded[]> {
+    async flush(last: Picture): Promise<Encoded[]> {
+      // WebKitGTK's encoder loses the last frame that it is given, so that is a spare one, whose packet is dropped.
+      send(last, false);
       await encoder.flush().catch((cause) => Promise.reject(encoderFailure(failure ?? cause)));
-      if (timings.size) throw encoderFailure();
+      if (timings.size) throw encoderFailure(new DOMException(`${timings.size} frames were lost`, 'EncodingError'));
       return finished.splice(0);
     },
   };

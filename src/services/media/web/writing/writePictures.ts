@@ -42,7 +42,7 @@ export function writePictures(
         await add(await encoder.encode(picture, times[index]!, times[index + 1]! - times[index]!));
         onProgress?.((index + 1) / count);
       }
-      await add(await encoder.flush());
+      await add(await encoder.flush(picture));
     } catch (error) {
       throwIfCancelled(signal);
       throw error;
