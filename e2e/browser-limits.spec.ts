@@ -4,11 +4,16 @@ import { expect, startAsNewUser, test } from './support/app';
 import { burnAndSave, openExport } from './support/exportScreen';
 import { A_CAPTION } from './support/media';
 
-test("Chromium's constant estimate of free space does not refuse a larger export, but a true one does", async ({ page }) => {
+test("a true estimate of free space can refuse an export, and Chromium's constant one is not believed", async ({
+  page,
+}) => {
   await startAsNewUser(page);
   await openExport(page, makeVideo({ width: 160, height: 160, seconds: 1 }), A_CAPTION);
   const estimate = (free) =>
-    page.evaluate((free) => (navigator.storage.estimate = async () => ({ usage: 12_345, quota: 12_345 + free })), free);
+    page.evaluate(
+      (free) => (navigator.storage.estimate = async () => ({ usage: 12_345, quota: 12_345 + free })),
+      free,
+    );
   await estimate(1_000_000);
   await page.getByRole('button', { name: 'Burn in captions' }).click();
   await expect(page.getByText(/is free/).first()).toBeVisible();
@@ -24,7 +29,8 @@ test('HDR10 is previewed in the colours of its export', async ({ page }, info) =
   const hdr = '-c:v vp9 -deadline realtime -color_trc smpte2084 -color_primaries bt2020 -colorspace bt2020nc';
   const video = makeVideo({
     ...{ width: 128, height: 128, seconds: 1, audio: false, background: '0xc85028', args: hdr.split(' ') },
-    filters: 'zscale=tin=bt709:pin=bt709:min=bt709:t=smpte2084:p=bt2020:m=bt2020nc:npl=203,format=yuv420p10le',
+    filters:
+      'zscale=tin=bt709:pin=bt709:min=bt709:t=smpte2084:p=bt2020:m=bt2020nc:npl=203,format=yuv420p10le',
   });
   await startAsNewUser(page);
   await openExport(page, video, A_CAPTION);

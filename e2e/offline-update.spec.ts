@@ -14,7 +14,8 @@ const test = base.extend({
     cpSync(WEB_BUILD, folder, { recursive: true });
     let server = await createWebServer(folder, settings);
     const url = await server.listen({ host: '127.0.0.1', port: 0 });
-    const rewrite = (name, change) => writeFileSync(join(folder, name), change(readFileSync(join(folder, name), 'utf8')));
+    const rewrite = (name, change) =>
+      writeFileSync(join(folder, name), change(readFileSync(join(folder, name), 'utf8')));
     await use({
       url,
       release() {
@@ -37,11 +38,18 @@ test.use({ serviceWorkers: 'allow' });
 const installed = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
 const releaseOf = (page) => page.locator('body').getAttribute('data-release');
 
-test('a new version waits for other tabs and for the user, and takes over without losing an edit', async ({ page, context, site }) => {
+test('a new version waits for other tabs and for the user, and takes over without losing an edit', async ({
+  page,
+  context,
+  site,
+}) => {
   // The backend allows only the shared site's pages.
   await context.route(/\/(auth|entitlement|usage)\b/, async (route) => {
     const response = await route.fetch();
-    await route.fulfill({ response, headers: { ...response.headers(), 'access-control-allow-origin': site.url } });
+    await route.fulfill({
+      response,
+      headers: { ...response.headers(), 'access-control-allow-origin': site.url },
+    });
   });
   await startAsNewUser(page);
   await installed(page);
@@ -65,17 +73,24 @@ test('a new version waits for other tabs and for the user, and takes over withou
   await expect(page.getByTestId('caption-row').first()).toContainText('last words');
 });
 
-test('a kept page follows new addresses at once, and takes a new version by itself while it is untouched', async ({ page, site }) => {
+test('a kept page follows new addresses at once, and takes a new version by itself while it is untouched', async ({
+  page,
+  site,
+}) => {
   await page.goto('/');
   await installed(page);
   await site.restartWith({ apiUrl: 'http://127.0.0.1:1' });
   const response = await page.reload();
   expect(response.fromServiceWorker()).toBe(true);
   expect(response.headers()['content-security-policy']).toContain('http://127.0.0.1:1 ');
-  expect(await page.evaluate(async () => (await (await fetch('/settings.json')).json()).apiUrl)).toBe('http://127.0.0.1:1');
+  expect(await page.evaluate(async () => (await (await fetch('/settings.json')).json()).apiUrl)).toBe(
+    'http://127.0.0.1:1',
+  );
 
   // Playwright's own scripts count as the user's touch.
-  await page.addInitScript(() => Object.defineProperty(UserActivation.prototype, 'hasBeenActive', { value: false }));
+  await page.addInitScript(() =>
+    Object.defineProperty(UserActivation.prototype, 'hasBeenActive', { value: false }),
+  );
   site.release();
   await page.reload();
   await expect(page.locator('body')).toHaveAttribute('data-release', 'next');

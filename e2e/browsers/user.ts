@@ -22,7 +22,8 @@ function mark(name) {
 
 /** What a user does, in a browser that can only go to an address, click and run a script. */
 export function userOf(tab) {
-  const find = (name) => expect.poll(() => tab.run(mark, name), { ...PATIENT, message: `Finding ${name}` }).toBe(true);
+  const find = (name) =>
+    expect.poll(() => tab.run(mark, name), { ...PATIENT, message: `Finding ${name}` }).toBe(true);
   const user = {
     async tap(name) {
       await find(name);
@@ -47,6 +48,8 @@ export function userOf(tab) {
 
     sees: (text) => expect.poll(() => tab.run(() => document.body.innerText), PATIENT).toMatch(text),
 
+    warnings: () => tab.run(() => window.warnings),
+
     async signIn(baseURL) {
       await tab.goto(baseURL);
       await user.tap('[data-testid=sign-in] [role=button]');
@@ -61,7 +64,9 @@ export function userOf(tab) {
       tab.run(
         (base64, name) => {
           const dataTransfer = new DataTransfer();
-          dataTransfer.items.add(new File([Uint8Array.from(atob(base64), (each) => each.charCodeAt(0))], name));
+          dataTransfer.items.add(
+            new File([Uint8Array.from(atob(base64), (each) => each.charCodeAt(0))], name),
+          );
           dispatchEvent(Object.assign(new Event('drop'), { dataTransfer }));
         },
         readFileSync(path, 'base64'),
@@ -73,7 +78,9 @@ export function userOf(tab) {
       await tab.run(() => {
         window.saved = null;
         HTMLAnchorElement.prototype.click = async function () {
-          const reader = Object.assign(new FileReader(), { onload: () => (window.saved = [this.download, reader.result]) });
+          const reader = Object.assign(new FileReader(), {
+            onload: () => (window.saved = [this.download, reader.result]),
+          });
           reader.readAsDataURL(await (await fetch(this.href)).blob());
         };
       });
@@ -91,7 +98,9 @@ export function userOf(tab) {
           () =>
             tab.run(() =>
               [...document.querySelectorAll('[data-testid=caption-overlay] canvas')].some(
-                (canvas) => canvas.width && canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height).data.some(Boolean),
+                (canvas) =>
+                  canvas.width &&
+                  canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height).data.some(Boolean),
               ),
             ),
           PATIENT,
@@ -109,8 +118,10 @@ export const testIn = (open) =>
       const tab = await open();
       await use(tab);
       if (info.status !== info.expectedStatus) {
-        await tab.screenshot().then((png) => writeFileSync(info.outputPath('failed.png'), png), console.error);
-        await tab.run(() => window.warnings).then(console.error, console.error);
+        await tab
+          .screenshot()
+          .then((png) => writeFileSync(info.outputPath('failed.png'), png), console.error);
+        await userOf(tab).warnings().then(console.error, console.error);
       }
       await tab.close();
     },

@@ -7,7 +7,10 @@ const ELEMENT = 'element-6066-11e4-a52e-4f735466cecf';
 /** WebKitGTK's own small browser on a virtual screen, over classic WebDriver. Its windows are private ones. */
 export async function openWebKit() {
   const port = await freePort(0);
-  const driver = spawn('xvfb-run', ['--auto-servernum', 'WebKitWebDriver', `--port=${port}`], { detached: true, stdio: 'ignore' });
+  const driver = spawn('xvfb-run', ['--auto-servernum', 'WebKitWebDriver', `--port=${port}`], {
+    detached: true,
+    stdio: 'ignore',
+  });
   const stop = () => process.kill(-driver.pid);
   let address = `http://127.0.0.1:${port}`;
 
@@ -20,7 +23,9 @@ export async function openWebKit() {
 
   try {
     await expect(() => call('/status')).toPass({ timeout: 60_000 });
-    const { sessionId } = await call('/session', { capabilities: { alwaysMatch: { timeouts: { script: 120_000 } } } });
+    const { sessionId } = await call('/session', {
+      capabilities: { alwaysMatch: { timeouts: { script: 120_000 } } },
+    });
     address += `/session/${sessionId}`;
     await call('/window/rect', { width: 500, height: 950 });
   } catch (error) {

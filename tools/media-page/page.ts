@@ -20,7 +20,7 @@ const save = async (body: Blob | Uint8Array | Int16Array) =>
 
 let loading: ReturnType<typeof CanvasKitInit> | undefined;
 
-async function rendererFor(captions: Captions) {
+async function rendererFor(captions: Captions, pictures: ConformanceJob['images'] = {}) {
   const kit = await (loading ??= CanvasKitInit({ locateFile: () => '/canvaskit.wasm' }));
   // The package declares its types twice, once for each build.
   const Skia = JsiSkApi(kit) as unknown as SkiaApi;
@@ -31,10 +31,11 @@ async function rendererFor(captions: Captions) {
     }),
   );
   const createRaster = (size: Size) => createCanvasKitRaster(kit, Skia, size);
-  return createCaptionRenderer({ Skia, createRaster }, new Map(typefaces));
+  const images = new Map(Object.entries(pictures).map(([id, bytes]) => [id, Uint8Array.from(bytes)]));
+  return createCaptionRenderer({ Skia, createRaster }, new Map(typefaces), { images });
 }
 
-export interface BurnOptions extends Pick<BurnJob, 'shrink' | 'overlay'> {
+export interface BurnOptions extends Pick<BurnJob, 'shrink' | 'overlay'>, Pick<ConformanceJob, 'images'> {
   /** Keeps the pieces in this folder of the browser's storage. */
   cache?: string;
   /** Cancels once this share is done. */
@@ -62,8 +63,12 @@ const calls = {
   },
 
   async conform(url: string, job: ConformanceJob) {
-    const [source, renderer] = await Promise.all([open(url), rendererFor(job.captions)]);
-    const { file, ...counts } = await burnCounting(media, { ...job, source, renderer }, async (scratch) => scratch);
+    const [source, renderer] = await Promise.all([open(url), rendererFor(job.captions, job.images)]);
+    const { file, ...counts } = await burnCounting(
+      media,
+      { ...job, source, renderer },
+      async (scratch) => scratch,
+    );
     renderer.dispose();
     return { path: await save(file.blob!), ...counts };
   },
@@ -73,7 +78,7 @@ const calls = {
     captions: Captions,
     { cache: folder, cancelAt = Infinity, ...options }: BurnOptions = {},
   ) {
-    const [source, renderer] = await Promise.all([open(url), rendererFor(captions)]);
+    const [source, renderer] = await Promise.all([open(url), rendererFor(captions, options.images)]);
     const cache = folder ? pieceCacheIn(browserFiles('media-page'), folder) : undefined;
     const stop = new AbortController();
     const shares: number[] = [];

@@ -28,7 +28,10 @@ export function Redrawn({ view, width, height }: RedrawnProps) {
     const video = view.current?.nativeRef.current as HTMLVideoElement | undefined;
     const target = canvas.current;
     if (!video || !target || !(width >= 1 && height >= 1)) return;
-    const room = { width: Math.round(width * devicePixelRatio), height: Math.round(height * devicePixelRatio) };
+    const room = {
+      width: Math.round(width * devicePixelRatio),
+      height: Math.round(height * devicePixelRatio),
+    };
     let request = 0;
 
     function follow() {
@@ -41,7 +44,13 @@ export function Redrawn({ view, width, height }: RedrawnProps) {
       const context = Object.assign(target!, room).getContext('2d', { alpha: false })!;
       const size = reshaped ? fitted(frame, room) : room;
       const draw = () => {
-        context.drawImage(video!, (room.width - size.width) / 2, (room.height - size.height) / 2, size.width, size.height);
+        context.drawImage(
+          video!,
+          (room.width - size.width) / 2,
+          (room.height - size.height) / 2,
+          size.width,
+          size.height,
+        );
         request = video!.requestVideoFrameCallback(draw);
       };
       draw();
@@ -56,5 +65,7 @@ export function Redrawn({ view, width, height }: RedrawnProps) {
     };
   }, [view, width, height]);
 
-  return <canvas ref={canvas} hidden style={{ position: 'absolute', width, height, pointerEvents: 'none' }} />;
+  return (
+    <canvas ref={canvas} hidden style={{ position: 'absolute', width, height, pointerEvents: 'none' }} />
+  );
 }

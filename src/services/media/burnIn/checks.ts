@@ -5,7 +5,11 @@ import type { ExportPlan, Frame, Piece } from '../plan';
 import type { Drawings, ExportEngine, Inspection } from './types';
 
 export const encodeFailure = (fault: string): AppError =>
-  new AppError('media.errors.encodeFailed', {}, { cause: new Error(fault) });
+  new AppError(
+    'media.errors.encodeFailed',
+    {},
+    { cause: Object.assign(new Error(fault), { name: 'EncodingError' }) },
+  );
 
 export const noEncoder = ({ width, height }: Size): AppError =>
   new AppError('exports.errors.noEncoder', { width, height });

@@ -20,6 +20,7 @@ export function makeCopiesSafe(): void {
     const { buffer, byteOffset } = bytesOf(destination);
     const plane = new Float32Array(buffer, byteOffset, frameCount);
     const scale = isWhole ? 1 : 1 / 32768;
-    for (let at = 0; at < frameCount; at++) plane[at] = all[(frameOffset + at) * numberOfChannels + planeIndex]! * scale;
+    for (let at = 0; at < frameCount; at++)
+      plane[at] = all[(frameOffset + at) * numberOfChannels + planeIndex]! * scale;
   };
 }

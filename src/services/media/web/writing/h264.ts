@@ -1,6 +1,7 @@
 import { EncodedPacket } from 'mediabunny';
 import type { Size } from '@/captions/model';
 import { AppError } from '@/utils/errors';
+import { encodeFailure } from '../../burnIn/checks';
 import { KEY_FRAME_SECONDS } from '../../outputPlan';
 import { type Picture, REC_709 } from '../picture/yuv';
 
@@ -114,21 +115,24 @@ export function openEncoder(config: VideoEncoderConfig, signal?: AbortSignal) {
   signal?.addEventListener('abort', close);
 
   function send(picture: Picture, keyFrame: boolean) {
-      const frame = new VideoFrame(picture.data, {
-        format: 'I420',
-        codedWidth: picture.width,
-        codedHeight: picture.height,
-        timestamp: Math.round(count++ * frameMicroseconds),
-        duration: Math.round(frameMicroseconds),
-        colorSpace: REC_709,
-      });
-      try {
-        encoder.encode(frame, { keyFrame });
-      } catch (cause) {
-        throw encoderFailure(failure ?? cause);
-      } finally {
-        frame.close();
-      }
+    // WebKitGTK reads a frame's bytes later, by when the picture holds the next one.
+    const data = picture.data.slice();
+    const frame = new VideoFrame(data, {
+      ...{ transfer: [data.buffer] },
+      format: 'I420',
+      codedWidth: picture.width,
+      codedHeight: picture.height,
+      timestamp: Math.round(count++ * frameMicroseconds),
+      duration: Math.round(frameMicroseconds),
+      colorSpace: REC_709,
+    });
+    try {
+      encoder.encode(frame, { keyFrame });
+    } catch (cause) {
+      throw encoderFailure(failure ?? cause);
+    } finally {
+      frame.close();
+    }
   }
 
   return {
@@ -151,7 +155,7 @@ export function openEncoder(config: VideoEncoderConfig, signal?: AbortSignal) {
       // WebKitGTK's encoder loses the last frame that it is given, so that is a spare one, whose packet is dropped.
       send(last, false);
       await encoder.flush().catch((cause) => Promise.reject(encoderFailure(failure ?? cause)));
-      if (timings.size) throw encoderFailure(new DOMException(`${timings.size} frames were lost`, 'EncodingError'));
+      if (timings.size) throw encodeFailure('frames were lost');
       return finished.splice(0);
     },
   };

@@ -2,6 +2,7 @@ import { EncodedPacketSink, type Input, type InputVideoTrack } from 'mediabunny'
 import type { Rect } from '@/rendering/types';
 import type { LocalFile } from '@/types/files';
 import { throwIfCancelled } from '@/utils/errors';
+import { encodeFailure } from '../../burnIn/checks';
 import type { Inspection } from '../../burnIn/types';
 import { bytesOf } from '../blobs';
 import { footagePainter } from '../picture/footagePainter';
@@ -19,7 +20,7 @@ export const withWritten = <T>(
 ): Promise<T> =>
   withInput(file, signal, async (input) => {
     const video = await input.getPrimaryVideoTrack();
-    if (!video) throw new Error('no picture');
+    if (!video) throw encodeFailure('no picture');
     return work(video, input);
   }).catch((error: unknown) => {
     throwIfCancelled(signal);
@@ -38,7 +39,7 @@ async function countDecoded(video: InputVideoTrack, most: number): Promise<numbe
 export const inspect = (file: LocalFile, decodeCount: number, signal?: AbortSignal): Promise<Inspection> =>
   withWritten(file, signal, async (video, input) => {
     const record = bytesOf((await video.getDecoderConfig())!.description!);
-    if (!isWellFormed(record)) throw new Error('malformed description');
+    if (!isWellFormed(record)) throw encodeFailure('malformed description');
     const first = await new EncodedPacketSink(video).getFirstPacket({ verifyKeyPackets: true });
     return {
       width: await video.getDisplayWidth(),
