@@ -1,4 +1,4 @@
-import { compareWords } from '../tools/check-google/compare';
+import { compareWords } from '../src/services/deviceCheck/compare';
 import {
   button,
   expect,

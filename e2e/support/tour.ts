@@ -70,6 +70,9 @@ export const TOURS = {
     await back(page);
     await see('Kits');
     await back(page);
+    await button(page, 'Check this device').click();
+    await see('Check this device');
+    await back(page);
     await tool(page, /^Image tools/);
     await expect(button(page, /^Get Pro/)).toBeVisible();
     await see('Paywall');
@@ -193,6 +196,9 @@ export const TOURS = {
     await expect(button(page, 'Start')).toBeVisible();
     await see('Teleprompter');
     await peek(page, see, 'Teleprompter settings', button(page, 'Teleprompter settings'));
+    await button(page, 'Film yourself').click();
+    await expect(button(page, 'Retry')).toBeVisible();
+    await see('Teleprompter, without a camera');
     await button(page, 'Close').click();
     await back(page);
     await see('Scripts');

@@ -12,6 +12,7 @@ import { EditorScreen } from '@/screens/Editor/EditorScreen';
 import { ExportBatchScreen } from '@/screens/Export/ExportBatchScreen';
 import { ExportScreen } from '@/screens/Export/ExportScreen';
 import { FontsScreen } from '@/screens/Fonts/FontsScreen';
+import { DeviceCheckScreen } from '@/screens/Settings/DeviceCheckScreen';
 import { InvoiceEditorScreen } from '@/screens/Invoices/InvoiceEditorScreen';
 import { InvoicesScreen } from '@/screens/Invoices/InvoicesScreen';
 import { EarlierScreen } from '@/screens/Earlier/EarlierScreen';
@@ -75,6 +76,7 @@ export function RootNavigator({ workspace }: { workspace: Workspace }) {
             <Stack.Screen name="Backup" component={BackupScreen} />
             <Stack.Screen name="ReplaceVideo" component={ReplaceVideoScreen} />
             <Stack.Screen name="Fonts" component={FontsScreen} />
+            <Stack.Screen name="DeviceCheck" component={DeviceCheckScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
             <Stack.Screen name="Scripts" component={ScriptsScreen} />
             <Stack.Screen name="ScriptBrief" component={ScriptBriefScreen} />

@@ -26,6 +26,7 @@ export const linking: LinkingOptions<Routes> = {
       Backup: 'backup',
       ReplaceVideo: 'projects/:projectId/replace-video',
       Fonts: 'fonts',
+      DeviceCheck: 'device-check',
       Scripts: 'scripts',
       ScriptBrief: 'new-script',
       ScriptVoice: 'voice',

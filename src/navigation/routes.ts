@@ -25,6 +25,7 @@ export type Routes = {
   Backup: undefined;
   ReplaceVideo: { projectId: string };
   Fonts: undefined;
+  DeviceCheck: undefined;
   Scripts: undefined;
   ScriptBrief: undefined;
   ScriptEditor: { scriptId: string };

@@ -1,40 +1,27 @@
-import { readdirSync } from 'node:fs';
-import { join } from 'node:path';
-import type { GoogleClient } from '@/api/google/client';
-import { MODELS } from '@/config/models';
+import { randomUUID } from 'node:crypto';
+import { GOOGLE_CHECKS } from '@/services/deviceCheck/google';
+import { causeOf, resultText, runChecks } from '@/services/deviceCheck/runChecks';
+import { desktopMedia, localFile } from '../ffmpeg/desktopMedia';
 import { clientFromEnvironment } from '../pipeline/transcribeFile';
-import { causeOf } from './eachModel';
-import type { Check } from './types';
+import { loadNodeGraphics } from '../skia/nodeRenderer';
+import { SAMPLE_VIDEO, sampleWords } from './sample';
 
-function report(mark: string, name: string, lines: string[]) {
-  console.log([`${mark} ${name}`, ...lines.flatMap((line) => line.split('\n'))].join('\n    '));
-}
-
-async function checkKey(client: GoogleClient) {
-  await client.testKey();
-  const listed = await client.listModels();
-  const known: string[] = Object.values(MODELS).flat();
-  report('ok  ', 'Key', [
-    `Listed, and used by the app: ${listed.filter((model) => known.includes(model)).join(', ') || 'none'}`,
-    `Listed, but not in src/config/models.ts: ${listed.filter((model) => !known.includes(model)).join(', ') || 'none'}`,
-  ]);
-}
-
-/** Runs every check in `checks/`, or those whose file name holds the argument. */
+/** Runs the Google half of the app's own device check: all of it, or the checks whose id holds the argument. */
 async function main(filter = '') {
-  const client = clientFromEnvironment();
-  await checkKey(client);
-  // The transcription check comes first, while the key has requests to spare.
-  const files = readdirSync(join(__dirname, 'checks')).filter((file) => file.includes(filter));
-  for (const file of files.sort().reverse()) {
-    const { check } = (await import(`./checks/${file}`)) as { check: Check };
-    try {
-      report('ok  ', check.name, await check.run(client));
-    } catch (error) {
-      report('FAIL', check.name, [causeOf(error)]);
-      process.exitCode = 1;
-    }
-  }
+  const tools = {
+    client: clientFromEnvironment(),
+    media: desktopMedia,
+    graphics: await loadNodeGraphics(),
+    sample: { file: localFile(SAMPLE_VIDEO), words: sampleWords() },
+    newId: randomUUID,
+  };
+  const checks = GOOGLE_CHECKS.filter(({ id, essential }) => essential || id.includes(filter));
+  await runChecks(checks, tools, {
+    onResult(result) {
+      console.log(resultText(result));
+      if (!result.passed) process.exitCode = 1;
+    },
+  });
 }
 
 main(process.argv[2]).catch((error: unknown) => {

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { makeSpeech } from '../../tests/support/speech';
 import { withStandIn } from '../../tests/support/standIn';
 import { makeVideo, scratchFolder } from '../../tests/support/videos';
-import { compareWords } from '../check-google/compare';
+import { compareWords } from '@/services/deviceCheck/compare';
 
 const newKey = withStandIn();
 

@@ -4,6 +4,7 @@ import browser from './browser.json';
 import branding from './branding.json';
 import common from './common.json';
 import cuts from './cuts.json';
+import deviceCheck from './deviceCheck.json';
 import earlier from './earlier.json';
 import editor from './editor.json';
 import exportMessages from './exports.json';
@@ -32,6 +33,7 @@ export const si = {
   branding,
   common,
   cuts,
+  deviceCheck,
   earlier,
   editor,
   exports: exportMessages,

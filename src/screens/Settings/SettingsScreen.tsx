@@ -58,6 +58,14 @@ export function SettingsScreen() {
       <DeviceSection />
       <Section>
         <ListRow
+          icon="pulse"
+          label={t('deviceCheck.title')}
+          description={t('deviceCheck.summary')}
+          onPress={() => navigation.navigate('DeviceCheck')}
+        />
+      </Section>
+      <Section>
+        <ListRow
           icon="log-out"
           tone="neutral"
           label={t('account.signOut.action')}

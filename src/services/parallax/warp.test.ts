@@ -1,5 +1,5 @@
 import { differing } from '@/rendering/testing/pictures';
-import { samplePhoto } from '../../../tools/check-google/samplePhoto';
+import { samplePhoto } from '@/services/deviceCheck/google/samplePhoto';
 import { loadNodeGraphics } from '../../../tools/skia/nodeRenderer';
 import { openFilm } from './film';
 import { readScene } from './scene';

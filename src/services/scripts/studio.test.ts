@@ -1,7 +1,7 @@
 import '../../../tests/support/development';
 import { createCaptions } from '@/captions/create';
 import { USUAL_PACE } from '@/captions/speaking/pace';
-import { check } from '../../../tools/check-google/checks/script';
+import { script as check } from '../deviceCheck/google/script';
 import { googleOf } from '../google/google';
 import { planOf } from '../plan/plan';
 import { projectsOf } from '../projects/projects';
@@ -84,10 +84,12 @@ describe('a new script', () => {
 
   test('passes the check for the real service', async () => {
     await googleOf(workspace).ready;
-    const lines = await check.run(googleOf(workspace).client());
+    const lines = await check.run({ ...workspace, client: googleOf(workspace).client() });
     expect(lines.filter((line) => /length [+-]\d+%, right language/.test(line))).toHaveLength(4);
     await google.fail({ fault: 'scriptTooLong' });
-    await expect(check.run(googleOf(workspace).client())).rejects.toThrow('4 of 4 scripts missed');
+    await expect(check.run({ ...workspace, client: googleOf(workspace).client() })).rejects.toThrow(
+      '4 of 4 scripts missed',
+    );
   });
 });
 

@@ -1,7 +1,7 @@
 import { sum } from '@/utils/numbers';
 import { makeSpeech } from '../../../tests/support/speech';
 import { withStandIn } from '../../../tests/support/standIn';
-import { compareWords } from '../../../tools/check-google/compare';
+import { compareWords } from '@/services/deviceCheck/compare';
 import { textsOf, transcribeSamples } from './testing/recordings';
 
 const newKey = withStandIn();

@@ -1,6 +1,6 @@
 import { holds } from '@/captions/spans';
 import { makeSpeech } from '../../../tests/support/speech';
-import { compareWords } from '../../../tools/check-google/compare';
+import { compareWords } from '@/services/deviceCheck/compare';
 import { textsOf } from './testing/recordings';
 import { answering, linesOf, transcribeWith } from './testing/replies';
 

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { sum } from '@/utils/numbers';
 import { writeWav } from '../../../tests/support/speech';
 import { withStandIn } from '../../../tests/support/standIn';
-import { compareWords } from '../../../tools/check-google/compare';
+import { compareWords } from '@/services/deviceCheck/compare';
 import { desktopMedia } from '../../../tools/ffmpeg/desktopMedia';
 import { decode } from '../../../tools/google-stand-in/hearing/decode';
 import { transcribeSamples } from './testing/recordings';

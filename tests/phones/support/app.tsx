@@ -41,7 +41,7 @@ jest.mock('@/api/backend/client', () => {
   };
 });
 
-const PATIENCE_MS = 90_000;
+const PATIENCE_MS = Number(process.env.PATIENCE_MS ?? 90_000);
 
 // The stand-in's controls need Node's own, which Expo replaces.
 Object.defineProperty(globalThis, 'fetch', { value: runInThisContext('fetch') });

@@ -78,6 +78,9 @@ class FileSystemFile extends Entry {
   get size() {
     return this.stats?.size ?? 0;
   }
+  get lastModified() {
+    return this.stats?.mtimeMs ?? null;
+  }
   text = async () => fs.readFileSync(this.path, 'utf8');
   bytes = async () => new Uint8Array(fs.readFileSync(this.path));
   write = (content) => writeInHalves(this.path, content);

@@ -31,6 +31,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@shopify/react-native-skia', () => require('./skia'));
+jest.mock('expo-camera', () => require('./camera'));
 jest.mock('expo-video', () => require('./player'));
 // It takes Node's Buffer as a sign that the global decoder knows UTF-16. A phone has neither.
 jest.mock('@exodus/bytes/encoding-lite.js', () => {

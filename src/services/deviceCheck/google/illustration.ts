@@ -1,9 +1,9 @@
 import { illustrationOf } from '@/services/images/illustrate';
-import type { Check } from '../types';
+import type { GoogleCheck } from '../types';
 
-export const check: Check = {
-  name: 'Vector illustration',
-  async run(client) {
+export const illustration: GoogleCheck = {
+  id: 'illustration',
+  async run({ client }) {
     let drawn = '';
     // Only a phone or a browser can rasterise it.
     const keep = async (svg: string) => new TextEncoder().encode((drawn = svg));

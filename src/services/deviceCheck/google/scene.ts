@@ -1,14 +1,13 @@
 import { boxAround, locateScene } from '@/services/parallax/scene';
-import { loadNodeGraphics } from '../../skia/nodeRenderer';
-import { SAMPLE_SCENE, samplePhoto } from '../samplePhoto';
-import type { Check } from '../types';
+import { SAMPLE_SCENE, samplePhoto } from './samplePhoto';
+import type { GoogleCheck } from '../types';
 
 const TOLERANCE = 0.1;
 
-export const check: Check = {
-  name: '3D clip: finding the subject and horizon',
-  async run(client) {
-    const { scene } = await locateScene(client, samplePhoto(await loadNodeGraphics()));
+export const scene: GoogleCheck = {
+  id: 'scene',
+  async run({ client, graphics }) {
+    const { scene } = await locateScene(client, samplePhoto(graphics));
     if (scene.guessed || !scene.outline.length) throw new Error('The model found no subject.');
     const found = { horizon: scene.horizon, ...boxAround(scene.outline) };
     const names = Object.keys(found) as (keyof typeof found)[];

@@ -1,11 +1,8 @@
 import type { GoogleClient } from '@/api/google/client';
 import { GoogleError } from '@/api/google/errors';
 import { MODELS, type ModelUse } from '@/config/models';
-import { describeError } from '@/i18n/i18n';
-import { AppError } from '@/utils/errors';
-
-export const causeOf = (error: unknown): string =>
-  error instanceof AppError ? describeError(error) : error instanceof Error ? error.message : String(error);
+import { isCancelled } from '@/utils/errors';
+import { causeOf } from '../runChecks';
 
 /** Tries each model of a list alone, and gives a line for each. It throws where a required job has no model. */
 export async function eachModel(
@@ -25,7 +22,7 @@ export async function eachModel(
       lines.push(`${model}: ${await attempt({ generate })}`);
       answered = true;
     } catch (error) {
-      if (error instanceof GoogleError && error.isAboutKey) throw error;
+      if (isCancelled(error) || (error instanceof GoogleError && error.isAboutKey)) throw error;
       lines.push(`${model}: ${causeOf(error)}`);
     }
   }

@@ -1,14 +1,12 @@
 import { imageOf } from '@/services/images/generate';
 import type { Photo } from '@/services/images/photo';
-import { loadNodeGraphics } from '../../skia/nodeRenderer';
-import { eachModel } from '../eachModel';
-import { samplePhoto } from '../samplePhoto';
-import type { Check } from '../types';
+import { eachModel } from './eachModel';
+import { samplePhoto } from './samplePhoto';
+import type { GoogleCheck } from '../types';
 
-export const check: Check = {
-  name: 'Images (a free key is expected to need billing; a paid one pays for two pictures a model)',
-  async run(client) {
-    const graphics = await loadNodeGraphics();
+export const image: GoogleCheck = {
+  id: 'image',
+  async run({ client, graphics }) {
     return eachModel(
       client,
       'image',

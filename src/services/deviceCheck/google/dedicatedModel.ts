@@ -3,20 +3,16 @@ import { scriptOf } from '@/captions/units';
 import { readTranscript } from '@/services/transcription/replies/reply';
 import { dedicatedRequest } from '@/services/transcription/requests/request';
 import { readTimes } from '@/services/transcription/replies/times';
-import { desktopMedia, localFile } from '../../ffmpeg/desktopMedia';
 import { compareWords } from '../compare';
-import { eachModel } from '../eachModel';
-import { SAMPLE_VIDEO, sampleWords } from '../sample';
-import type { Check } from '../types';
+import { eachModel } from './eachModel';
+import type { GoogleCheck } from '../types';
 
-export const check: Check = {
-  name: 'Dedicated transcription models (the app assumes that they lack Sinhala)',
-  async run(client) {
-    const file = localFile(SAMPLE_VIDEO);
-    const { durationMs } = await desktopMedia.probe(file);
-    const audio = await desktopMedia.encodeSpeech(
-      await desktopMedia.decodeAudio(file, { startMs: 0, endMs: durationMs }),
-    );
+export const dedicatedModel: GoogleCheck = {
+  id: 'dedicatedModel',
+  async run({ client, media, sample }) {
+    const { file } = sample;
+    const { durationMs } = await media.probe(file);
+    const audio = await media.encodeSpeech(await media.decodeAudio(file, { startMs: 0, endMs: durationMs }));
 
     return eachModel(
       client,
@@ -30,7 +26,7 @@ export const check: Check = {
             },
           );
           const words = reply ? readTimes(readTranscript(reply).lines, durationMs) : [];
-          const truth = sampleWords().filter(({ text }) => scriptOf(text) === script);
+          const truth = sample.words.filter(({ text }) => scriptOf(text) === script);
           const { found, onTime } = compareWords(words, truth);
           return `${label} ${found} of ${truth.length} words right, ${onTime} within 100 ms`;
         }

@@ -1,11 +1,11 @@
 import { speak } from '@/services/voiceover/speak';
 import { durationMsOf } from '@/services/voiceover/wav';
-import { eachModel } from '../eachModel';
-import type { Check } from '../types';
+import { eachModel } from './eachModel';
+import type { GoogleCheck } from '../types';
 
-export const check: Check = {
-  name: 'Sinhala voiceover',
-  run: (client) =>
+export const speech: GoogleCheck = {
+  id: 'speech',
+  run: ({ client }) =>
     eachModel(client, 'speech', async (pinned) => {
       const take = await speak(pinned, { text: 'ආයුබෝවන්, කොහොමද?', voice: 'Kore', language: 'si' });
       if (!take) throw new Error('stopped before the end of two words');

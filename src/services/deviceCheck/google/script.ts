@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { USUAL_PACE } from '@/captions/speaking/pace';
 import { blanksIn, fitOf, spokenText } from '@/services/scripts/draft';
 import { type Brief, FIRST_BRIEF, NO_VOICE } from '@/services/scripts/model';
@@ -6,8 +5,7 @@ import { askGoogle } from '@/services/scripts/writing/ask';
 import { languageFault } from '@/services/scripts/writing/language';
 import { type WritingContext, writeScript } from '@/services/scripts/writing/writer';
 import { GoogleError } from '@/api/google/errors';
-import { setTimeout as sleep } from 'node:timers/promises';
-import type { Check } from '../types';
+import type { GoogleCheck } from '../types';
 
 /** One script in each language: four requests, and more where one needs repair. */
 const BRIEFS: Partial<Brief>[] = [
@@ -17,9 +15,9 @@ const BRIEFS: Partial<Brief>[] = [
   { language: 'english', seconds: 180, format: 'list', topic: 'Five things to do in Ella' },
 ];
 
-export const check: Check = {
-  name: 'Script writer',
-  async run(client) {
+export const script: GoogleCheck = {
+  id: 'script',
+  async run({ client, newId }) {
     const lines: string[] = [];
     let missed = 0;
     for (const choices of BRIEFS) {
@@ -29,7 +27,7 @@ export const check: Check = {
         requests++;
         return send().catch(async (error: unknown) => {
           if (!(error instanceof GoogleError) || error.kind !== 'rateLimited') throw error;
-          await sleep(error.retryAtMs! - Date.now());
+          await new Promise((resolve) => setTimeout(resolve, error.retryAtMs! - Date.now()));
           return send();
         });
       };
@@ -39,7 +37,7 @@ export const check: Check = {
         voice: NO_VOICE,
         pace: USUAL_PACE,
         ask,
-        newId: randomUUID,
+        newId,
       });
 
       const spoken = spokenText(draft);
