@@ -6,7 +6,7 @@ import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
 import { formatDuration } from '@/utils/format';
 import { useEditor, usePart } from '../editor';
-import { Strip } from './controls';
+import { Actions } from './controls';
 import { CutChip } from './CutChip';
 
 /** What can be done at the playhead. */
@@ -27,7 +27,7 @@ function AtPlayhead() {
   });
 
   return (
-    <Strip>
+    <Actions>
       {inCut && (
         <Chip
           icon="arrow-undo"
@@ -40,7 +40,7 @@ function AtPlayhead() {
       <Chip icon="exit-outline" label={t('editor.endHere')} onPress={() => trim.run('endMs')} />
       <CutChip what="word" />
       <CutChip what="caption" />
-    </Strip>
+    </Actions>
   );
 }
 
@@ -61,7 +61,7 @@ export function CutPanel() {
           : t('editor.cut.hint')}
       </AppText>
       <AtPlayhead />
-      <Strip>
+      <Actions>
         <Chip
           icon="flash"
           label={t('editor.cut.byWords')}
@@ -74,7 +74,7 @@ export function CutPanel() {
             onPress={() => session.edit((captions) => restoreCuts(captions, () => true))}
           />
         )}
-      </Strip>
+      </Actions>
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components';
 import { ShowControls } from '@/components/captions/ShowControls';
+import { space } from '@/constants/theme';
 import { useEditor } from '../editor';
 
 export function LanguagesPanel() {
@@ -15,6 +16,7 @@ export function LanguagesPanel() {
         compact
         variant="secondary"
         icon="add"
+        style={{ marginTop: space.xs }}
         label={t('tracks.add')}
         onPress={() => navigation.navigate('Languages', { projectId: project.id }, { pop: true })}
       />

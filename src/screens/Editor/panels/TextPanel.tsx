@@ -8,11 +8,11 @@ import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
 import { AppError } from '@/utils/errors';
 import { useEditor } from '../editor';
-import { Strip } from './controls';
+import { Actions } from './controls';
 import { CutChip } from './CutChip';
 
 /** These follow only where the selection is, so that typing does not render them. */
-const Actions = memo(function Actions() {
+const CaptionActions = memo(function CaptionActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const {
@@ -40,7 +40,7 @@ const Actions = memo(function Actions() {
   });
 
   return (
-    <Strip>
+    <Actions>
       {id && (
         <>
           <Chip
@@ -83,7 +83,7 @@ const Actions = memo(function Actions() {
         label={t('editor.text.transcript')}
         onPress={() => navigation.navigate('Transcript', { projectId: project.id }, { pop: true })}
       />
-    </Strip>
+    </Actions>
   );
 });
 
@@ -107,7 +107,7 @@ export function TextPanel() {
           {t('editor.noCaptionHere')}
         </AppText>
       )}
-      <Actions />
+      <CaptionActions />
     </>
   );
 }

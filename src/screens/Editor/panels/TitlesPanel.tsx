@@ -60,7 +60,7 @@ function Times({ title }: { title: Title }) {
   );
 }
 
-function TitleControls({ title, isNew }: { title: Title; isNew: boolean }) {
+function TitleControls({ title, isNew, onAdd }: { title: Title; isNew: boolean; onAdd: () => void }) {
   const { t } = useTranslation();
   const editor = useEditor();
   const { session, newGesture } = editor;
@@ -88,6 +88,7 @@ function TitleControls({ title, isNew }: { title: Title; isNew: boolean }) {
             style={styles.field}
           />
         </View>
+        <IconButton icon="add" color="accentBright" label={t('branding.titles.add')} onPress={onAdd} />
         <IconButton
           icon="trash"
           color="dangerText"
@@ -164,9 +165,8 @@ export function TitlesPanel() {
   );
   return (
     <>
-      <TitleControls key={selected.id} title={selected} isNew={selected.id === newId} />
+      <TitleControls key={selected.id} title={selected} isNew={selected.id === newId} onAdd={() => add(unused ?? 'headline')} />
       <Strip>
-        <Chip icon="add" label={t('branding.titles.add')} onPress={() => add(unused ?? 'headline')} />
         {titles
           .filter((title) => title !== selected)
           .map((title) => (
