@@ -11,6 +11,7 @@ import { AppText } from './AppText';
 import { CaptionOverlay } from './captions/CaptionOverlay';
 import { Footage } from './preview/Footage';
 import { Slides } from './preview/Slides';
+import { useNearby } from './preview/useNearby';
 
 interface VideoPreviewProps extends Pick<
   ComponentProps<typeof CaptionOverlay>,
@@ -25,6 +26,12 @@ interface VideoPreviewProps extends Pick<
   style?: StyleProp<ViewStyle>;
   /** Drawn over the picture, given its size on screen. */
   children?: (shown: Size) => ReactNode;
+}
+
+type OverlayProps = Omit<ComponentProps<typeof CaptionOverlay>, 'timeMs'> & { playback: Playback };
+
+function NearbyOverlay({ captions, playback, ...props }: OverlayProps) {
+  return <CaptionOverlay {...props} captions={useNearby(captions, playback)} timeMs={playback.timeMs} />;
 }
 
 /** The video as it will be exported: in its chosen shape, with its captions. */
@@ -71,13 +78,7 @@ export function VideoPreview({
         )}
         {captions && scale > 0 && (
           <View style={styles.overlay}>
-            <CaptionOverlay
-              captions={captions}
-              frame={frame}
-              timeMs={playback.timeMs}
-              {...shown}
-              {...overlay}
-            />
+            <NearbyOverlay captions={captions} frame={frame} playback={playback} {...shown} {...overlay} />
           </View>
         )}
         {scale > 0 && children?.(shown)}

@@ -23,7 +23,9 @@ export const decodeAside: MediaEngine['decodeAudio'] = (file, span, signal, trac
     }
 
     port1.onmessage = ({ data }: MessageEvent<DecodeReply>) =>
-      settle(() => ('samples' in data ? resolve(data.samples) : reject(new AppError(data.code, data.params))));
+      settle(() =>
+        'samples' in data ? resolve(data.samples) : reject(new AppError(data.code, data.params)),
+      );
     signal?.addEventListener('abort', () => settle(() => reject(new Cancelled())), answered);
     decoder.addEventListener('error', fail, answered);
     const request: DecodeRequest = { file, span: { startMs: span.startMs, endMs: span.endMs }, track };

@@ -33,7 +33,7 @@ export const projectsOf = perWorkspace((workspace) => {
   const { files } = workspace;
   const records = createCollection(workspace, 'projects', PROJECT_FORMAT);
   const readable: Omit<Collection<Project>, 'put' | 'update' | 'remove'> = records;
-  const documents = guardedDocuments(files, CAPTIONS_FORMAT, createListEncoder(CAPTIONS_FORMAT, 'segments'));
+  const documents = guardedDocuments(files, CAPTIONS_FORMAT, createListEncoder(CAPTIONS_FORMAT));
   const sources = sharedSources(workspace, records);
   const locked = <T>(id: string, work: () => Promise<T>) => workspace.withLock(`project:${id}`, work);
   const filesOf = (id: string, folder: string) =>

@@ -7,8 +7,12 @@ const format = { schema: captionsSchema };
 const read = (bytes) => decodeStored(format, new TextDecoder().decode(bytes));
 
 test('captions read back whole as their segments come, go and change places', async () => {
-  const encode = createListEncoder(format, 'segments');
-  const captions = hourOfCaptions(300);
+  const encode = createListEncoder(format);
+  const tracks = [
+    { id: 'en', entries: [] },
+    { id: 'ta', entries: [] },
+  ];
+  const captions = { ...hourOfCaptions(300), cuts: [], logo: undefined, tracks };
   const [first, ...others] = captions.segments;
   const [odd] = captionsOf([['ශ්‍රී]}}"😀', 0, 1]]).segments;
   for (const segments of [captions.segments, others, [first], [], [odd, ...others], captions.segments]) {
@@ -17,7 +21,7 @@ test('captions read back whole as their segments come, go and change places', as
 });
 
 test('only the segments that an edit changed are encoded again', async () => {
-  const encode = createListEncoder(format, 'segments');
+  const encode = createListEncoder(format);
   const captions = hourOfCaptions(300);
   const segments = captions.segments.map((segment) => ({ ...segment, toJSON: jest.fn(() => segment) }));
   await encode({ ...captions, segments });

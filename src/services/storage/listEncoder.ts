@@ -4,32 +4,37 @@ import { encodeStored, type Format } from './format';
 
 const utf8 = (text: string): Uint8Array => new TextEncoder().encode(text);
 
-/** What follows the list's last item when the list is a stored value's last field. */
-const CLOSING = ']}}';
+/** What follows a stored value's last field. */
+const CLOSING = '}}';
 
 /**
- * Encodes as `encodeStored` does, for a value that is mostly one long list. Items are never mutated, so each is
- * encoded once, and saving an edit costs little more than the items that it changed.
+ * Encodes as `encodeStored` does, for a value that is mostly long lists of objects. Items are never mutated, so each
+ * is encoded once, and saving an edit costs little more than the items that it changed.
  */
-export function createListEncoder<Key extends string, T extends Record<Key, readonly object[]>>(
-  format: Format<T>,
-  key: Key,
-): (value: T) => Promise<Uint8Array> {
+export function createListEncoder<T extends object>(format: Format<T>): (value: T) => Promise<Uint8Array> {
   /** Each with a comma in front. */
   const encoded = new WeakMap<object, Uint8Array>();
 
   return async (value) => {
     const pacer = createPacer();
-    const { [key]: items, ...rest } = value;
-    const opening = encodeStored<unknown>(format, { ...rest, [key]: [] }).slice(0, -CLOSING.length);
-    const parts = [utf8(opening)];
-    for (const item of items) {
-      let bytes = encoded.get(item);
-      if (!bytes) {
-        await pacer.breathe();
-        encoded.set(item, (bytes = utf8(`,${JSON.stringify(item)}`)));
+    const parts = [utf8(encodeStored<unknown>(format, {}).slice(0, -CLOSING.length))];
+    for (const [name, field] of Object.entries(value)) {
+      if (field === undefined) continue;
+      const opening = `${parts.length > 1 ? ',' : ''}${JSON.stringify(name)}:`;
+      if (!Array.isArray(field)) {
+        parts.push(utf8(opening + JSON.stringify(field)));
+        continue;
       }
-      parts.push(parts.length === 1 ? bytes.subarray(1) : bytes);
+      const first = parts.push(utf8(`${opening}[`));
+      for (const item of field as object[]) {
+        let bytes = encoded.get(item);
+        if (!bytes) {
+          await pacer.breathe();
+          encoded.set(item, (bytes = utf8(`,${JSON.stringify(item)}`)));
+        }
+        parts.push(parts.length === first ? bytes.subarray(1) : bytes);
+      }
+      parts.push(utf8(']'));
     }
     parts.push(utf8(CLOSING));
 
@@ -39,6 +44,7 @@ export function createListEncoder<Key extends string, T extends Record<Key, read
       whole.set(part, at);
       at += part.length;
     }
+    await pacer.breathe();
     return whole;
   };
 }

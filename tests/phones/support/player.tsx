@@ -5,7 +5,7 @@ import { View } from 'react-native';
 /** The players that screens hold now, oldest first. */
 export const players = [];
 
-function createPlayer(uri) {
+function createPlayer(uri, setup) {
   const events = new EventEmitter();
   const setPlaying = (isPlaying) => {
     player.playing = isPlaying;
@@ -27,12 +27,14 @@ function createPlayer(uri) {
       return { remove: () => events.off(name, listener) };
     },
   };
+  setup?.(player);
   return player;
 }
 
 /** As on a phone, a player throws on any use once its screen has gone. */
-export function useVideoPlayer(uri) {
-  const { proxy, revoke } = useMemo(() => Proxy.revocable(createPlayer(uri), {}), [uri]);
+export function useVideoPlayer(uri, setup) {
+  // eslint-disable-next-line react-hooks/exhaustive-deps
+  const { proxy, revoke } = useMemo(() => Proxy.revocable(createPlayer(uri, setup), {}), [uri]);
   useEffect(() => {
     players.push(proxy);
     return () => {

@@ -165,7 +165,12 @@ export function TitlesPanel() {
   );
   return (
     <>
-      <TitleControls key={selected.id} title={selected} isNew={selected.id === newId} onAdd={() => add(unused ?? 'headline')} />
+      <TitleControls
+        key={selected.id}
+        title={selected}
+        isNew={selected.id === newId}
+        onAdd={() => add(unused ?? 'headline')}
+      />
       <Strip>
         {titles
           .filter((title) => title !== selected)

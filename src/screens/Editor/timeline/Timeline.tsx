@@ -55,10 +55,10 @@ function Track({ width }: { width: number }) {
               scale={scale}
             />
           ))}
-{tool !== 'titles' && <CaptionChips {...near} isTap={isTap} />}
-{tool !== 'titles' && detailAt(scale) === 'words' && <SelectedWord scale={scale} scrub={scrub} />}
-<CutMarks {...near} />
-{tool === 'titles' && <TitleChips scale={scale} scrub={scrub} isTap={isTap} />}
+          {tool !== 'titles' && <CaptionChips {...near} isTap={isTap} />}
+          {tool !== 'titles' && detailAt(scale) === 'words' && <SelectedWord scale={scale} scrub={scrub} />}
+          <CutMarks {...near} />
+          {tool === 'titles' && <TitleChips scale={scale} scrub={scrub} isTap={isTap} />}
           {tool === 'cut' && <TrimHandles scale={scale} scrub={scrub} sliding={sliding} />}
         </Animated.View>
         <Animated.View style={[styles.playhead, playhead]} />
