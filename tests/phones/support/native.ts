@@ -7,8 +7,19 @@ import { Platform } from 'react-native';
 for (const name of ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'])
   delete Intl[name];
 delete Array.prototype.toSorted;
-delete globalThis.crypto;
-delete globalThis.MessageChannel;
+for (const name of ['crypto', 'MessageChannel', 'CompressionStream', 'DecompressionStream', 'BroadcastChannel'])
+  delete globalThis[name];
+// React Native's Blob can't be made from bytes.
+globalThis.Blob = class {
+  constructor() {
+    throw new Error('A phone made a Blob');
+  }
+};
+
+// React Native's signals have no `reason` and no `throwIfAborted`.
+const { AbortController, AbortSignal } = require('abort-controller/dist/abort-controller');
+Object.assign(globalThis, { AbortController, AbortSignal });
+require('expo/src/winter/AbortSignal').installAbortSignalPatch(AbortSignal);
 globalThis.requestIdleCallback = require('node:timers').setImmediate;
 
 // The preset says version 1000, and libraries choose their paths by it.
