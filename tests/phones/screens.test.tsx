@@ -6,7 +6,7 @@ import { createSampleProject } from '@/services/projects/sample';
 
 const withSample = (workspace) => createSampleProject(workspace, 'Sample');
 
-test("the editor's further tools open, and a title and a translation are added", async () => {
+test("the editor's further tools open, and lead to Languages and Export", async () => {
   await launch({ isPro: true });
   await tap('Try the sample', 'Emphasis', 'More', 'Cut', 'More', 'Shape', /9:16|Square|1:1/, 'More', 'Sound');
   await tap('More', 'Logo');

@@ -7,7 +7,13 @@ import { Platform } from 'react-native';
 for (const name of ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'])
   delete Intl[name];
 delete Array.prototype.toSorted;
-for (const name of ['crypto', 'MessageChannel', 'CompressionStream', 'DecompressionStream', 'BroadcastChannel'])
+for (const name of [
+  'crypto',
+  'MessageChannel',
+  'CompressionStream',
+  'DecompressionStream',
+  'BroadcastChannel',
+])
   delete globalThis[name];
 // React Native's Blob can't be made from bytes.
 globalThis.Blob = class {
