@@ -17,6 +17,11 @@ test.each([
   ['prashnaya', 'ප්‍රශ්නය'],
   ['vidyaava', 'විද්‍යාව'],
   ['ekak', 'එකක්'],
+  ['kemathi', 'කැමති'],
+  ['kamathida', 'කැමතිද'],
+  ['krushi', 'කෘෂි'],
+  ['mrugaya', 'මෘගය'],
+  ['waidyawaraya', 'වෛද්‍යවරයා'],
 ])('%s offers %s first', (typed, word) => {
   expect(suggest(typed)[0]).toBe(word);
 });

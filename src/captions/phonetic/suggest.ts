@@ -1,74 +1,55 @@
+import { sum } from '@/utils/numbers';
 import { COMMON_WORDS } from './commonWords';
-import { CONSONANTS, VOWEL_SIGNS, VOWELS } from './sounds';
+import { CONSONANTS, FIRST_VOWELS, HABITS, LAST_VOWELS, type Spelling, spellings, VOWEL_SIGNS, VOWELS } from './sounds';
 
 const HAL = '\u0DCA';
 const JOINER = '\u200D';
 const MAX_LETTERS = 30;
-const BEAM = 24;
+const BEAM = 32;
 
-const anyOf = (spellings: Iterable<string>) => [...spellings].sort((a, b) => b.length - a.length).join('|');
-const SYLLABLE = new RegExp(`(${anyOf(CONSONANTS.keys())})?(${anyOf(VOWELS.keys())})?`, 'g');
+/** What a spelling gains for each letter of a known word that it starts with, and for being one. */
+const KNOWN = { perLetter: 0.55, leastLetters: 3, whole: 20 };
 
-interface Spelling {
-  text: string;
-  /** How far it is from the likeliest reading of each letter. */
-  cost: number;
-}
+const anyOf = (typings: Iterable<string>) => [...typings].sort((a, b) => b.length - a.length).join('|');
+const SYLLABLE = new RegExp(`(${anyOf(CONSONANTS.keys())})?(?:(ru(?<=[^aeiour]ru)|ai(?=[^aeiou])|${anyOf(VOWELS.keys())}))?`, 'g');
 
-const ranked = (texts: readonly string[]): Spelling[] => texts.map((text, cost) => ({ text, cost }));
+const combine = (heads: readonly Spelling[], tails: readonly Spelling[]): Spelling[] =>
+  heads.flatMap((head) => tails.map((tail) => ({ text: head.text + tail.text, cost: head.cost + tail.cost })));
 
 /** A consonant with no vowel. `rest` is what follows it in the typed word. */
 function bareSpellings(consonant: string, rest: string): Spelling[] {
-  if (consonant === 'ng' && !rest) return ranked(['ං']);
-  const stopped = CONSONANTS.get(consonant)!.map((letter) => letter + HAL);
-  if (consonant === 'n') return ranked(/^[khs]/.test(rest) ? ['ං', ...stopped] : [...stopped, 'ං']);
+  if (consonant === 'ng' && !rest) return spellings('ං');
+  if (consonant === 'n') return spellings(/^[khsg]/.test(rest) ? 'ං න්:0.7' : 'න් ං:1.8 ණ්:3');
   const joins = /^[ry][aeiou]/.test(rest) && !/^[ry]$/.test(consonant);
-  return ranked(joins ? [...stopped.map((text) => text + JOINER), ...stopped] : stopped);
+  return combine(CONSONANTS.get(consonant)!, spellings(joins ? `${HAL}${JOINER} ${HAL}:2` : HAL));
 }
 
-function vowelSpellings(vowel: string, before: string, rest: string): Spelling[] {
-  // Verbs end in a long -vaa and -laa that nobody types.
-  const long = !rest && vowel === 'a' && /(?:n[ae][vw]|[^l]{3}al)$/.test(before);
-  return ranked(long ? ['ආ', 'අ'] : VOWELS.get(vowel)!);
+/** A vowel as it is written after a consonant. */
+function signsOf(vowel: string, letters: readonly Spelling[]): Spelling[] {
+  if (vowel === 'ru') return spellings(`ෘ ${HAL}${JOINER}රු:0.8 ෲ:2.5 ${HAL}${JOINER}රූ:2.5`);
+  if (vowel === 'ai') return spellings('යි ෛ:0.8 ායි:1.5 ැයි:2');
+  return letters.map(({ text, cost }) => ({ text: VOWEL_SIGNS[text]!, cost }));
 }
 
 /** The ways to write each syllable of a word. */
 function syllablesOf(typed: string): Spelling[][] {
   // A vowel after another is spoken with a glide: "hondai" is හොඳයි.
-  const word = typed.replace(/([aeou])i/g, '$1yi').replace(/i([aou])/g, 'iy$1');
+  const word = typed.replace(/([eou]|a(?=i(?:[aeiou]|$)))i/g, '$1yi').replace(/i([aou])/g, 'iy$1');
   return [...word.matchAll(SYLLABLE)]
     .filter(([match]) => match)
     .map(({ 0: match, 1: consonant, 2: vowel, index }) => {
       const rest = word.slice(index + match.length);
       if (!vowel) return bareSpellings(consonant!, rest);
-      const vowels = vowelSpellings(vowel, word.slice(0, index) + (consonant ?? ''), rest);
-      if (!consonant) return vowels;
-      return ranked(CONSONANTS.get(consonant)!).flatMap((letter) =>
-        vowels.map(({ text, cost }) => ({
-          text: letter.text + VOWEL_SIGNS[text]!,
-          cost: letter.cost + cost,
-        })),
-      );
+      const isFirst = !/[aeiou]/.test(word.slice(0, index));
+      const letters = (rest ? isFirst && FIRST_VOWELS.get(vowel) : LAST_VOWELS.get(vowel)) || VOWELS.get(vowel) || [];
+      if (consonant) return combine(CONSONANTS.get(consonant)!, signsOf(vowel, letters));
+      return vowel === 'ai' ? spellings('අයි ඓ:1 ආයි:1 ඇයි:1') : vowel === 'ru' ? spellings('රු') : letters;
     });
 }
 
-function likeliest(syllables: readonly Spelling[][], mayContinue: (start: string) => boolean): string[] {
-  let beam: Spelling[] = [{ text: '', cost: 0 }];
-  for (const ways of syllables) {
-    beam = beam
-      .flatMap((start) =>
-        ways.map(({ text, cost }) => ({ text: start.text + text, cost: start.cost + cost })),
-      )
-      .filter(({ text }) => mayContinue(text))
-      .sort((a, b) => a.cost - b.cost)
-      .slice(0, BEAM);
-  }
-  return beam.map(({ text }) => text);
-}
-
 /**
- * Offers Sinhala spellings for a word typed in Latin letters. Words found in `texts`, such as the rest of
- * the transcript and the glossary, and everyday words come before spellings made by rule alone.
+ * Offers Sinhala spellings for a word typed in Latin letters. Words found in `texts`, such as the rest of the
+ * transcript and the glossary, and everyday words come first, and lend their stems to their other forms.
  */
 export function createSuggester(texts: readonly string[]): (typed: string, count?: number) => string[] {
   const known = new Set([...COMMON_WORDS, ...(texts.join(' ').match(/[\u0D80-\u0DFF\u200D]+/g) ?? [])]);
@@ -77,11 +58,26 @@ export function createSuggester(texts: readonly string[]): (typed: string, count
     for (let end = Math.min(word.length, MAX_LETTERS); end > 0; end--) starts.add(word.slice(0, end));
   }
 
+  function stemGain(text: string): number {
+    let length = text.length;
+    while (length >= KNOWN.leastLetters && !starts.has(text.slice(0, length))) length--;
+    return length >= KNOWN.leastLetters ? (length - KNOWN.leastLetters + 1) * KNOWN.perLetter : 0;
+  }
+  const wordGain = (text: string) =>
+    (known.has(text) ? KNOWN.whole : stemGain(text)) + sum(HABITS.map(([habit, gain]) => (habit.test(text) ? gain : 0)));
+
+  const best = (all: Spelling[], gainOf: (text: string) => number) =>
+    all
+      .map((spelling) => ({ spelling, rank: spelling.cost - gainOf(spelling.text) }))
+      .sort((a, b) => a.rank - b.rank)
+      .map(({ spelling }) => spelling);
+
   return (typed, count = 4) => {
     if (!/^[a-z]+$/i.test(typed) || typed.length > MAX_LETTERS) return [];
-    const syllables = syllablesOf(typed.toLowerCase());
-    const familiar = likeliest(syllables, (start) => starts.has(start)).filter((word) => known.has(word));
-    return [...new Set([...familiar, ...likeliest(syllables, () => true)])].slice(0, count);
+    const soFar = (text: string) => (starts.has(text) ? KNOWN.whole : wordGain(text));
+    let beam = spellings('');
+    for (const ways of syllablesOf(typed.toLowerCase())) beam = best(combine(beam.slice(0, BEAM), ways), soFar);
+    return [...new Set(best(beam, wordGain).map(({ text }) => text))].slice(0, count);
   };
 }
 
