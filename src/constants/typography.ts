@@ -14,6 +14,9 @@ export const INTERFACE_FONTS = {
   NotoSansSinhala_600SemiBold,
 };
 
+/** Phones have a Tamil font of their own, but a computer may not. */
+export const WEB_TAMIL_FACE = 'NotoSansTamil';
+
 const FACES = {
   regular: ['Inter_400Regular', 'NotoSansSinhala_400Regular'],
   strong: ['Inter_600SemiBold', 'NotoSansSinhala_600SemiBold'],
@@ -57,7 +60,7 @@ export function textStyle(variant: TextVariant, sinhala: boolean): TextStyle {
     fontSize,
     lineHeight: sinhala ? Math.max(lineHeight, Math.round(fontSize * SINHALA_LINE_EM)) : lineHeight,
     // A phone takes one family; the Sinhala one has Latin letters too.
-    fontFamily: Platform.OS === 'web' ? faces.join(', ') : faces[sinhala ? 1 : 0],
+    fontFamily: Platform.OS === 'web' ? [...faces, WEB_TAMIL_FACE].join(', ') : faces[sinhala ? 1 : 0],
   };
 }
 

@@ -1,7 +1,8 @@
 import { Asset } from 'expo-asset';
 import { FontDisplay, loadAsync } from 'expo-font';
 import { ICON_FONT } from '@/components/Icon';
-import { INTERFACE_FONTS } from '@/constants/typography';
+import { INVOICE_FONT_ASSETS } from '@/assets/fonts/invoice';
+import { INTERFACE_FONTS, WEB_TAMIL_FACE } from '@/constants/typography';
 import { keepOffline } from '@/providers/keepOffline';
 import { loadCanvasKit } from '@/services/offline/canvasKit';
 import { AppError } from '@/utils/errors';
@@ -39,12 +40,17 @@ const loadSharedCode = untilLoaded(async () => {
 const loadScreens = untilLoaded(() => loadSharedCode().then(() => import('./RootNavigator')));
 const loadSkia = untilLoaded(loadCanvasKit);
 
+/** Nothing waits for it: only translations need it. */
+const loadTamil = () =>
+  void loadAsync(WEB_TAMIL_FACE, { uri: Asset.fromModule(INVOICE_FONT_ASSETS.tamil).uri, display: FontDisplay.SWAP }).catch((error) => logFailure('load Tamil', error));
+
 export const loadForSignIn = async (): Promise<void> => void loadFonts();
 
 export const loadStudio = untilLoaded(async () => {
   const [screens] = await Promise.all([loadScreens(), loadSkia(), loadFonts()]).catch((cause) =>
     Promise.reject(new AppError('browser.errors.downloadFailed', {}, { cause })),
   );
+  loadTamil();
   keepOffline();
   return screens;
 });

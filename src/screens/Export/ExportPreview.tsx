@@ -1,12 +1,11 @@
-import { useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { isCut, keptRanges } from '@/captions/cuts';
-import type { Captions, Span } from '@/captions/model';
+import type { Captions } from '@/captions/model';
 import { AppText, Row } from '@/components';
 import { PlayButton } from '@/components/PlayButton';
 import { VideoPreview } from '@/components/VideoPreview';
 import { colors, radii, sizes, space } from '@/constants/theme';
 import type { OpenProject } from '@/hooks/useCaptionSession';
+import { useOpenOnCaption } from '@/hooks/useOpenOnCaption';
 import { usePlayback } from '@/hooks/usePlayback';
 import { useWide } from '@/hooks/useWide';
 import { outputOf } from '@/services/exports';
@@ -25,16 +24,7 @@ export function ExportPreview({ project, video, session, captions }: OpenProject
     (widest * output.height) / output.width,
   );
 
-  // It opens on a caption whose words have all appeared.
-  useEffect(() => {
-    const { cuts, segments } = session.get().captions;
-    const isKept = (word: Span) => !isCut(keptRanges(cuts, project.video.durationMs), word);
-    const word = segments
-      .find(({ words }) => words.some(isKept))
-      ?.words.filter(isKept)
-      .at(-1);
-    if (word) playback.seek((word.startMs + 3 * word.endMs) / 4);
-  }, [playback, session, project.video.durationMs]);
+  useOpenOnCaption({ project, session }, playback);
 
   return (
     <View style={styles.frame}>

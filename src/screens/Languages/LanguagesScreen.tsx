@@ -8,6 +8,7 @@ import { SidePreview } from '@/components/SidePreview';
 import { UnopenedProject } from '@/components/UnopenedProject';
 import { space } from '@/constants/theme';
 import { type OpenProject, useCaptionSession } from '@/hooks/useCaptionSession';
+import { useOpenOnCaption } from '@/hooks/useOpenOnCaption';
 import { usePlayback } from '@/hooks/usePlayback';
 import { useStore } from '@/hooks/useStore';
 import { useWide } from '@/hooks/useWide';
@@ -21,6 +22,7 @@ function OpenLanguages({ open }: { open: OpenProject }) {
   const navigation = useNavigation();
   const wide = useWide();
   const playback = usePlayback(video, project.video, session);
+  useOpenOnCaption(open, playback);
   const tracks = useStore(session, ({ captions }) => captions.tracks);
   const toReview = () => navigation.navigate('Transcript', { projectId: project.id }, { pop: true });
 
