@@ -157,6 +157,14 @@ export const TOURS = {
     await see('Cuts');
     await button(page, 'Undo').click();
     await back(page);
+    await button(page, 'Languages').click();
+    await see('Languages');
+    await button(page, 'Translate into English').click();
+    await button(page, 'Agree and send').click();
+    await expect(page.getByText('The English translation is ready.')).toBeVisible();
+    await see('Languages, translated');
+    await button(page, 'Read and edit translations').click();
+    await peek(page, see, 'Translation', page.getByTestId('translation-row').first());
     await peek(page, see, 'Find and replace', button(page, 'Find and replace'));
     await peek(page, see, 'Transcribe again', button(page, 'Transcribe again'));
     await button(page, 'More').click();
@@ -170,6 +178,9 @@ export const TOURS = {
     await button(page, 'Save').click();
     await expect(page.getByText('Exports of this project')).toBeVisible();
     await see('Export, subtitles');
+    await choice(page, 'ASS').click();
+    await see('Export, ASS');
+    await peek(page, see, 'Plain text', button(page, 'Plain text'));
   },
 
   async scripts(page, see) {

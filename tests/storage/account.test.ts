@@ -40,6 +40,7 @@ const FIRST = {
   mirror: true,
   voice: 'Puck',
   prompt: 'A cat',
+  translating: [],
   ...{ parts: [], earlier: [], pictures: [], nextWordsAtOnce: null, lastBackupMs: undefined, paceSinceMs: 0 },
 };
 const WHOLE = {
@@ -50,6 +51,7 @@ const WHOLE = {
   earlier: ['typed'],
   pictures: ['a logo'],
   nextWordsAtOnce: 2,
+  translating: ['ta'],
   lastBackupMs: 1,
   paceSinceMs: 2,
 };

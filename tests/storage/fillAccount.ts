@@ -141,6 +141,9 @@ export async function fillAccount(workspace) {
   await workspace.records.set('spent-models', encodeStored({}, { keyTag: 7, untilMs: { 'a-model': 1 } }));
   await set(createBackups(workspace, {}).history, { lastBackupMs: 1 });
   await addCaptionedProject(workspace);
-  await addClip(workspace, await addQueuedProject(workspace));
+  const queuedId = await addQueuedProject(workspace);
+  await addClip(workspace, queuedId);
+  // Only a kill leaves this.
+  await workspace.records.set('translations', encodeStored({}, [{ projectId: queuedId, language: 'ta' }]));
   await useTools(workspace);
 }

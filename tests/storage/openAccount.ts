@@ -25,6 +25,7 @@ import { scriptSessionsOf } from '@/services/scripts/session';
 import { aiKeyOf } from '@/services/settings/aiKey';
 import { settingsOf } from '@/services/settings/settings';
 import { projectCheckpoints } from '@/services/transcription/checkpoints';
+import { translatorOf } from '@/services/translation';
 import { takesOf } from '@/services/voiceover/takes';
 import { voiceoverFormOf } from '@/services/voiceover/voiceover';
 import { READING } from './fillAccount';
@@ -80,6 +81,7 @@ export async function openAccount(workspace) {
     ),
     nextWordsAtOnce: (await withStartingLook(workspace, NO_CAPTIONS, { width: 1, height: 1 }))
       .wordsPerCaption,
+    translating: (await translatorOf(workspace).interrupted()).map(({ language }) => language),
     lastBackupMs: (await valueOf(createBackups(workspace, {}).history)).lastBackupMs,
     jobs: await each(jobRecordsOf(workspace), async ({ state, projectId }) => {
       const page = await projectCheckpoints(workspace, projectId, 'si').read(0);
