@@ -5,7 +5,17 @@ import { lookOf, textOf } from '@/captions/model';
 import { drawCaption } from '@/rendering/draw';
 import { frameAt } from '../tests/support/frames';
 import { loadNodeRenderer } from '../tools/skia/nodeRenderer';
-import { button, choice, download, expect, openSample, pickFiles, startAsNewUser, storedCaptions, test } from './support/app';
+import {
+  button,
+  choice,
+  download,
+  expect,
+  openSample,
+  pickFiles,
+  startAsNewUser,
+  storedCaptions,
+  test,
+} from './support/app';
 import { burnAndSave } from './support/exportScreen';
 import { field, row } from './support/transcript';
 
@@ -69,7 +79,11 @@ test('a mixed clip exports with English under it, and as three subtitle files', 
   await expect(button(page, 'Play')).toBeVisible();
   await field(page, 'Caption text').fill('මේකේ camera quality නම් නියමයි.');
   await expect(translations(page).filter({ hasText: 'Out of date' })).toHaveCount(2);
-  const say = (text) => ({ fault: 'say', times: 1, text: JSON.stringify([{ id: 1, begins: 'මේකේ camera quality', text }]) });
+  const say = (text) => ({
+    fault: 'say',
+    times: 1,
+    text: JSON.stringify([{ id: 1, begins: 'මේකේ camera quality', text }]),
+  });
   await google.fail(say('Its camera is superb.'), say('இதன் கேமரா அருமை.'));
   await button(page, 'Refresh translations (2)').click();
   await expect(translations(page).filter({ hasText: 'இதன் கேமரா அருமை.' })).toBeVisible();
@@ -84,15 +98,25 @@ test('a mixed clip exports with English under it, and as three subtitle files', 
 
   await choice(page, 'SRT').click();
   const files = await downloadAll(page, button(page, 'Export all languages'), 3);
-  const cuesOf = (code) => parseSync(Object.entries(files).find(([name]) => name.endsWith(`.${code}.srt`))[1]).map(({ data }) => data);
+  const cuesOf = (code) =>
+    parseSync(Object.entries(files).find(([name]) => name.endsWith(`.${code}.srt`))[1]).map(
+      ({ data }) => data,
+    );
   const [si, en, ta] = ['si', 'en', 'ta'].map(cuesOf);
-  expect([si, en, ta].map((cues) => cues[1].text)).toEqual(['මේකේ camera quality නම් නියමයි.', 'Its camera is superb.', 'இதன் கேமரா அருமை.']);
+  expect([si, en, ta].map((cues) => cues[1].text)).toEqual([
+    'මේකේ camera quality නම් නියමයි.',
+    'Its camera is superb.',
+    'இதன் கேமரா அருமை.',
+  ]);
   expect(en[0].text).toBe('Today: the new phone.');
-  for (const cues of [en, ta]) expect(cues.map(({ start, end }) => [start, end])).toEqual(si.map(({ start, end }) => [start, end]));
+  for (const cues of [en, ta])
+    expect(cues.map(({ start, end }) => [start, end])).toEqual(si.map(({ start, end }) => [start, end]));
 
   await button(page, 'Plain text').click();
   const plain = await download(page, page.getByRole('dialog').getByRole('button', { name: 'Save' }));
-  expect(readFileSync(plain.path, 'utf8')).toMatch(/^1\. 0:00\.\d\d – 0:02\.\d\d\nඅද අපි .*\nToday: the new phone\.\n\n2\./);
+  expect(readFileSync(plain.path, 'utf8')).toMatch(
+    /^1\. 0:00\.\d\d – 0:02\.\d\d\nඅද අපි .*\nToday: the new phone\.\n\n2\./,
+  );
 });
 
 test('a translation carries on after a reload', async ({ page }) => {
@@ -108,7 +132,11 @@ test('a translation carries on after a reload', async ({ page }) => {
 test('without a key, a file becomes a track, and what it lacks shows as missing', async ({ page }) => {
   await openLanguages(page, false);
   const buffer = Buffer.from('1\n00:00:00,400 --> 00:00:02,600\nஇன்று புதிய போனைப் பார்ப்போம்.\n');
-  await pickFiles(page, button(page, 'Import a translation'), { name: 'ta.srt', mimeType: 'text/plain', buffer });
+  await pickFiles(page, button(page, 'Import a translation'), {
+    name: 'ta.srt',
+    mimeType: 'text/plain',
+    buffer,
+  });
   await expect(track(page, 'ta')).toContainText('Sentences missing: 5.');
   await button(page, 'Read and edit translations').click();
   await expect(row(page, 'phone')).toBeVisible();

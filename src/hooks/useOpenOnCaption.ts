@@ -5,7 +5,10 @@ import type { OpenProject } from './useCaptionSession';
 import type { Playback } from './usePlayback';
 
 /** Opens a preview on a caption whose words have all appeared. */
-export function useOpenOnCaption({ project, session }: Pick<OpenProject, 'project' | 'session'>, playback: Playback) {
+export function useOpenOnCaption(
+  { project, session }: Pick<OpenProject, 'project' | 'session'>,
+  playback: Playback,
+) {
   useEffect(() => {
     const { cuts, segments } = session.get().captions;
     const isKept = (word: Span) => !isCut(keptRanges(cuts, project.video.durationMs), word);

@@ -42,7 +42,10 @@ const loadSkia = untilLoaded(loadCanvasKit);
 
 /** Nothing waits for it: only translations need it. */
 const loadTamil = () =>
-  void loadAsync(WEB_TAMIL_FACE, { uri: Asset.fromModule(INVOICE_FONT_ASSETS.tamil).uri, display: FontDisplay.SWAP }).catch((error) => logFailure('load Tamil', error));
+  void loadAsync(WEB_TAMIL_FACE, {
+    uri: Asset.fromModule(INVOICE_FONT_ASSETS.tamil).uri,
+    display: FontDisplay.SWAP,
+  }).catch((error) => logFailure('load Tamil', error));
 
 export const loadForSignIn = async (): Promise<void> => void loadFonts();
 

@@ -32,7 +32,13 @@ export const VOWELS = table({
 
 /** ඇ belongs to a word's first syllable, and a last e or o is mostly long. */
 export const FIRST_VOWELS = table({ a: 'අ ඇ:1.1 ආ:1.3 ඈ:3.5', e: 'එ ඇ:0.6 ඒ:1.1 ඈ:3' });
-export const LAST_VOWELS = table({ a: 'අ ආ:1.2 ඈ:4 ඇ:5', e: 'ඒ එ:1.2 ඈ:3 ඇ:4', o: 'ඕ ඔ:1', u: 'උ ඌ:2', i: 'ඉ ඊ:1.2' });
+export const LAST_VOWELS = table({
+  a: 'අ ආ:1.2 ඈ:4 ඇ:5',
+  e: 'ඒ එ:1.2 ඈ:3 ඇ:4',
+  o: 'ඕ ඔ:1',
+  u: 'උ ඌ:2',
+  i: 'ඉ ඊ:1.2',
+});
 
 /** The sign that each vowel takes after a consonant. */
 // prettier-ignore
@@ -43,9 +49,9 @@ export const VOWEL_SIGNS: Record<string, string> = {
 
 /** Endings whose long vowels nobody types, and letters that follow from their neighbours. Each lowers a cost. */
 export const HABITS: [RegExp, number][] = [
-  [/(?:නවා|.{3}ලා|ුණා|.{2}[තන]්[තන]ා)(?:ම|ද|ත්)?$/, 1.4],
+  [/(?:නවා|.{3}ලා|ුණා|.{2}ත්තා)(?:ම|ද|ත්)?$/, 1.4],
   [/(?:[ුිර]ණ[ාුි]|ුණේ|රණය?|ෂණ|ාණ)/, 1.6],
-  [/(?:ීම|ීමට|ීමේ|ීමෙන්|ීමක්|ීම්|ේදී|[ටන]්?දී|කාර)/, 1.6],
+  [/(?:ීම|ීමට|ීමේ|ීමෙන්|ීමක්|ීම්|ේදී|[ටන]්?දී|.කාර)/, 1.6],
   [/(?:ක්ෂ|ෂ්ට|ෂ්ඨ|ස්ථා|ර්ථ)/, 2],
   [/(?:න්ග[ේෙ]|යාගේ|වරයා.?)$/, 1.5],
   [/(?:ාව(?:ක්|ට|කි)?|ාවේ|ාවෙන්)$/, 0.9],

@@ -1,6 +1,15 @@
 import { sum } from '@/utils/numbers';
 import { COMMON_WORDS } from './commonWords';
-import { CONSONANTS, FIRST_VOWELS, HABITS, LAST_VOWELS, type Spelling, spellings, VOWEL_SIGNS, VOWELS } from './sounds';
+import {
+  CONSONANTS,
+  FIRST_VOWELS,
+  HABITS,
+  LAST_VOWELS,
+  type Spelling,
+  spellings,
+  VOWEL_SIGNS,
+  VOWELS,
+} from './sounds';
 
 const HAL = '\u0DCA';
 const JOINER = '\u200D';
@@ -11,10 +20,15 @@ const BEAM = 32;
 const KNOWN = { perLetter: 0.55, leastLetters: 3, whole: 20 };
 
 const anyOf = (typings: Iterable<string>) => [...typings].sort((a, b) => b.length - a.length).join('|');
-const SYLLABLE = new RegExp(`(${anyOf(CONSONANTS.keys())})?(?:(ru(?<=[^aeiour]ru)|ai(?=[^aeiou])|${anyOf(VOWELS.keys())}))?`, 'g');
+const SYLLABLE = new RegExp(
+  `(${anyOf(CONSONANTS.keys())})?(?:(ru(?<=[^aeiour]ru)|ai(?=[^aeiou])|${anyOf(VOWELS.keys())}))?`,
+  'g',
+);
 
 const combine = (heads: readonly Spelling[], tails: readonly Spelling[]): Spelling[] =>
-  heads.flatMap((head) => tails.map((tail) => ({ text: head.text + tail.text, cost: head.cost + tail.cost })));
+  heads.flatMap((head) =>
+    tails.map((tail) => ({ text: head.text + tail.text, cost: head.cost + tail.cost })),
+  );
 
 /** A consonant with no vowel. `rest` is what follows it in the typed word. */
 function bareSpellings(consonant: string, rest: string): Spelling[] {
@@ -41,7 +55,8 @@ function syllablesOf(typed: string): Spelling[][] {
       const rest = word.slice(index + match.length);
       if (!vowel) return bareSpellings(consonant!, rest);
       const isFirst = !/[aeiou]/.test(word.slice(0, index));
-      const letters = (rest ? isFirst && FIRST_VOWELS.get(vowel) : LAST_VOWELS.get(vowel)) || VOWELS.get(vowel) || [];
+      const letters =
+        (rest ? isFirst && FIRST_VOWELS.get(vowel) : LAST_VOWELS.get(vowel)) || VOWELS.get(vowel) || [];
       if (consonant) return combine(CONSONANTS.get(consonant)!, signsOf(vowel, letters));
       return vowel === 'ai' ? spellings('අයි ඓ:1 ආයි:1 ඇයි:1') : vowel === 'ru' ? spellings('රු') : letters;
     });
@@ -64,7 +79,8 @@ export function createSuggester(texts: readonly string[]): (typed: string, count
     return length >= KNOWN.leastLetters ? (length - KNOWN.leastLetters + 1) * KNOWN.perLetter : 0;
   }
   const wordGain = (text: string) =>
-    (known.has(text) ? KNOWN.whole : stemGain(text)) + sum(HABITS.map(([habit, gain]) => (habit.test(text) ? gain : 0)));
+    (known.has(text) ? KNOWN.whole : stemGain(text)) +
+    sum(HABITS.map(([habit, gain]) => (habit.test(text) ? gain : 0)));
 
   const best = (all: Spelling[], gainOf: (text: string) => number) =>
     all
@@ -76,7 +92,8 @@ export function createSuggester(texts: readonly string[]): (typed: string, count
     if (!/^[a-z]+$/i.test(typed) || typed.length > MAX_LETTERS) return [];
     const soFar = (text: string) => (starts.has(text) ? KNOWN.whole : wordGain(text));
     let beam = spellings('');
-    for (const ways of syllablesOf(typed.toLowerCase())) beam = best(combine(beam.slice(0, BEAM), ways), soFar);
+    for (const ways of syllablesOf(typed.toLowerCase()))
+      beam = best(combine(beam.slice(0, BEAM), ways), soFar);
     return [...new Set(best(beam, wordGain).map(({ text }) => text))].slice(0, count);
   };
 }

@@ -9,4 +9,14 @@ import { transcription } from './transcription';
 import { translation } from './translation';
 
 /** Transcription comes first, while the key has requests to spare. */
-export const GOOGLE_CHECKS = [key, transcription, speech, script, translation, scene, image, illustration, dedicatedModel];
+export const GOOGLE_CHECKS = [
+  key,
+  transcription,
+  speech,
+  script,
+  translation,
+  scene,
+  image,
+  illustration,
+  dedicatedModel,
+];
