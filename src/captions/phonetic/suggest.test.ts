@@ -17,6 +17,8 @@ test.each([
   ['prashnaya', 'ප්‍රශ්නය'],
   ['vidyaava', 'විද්‍යාව'],
   ['ekak', 'එකක්'],
+  ['mama', 'මම'],
+  ['denna', 'දෙන්න'],
   ['kemathi', 'කැමති'],
   ['kamathida', 'කැමතිද'],
   ['krushi', 'කෘෂි'],
