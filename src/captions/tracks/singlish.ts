@@ -24,7 +24,7 @@ export const romanise = (text: string): string =>
     .normalize('NFC')
     .replace(/ශ්\u200D?රී/g, 'ස්රී')
     // හොඳයි is "hondai", and ස්තූතියි "sthuthiyi".
-    .replace(/([\u0D85-\u0D88\u0D8B-\u0DC6\u0DCF-\u0DD1\u0DD4-\u0DDE])යි/g, '$1ඉ')
+    .replace(/((?!ඉ|ඊ|ි|ී|්)(?:[අ-ෆ]|\p{M}))යි/gu, '$1ඉ')
     .replace(SYLLABLE, (match, consonant?: string, sign?: string) =>
       consonant
         ? (CONSONANTS.get(consonant) ?? '') + (sign ? (SIGNS.get(sign) ?? '') : 'a')
