@@ -24,6 +24,7 @@ test('no sentence is left in English', () => {
 });
 
 test('Sinhala keeps to the vocabulary in LOOK.md', () => {
-  const bookish = /යතුර|පිටපත|ව්‍යාපෘති|මෝස්තර|අපනයන|සුරකි|සුරැක|ගොනු|යෙදුම|ඡායාරූප|පිවිස|බෙදාග|ඔයා/;
+  const bookish =
+    /යතුර|පිටපත|ව්‍යාපෘති|මෝස්තර|අපනයන|සුරකි|සුරැක|ගොනු|යෙදුම|ඡායාරූප|පිවිස|බෙදාග|ඔයා|උපසිරැසි|සැකසුම්|උපාංග|ගිණුම/;
   expect(flatten(si).filter(([, text]) => bookish.test(text))).toEqual([]);
 });
