@@ -1,13 +1,13 @@
 import { clamp } from '@/utils/numbers';
-import type { Captions, Span } from '../model';
-import { MIN_WORD_MS, withTimes } from '../timing';
+import type { Captions, Span, Word } from '../model';
+import { MIN_WORD_MS, spanOf, withTimes } from '../timing';
 import { shortestOf } from './splice';
 
 /** Captions that are further out than this belong to another video. */
 const MOST_SHIFT_MS = 60_000;
 
 /** Puts spans in order inside the video. Those that run over an edge are squeezed against it. */
-function squeezeInto(spans: readonly Span[], durationMs: number): Span[] {
+function squeezeInto<T extends Span>(spans: readonly T[], durationMs: number): T[] {
   const leastMs = Math.max(1, Math.min(MIN_WORD_MS, Math.floor(durationMs / spans.length)));
   const leastOf = (span: Span) => clamp(shortestOf(span), 1, leastMs);
   let freeFromMs = 0;
@@ -38,35 +38,38 @@ export function shiftAll(captions: Captions, byMs: number, durationMs: number): 
 
   const remembered = new Map(shift?.squeezed.map((each) => [each.id, each]));
   const squeezed: NonNullable<typeof shift>['squeezed'] = [];
-  function wantedFor(id: string, span: Span): Span {
+  function moved<T extends Span>(item: T, id: string): T {
     const known = remembered.get(id);
-    const untouched = known?.shown.startMs === span.startMs && known.shown.endMs === span.endMs;
-    const { startMs, endMs } = untouched ? known.wanted : span;
-    return { startMs: startMs + by, endMs: endMs + by };
+    const untouched = known?.shown.startMs === item.startMs && known.shown.endMs === item.endMs;
+    const { startMs, endMs } = untouched ? known.wanted : item;
+    return { ...item, startMs: startMs + by, endMs: endMs + by };
   }
-  function place<T extends Span>(item: T, id: string, wanted: Span, shown: Span): T {
-    if (wanted.startMs !== shown.startMs || wanted.endMs !== shown.endMs)
-      squeezed.push({ id, wanted, shown });
-    return { ...item, startMs: shown.startMs, endMs: shown.endMs };
+  function remember(id: string, wanted: Span, shown: Span) {
+    if (shown !== wanted) squeezed.push({ id, wanted: spanOf([wanted]), shown: spanOf([shown]) });
   }
   function slide<T extends Span>(items: readonly T[], idOf: (item: T, index: number) => string): T[] {
-    const wanted = items.map((item, index) => wantedFor(idOf(item, index), item));
+    const wanted = items.map((item, index) => moved(item, remembered.size ? idOf(item, index) : ''));
     const shown = squeezeInto(wanted, durationMs);
-    return items.map((item, index) => place(item, idOf(item, index), wanted[index]!, shown[index]!));
+    shown.forEach(
+      (item, index) => item !== wanted[index] && remember(idOf(item, index), wanted[index]!, item),
+    );
+    return shown;
   }
 
-  const words = slide(
-    captions.segments.flatMap((segment) => segment.words),
-    (word) => word.id,
-  );
+  // `flatMap` takes several times as long over an hour of words.
+  const spoken: Word[] = [];
+  for (const segment of captions.segments) spoken.push(...segment.words);
+  const words = slide(spoken, (word) => word.id);
   let taken = 0;
   let freeFromMs = 0;
   const segments = captions.segments.map((segment) => {
     const held = words.slice(taken, (taken += segment.words.length));
-    const wanted = wantedFor(segment.id, segment);
+    const wanted = moved({ ...segment, words: held }, segment.id);
     const startMs = clamp(wanted.startMs, freeFromMs, held[0]!.startMs);
     freeFromMs = clamp(wanted.endMs, held.at(-1)!.endMs, words[taken]?.startMs ?? durationMs);
-    return place({ ...segment, words: held }, segment.id, wanted, { startMs, endMs: freeFromMs });
+    const shown = withTimes(wanted, startMs, freeFromMs);
+    remember(segment.id, wanted, shown);
+    return shown;
   });
   const tracks = captions.tracks?.map((track) => ({
     ...track,

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Segment } from '@/captions/model';
@@ -48,13 +48,23 @@ const Line = memo(function Line({ review, language, passage }: LineProps) {
   );
 });
 
+const NO_SEGMENTS: Segment[] = [];
+
+/** The tracks, and the speech that they follow. A keystroke shows first, and the tracks then catch up with it. */
+function useTracks({ session }: Review) {
+  const tracks = useStore(session, ({ captions }) => captions.tracks);
+  const cuts = useStore(session, ({ captions }) => captions.cuts);
+  const segments = useStore(session, ({ captions }) =>
+    captions.tracks?.length ? captions.segments : NO_SEGMENTS,
+  );
+  return { tracks, spoken: { segments: useDeferredValue(segments), cuts } };
+}
+
 /** The translations of the sentences that end in a caption. */
 export function Translations({ review, segment }: { review: Review; segment: Segment }) {
-  const captions = useStore(review.session, (state) =>
-    state.captions.tracks?.length ? state.captions : null,
-  );
-  return captions?.tracks?.map((track) =>
-    passagesUnder(captions, track, segment.id)
+  const { tracks, spoken } = useTracks(review);
+  return tracks?.map((track) =>
+    passagesUnder(spoken, track, segment.id)
       .filter(({ entry, state }) => entry ?? state !== 'cut')
       .map((passage) => (
         <Line key={track.id + keyOf(passage)} review={review} language={track.id} passage={passage} />
@@ -67,10 +77,8 @@ export function RefreshChip({ review }: { review: Review }) {
   const { t } = useTranslation();
   const { session } = review;
   const translate = useTranslate(review);
-  const tracks = useStore(session, ({ captions }) => captions.tracks);
-  const count = useStore(session, ({ captions }) =>
-    sum((captions.tracks ?? []).map((track) => progressOf(captions, track).stale)),
-  );
+  const { tracks, spoken } = useTracks(review);
+  const count = sum((tracks ?? []).map((track) => progressOf(spoken, track).stale));
   const busy = useStore(tasksOf(useWorkspace()), (tasks) =>
     tracks?.some(({ id }) => tasks.has(translationTask(session.id, id))),
   );

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import tinycolor from 'tinycolor2';
@@ -51,16 +51,20 @@ const Swatch = memo(function Swatch({
 export function Swatches({ value, none, onChange }: SwatchesProps) {
   const { t } = useTranslation();
   const { colourChoice, project } = useEditor();
-  const own: { colour: string; label: string }[] = (Object.keys(PALETTE) as (keyof typeof PALETTE)[]).map(
-    (name) => ({
-      colour: PALETTE[name],
-      label: t(`editor.colours.names.${name}`),
-    }),
-  );
-  const brand = (useProjectKit(project.id)?.colours ?? []).map(
-    (colour) => own.find((each) => each.colour === colour) ?? { colour, label: t('kits.colour', { colour }) },
-  );
-  const offered = [...new Set([...brand, ...own])];
+  const kitColours = useProjectKit(project.id)?.colours;
+  const offered = useMemo(() => {
+    const own = (Object.keys(PALETTE) as (keyof typeof PALETTE)[]).map(
+      (name): { colour: string; label: string } => ({
+        colour: PALETTE[name],
+        label: t(`editor.colours.names.${name}`),
+      }),
+    );
+    const brand = (kitColours ?? []).map(
+      (colour) =>
+        own.find((each) => each.colour === colour) ?? { colour, label: t('kits.colour', { colour }) },
+    );
+    return [...new Set([...brand, ...own])];
+  }, [kitColours, t]);
   const opaque = value && tinycolor(value).toHexString();
   const custom = opaque !== null && !offered.some(({ colour }) => colour === opaque);
   return (

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CaptionStyle } from '@/captions/styles/schema';
 import { Chip, ChipGroup } from '@/components';
@@ -120,23 +120,38 @@ function PartColour({ part }: { part: PartName }) {
   );
 }
 
-export function ColourSection() {
+/** It takes the parts' names as one text, so that a change of colour does not render it. */
+const PartChips = memo(function PartChips({
+  names,
+  part,
+  onChange,
+}: {
+  names: string;
+  part: PartName;
+  onChange: (part: PartName) => void;
+}) {
   const { t } = useTranslation();
+  return (
+    <Strip label={t('editor.colours.part')}>
+      {(names.split(' ') as PartName[]).map((name) => (
+        <Chip
+          key={name}
+          label={t(`editor.colours.parts.${name}`)}
+          selected={name === part}
+          onPress={() => onChange(name)}
+        />
+      ))}
+    </Strip>
+  );
+});
+
+export function ColourSection() {
   const [chosen, setPart] = useState<PartName>('text');
   const parts = partsOf(useLook('style'));
   const part = parts.includes(chosen) ? chosen : 'text';
   return (
     <>
-      <Strip label={t('editor.colours.part')}>
-        {parts.map((name) => (
-          <Chip
-            key={name}
-            label={t(`editor.colours.parts.${name}`)}
-            selected={name === part}
-            onPress={() => setPart(name)}
-          />
-        ))}
-      </Strip>
+      <PartChips names={parts.join(' ')} part={part} onChange={setPart} />
       <PartColour part={part} />
       <PartOptions part={part} />
     </>
