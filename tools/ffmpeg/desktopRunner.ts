@@ -12,6 +12,7 @@ import type { FFmpegRunner, Outcome, Program, Run } from '@/services/media/ffmpe
 const LOG_CHARACTERS = 4000;
 /** One FFmpeg leaves cores idle while it starts and while it filters. More than two cost memory and gain little. */
 const LANES = Math.min(2, availableParallelism());
+const THREADS = Math.ceil(availableParallelism() / LANES);
 
 /** `FFMPEG_DIR` chooses a build; without it the programs come from the PATH. */
 export const programPath = (program: Program, folder = process.env.FFMPEG_DIR ?? ''): string =>
@@ -46,8 +47,9 @@ function start(path: string, program: Program, args: string[], onProgress: (writ
 }
 
 export const desktopRunner = (scratchFolder = tmpdir(), programFolder?: string): FFmpegRunner => ({
-  encoders: ENCODERS.desktop(Math.ceil(availableParallelism() / LANES)),
+  encoders: ENCODERS.desktop(THREADS),
   lanes: LANES,
+  threads: THREADS,
   start: (program, args, onProgress) => start(programPath(program, programFolder), program, args, onProgress),
   scratch(extension) {
     const path = join(scratchFolder, `.captions-${randomUUID()}.${extension}`);

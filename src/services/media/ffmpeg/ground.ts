@@ -94,7 +94,7 @@ export function footageGraph(
   { shape, area, blurred }: Extract<Ground, { kind: 'footage' }>,
   piece: Piece,
   scratch: FFmpegRunner['scratch'],
-  decoderArgs: string[] = [],
+  decoderArgs: string[],
 ): GroundGraph {
   const video = source.video!;
   const picture = pictureOf(video, scratch);

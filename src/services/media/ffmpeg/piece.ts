@@ -26,7 +26,7 @@ export interface PieceJob extends Watch {
   piece: Piece;
   drawings: Drawings;
   /** Options that choose a hardware decoder for the source. */
-  decoderArgs?: string[];
+  decoderArgs: string[];
 }
 
 const asSprites = ({ rect, pixels, startMs, endMs }: Still): Sprites => ({
@@ -41,11 +41,12 @@ export function encodePiece(runner: FFmpegRunner, encoder: Encoder, job: PieceJo
   const { source, plan, piece, drawings } = job;
   const { ground, output } = plan;
   const { frames } = piece;
+  const threads = String(runner.threads ?? 0);
   return withScratch(runner, (scratch) => {
     const fileOf = (bytes: Uint8Array) => fileArg(written(scratch('ivf'), bytes));
     const { inputArgs, graph, colour } =
       ground.kind === 'footage'
-        ? footageGraph(source, plan, ground, piece, scratch, job.decoderArgs)
+        ? footageGraph(source, plan, ground, piece, scratch, [...job.decoderArgs, '-threads', threads])
         : flatGraph(plan, ground.kind === 'colour' ? ground.color : undefined);
 
     // There is one pipe, so each still is a small file of its own.
@@ -72,7 +73,8 @@ export function encodePiece(runner: FFmpegRunner, encoder: Encoder, job: PieceJo
       output,
       colour,
       inputArgs: [
-        ...['-copyts', ...clockInputArgs(fileOf(clockFile(frames, output.frameRate)))],
+        ...['-filter_complex_threads', threads, '-copyts'],
+...clockInputArgs(fileOf(clockFile(frames, output.frameRate))),
         ...inputArgs,
         ...overlays.flatMap(({ name }) => spriteInputArgs(name)),
       ],

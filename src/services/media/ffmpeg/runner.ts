@@ -41,6 +41,8 @@ export interface FFmpegRunner {
   encoders: readonly Encoder[];
   /** How many pieces of an export to encode at once. */
   lanes: number;
+  /** How many threads each lane's decoder and filters get. By default FFmpeg takes one for each core. */
+  threads?: number;
   /** The options that hand a codec to the device's decoding chip. */
   hardwareDecoder?: (codec: string) => string[];
   /** Only where leaving the screen ends the work of the chips. */
