@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { decodeFrames, inkOf, inspect } from '../support/frames';
 import { ffmpeg, makeFile, makeVideo } from '../support/videos';
 import { assertAtMost, assertNear } from './asserts';
-import { cutsOf, documentOf, keptOf, unevenCuts } from './documents';
+import { cutsOf, documentOf } from './documents';
 import { countingVideo, FRAME, H264, lavfi, numberedFrames, rumble } from './footage';
-import { syncErrors } from './sync';
+import { keptOf, syncErrors, unevenCuts } from './sync';
 
 const staysInSync = (timing) => async (engine) => {
   const source = countingVideo({ seconds: 12, timing });

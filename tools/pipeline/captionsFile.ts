@@ -3,8 +3,10 @@ import { createRequire } from 'node:module';
 import { extname } from 'node:path';
 import { z } from 'zod';
 import { ANIMATION_IDS } from '@/captions/animations';
+import { aspectOf } from '@/captions/aspect';
 import { createCaptions } from '@/captions/create';
-import type { Captions, Look, TimedWord } from '@/captions/model';
+import { DEFAULT_LAYOUTS, withLayout } from '@/captions/layouts';
+import type { Captions, Look, Size, TimedWord } from '@/captions/model';
 import { STYLE_PRESETS } from '@/captions/styles/presets';
 import { INPUT_LIMITS } from '@/config/limits';
 import { localFile } from '../ffmpeg/desktopMedia';
@@ -42,26 +44,32 @@ function readWords(path: string, bytes: Uint8Array): TimedWord[] {
   throw new Error(`${path} is not a words file: ${fault}.`);
 }
 
+/** A document without captions. For a frame it is laid out as the app's new projects are. */
+export function blankDocument(frame?: Size): Captions {
+  const blank = createCaptions([], {});
+  return frame ? withLayout(blank, DEFAULT_LAYOUTS[aspectOf(frame)]) : blank;
+}
+
 /** Reads a words file or a subtitle file. What is said after the video ends is left out, with a note. */
-export function readCaptionsFile(path: string, durationMs = Infinity): Captions {
+export function readCaptionsFile(path: string, durationMs = Infinity, blank = blankDocument()): Captions {
   if (localFile(path).sizeBytes > INPUT_LIMITS.subtitleBytes) {
     throw new Error(`${path} is larger than the limit of ${INPUT_LIMITS.subtitleBytes / 2 ** 20} MB.`);
   }
   const bytes = readFileSync(path);
   if (extname(path).toLowerCase() !== '.json') {
     const { readSubtitles, withSubtitles } = loadSubtitles();
-    const subtitles = readSubtitles(bytes, { durationMs });
+    const subtitles = readSubtitles(bytes, { durationMs, look: blank.look });
     const { look, offeredStyle: style = look.style, skipped, pastEnd, hoursRemoved, wasLegacy } = subtitles;
     if (skipped > 0) console.error(`Cues skipped as empty or invalid: ${skipped}`);
     if (pastEnd > 0) console.error(`Cues after the end of the video: ${pastEnd}`);
     if (hoursRemoved > 0)
       console.error(`The file's timeline starts at ${hoursRemoved}:00:00, which was taken off.`);
     if (wasLegacy) console.error('Sinhala in a legacy FM font was converted to Unicode.');
-    return withSubtitles(createCaptions([], {}), { ...subtitles, look: { ...look, style } });
+    return withSubtitles(blank, { ...subtitles, look: { ...look, style } });
   }
   const words = readWords(path, bytes);
   const inVideo = words.filter((word) => word.startMs < durationMs);
-  const captions = createCaptions(inVideo, { durationMs });
+  const captions = { ...blank, segments: createCaptions(inVideo, { durationMs }).segments };
   if (captions.segments.length === 0) {
     throw new Error(`${path} has no words${words.length > inVideo.length ? ' before the video ends' : ''}.`);
   }

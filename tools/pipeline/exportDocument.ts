@@ -9,13 +9,13 @@ import {
   removePauses,
   sourceTime,
 } from '@/captions/cuts';
-import { RATIOS } from '@/captions/framing';
-import { type Captions, type ReadAudio, type Span, textOf } from '@/captions/model';
+import { frameSize, RATIOS, type Shape } from '@/captions/framing';
+import { type Captions, type ReadAudio, type Size, type Span, textOf } from '@/captions/model';
 import { importTrack, showOf, showTrack } from '@/captions/tracks';
 import { preparePicture } from '@/services/pictures/prepare';
 import { localFile } from '../ffmpeg/desktopMedia';
 import { loadNodeGraphics } from '../skia/nodeRenderer';
-import { readCaptionsFile, restyler } from './captionsFile';
+import { blankDocument, readCaptionsFile, restyler } from './captionsFile';
 
 /** The options of `export` that change the document, as `parseArgs` takes them. */
 export const DOCUMENT_OPTIONS = {
@@ -40,6 +40,8 @@ type Options = {
 interface Recording {
   durationMs: number;
   readAudio: ReadAudio | null;
+  /** The picture, where the export is a video. */
+  burnInto?: Size;
 }
 
 function parseKeep(text: string): Span[] {
@@ -72,6 +74,7 @@ export function documentBuilder(options: Options) {
   const keep = options.keep === undefined ? undefined : parseKeep(options.keep);
   const ratio = RATIOS.find((name) => name === options.shape);
   if (options.shape !== undefined && !ratio) throw new Error(`--shape must be one of: ${RATIOS.join(', ')}.`);
+  const shape: Shape | undefined = ratio && { ratio, fill: 'crop', centre: { x: 0.5, y: 0.5 } };
   if (longestPause !== undefined && !/^\d+$/.test(longestPause)) {
     throw new Error('--remove-pauses takes a whole number of milliseconds.');
   }
@@ -81,11 +84,12 @@ export function documentBuilder(options: Options) {
   if (options.logo !== undefined) localFile(options.logo);
 
   return async (path: string, recording?: Recording) => {
-    const read = readCaptionsFile(path, recording?.durationMs);
+    const blank = blankDocument(recording?.burnInto && frameSize(recording.burnInto, shape));
+    const read = readCaptionsFile(path, recording?.durationMs, blank);
     let captions: Captions = {
       ...read,
       look: restyle(read.look),
-      ...(ratio && { shape: { ratio, fill: 'crop', centre: { x: 0.5, y: 0.5 } } }),
+      shape,
       ...(options.level && { sound: { level: true } }),
     };
     if (options.second !== undefined)

@@ -77,7 +77,7 @@ async function write(
     source && video?.hasAudio ? (span: Span) => media.decodeAudio(source, span, signal) : null;
   const { captions, images, durationMs } = await buildDocument(
     options.captions,
-    video && { ...video, readAudio },
+    video && { ...video, readAudio, burnInto: subtitles ? undefined : video },
   );
 
   if (subtitles) {
