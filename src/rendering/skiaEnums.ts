@@ -22,7 +22,6 @@ export const STRAIGHT_ALPHA: AlphaType.Unpremul = 3;
 export const JPEG: ImageFormat.JPEG = 3;
 export const PNG: ImageFormat.PNG = 4;
 export const SMOOTH: FilterMode.Linear = 1;
-export const NO_MIPMAP: MipmapMode.None = 0;
 export const NEAREST_MIPMAP: MipmapMode.Nearest = 1;
 export const LINEAR_MIPMAP: MipmapMode.Linear = 2;
 export const CLAMP: TileMode.Clamp = 0;

@@ -14,9 +14,7 @@ export const lavfi = (source: string) => ['-f', 'lavfi', '-i', source];
 
 /** Sound in which no two moments are alike, and which AAC keeps well. */
 export const rumble = (seconds: number) =>
-  lavfi(
-    `anoisesrc=seed=7:amplitude=0.5:sample_rate=${RATE}:duration=${seconds},lowpass=900,lowpass=900`,
-  );
+  lavfi(`anoisesrc=seed=7:amplitude=0.5:sample_rate=${RATE}:duration=${seconds},lowpass=900,lowpass=900`);
 
 /** A video whose top rows spell each frame's number, over `rumble`. `timing` may move or drop its frames. */
 export function countingVideo({ seconds = 1, frameRate = 30_000 / 1001, timing = 'null' }) {
@@ -24,17 +22,7 @@ export function countingVideo({ seconds = 1, frameRate = 30_000 / 1001, timing =
   const cells = `geq=lum='if(Y,90,255*mod(floor(N/pow(2,X)),2))',scale=${FRAME.width}:${FRAME.height}:flags=neighbor`;
   const path = makeFile('counting.mp4', [
     ...[...lavfi(`${counter},${cells},setsar=1`), ...rumble(seconds), '-vf', `settb=1/90000,${timing}`],
-    ...[
-      ...H264,
-      '-bf',
-      '2',
-      '-g',
-      '30',
-      '-fps_mode',
-      'passthrough',
-      '-enc_time_base:v',
-      '1/90000',
-    ],
+    ...[...H264, '-bf', '2', '-g', '30', '-fps_mode', 'passthrough', '-enc_time_base:v', '1/90000'],
     ...['-c:a', 'aac', '-aac_coder', 'fast'],
   ]);
   return { path, frames: numberedFrames(path) };

@@ -11,7 +11,7 @@ import type { Watch } from '../types';
 export interface Drawings {
   stills: readonly Still[];
   /** Its `rect` is empty where the piece shows no caption. */
-  sprites: Pick<SpritePlan, 'rect' | 'keyAt' | 'nextChangeMs' | 'render' | 'changed'>;
+  sprites: Pick<SpritePlan, 'rect' | 'keyAt' | 'nextChangeMs' | 'render'>;
 }
 
 /** One way to encode pictures. */

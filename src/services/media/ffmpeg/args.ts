@@ -36,6 +36,10 @@ export function stepwise(
 /** The source's tags can say where it was filmed. The phone's FFmpeg must be told of streams separately. */
 export const NO_TAGS = ['-map_metadata', '-1', '-map_metadata:s', '-1', '-map_chapters', '-1'];
 
+/** A DVD's or a camcorder's program stream times only some of its frames. */
+export const frameTimingArgs = ({ container }: { container: string }): string[] =>
+  container === 'mpeg' ? ['-fflags', '+genpts'] : [];
+
 /** Starts reading at a key frame at or before a time of playback. */
 export const seekArgs = ({ startSeconds }: { startSeconds: number }, seconds: number): string[] =>
   seconds > 0 ? ['-seek_timestamp', '1', '-noaccurate_seek', '-ss', secondsArg(startSeconds + seconds)] : [];

@@ -21,11 +21,10 @@ const H264 = {
 
 /** Without a bit rate, FFmpeg asks for 200 kbit/s. */
 const bitRate = (plan: OutputPlan) => ['-b:v', String(plan.bitsPerSecond)];
+/** Without a limit on the quantiser, x264 keeps to a ceiling by leaving out bands of the picture. */
 const ceiling = (bitsPerSecond: number) => [
-  '-maxrate',
-  String(bitsPerSecond),
-  '-bufsize',
-  String(bitsPerSecond),
+  ...['-qmax', '45'],
+  ...['-maxrate', String(bitsPerSecond), '-bufsize', String(bitsPerSecond)],
 ];
 
 /** Most chips take only NV12, and a few only planar frames. */

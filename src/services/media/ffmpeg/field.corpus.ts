@@ -13,14 +13,19 @@ const SPEECH = { startMs: 0, endMs: 8400 };
 /** How alike two sounds' loudness runs over time, from −1 to 1. */
 function likeness(...sounds) {
   const [a, b] = sounds.map((samples) => {
-    const levels = Array.from({ length: 84 }, (_, at) => Math.hypot(...samples.subarray(at * 1600, (at + 1) * 1600)));
+    const levels = Array.from({ length: 84 }, (_, at) =>
+      Math.hypot(...samples.subarray(at * 1600, (at + 1) * 1600)),
+    );
     const mean = levels.reduce((sum, level) => sum + level) / levels.length;
     return levels.map((level) => level - mean);
   });
   return a.reduce((sum, level, at) => sum + level * b[at], 0) / Math.hypot(...a) / Math.hypot(...b);
 }
 
-const BUILDS = [['the usual FFmpeg'], ...(process.env.LGPL_FFMPEG_DIR ? [['LGPL FFmpeg', process.env.LGPL_FFMPEG_DIR]] : [])];
+const BUILDS = [
+  ['the usual FFmpeg'],
+  ...(process.env.LGPL_FFMPEG_DIR ? [['LGPL FFmpeg', process.env.LGPL_FFMPEG_DIR]] : []),
+];
 
 describe.each(BUILDS.map(([name, folder]) => ({ name, folder })))('on $name', ({ folder }) => {
   const engine = conformingEngine(folder);
@@ -29,7 +34,10 @@ describe.each(BUILDS.map(([name, folder]) => ({ name, folder })))('on $name', ({
     'the whole voice of %s is heard, and is in the export',
     async (name) => {
       const voice = await engine.decodeAudio(pathIn('portrait.mp4'), SPEECH);
-      const { path } = await engine.burn(pathIn(name), { captions, shrink: { shortSide: 180, bitsPerSecond: 4e5 } });
+      const { path } = await engine.burn(pathIn(name), {
+        captions,
+        shrink: { shortSide: 180, bitsPerSecond: 4e5 },
+      });
       for (const heard of [pathIn(name), path]) {
         // The transport streams hold the voice some 40 ms late.
         expect(likeness(await engine.decodeAudio(heard, SPEECH), voice)).toBeGreaterThan(0.78);
@@ -37,18 +45,24 @@ describe.each(BUILDS.map(([name, folder]) => ({ name, folder })))('on $name', ({
     },
   );
 
-  test.each(['screen-still.mp4', 'mediarecorder-still.webm', 'portrait.mp4'])('%s shows each caption on time', async (name) => {
-    expect(Math.abs((await engine.probe(pathIn(name))).durationMs - 8400)).toBeLessThan(150);
-    const [captioned, plain] = [await engine.burn(pathIn(name), { captions }), await engine.burn(pathIn(name), { captions: bare })];
-    const both = [captioned, plain].map(({ path }) => decodeFrames(path));
-    const shows = (timeMs) => {
-      const [a, b] = both.map((frames) => frames.findLast((frame) => frame.timeMs <= timeMs).rgba);
-      return a.filter((value, at) => Math.abs(value - b[at]) > 80).length > 60;
-    };
-    const edges = captions.segments.flatMap(({ startMs, endMs }) => [startMs + 100, endMs - 50]);
-    expect(edges.map(shows)).toEqual(edges.map(() => true));
-    expect(shows(captions.segments[0].startMs - 50)).toBe(false);
-  });
+  test.each(['screen-still.mp4', 'mediarecorder-still.webm', 'portrait.mp4'])(
+    '%s shows each caption on time',
+    async (name) => {
+      expect(Math.abs((await engine.probe(pathIn(name))).durationMs - 8400)).toBeLessThan(150);
+      const [captioned, plain] = [
+        await engine.burn(pathIn(name), { captions }),
+        await engine.burn(pathIn(name), { captions: bare }),
+      ];
+      const both = [captioned, plain].map(({ path }) => decodeFrames(path));
+      const shows = (timeMs) => {
+        const [a, b] = both.map((frames) => frames.findLast((frame) => frame.timeMs <= timeMs).rgba);
+        return a.filter((value, at) => Math.abs(value - b[at]) > 80).length > 60;
+      };
+      const edges = captions.segments.flatMap(({ startMs, endMs }) => [startMs + 100, endMs - 50]);
+      expect(edges.map(shows)).toEqual(edges.map(() => true));
+      expect(shows(captions.segments[0].startMs - 50)).toBe(false);
+    },
+  );
 
   test('the circle stays round after the turn', async () => {
     const { path } = await engine.burn(pathIn('mediarecorder-turn.webm'), { captions: bare });

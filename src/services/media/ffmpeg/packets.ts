@@ -1,7 +1,7 @@
 import type { Span } from '@/captions/model';
 import { AppError } from '@/utils/errors';
 import type { SourceFrames } from '../plan';
-import { inputArgs, secondsArg, seekArgs } from './args';
+import { frameTimingArgs, inputArgs, secondsArg, seekArgs } from './args';
 import { ffmpegText } from './execute';
 import type { FFmpegRunner } from './runner';
 import type { OpenFile } from './source';
@@ -29,6 +29,7 @@ export async function readPackets(
     args: [
       ...[
         '-copyts',
+        ...frameTimingArgs(source),
         ...seekArgs(source, (span?.startMs ?? 0) / 1000 - MARGIN_SECONDS),
         ...inputArgs(source.file),
       ],

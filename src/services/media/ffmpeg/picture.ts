@@ -1,5 +1,5 @@
 import type { Size } from '@/captions/model';
-import { inputArgs, pathOf } from './args';
+import { frameTimingArgs, inputArgs, pathOf } from './args';
 import { BT709, type Colour, colourOf, isRgb, isWide, labelFilter, rangeOf } from './colour';
 import { written } from './execute';
 import { turned, uprightFilters } from './orientation';
@@ -28,7 +28,7 @@ export function paddingFilters(picture: Size): string[] {
 
 /** Opens the picture on the file's own clock. `before` are more options for it. */
 export const pictureInputArgs = (source: OpenFile, video: Stream, before: string[] = []): string[] => [
-  ...['-copyts', '-noautorotate'],
+  ...['-copyts', '-noautorotate', ...frameTimingArgs(source)],
   // When a recording changes size midway, rebuilding the graph would lose what it holds. `scale` adapts instead,
   // but the deinterlacer, which comes before it, cannot.
   ...(isInterlaced(video) ? [] : ['-reinit_filter:v', '0']),

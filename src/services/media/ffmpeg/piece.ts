@@ -74,7 +74,7 @@ export function encodePiece(runner: FFmpegRunner, encoder: Encoder, job: PieceJo
       colour,
       inputArgs: [
         ...['-filter_complex_threads', threads, '-copyts'],
-...clockInputArgs(fileOf(clockFile(frames, output.frameRate))),
+        ...clockInputArgs(fileOf(clockFile(frames, output.frameRate))),
         ...inputArgs,
         ...overlays.flatMap(({ name }) => spriteInputArgs(name)),
       ],

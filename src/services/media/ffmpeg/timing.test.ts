@@ -75,3 +75,14 @@ test('sprites keep their times past the 32 bits of an hour and a quarter', async
   );
   expect(readNumbers(path)).toEqual(frameTimesMs(path).map((timeMs) => Math.floor(timeMs / 100_000)));
 });
+
+test('a program stream, which times only some frames, keeps them all', async () => {
+  const source = small({
+    frameRate: 25,
+    name: 'a.mpg',
+    audio: false,
+    args: ['-c:v', 'mpeg2video', '-q:v', '30', '-bf', '2'],
+  });
+  const times = frameTimesMs((await burn(source)).path);
+  expect(times.map(Math.round)).toEqual(Array.from({ length: 38 }, (_, index) => index * 40));
+});
