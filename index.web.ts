@@ -4,12 +4,16 @@ import { z } from 'zod';
 import { loadDeployment } from '@/config/deployment.web';
 import { i18n } from '@/i18n/i18n';
 import { completeSignInPopup } from '@/services/account/signInPopup';
+import { isCancelled } from '@/utils/errors';
 import { logFailure } from '@/utils/log';
 
 // The page's content policy forbids `eval`, which zod would otherwise try.
 z.config({ jitless: true });
 
 i18n.on('languageChanged', (language) => (document.documentElement.lang = language));
+
+// expo-video drops the promise of `play()`, which a quick pause rejects. Being cancelled is no error.
+addEventListener('unhandledrejection', (event) => isCancelled(event.reason) && event.preventDefault());
 
 async function start() {
   await loadDeployment();

@@ -47,6 +47,11 @@ export function ExportFooter({ state, delivery, onProLook }: ExportFooterProps) 
   return (
     <>
       {failure && <Notice tone="danger" text={messageFor(failure.code, failure.params)} />}
+      {isVideo && state.isOutdated && !failure && (
+        <AppText variant="small" color="textSoft" center>
+          {t('exports.changedSince')}
+        </AppText>
+      )}
       {finished && (
         <AppText role="status" variant="smallStrong" color="success" center>
           {`${t('exports.ready')} · ${formatBytes(finished.sizeBytes)}`}

@@ -73,6 +73,7 @@ export function useExport({ project: opened, session }: OpenProject) {
     ...{ project, captions, records, format, setFormat, overlay, setOverlay, presets, preset, setPreset },
     ...{ finished, isCurrent, deliverable, pages, setPages, burnEach },
     choice: format === 'mp4' ? video : ({ kind: format, pages } as ExportChoice),
+    isOutdated: !finished && records.some((record) => isSameChoice(record, video)),
     burning: burns.filter(isUnderWay),
     failure: burns.find((each) => each.failure && (each.track ?? isSameOutput(each, video)))?.failure,
     burn: burn.run,

@@ -5,6 +5,7 @@ import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useTask } from '@/hooks/useTask';
 import { useToast } from '@/hooks/useToast';
+import { alignTask } from '@/services/projects/captionSession';
 import { pickDocument } from '@/services/sharing/pickers';
 import { importSubtitles } from '@/services/subtitles/fill';
 import { readSubtitleFile } from '@/services/subtitles/readFile';
@@ -15,7 +16,7 @@ export function useImport({ project, session, recording }: Review) {
   const { t } = useTranslation();
   const toast = useToast();
   const confirm = useConfirm();
-  const aligning = useTask(`align/${session.id}`);
+  const aligning = useTask(alignTask(session.id));
 
   const { run: pickAndImport } = useAction(async () => {
     const file = await pickDocument({

@@ -1,5 +1,6 @@
 import { FREE, launch, mp4, PRO, turn, withProjects } from './testing/exporter';
 import { AppError } from '@/utils/errors';
+import { alignTask, captionSessionsOf } from '../projects/captionSession';
 import { tasksOf } from '../tasks';
 import { burnTask } from './burnQueue';
 
@@ -101,6 +102,19 @@ test('deleting a project stops its burn, and frees its exports and pieces', asyn
     [],
     [],
   ]);
+});
+
+test('a burn waits for imported words that are still being timed', async () => {
+  const app = await withProjects();
+  const session = await captionSessionsOf(app.workspace).open('a');
+  let finish;
+  void tasksOf(app.workspace).run(alignTask('a'), () => new Promise((resolve) => (finish = resolve)));
+  await startAll(app, ['a']);
+  expect(app.jobs).toEqual([]);
+  session.amend((captions) => ({ ...captions, segments: captions.segments.slice(1) }));
+  finish();
+  while (!app.jobs.length) await turn();
+  expect(app.jobs[0].captions.segments).toHaveLength(1);
 });
 
 test('the Pro error goes once the style is switched', async () => {

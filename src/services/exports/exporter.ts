@@ -13,9 +13,11 @@ import { pieceCacheIn } from '../media/burnIn/pieceCache';
 import type { ExportRequest } from '../media/plan';
 import type { MediaEngine, Watch } from '../media/types';
 import { planOf } from '../plan/plan';
+import { alignTask, captionSessionsOf } from '../projects/captionSession';
 import { projectsOf } from '../projects/projects';
 import type { Deliver } from '../sharing/types';
 import { type LoadTypesetting, subtitleText } from '../subtitles/write';
+import { tasksOf } from '../tasks';
 import type { Workspace } from '../workspace/workspace';
 import { type Burn, createBurnQueue } from './burnQueue';
 import { choiceOf, documentFor, type ExportChoice, exportName, isVideo, MIME_TYPES } from './choice';
@@ -69,6 +71,9 @@ export function createExporter(workspace: Workspace, tools: ExportTools) {
   }
 
   async function burn(choice: Burn, watch: Watch): Promise<void> {
+    // A video made while imported words are still being timed would be out of date at once.
+    await tasksOf(workspace).ended(alignTask(choice.projectId));
+    await captionSessionsOf(workspace).flush();
     const { project, captions } = await projects.read(choice.projectId);
     const fields = await prepare(project, captions, choice);
     const output = outputOf(project.video, captions);

@@ -9,6 +9,9 @@ import { NO_CAPTIONS, projectsOf } from './projects';
 export type CaptionSession = EditSession<'captions', Captions>;
 export type SessionState = ReturnType<CaptionSession['get']>;
 
+/** Times imported words after they already show. It is the one task that changes captions unasked. */
+export const alignTask = (projectId: string): string => `align/${projectId}`;
+
 export const captionSessionsOf = perWorkspace((workspace) => {
   const projects = projectsOf(workspace);
   return createEditSessions<'captions', Captions>(

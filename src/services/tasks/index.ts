@@ -84,7 +84,14 @@ export function createTasks(closed: AbortSignal) {
     }
   }
 
-  return { get: statuses.get, subscribe: statuses.subscribe, run, cancel };
+  /** Resolves once no task has that key. */
+  const ended = (key: string) =>
+    new Promise<void>((resolve) => {
+      if (!running.has(key)) return resolve();
+      const unsubscribe = statuses.subscribe(() => running.has(key) || resolve(unsubscribe()));
+    });
+
+  return { get: statuses.get, subscribe: statuses.subscribe, run, cancel, ended };
 }
 export type Tasks = ReturnType<typeof createTasks>;
 
