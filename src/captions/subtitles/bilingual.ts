@@ -10,7 +10,8 @@ function linesByLanguage({ words }: Cue): Map<TrackLanguage, CueWord[]> {
     if (!word.breakAfter && index < words.length - 1) return;
     const line = words.slice(from, (from = index + 1));
     const language = languageOf(editableText({ words: line }));
-    parts.set(language, (parts.get(language) ?? []).concat(line));
+    if (!parts.has(language)) parts.set(language, []);
+    for (const each of line) parts.get(language)!.push(each);
   });
   return parts;
 }

@@ -137,6 +137,11 @@ test("Whisper's printed lines are cues", () => {
   ]);
 });
 
+test('text after the times is kept, settings are not, and an arrow between amounts is text', () => {
+  const file = '00:00 --> 00:02 Hello.\n00:02 --> 00:04 X1:40 X2:600\n1.5 -> 2.5 kilos';
+  expect(textsOf(read(file))).toEqual(['Hello.', '1.5 -> 2.5 kilos']);
+});
+
 test('times in frames are refused with their line', () => {
   expect(() => read('1\n00:00:01:12 --> 00:00:02:05\nhello')).toThrow(
     expect.objectContaining({

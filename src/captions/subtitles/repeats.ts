@@ -97,7 +97,7 @@ function dropCarried(cues: readonly Cue[]): readonly Cue[] {
     const open = kept.at(-1);
     const startsLine = count === 0 || cue.words[count - 1]!.breakAfter;
     if (!open || (startsLine && added.length > 0)) return kept.push({ ...cue, words: added });
-    open.words.push(...added);
+    for (const word of added) open.words.push(word);
     open.endMs = Math.max(open.endMs, cue.endMs);
   });
   return kept;

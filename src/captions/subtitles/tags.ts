@@ -19,7 +19,7 @@ export function taggedWords(
   text.split(tag).forEach((piece, index) => {
     if (index % 2 === 0) {
       const markup = open.join('');
-      const font = /.*face\s*=\s*["']?([^"'>]+)/i.exec(markup)?.[1];
+      const font = /^.*face\s*=\s*["']?([^"'>]+)/i.exec(markup)?.[1];
       runs.push({ text: withoutJoiners(decode(piece)), markup, font, startMs: timeMs });
     } else if (/^<\d/.test(piece)) {
       timeMs = parseTime(piece.slice(1, -1)) ?? timeMs;
