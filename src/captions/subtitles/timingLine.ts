@@ -32,7 +32,10 @@ export function spanBetween(start: string, end: string): Span | null {
 }
 
 const matchTiming = (line: string) =>
-  ARROW_TIMING.exec(line) ?? BRACKETED_TIMING.exec(line) ?? BARE_TIMING.exec(line) ?? SECONDS_TIMING.exec(line);
+  ARROW_TIMING.exec(line) ??
+  BRACKETED_TIMING.exec(line) ??
+  BARE_TIMING.exec(line) ??
+  SECONDS_TIMING.exec(line);
 
 /** The times of an SRT or VTT cue. Settings after them are ignored. */
 export function parseTimingLine(line: string): Span | null {
@@ -42,7 +45,8 @@ export function parseTimingLine(line: string): Span | null {
 
 /** What follows the times, unless it is settings such as `X1:40` or `align:start`. */
 export function textOnTimingLine(line: string): string {
-  const rest = BRACKETED_TIMING.exec(line)?.[3] ?? line.slice(ARROW_TIMING.exec(line)?.[0].length ?? line.length);
+  const rest =
+    BRACKETED_TIMING.exec(line)?.[3] ?? line.slice(ARROW_TIMING.exec(line)?.[0].length ?? line.length);
   return /^\s*(?:\w+:\S|$)/.test(rest) ? '' : rest;
 }
 

@@ -1,9 +1,8 @@
 import type { Cut } from '../cuts/schema';
 import { isCut, type KeptRange, keptRanges } from '../cuts/timeMap';
-import { type Captions, firstEndingAfter, type Segment, type Span, textOf, type Word } from '../model';
-import { holds, middleOf } from '../spans';
+import { type Captions, type Segment, type Span, textOf, type Word } from '../model';
 import type { Entry, Track } from './schema';
-import { type Range, runsOn, sentencesIn, type Speech, speechOf } from './speech';
+import { type Range, rangesOf, sentencesIn, type Speech, speechOf } from './speech';
 
 /**
  * A run of spoken words with its translation, as they stand now. Edits never touch a track: it finds its words
@@ -26,38 +25,6 @@ export function digestOf(text: string): number {
   let digest = 0x811c9dc5;
   for (let at = 0; at < text.length; at++) digest = Math.imul(digest ^ text.charCodeAt(at), 0x01000193);
   return digest >>> 0;
-}
-
-/** The words that each entry translates. No word belongs to two, and the ranges are in order. */
-function rangesOf(speech: Speech, entries: readonly Entry[]): Range[] {
-  const { words, indexOf } = speech;
-  const anchors = entries.map(({ from, to }) => [indexOf.get(from), indexOf.get(to)]);
-  const limits: number[] = [];
-  for (let at = entries.length - 1, limit = words.length; at >= 0; at--) {
-    limits[at] = limit;
-    limit = Math.min(limit, anchors[at]![0] ?? anchors[at]![1] ?? limit);
-  }
-
-  let free = 0;
-  const ranges = entries.map((entry, at) => {
-    const [first, last] = anchors[at]!;
-    const limit = Math.max(free, limits[at]!);
-    let from = first ?? firstEndingAfter(words, entry.startMs);
-    if (first === undefined && words[from] && middleOf(words[from]!) < entry.startMs) from++;
-    from = Math.min(limit, Math.max(free, Math.min(from, last ?? from)));
-    let to = Math.min(limit, Math.max(from, (last ?? first ?? -1) + 1));
-    if (last === undefined) while (to < limit && holds(entry, words[to]!)) to++;
-    if (to > from) free = to;
-    return { from, to };
-  });
-
-  // Words typed at either end of a sentence belong to it.
-  const held = ranges.filter(({ from, to }) => to > from);
-  held.forEach((range, at) => {
-    while (range.from > (held[at - 1]?.to ?? 0) && runsOn(speech, range.from)) range.from--;
-    while (range.to < (held[at + 1]?.from ?? words.length) && runsOn(speech, range.to)) range.to++;
-  });
-  return ranges;
 }
 
 const saidRanges = new WeakMap<readonly Cut[], KeptRange[]>();
@@ -109,13 +76,7 @@ function passageOf(speech: Speech, { from, to }: Range, kept?: KeptRange[], entr
   return passage;
 }
 
-const known = new WeakMap<readonly Entry[], Spoken & { passages: Passage[] }>();
-
-/** Every spoken word lies in exactly one passage. The entries of sentences that were deleted are left out. */
-export function passagesOf({ segments, cuts }: Spoken, { entries }: Pick<Track, 'entries'>): Passage[] {
-  const before = known.get(entries);
-  if (before?.segments === segments && before.cuts === cuts) return before.passages;
-
+function match({ segments, cuts }: Spoken, entries: readonly Entry[]): Passage[] {
   const speech = speechOf(segments);
   const kept = keptSpeech(cuts);
   const passages: Passage[] = [];
@@ -133,7 +94,48 @@ export function passagesOf({ segments, cuts }: Spoken, { entries }: Pick<Track, 
     done = Math.max(done, range.to);
   });
   addMissing(speech.words.length);
-  known.set(entries, { segments, cuts, passages });
+  return passages;
+}
+
+type Known = Spoken & { passages: Passage[] };
+
+/** Matches only the stretch that an edit touched, from the start of one caption and passage to that of another. */
+function rematch(before: Known, { segments, cuts }: Spoken, entries: readonly Entry[]): Passage[] {
+  const { segments: old, passages } = before;
+  let [head, tail] = [0, 0];
+  const shorter = Math.min(old.length, segments.length);
+  while (head < shorter && old[head] === segments[head]) head++;
+  while (head + tail < shorter && old[old.length - 1 - tail] === segments[segments.length - 1 - tail]) tail++;
+  // A caption on each side is matched too, since new words may join its sentence.
+  const [fromMs, untilMs] = [old[head - 1]?.startMs ?? -1, old[old.length - tail]?.endMs ?? Infinity];
+
+  let [from, to] = [0, 0];
+  for (; to < passages.length; to++) {
+    const { words, holders } = passages[to]!;
+    if (!holders[0] || holders[0].words[0] !== words[0]) continue;
+    if (holders[0].startMs >= untilMs) break;
+    if (holders[0].startMs <= fromMs) from = to;
+  }
+  const [earlier, later] = [passages.slice(0, from), passages.slice(to)];
+  const captionAt = (passage: Passage) => segments.indexOf(passage.holders[0]!);
+  const lastBefore = earlier.filter(({ entry }) => entry).at(-1)?.entry;
+  const firstAfter = later.find(({ entry }) => entry)?.entry;
+  const touched = match(
+    { segments: segments.slice(from && captionAt(passages[from]!), later[0] && captionAt(later[0])), cuts },
+    entries.slice(lastBefore && entries.indexOf(lastBefore) + 1, firstAfter && entries.indexOf(firstAfter)),
+  );
+  return earlier.concat(touched, later);
+}
+
+const known = new WeakMap<readonly Entry[], Known>();
+
+/** Every spoken word lies in exactly one passage. The entries of sentences that were deleted are left out. */
+export function passagesOf({ segments, cuts }: Spoken, { entries }: Pick<Track, 'entries'>): Passage[] {
+  const before = known.get(entries);
+  if (before?.segments === segments && before.cuts === cuts) return before.passages;
+  const spoken = { segments, cuts };
+  const passages = before && before.cuts === cuts ? rematch(before, spoken, entries) : match(spoken, entries);
+  known.set(entries, { ...spoken, passages });
   return passages;
 }
 

@@ -1,6 +1,8 @@
 import { endsSentence } from '../breaks';
-import type { Segment, Word } from '../model';
+import { firstEndingAfter, type Segment, type Word } from '../model';
 import { sentencesOf } from '../sentences';
+import { holds, middleOf } from '../spans';
+import type { Entry } from './schema';
 
 /** A project's words in one list. */
 export interface Speech {
@@ -42,5 +44,37 @@ export function sentencesIn({ words, holders }: Speech, { from, to }: Range): Ra
 }
 
 /** The word at `index` carries on the sentence of the one before it, in the same caption. */
-export const runsOn = ({ words, holders }: Speech, index: number): boolean =>
+const runsOn = ({ words, holders }: Speech, index: number): boolean =>
   index > 0 && holders[index] === holders[index - 1] && !endsSentence(words[index - 1]!);
+
+/** The words that each entry translates. No word belongs to two, and the ranges are in order. */
+export function rangesOf(speech: Speech, entries: readonly Entry[]): Range[] {
+  const { words, indexOf } = speech;
+  const anchors = entries.map(({ from, to }) => [indexOf.get(from), indexOf.get(to)]);
+  const limits: number[] = [];
+  for (let at = entries.length - 1, limit = words.length; at >= 0; at--) {
+    limits[at] = limit;
+    limit = Math.min(limit, anchors[at]![0] ?? anchors[at]![1] ?? limit);
+  }
+
+  let free = 0;
+  const ranges = entries.map((entry, at) => {
+    const [first, last] = anchors[at]!;
+    const limit = Math.max(free, limits[at]!);
+    let from = first ?? firstEndingAfter(words, entry.startMs);
+    if (first === undefined && words[from] && middleOf(words[from]!) < entry.startMs) from++;
+    from = Math.min(limit, Math.max(free, Math.min(from, last ?? from)));
+    let to = Math.min(limit, Math.max(from, (last ?? first ?? -1) + 1));
+    if (last === undefined) while (to < limit && holds(entry, words[to]!)) to++;
+    if (to > from) free = to;
+    return { from, to };
+  });
+
+  // Words typed at either end of a sentence belong to it.
+  const held = ranges.filter(({ from, to }) => to > from);
+  held.forEach((range, at) => {
+    while (range.from > (held[at - 1]?.to ?? 0) && runsOn(speech, range.from)) range.from--;
+    while (range.to < (held[at + 1]?.from ?? words.length) && runsOn(speech, range.to)) range.to++;
+  });
+  return ranges;
+}

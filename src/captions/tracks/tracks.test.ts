@@ -98,16 +98,17 @@ describe('a track keeps in step', () => {
   });
 
   test('through any edits: each word lies in one passage, and captions never overlap', () => {
-    const start = translated(hourOfCaptions(60), 'en', (source, n) => `line ${n}`);
+    const start = translated(hourOfCaptions(60), 'en', (source, n) => n % 5 && `line ${n}`);
     const edits = [
       (captions, { id }) => deleteSegment(captions, id),
       (captions, { id }) => mergeWithNext(captions, id),
       (captions, { id }) => splitSegment(captions, id, 1),
       (captions, { id }) => setSegmentText(captions, id, 'new. words here'),
       (captions) => shiftAll(captions, 700, 3_600_000),
+      () => start,
     ];
     fc.assert(
-      fc.property(fc.array(fc.tuple(fc.nat(4), fc.nat()), { maxLength: 5 }), (steps) => {
+      fc.property(fc.array(fc.tuple(fc.nat(5), fc.nat()), { maxLength: 5 }), (steps) => {
         let captions = start;
         for (const [edit, at] of steps) {
           try {
@@ -118,6 +119,8 @@ describe('a track keeps in step', () => {
           expect(passagesOf(captions, captions.tracks[0]).flatMap(({ words }) => words)).toEqual(
             wordsOf(captions),
           );
+          const matched = (entries) => passagesOf(captions, { entries }).filter(({ entry }) => entry);
+          expect(matched(captions.tracks[0].entries)).toEqual(matched([...captions.tracks[0].entries]));
           const times = shown(captions).flatMap(([startMs, endMs]) => [startMs, endMs]);
           expect(times).toEqual([...times].sort((a, b) => a - b));
         }

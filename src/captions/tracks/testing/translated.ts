@@ -5,6 +5,6 @@ export function translated(captions, id, texts) {
   let count = 0;
   return changeEntries(putTrack(captions, { id, entries: [] }), id, (passage) => {
     const text = Array.isArray(texts) ? texts[count++] : texts(passage.source, count++);
-    return text && entryFor(passage, text);
+    return text ? entryFor(passage, text) : undefined;
   });
 }
