@@ -21,11 +21,8 @@ const H264 = {
 
 /** Without a bit rate, FFmpeg asks for 200 kbit/s. */
 const bitRate = (plan: OutputPlan) => ['-b:v', String(plan.bitsPerSecond)];
-/** Without a limit on the quantiser, x264 keeps to a ceiling by leaving out bands of the picture. */
-const ceiling = (bitsPerSecond: number) => [
-  ...['-qmax', '45'],
-  ...['-maxrate', String(bitsPerSecond), '-bufsize', String(bitsPerSecond)],
-];
+const ceiling = ({ bitsPerSecond }: OutputPlan) =>
+  ['-maxrate', '-bufsize'].flatMap((option) => [option, String(bitsPerSecond)]);
 
 /** Most chips take only NV12, and a few only planar frames. */
 const hardware = (name: string, settings: string[]): Encoder[] =>
@@ -51,7 +48,8 @@ const x264 = (cores: number): Encoder => ({
   keyFrameSeconds: 12,
   settings: (plan) => [
     ...['-preset', 'ultrafast', '-crf', '20.9', '-x264-params', `${X264_TOOLS}:threads=${cores}`],
-    ...(plan.capped ? ceiling(plan.bitsPerSecond) : []),
+    // Without a limit on the quantiser, x264 keeps to a ceiling by leaving out bands of the picture.
+    ...(plan.capped ? [...ceiling(plan), '-qmax', '45'] : []),
   ],
 });
 
@@ -64,7 +62,10 @@ const lastResort: Encoder = {
   pixelFormat: 'yuv420p',
   clock: 60_000,
   keyFrameSeconds: KEY_FRAME_SECONDS,
-  settings: (plan) => ['-b:v', String(Math.round(plan.bitsPerSecond * (plan.capped ? 1 : 1.5)))],
+  settings: (plan) =>
+    plan.capped
+      ? [...bitRate(plan), ...ceiling(plan)]
+      : ['-b:v', String(Math.round(plan.bitsPerSecond * 1.5))],
 };
 
 /** ProRes 4444 is the one format with transparency that Premiere, Resolve and CapCut all import. */
