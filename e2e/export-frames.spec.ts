@@ -120,6 +120,11 @@ const TIMINGS = {
   'slow motion': () => card({ frameRate: 240 }),
   'open groups of B-frames': () =>
     card({ seconds: 6, args: ['-x264-params', 'keyint=30:bframes=3:open-gop=1'] }),
+  'a first key frame that is not an IDR picture': () => {
+    const open = card({ seconds: 6, audio: false, args: ['-x264-params', 'keyint=30:bframes=2:b-pyramid=none:open-gop=1'] });
+    const withoutLeadingFrames = "noise=drop='lt(pts,startpts)'";
+    return makeFile('cut.mp4', ['-i', open, '-ss', '0.8', '-c', 'copy', '-bsf:v', withoutLeadingFrames]);
+  },
   'a trimmed ending': () => withEditLasting(card({ seconds: 3, audio: false }), 2000),
   'an edit list': () =>
     makeFile('cut.mp4', ['-ss', '1.4', '-i', card({ seconds: 7, args: ['-g', '30'] }), '-c', 'copy']),
@@ -173,6 +178,16 @@ for (const transfer of ['smpte2084', 'arib-std-b67']) {
     expect(washed).toBeGreaterThan(30);
   });
 }
+
+test('a crop and a blurred ground come from the upright picture, however it is stored', async ({ media }) => {
+  const turned = withMatrix(card({ seconds: 0.2 }), TURNS['turned and mirrored']);
+  const stored = card({ seconds: 0.2, filters: 'transpose=cclock_flip' });
+  for (const fill of ['crop', 'blur']) {
+    const captions = { ...A_CAPTION, shape: { ratio: '1:1', fill, centre: { x: 0.5, y: 0.35 } } };
+    const [one, other] = [await media.burnIn(turned, captions), await media.burnIn(stored, captions)];
+    expect(frameDifference(frameAt(one.path, 0), frameAt(other.path, 0)).mean).toBeLessThan(3);
+  }
+});
 
 test('a thumbnail is an upright JPEG', async ({ media }) => {
   const source = withMatrix(card({ width: 960, height: 544 }), TURNS['turned by 90°']);

@@ -61,6 +61,28 @@ for (const [name, [make, beeps]] of Object.entries(SOUNDS)) {
   });
 }
 
+const SOUND_ONLY = {
+  'an MP3 with cover art': ['a.mp3', '-map 1:a -map 0 -c:v mjpeg -disposition:v attached_pic'],
+  'an M4A': ['a.m4a', '-vn'],
+  'a WAV': ['a.wav', '-vn -ar 24000'],
+  "WhatsApp's Opus note": ['a.opus', '-vn -ar 16000 -application voip -frame_duration 60'],
+  "MediaRecorder's WebM, which states no length": ['a.webm', '-vn -c:a libopus -live 1'],
+  "Safari's fragmented MP4": ['a.mp4', '-vn -movflags frag_keyframe+delay_moov -frag_duration 1000000'],
+};
+for (const [name, [file, args]] of Object.entries(SOUND_ONLY)) {
+  test(`${name} is read, and exported as a portrait video`, async ({ media }) => {
+    const video = beeping('a.mov', '-c:a pcm_s16le');
+    const picture = ['-f', 'lavfi', '-i', 'color=size=16x16:duration=0.04'];
+    const source = makeFile(file, [...picture, '-i', video, ...args.split(' ')]);
+    const { soundOnly, durationMs } = await media.probe(source);
+    expect([soundOnly, Math.round(durationMs / 200)]).toEqual([true, 20]);
+    expectBeepsAt(await media.decodeAudio(source, { startMs: 0, endMs: 4000 }), EVERY_SECOND, { withinMs: 8 });
+    const { path } = await media.burnIn(source, A_CAPTION, { shrink: { shortSide: 90, bitsPerSecond: 1e5 } });
+    expect(inspect(path).video).toMatchObject({ width: 90, height: 160 });
+    expectBeepsAt(soundOf(path), EVERY_SECOND, { withinMs: 8 });
+  });
+}
+
 test('AAC is copied byte for byte, unless a smaller export needs the room', async ({ media }) => {
   const source = beeping('a.mp4', '-c:a aac -b:a 256k', { signal: 'random(0)-0.5|random(1)-0.5' });
   const packets = (path) => ffmpeg(['-i', path, ...'-map 0:a -c copy -f md5 -'.split(' ')]).toString();

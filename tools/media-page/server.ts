@@ -21,10 +21,10 @@ const HEADERS = {
 };
 
 /** Serves a bare page that holds the browser's media engine and the caption renderer, for tests and benchmarks. */
-export async function startMediaPage() {
+export async function startMediaPage(sources = ROOT) {
   const folder = mkdtempSync(join(tmpdir(), 'media-page-'));
   await build({
-    entryPoints: [join(__dirname, 'page.ts')],
+    entryPoints: [join(sources, 'tools/media-page/page.ts')],
     outfile: join(folder, 'page.js'),
     bundle: true,
     resolveExtensions: ['.web.ts', '.web.js', '.ts', '.js'],

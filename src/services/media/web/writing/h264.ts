@@ -115,10 +115,7 @@ export function openEncoder(config: VideoEncoderConfig, signal?: AbortSignal) {
   signal?.addEventListener('abort', close);
 
   function send(picture: Picture, keyFrame: boolean) {
-    // WebKitGTK reads a frame's bytes later, by when the picture holds the next one.
-    const data = picture.data.slice();
-    const frame = new VideoFrame(data, {
-      ...{ transfer: [data.buffer] },
+    const frame = new VideoFrame(picture.data, {
       format: 'I420',
       codedWidth: picture.width,
       codedHeight: picture.height,

@@ -19,7 +19,7 @@ interface OpenGround {
 
 /** A software encoder uses about one core, so several share the video. Each holds frames in memory. */
 const softwareLanes = ({ width, height }: VideoEncoderConfig) =>
-  clamp(navigator.hardwareConcurrency - 1, 1, width * height > 4e6 ? 2 : 4);
+  clamp(navigator.hardwareConcurrency, 1, width * height > 4e6 ? 2 : 4);
 
 async function groundOpener(source: Source, { ground, output }: ExportPlan, listed: () => SourceFrames) {
   const { video } = source;
