@@ -121,7 +121,11 @@ const TIMINGS = {
   'open groups of B-frames': () =>
     card({ seconds: 6, args: ['-x264-params', 'keyint=30:bframes=3:open-gop=1'] }),
   'a first key frame that is not an IDR picture': () => {
-    const open = card({ seconds: 6, audio: false, args: ['-x264-params', 'keyint=30:bframes=2:b-pyramid=none:open-gop=1'] });
+    const open = card({
+      seconds: 6,
+      audio: false,
+      args: ['-x264-params', 'keyint=30:bframes=2:b-pyramid=none:open-gop=1'],
+    });
     const withoutLeadingFrames = "noise=drop='lt(pts,startpts)'";
     return makeFile('cut.mp4', ['-i', open, '-ss', '0.8', '-c', 'copy', '-bsf:v', withoutLeadingFrames]);
   },

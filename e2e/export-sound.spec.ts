@@ -76,7 +76,9 @@ for (const [name, [file, args]] of Object.entries(SOUND_ONLY)) {
     const source = makeFile(file, [...picture, '-i', video, ...args.split(' ')]);
     const { soundOnly, durationMs } = await media.probe(source);
     expect([soundOnly, Math.round(durationMs / 200)]).toEqual([true, 20]);
-    expectBeepsAt(await media.decodeAudio(source, { startMs: 0, endMs: 4000 }), EVERY_SECOND, { withinMs: 8 });
+    expectBeepsAt(await media.decodeAudio(source, { startMs: 0, endMs: 4000 }), EVERY_SECOND, {
+      withinMs: 8,
+    });
     const { path } = await media.burnIn(source, A_CAPTION, { shrink: { shortSide: 90, bitsPerSecond: 1e5 } });
     expect(inspect(path).video).toMatchObject({ width: 90, height: 160 });
     expectBeepsAt(soundOf(path), EVERY_SECOND, { withinMs: 8 });

@@ -33,7 +33,7 @@ registerRoute(
   new NavigationRoute(async ({ event, request }) => {
     const [page, settings] = await Promise.all([
       matchPrecache('/index.html'),
-      freshSettings.handle({ event, request: SETTINGS }).catch(() => undefined),
+      freshSettings.handle({ event: event as unknown, request: SETTINGS }).catch(() => undefined),
     ]);
     const policy = (settings?.ok ? settings : await caches.match(SETTINGS))?.headers.get(POLICY);
     // Metro, which sends no policy, may have taken the port over.

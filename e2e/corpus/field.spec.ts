@@ -13,7 +13,9 @@ const envelopeOf = (samples) =>
   Array.from({ length: 40 }, (_, at) => Math.hypot(...samples.subarray(at * 3200, (at + 1) * 3200)));
 
 function likeness(a, b) {
-  const [x, y] = [a, b].map(envelopeOf).map((values) => values.map((value) => value - values.reduce((sum, each) => sum + each) / 40));
+  const [x, y] = [a, b]
+    .map(envelopeOf)
+    .map((values) => values.map((value) => value - values.reduce((sum, each) => sum + each) / 40));
   return x.reduce((sum, value, at) => sum + value * y[at], 0) / Math.hypot(...x) / Math.hypot(...y);
 }
 
