@@ -106,3 +106,16 @@ test('a toast covers neither the header nor Play, and goes with its screen', asy
   await expect(button(page, 'Export')).toBeVisible();
   expect(await toast.count()).toBe(0);
 });
+
+test.describe('under a finger', () => {
+  test.use({ hasTouch: true, isMobile: true });
+
+  test('a tap on the caption leaves its field ready for typing', async ({ page }) => {
+    await choice(page, 'Position').tap();
+    await expect(page.getByTestId('caption-frame')).toHaveCSS('opacity', '1');
+    await page.getByTestId('caption-frame').tap();
+    await expect(field(page, 'Caption text')).toBeVisible();
+    await page.keyboard.type('!');
+    await expect(field(page, 'Caption text')).toHaveValue(/!/);
+  });
+});

@@ -44,8 +44,8 @@ export const layoutFaults = (page) =>
           faults.push(`covered, yet focusable: ${nameOf(control)}`);
         continue;
       }
-      // A word chip is as wide as its word lasts; the Timing tool has full-size buttons for the same jobs.
-      if (control.dataset.testid === 'word-chip') continue;
+      // A chip on the timeline is as wide as it lasts; the editor has full-size buttons for the same jobs.
+      if (control.closest('[data-testid=timeline]')) continue;
       const { width, height } = control.getBoundingClientRect();
       if (Math.min(width, height) < 43.5) faults.push(`${width}×${height} target: ${nameOf(control)}`);
       if (RAW_KEY.test(nameOf(control))) faults.push(`raw key: ${nameOf(control)}`);

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { type Cut, keptRanges, outputLength, restoreCuts, setTrim, trimOf } from '@/captions/cuts';
-import { AppText, Chip } from '@/components';
+import { AppText } from '@/components';
 import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
 import { formatDuration } from '@/utils/format';
 import { useEditor, usePart } from '../editor';
-import { Actions } from './controls';
-import { CutChip } from './CutChip';
+import { Action, Actions } from './Actions';
+import { CutAction } from './CutAction';
 
 /** What can be done at the playhead. */
 function AtPlayhead() {
@@ -27,20 +27,20 @@ function AtPlayhead() {
   });
 
   return (
-    <Actions>
+    <>
       {inCut && (
-        <Chip
+        <Action
           icon="arrow-undo"
-          tone="success"
+          color="success"
           label={t('editor.cut.restore')}
           onPress={() => session.edit((captions) => restoreCuts(captions, isHere))}
         />
       )}
-      <Chip icon="enter-outline" label={t('editor.startHere')} onPress={() => trim.run('startMs')} />
-      <Chip icon="exit-outline" label={t('editor.endHere')} onPress={() => trim.run('endMs')} />
-      <CutChip what="word" />
-      <CutChip what="caption" />
-    </Actions>
+      <Action icon="enter-outline" label={t('editor.startHere')} onPress={() => trim.run('startMs')} />
+      <Action icon="exit-outline" label={t('editor.endHere')} onPress={() => trim.run('endMs')} />
+      <CutAction what="word" />
+      <CutAction what="caption" />
+    </>
   );
 }
 
@@ -60,15 +60,15 @@ export function CutPanel() {
             })
           : t('editor.cut.hint')}
       </AppText>
-      <AtPlayhead />
       <Actions>
-        <Chip
+        <AtPlayhead />
+        <Action
           icon="flash"
           label={t('editor.cut.byWords')}
           onPress={() => navigation.navigate('Cuts', { projectId: project.id }, { pop: true })}
         />
         {cuts && (
-          <Chip
+          <Action
             icon="refresh"
             label={t('cuts.list.restoreAll')}
             onPress={() => session.edit((captions) => restoreCuts(captions, () => true))}

@@ -14,10 +14,11 @@ const OUTLINE = { width: 28, height: 28 };
 function Ratios({ shape }: { shape?: Shape }) {
   const { t } = useTranslation();
   const { project, session } = useEditor();
+  const { soundOnly } = project.video;
   return (
     <Row gap={space.xs} role="radiogroup" aria-label={t('editor.tools.shape')}>
-      {[null, ...RATIOS].map((ratio) => {
-        const selected = ratio === (shape?.ratio ?? null);
+      {(soundOnly ? RATIOS : [null, ...RATIOS]).map((ratio) => {
+        const selected = ratio === (shape?.ratio ?? (soundOnly ? '9:16' : null));
         const label = ratio ?? t('editor.shape.original');
         const frame = frameSize(
           project.video,

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addSegment, deleteSegment, mergeWithNext, spanForNewSegment, splitSegment } from '@/captions/edits';
-import { AppText, Chip } from '@/components';
+import { AppText } from '@/components';
 import { SegmentTextField } from '@/components/captions/SegmentTextField';
 import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
 import { AppError } from '@/utils/errors';
 import { useEditor } from '../editor';
-import { Actions } from './controls';
-import { CutChip } from './CutChip';
+import { Action, Actions } from './Actions';
+import { CutAction } from './CutAction';
 
 /** These follow only where the selection is, so that typing does not render them. */
 const CaptionActions = memo(function CaptionActions() {
@@ -43,7 +43,7 @@ const CaptionActions = memo(function CaptionActions() {
     <Actions>
       {id && (
         <>
-          <Chip
+          <Action
             icon="git-branch"
             label={t('editor.text.split')}
             disabled={onFirstWord}
@@ -53,13 +53,13 @@ const CaptionActions = memo(function CaptionActions() {
               )
             }
           />
-          <Chip
+          <Action
             icon="git-merge"
             label={t('editor.text.merge')}
             disabled={isLast}
             onPress={() => editSelected((captions, { segment }) => mergeWithNext(captions, segment.id))}
           />
-          <Chip
+          <Action
             icon="sparkles"
             label={t('editor.style.emphasis')}
             onPress={() => {
@@ -67,18 +67,18 @@ const CaptionActions = memo(function CaptionActions() {
               tool.set('style');
             }}
           />
-          <Chip
+          <Action
             icon="trash"
-            tone="danger"
+            color="dangerText"
             label={t('common.delete')}
             onPress={() => editSelected((captions, { segment }) => deleteSegment(captions, segment.id))}
           />
-          <CutChip what="word" />
-          <CutChip what="caption" />
+          <CutAction what="word" />
+          <CutAction what="caption" />
         </>
       )}
-      <Chip icon="add" label={t('editor.text.add')} onPress={add.run} />
-      <Chip
+      <Action icon="add" label={t('editor.text.add')} onPress={add.run} />
+      <Action
         icon="document-text"
         label={t('editor.text.transcript')}
         onPress={() => navigation.navigate('Transcript', { projectId: project.id }, { pop: true })}

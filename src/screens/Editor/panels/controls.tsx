@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { AppText, Row } from '@/components';
 import { Slider, type SliderProps } from '@/components/Slider';
 import { space } from '@/constants/theme';
@@ -48,14 +48,6 @@ export function Strip({ label, gap, showShare, children }: StripProps) {
       {row}
     </ScrollView>
   );
-}
-
-/** From this window height, a phone's panel has room for a second row of actions. */
-const TALL_WINDOW = 740;
-
-/** Actions that all show where there is room, and otherwise scroll sideways. */
-export function Actions({ children }: { children: ReactNode }) {
-  return useWindowDimensions().height >= TALL_WINDOW ? <Row wrap>{children}</Row> : <Strip>{children}</Strip>;
 }
 
 export const Hint = ({ children }: { children: string }) => (

@@ -1,5 +1,5 @@
 import { memo, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, Keyboard, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -29,12 +29,16 @@ function SafeZone({ zone, width, height }: Size & { zone: Area }) {
   return <View testID="safe-zone" style={[StyleSheet.absoluteFill, styles.unsafe, edges]} />;
 }
 
+/** A browser follows a touch with a mouse press, which would take the focus from the field that the tap opened. */
+const keepFocus = (event: GestureResponderEvent) => event.preventDefault();
+
 /** A tap on the caption or a title edits it. Elsewhere it plays or pauses. */
 function openWhatIsAt(editor: Editor, touch: Look['position'], caption: Area | null, shown: Size) {
   const { playback, fullScreen, titleBounds, titleId, tool } = editor;
   const title = titleUnder(titleBounds.get(), touch, shown);
   if (fullScreen.get()) return playback.toggle();
   if (isOn(caption, touch, shown)) return editor.typeInCaption();
+  Keyboard.dismiss();
   if (!title) return playback.toggle();
   playback.pause();
   titleId.set(title);
@@ -115,7 +119,7 @@ export const CaptionDragger = memo(function CaptionDragger({
 
   return (
     <GestureDetector gesture={gesture}>
-      <View aria-hidden collapsable={false} style={StyleSheet.absoluteFill}>
+      <View aria-hidden collapsable={false} style={StyleSheet.absoluteFill} onTouchEnd={keepFocus}>
         {zone && placing && <SafeZone zone={zone} width={width} height={height} />}
         <Animated.View style={[styles.guide, { width: 1, height }, upright]} />
         <Animated.View style={[styles.guide, { width, height: 1 }, level]} />

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { isCut } from '@/captions/cuts';
 import type { Span } from '@/captions/model';
 import { spanOf } from '@/captions/timing';
-import { Chip } from '@/components';
 import { useAction } from '@/hooks/useAction';
 import { useCutter } from '@/hooks/useCutter';
 import { useKeptRanges } from '@/hooks/useKeptRanges';
 import { useStore } from '@/hooks/useStore';
 import { useEditor } from '../editor';
 import type { Selection } from '../selection';
+import { Action } from './Actions';
 
 const PASSAGES = {
   word: ({ word }: Selection): Span => ({ startMs: word.startMs, endMs: word.endMs }),
@@ -16,7 +16,7 @@ const PASSAGES = {
 };
 
 /** Cuts the selected word or caption from the video, or restores it. */
-export function CutChip({ what }: { what: keyof typeof PASSAGES }) {
+export function CutAction({ what }: { what: keyof typeof PASSAGES }) {
   const { t } = useTranslation();
   const editor = useEditor();
   const cutter = useCutter(editor);
@@ -33,7 +33,7 @@ export function CutChip({ what }: { what: keyof typeof PASSAGES }) {
   });
   if (!action) return null;
   return (
-    <Chip
+    <Action
       icon={action === 'cut' ? 'cut' : 'arrow-undo'}
       label={t(`editor.cut.${what}.${action}`)}
       disabled={busy}
