@@ -1,11 +1,12 @@
 import { i18n } from '@/i18n/i18n';
-import type { LocalFile } from '@/types/files';
 import { AppError } from '@/utils/errors';
 import { isDamage } from '../storage/format';
-import type { Workspace } from '../workspace/workspace';
 import { recordName } from './manifest';
 import type { Shelf, ShelfName } from './shelves';
 import { type OpenZip, refusal } from './zip/read';
+
+/** Stores an unpacked file of the ZIP file at a path. It does nothing for a name that was not unpacked. */
+export type Place = (name: string, path: string) => Promise<void>;
 
 /** One thing in a ZIP file, checked and ready to be stored. */
 export interface Addition {
@@ -14,7 +15,7 @@ export interface Addition {
   /** The files of the ZIP that it needs unpacked. */
   needs: string[];
   /** Absent when it is here already, as it is or newer. */
-  store?: (unpacked: ReadonlyMap<string, LocalFile>) => Promise<unknown>;
+  store?: (place: Place) => Promise<unknown>;
 }
 
 /** Runs a decoder of stored text, and says what its failure means for the file. */
@@ -49,7 +50,7 @@ export async function recordsIn<T extends { id: string }>(
 export const copyId = (id: string, age: number): string => `${id.slice(0, 36)}-${age.toString(36)}`;
 export const copyName = (name: string): string => i18n.t('backup.restoredName', { name });
 
-export async function shelfAdditions({ files }: Workspace, zip: OpenZip, shelf: Shelf): Promise<Addition[]> {
+export async function shelfAdditions(zip: OpenZip, shelf: Shelf): Promise<Addition[]> {
   const { name: kind, records } = shelf;
   await records.reload();
   const { items, damaged } = records.get();
@@ -74,9 +75,8 @@ export async function shelfAdditions({ files }: Workspace, zip: OpenZip, shelf: 
       kind,
       id: adding.id,
       needs: from.filter((path, index) => index === 0 || zip.has(path)),
-      async store(unpacked) {
-        for (const [index, path] of from.entries())
-          if (unpacked.has(path)) await files.adopt(to[index]!, unpacked.get(path)!, 'move');
+      async store(place) {
+        for (const [index, name] of from.entries()) await place(name, to[index]!);
         await records.put(adding);
       },
     };

@@ -30,10 +30,10 @@ export function createBackups(workspace: Workspace, device: ZipDevice) {
   const history = createSingleRecord<BackupHistory>(workspace, 'backup', { schema: historySchema }, {});
 
   async function send(entries: ZipEntry[], { name, deliver, isShared, ...options }: SendOptions) {
-    await checkRoom(workspace, bytesOf(entries));
     const output = await device.writer(name);
     let isSent = false;
     try {
+      if (!output.link) await checkRoom(workspace, bytesOf(entries));
       return (isSent = await deliver(
         await writeZip(device, output, entries, options),
         name,

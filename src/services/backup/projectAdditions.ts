@@ -1,12 +1,11 @@
 import isEqual from 'fast-deep-equal';
-import type { LocalFile } from '@/types/files';
 import type { Project } from '@/types/project';
 import { CAPTIONS_FORMAT, PROJECT_FORMAT } from '../projects/formats';
 import { captionsPath, sourcePath, thumbnailPath } from '../projects/paths';
 import { projectsOf } from '../projects/projects';
 import { decodeStored, encodeStored } from '../storage/format';
 import type { Workspace } from '../workspace/workspace';
-import { type Addition, copyId, copyName, decoded, recordsIn } from './additions';
+import { type Addition, copyId, copyName, decoded, type Place, recordsIn } from './additions';
 import type { Manifest } from './manifest';
 import type { OpenZip } from './zip/read';
 
@@ -39,8 +38,7 @@ export async function projectAdditions(workspace: Workspace, zip: OpenZip, { kin
     const isBrought = !sources.has(name) && zip.has(name);
     const videoPath = sources.get(name) ?? sourcePath(id, name, mark);
     if (isBrought) sources.set(name, videoPath);
-    const store = async (unpacked: ReadonlyMap<string, LocalFile>) =>
-      isBrought ? files.adopt(videoPath, unpacked.get(name)!, 'move') : undefined;
+    const store = async (place: Place) => (isBrought ? place(name, videoPath) : undefined);
     return { videoPath, needs: isBrought ? [name] : [], store };
   }
 
@@ -52,15 +50,14 @@ export async function projectAdditions(workspace: Workspace, zip: OpenZip, { kin
       id,
       needs: [...source.needs, ...(zip.has(thumbnail) ? [thumbnail] : [])],
       // The document is read again, so that a large backup's are never all in memory.
-      store: async (unpacked) =>
+      store: async (place) =>
         projects.add(
           id,
           { ...project, name, videoPath: source.videoPath },
           await captionsOf(project),
           async () => {
-            await source.store(unpacked);
-            if (unpacked.has(thumbnail))
-              await files.adopt(thumbnailPath(id), unpacked.get(thumbnail)!, 'move');
+            await source.store(place);
+            await place(thumbnail, thumbnailPath(id));
           },
         ),
     };
@@ -76,12 +73,12 @@ export async function projectAdditions(workspace: Workspace, zip: OpenZip, { kin
       kind: 'videos',
       id,
       needs,
-      store: (unpacked) =>
+      store: (place) =>
         projects.changeSource(
           id,
           { videoPath, video },
           (same) => same,
-          () => store(unpacked),
+          () => store(place),
         ),
     };
   }

@@ -6,7 +6,7 @@ import { sum } from '@/utils/numbers';
 import type { WorkOptions } from '@/utils/pacer';
 import { decodeStored } from '../storage/format';
 import type { Workspace } from '../workspace/workspace';
-import { type Addition, decoded, shelfAdditions } from './additions';
+import { type Addition, decoded, type Place, shelfAdditions } from './additions';
 import { MANIFEST, MANIFEST_FORMAT } from './manifest';
 import { restorePreferences } from './preferences';
 import { projectAdditions } from './projectAdditions';
@@ -40,7 +40,7 @@ export const restore = (workspace: Workspace, device: ZipDevice, file: LocalFile
       const manifest = decoded(() => decodeStored(MANIFEST_FORMAT, text));
 
       const all: Addition[] = [];
-      for (const shelf of shelvesOf(workspace)) all.push(...(await shelfAdditions(workspace, zip, shelf)));
+      for (const shelf of shelvesOf(workspace)) all.push(...(await shelfAdditions(zip, shelf)));
       const projects = await projectAdditions(workspace, zip, manifest);
       all.push(...projects);
 
@@ -48,6 +48,10 @@ export const restore = (workspace: Workspace, device: ZipDevice, file: LocalFile
       if (needs.some((name) => zip.sizeOf(name) > INPUT_LIMITS.videoBytes)) throw refusal('oversize');
       await checkRoom(workspace, sum(needs.map(zip.sizeOf)));
       const unpacked = await zip.unpack(needs, options);
+      const place: Place = async (name, path) => {
+        const each = unpacked.get(name);
+        if (each) await workspace.files.adopt(path, each, each.temporary ? 'move' : 'copy');
+      };
 
       throwIfCancelled(options.signal);
       // Numbering comes first, so that no kill leaves an invoice whose number could be given again.
@@ -55,7 +59,7 @@ export const restore = (workspace: Workspace, device: ZipDevice, file: LocalFile
       const added: Restored['added'] = {};
       for (const { kind, store } of all) {
         throwIfCancelled(workspace.closed);
-        if (store) added[kind] = await store(unpacked).then(() => (added[kind] ?? 0) + 1);
+        if (store) added[kind] = await store(place).then(() => (added[kind] ?? 0) + 1);
       }
       const projectId = manifest.kind === 'project' ? projects[0]?.id : undefined;
       return { projectId, added, kept: all.filter(({ store }) => !store).length };

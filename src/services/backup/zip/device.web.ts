@@ -1,5 +1,4 @@
 import type { PickedFile } from '@/types/files';
-import { AppError } from '@/utils/errors';
 import { blobOf, fileOfBlob } from '../../media/web/blobs';
 import { chooseFiles } from '../../sharing/pickers.web';
 import type { ZipDevice } from './types';
@@ -10,39 +9,24 @@ export const zipDevice: ZipDevice = {
     return {
       read: async (offset, length) =>
         new Uint8Array(await (await blob).slice(offset, offset + length).arrayBuffer()),
+      slice: async (offset, length) => ({ uri: file.uri, sizeBytes: length, blob: (await blob).slice(offset, offset + length) }),
       close() {},
     };
   },
 
-  /** The bytes are streamed to the browser, which keeps a large Blob on disk and frees it with its last reference. */
+  /** A Blob of Blobs, so that a video is neither copied nor held in memory until the download reads it. */
   async writer() {
-    const { readable, writable } = new TransformStream<Uint8Array, Uint8Array>();
-    const writer = writable.getWriter();
-    let giveUp: ((error: unknown) => void) | undefined;
-    const blob = new Response(readable).blob().catch((cause: unknown) => {
-      throw new AppError('common.errors.storageFull', {}, { cause });
-    });
-    // A write that waits for a reader which has given up must fail with it.
-    let failure: Error | undefined;
-    blob.catch((error: Error) => giveUp?.((failure = error)));
+    const parts: Blob[] = [];
     let uri = '';
     return {
-      write: (bytes) =>
-        new Promise((resolve, reject) => {
-          giveUp = reject;
-          if (failure) reject(failure);
-          else writer.write(bytes).then(resolve, () => blob.catch(reject));
-        }),
+      write: async (bytes) => void parts.push(new Blob([bytes as BlobPart])),
+      link: async (file) => void parts.push(await blobOf(file)),
       async finish() {
-        writer.close().catch(() => undefined);
-        const file = fileOfBlob(await blob);
+        const file = fileOfBlob(new Blob(parts));
         uri = file.uri;
         return file;
       },
-      discard() {
-        writer.abort().catch(() => undefined);
-        URL.revokeObjectURL(uri);
-      },
+      discard: () => URL.revokeObjectURL(uri),
     };
   },
 };

@@ -8,13 +8,14 @@ import type { LocalFile } from '@/types/files';
 import { AppError, isCancelled } from '@/utils/errors';
 import { sum } from '@/utils/numbers';
 import type { WorkOptions } from '@/utils/pacer';
-import { meteredStreams, NATIVE_CHECKSUM_BYTES, RangeReader } from './streams';
-import type { FileWriter, ZipDevice } from './types';
+import { meteredStreams, NATIVE_CHECKSUM_BYTES, sourceOf } from './streams';
+import type { FileReader, FileWriter, Unpacked, ZipDevice } from './types';
 
 /** Twenty times the captions of an hour. */
 const MOST_TEXT_BYTES = 64 * 2 ** 20;
 /** Where a ZIP file's first name begins. */
 const FIRST_NAME_AT = 30;
+const STORED = 0;
 
 type Refusal = 'damaged' | 'cutShort' | 'foreign' | 'outsidePath' | 'oversize';
 export const refusal = (why: Refusal, cause?: unknown) => new AppError(`backup.errors.${why}`, {}, { cause });
@@ -38,7 +39,7 @@ export async function readZip<T>(
   const reader = device.reader(file);
   const unpacked: FileWriter[] = [];
   try {
-    const source = new RangeReader(reader, file.sizeBytes);
+    const source = sourceOf(file, reader);
     const listed = await new ZipReader(source, { checkOverlappingEntry: true })
       .getEntries({ filenameValidation: 'strict' })
       .catch(async (error: unknown) => {
@@ -46,14 +47,14 @@ export async function readZip<T>(
         return explain(error, String.fromCharCode(...name) === firstName ? 'cutShort' : 'foreign');
       });
     const entries = new Map(listed.flatMap((entry) => (entry.directory ? [] : [[entry.filename, entry]])));
-    return await work(openZip(device, entries, unpacked));
+    return await work(openZip(device, reader, entries, unpacked));
   } finally {
     unpacked.forEach((each) => each.discard());
     reader.close();
   }
 }
 
-function openZip(device: ZipDevice, entries: ReadonlyMap<string, FileEntry>, unpacked: FileWriter[]) {
+function openZip(device: ZipDevice, reader: FileReader, entries: ReadonlyMap<string, FileEntry>, unpacked: FileWriter[]) {
   function entryOf(name: string): FileEntry {
     const entry = entries.get(name);
     if (!entry) throw refusal('damaged');
@@ -74,24 +75,28 @@ function openZip(device: ZipDevice, entries: ReadonlyMap<string, FileEntry>, unp
       return new TextDecoder().decode(bytes);
     },
 
-    /** Temporary copies of these files, by name. Those that are not moved into storage go when the ZIP is closed. */
-    async unpack(names: readonly string[], options: WorkOptions): Promise<Map<string, LocalFile>> {
+    /** These files, checked, by name. Those that are not moved into storage go when the ZIP file is closed. */
+    async unpack(names: readonly string[], options: WorkOptions): Promise<Map<string, Unpacked>> {
       const streamTo = meteredStreams(sum(names.map(sizeOf)) + 1, options);
-      const files = new Map<string, LocalFile>();
-      for (const name of names) {
-        const [entry, output] = [entryOf(name), await device.writer('unpacked')];
+      const pour = (entry: FileEntry, write: (bytes: Uint8Array) => unknown, checkCrc32: boolean) =>
+        entry.getData(streamTo(write), { checkCrc32 }).catch((error: unknown) => explain(error, 'damaged'));
+
+      async function unpackOne(entry: FileEntry): Promise<Unpacked> {
+        if (reader.slice && entry.compressionMethod === STORED) {
+          await pour(entry, () => undefined, true);
+          return reader.slice(entry.localDirectory!.dataOffset, entry.uncompressedSize);
+        }
+        const output = await device.writer('unpacked');
         unpacked.push(output);
-        const checksum = sizeOf(name) >= NATIVE_CHECKSUM_BYTES ? device.checksum : undefined;
-        await entry
-          .getData(
-            streamTo((bytes) => output.write(bytes)),
-            { checkCrc32: !checksum },
-          )
-          .catch((error: unknown) => explain(error, 'damaged'));
+        const checksum = entry.uncompressedSize >= NATIVE_CHECKSUM_BYTES ? device.checksum : undefined;
+        await pour(entry, (bytes) => output.write(bytes), !checksum);
         const file = await output.finish();
         if (checksum && (await checksum(file, options.signal)) !== entry.crc32) throw refusal('damaged');
-        files.set(name, file);
+        return { ...file, temporary: true };
       }
+
+      const files = new Map<string, Unpacked>();
+      for (const name of names) files.set(name, await unpackOne(entryOf(name)));
       return files;
     },
   };

@@ -1,15 +1,16 @@
-import { configure, Reader } from '@zip.js/zip.js/index-native.cjs';
+import { BlobReader, configure, Reader } from '@zip.js/zip.js/index-native.cjs';
+import type { LocalFile } from '@/types/files';
 import { throwIfCancelled } from '@/utils/errors';
 import { createPacer, type WorkOptions } from '@/utils/pacer';
 import type { FileReader } from './types';
 
 // Phones have no workers, and the page's content policy allows none from a Blob.
-configure({ useWebWorkers: false, chunkSize: 2 ** 21 });
+configure({ useWebWorkers: false, chunkSize: 2 ** 20 });
 
 /** Below this, starting native code for a checksum takes longer than it saves. */
 export const NATIVE_CHECKSUM_BYTES = 4 * 2 ** 20;
 
-export class RangeReader extends Reader<undefined> {
+class RangeReader extends Reader<undefined> {
   constructor(
     private readonly file: FileReader,
     size: number,
@@ -22,6 +23,10 @@ export class RangeReader extends Reader<undefined> {
     return this.file.read(offset, Math.max(0, Math.min(length, this.size - offset)));
   }
 }
+
+/** A Blob is read as a stream, which is faster than asking the browser for each range. */
+export const sourceOf = ({ blob, sizeBytes }: LocalFile, reader: FileReader): Reader<unknown> =>
+  blob ? new BlobReader(blob) : new RangeReader(reader, sizeBytes);
 
 /** Makes streams that count towards one total, yield to the interface, and stop on a cancel. */
 export function meteredStreams(totalBytes: number, options: WorkOptions) {

@@ -2,7 +2,7 @@ import { Uint8ArrayReader, ZipWriter } from '@zip.js/zip.js/index-native.cjs';
 import type { LocalFile } from '@/types/files';
 import { sum } from '@/utils/numbers';
 import type { WorkOptions } from '@/utils/pacer';
-import { meteredStreams, NATIVE_CHECKSUM_BYTES, RangeReader } from './streams';
+import { meteredStreams, NATIVE_CHECKSUM_BYTES, sourceOf } from './streams';
 import type { FileWriter, ZipDevice } from './types';
 
 /** A file of the ZIP. Text that is given as a function is made only when its turn comes. */
@@ -18,16 +18,22 @@ export async function writeZip(
   entries: readonly ZipEntry[],
   options: WorkOptions,
 ): Promise<LocalFile> {
-  const stream = meteredStreams(bytesOf(entries) + 1, options)((bytes) => output.write(bytes));
+  /** How many of the coming bytes are a linked file's. They pass through the library only for its checksum. */
+  let linkedBytes = 0;
+  const stream = meteredStreams(bytesOf(entries) + 1, options)((bytes) =>
+    linkedBytes > 0 ? (linkedBytes -= bytes.length) : output.write(bytes),
+  );
   const zip = new ZipWriter(stream, { level: 0 });
 
   async function addFile(name: string, file: LocalFile) {
     const size = file.sizeBytes;
     const crc32 = size >= NATIVE_CHECKSUM_BYTES ? await device.checksum?.(file, options.signal) : undefined;
     const known = { passThrough: true, compressionMethod: 0, uncompressedSize: size, crc32 };
+    const { link } = output;
+    const onstart = link && (() => link(file).then(() => void (linkedBytes = size)));
     const reader = device.reader(file);
     try {
-      await zip.add(name, new RangeReader(reader, size), crc32 === undefined ? {} : known);
+      await zip.add(name, sourceOf(file, reader), crc32 === undefined ? { onstart } : known);
     } finally {
       reader.close();
     }
