@@ -28,8 +28,8 @@ test('Retry asks before it replaces typed captions, and they can be restored aft
   await transcribeVideos(page, paths);
   await button(jobCard(page, 'talk'), 'Open').click();
   await button(page, 'Type captions').click();
-  await page.getByRole('dialog').getByRole('textbox').first().fill('මගේ වචන');
-  await button(page.getByRole('dialog'), /^Add/).click();
+  await page.getByRole('dialog').getByRole('textbox').last().fill('මගේ වචන');
+  await button(page.getByRole('dialog'), 'Add caption').click();
   const review = page.url();
   await expect.poll(async () => (await storedCaptions(page, review.split('/')[4])).segments).toHaveLength(1);
 

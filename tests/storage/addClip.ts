@@ -33,7 +33,7 @@ function withEveryPart() {
     backdrop: { color: '#0F2A33', photos: [{ imageId, aspect: 1, startMs: 0 }] },
     titles: [newTitle({ text: 'Sale' }, 4000)],
     logo: newLogo({ imageId, aspect: 1 }),
-    tracks: [{ id: 'en', entries: [entry] }],
+    tracks: [{ id: 'en', agreed: true, entries: [entry] }],
     show: { main: 'spoken', second: 'en' },
   };
 }

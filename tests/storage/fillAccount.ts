@@ -4,6 +4,7 @@ import { changeLook } from '@/captions/edits/look';
 import { captionsOf } from '@/captions/testing/captions';
 import { assetsOf } from '@/services/assets/assets';
 import { createBackups } from '@/services/backup/createBackups';
+import { createBurnQueue } from '@/services/exports/burnQueue';
 import { exportHistoryOf } from '@/services/exports/history';
 import { addedFontsOf } from '@/services/fonts/addedFonts';
 import { readFontFacts } from '@/services/fonts/fontFile';
@@ -17,6 +18,7 @@ import { cachePlan } from '@/services/plan/testing/cachePlan';
 import { importVideo } from '@/services/projects/importVideo';
 import { projectsOf } from '@/services/projects/projects';
 import { jobRecordsOf } from '@/services/queue/jobs';
+import { takesFolder } from '@/services/recording/takes';
 import { libraryOf } from '@/services/scripts/library';
 import { FIRST_BRIEF } from '@/services/scripts/model';
 import { paceResetOf } from '@/services/scripts/pace';
@@ -31,6 +33,10 @@ import { voiceoverFormOf } from '@/services/voiceover/voiceover';
 import { addClip } from './addClip';
 
 export const READING = { text: 'ආයුබෝවන්', voice: 'Puck', language: 'si' };
+
+/** A burn queue that never gets its turn. */
+export const stalledBurns = (workspace) =>
+  createBurnQueue(workspace, { keepRunning: () => new Promise(() => {}) });
 
 const picked = (name) => ({ name: `${name}.mp4`, uri: 'a video', sizeBytes: 7 });
 const set = (record, fields) => record.update((was) => ({ ...was, ...fields }));
@@ -70,6 +76,7 @@ async function addCaptionedProject(workspace) {
     { ...made, kind: 'mp4', preset: 'source', name: 'ගාල්ල captioned.mp4', video },
     picked('burnt'),
   );
+  await stalledBurns(workspace).start(id, { kind: 'mp4', preset: 'whatsapp' });
 }
 
 async function addQueuedProject(workspace) {
@@ -90,7 +97,10 @@ async function addQueuedProject(workspace) {
 
 async function useTools(workspace) {
   const brief = { ...FIRST_BRIEF, topic: 'Rice' };
-  await libraryOf(workspace).create(brief, draftWith(), [{ reason: 'first', draft: draftWith() }]);
+  const scriptId = await libraryOf(workspace).create(brief, draftWith(), [
+    { reason: 'first', draft: draftWith() },
+  ]);
+  await workspace.files.write(`${takesFolder(scriptId)}/1/00000.mp4`, 'a take');
   await set(briefOf(workspace), brief);
   await set(voiceOf(workspace), { channel: 'Kandy Eats' });
   await set(paceResetOf(workspace), { sinceMs: 2 });

@@ -17,6 +17,7 @@ import { openingOf } from '@/services/projects/earlierCaptions';
 import { NO_CAPTIONS, projectsOf } from '@/services/projects/projects';
 import { recoverProject, sweepProjects } from '@/services/projects/upkeep';
 import { jobRecordsOf } from '@/services/queue/jobs';
+import { takesFolder } from '@/services/recording/takes';
 import { spokenText } from '@/services/scripts/draft';
 import { libraryOf } from '@/services/scripts/library';
 import { paceResetOf } from '@/services/scripts/pace';
@@ -28,7 +29,7 @@ import { projectCheckpoints } from '@/services/transcription/checkpoints';
 import { translatorOf } from '@/services/translation';
 import { takesOf } from '@/services/voiceover/takes';
 import { voiceoverFormOf } from '@/services/voiceover/voiceover';
-import { READING } from './fillAccount';
+import { READING, stalledBurns } from './fillAccount';
 
 const valueOf = (store) => store.ready.then(store.get);
 const each = async (collection, read) =>
@@ -88,6 +89,10 @@ export async function openAccount(workspace) {
       return `${state} ${page?.finished.words[0].text}`;
     }),
     exports: await each(history.records, (record) => history.open(record).then(() => record.name)),
+    burns: await each(stalledBurns(workspace), ({ preset }) => preset),
+    recordings: (
+      await each(scripts.summaries, ({ id }) => workspace.files.readText(`${takesFolder(id)}/1/00000.mp4`))
+    ).filter(Boolean),
     styles: await each(kitsOf(workspace).records, ({ name }) => name),
     fonts: await Promise.all(
       (await valueOf(fonts)).fonts

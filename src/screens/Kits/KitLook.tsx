@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { newLogo } from '@/captions/branding';
 import { AppText, Button, Card, IconButton, Notice, Row } from '@/components';
-import { StylePicker } from '@/components/captions/StylePicker';
+import { StylePreviews } from '@/components/captions/StylePreviews';
 import { colors, radii, sizes, space, tint } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAttempt } from '@/hooks/useAttempt';
@@ -11,6 +11,11 @@ import { useLoaded } from '@/hooks/useLoaded';
 import { describeError } from '@/i18n/i18n';
 import type { Kit } from '@/services/kits';
 import { pickLogoFile, picturesOf } from '@/services/pictures';
+
+const TILE = { width: 232, height: 120 };
+const PREVIEW = { width: TILE.width, columns: 1, tile: TILE, across: TILE.width, down: TILE.height };
+/** Lighter and darker than most captions and logos, as footage is. */
+const FOOTAGE = tint(colors.textSoft, 0.4);
 
 interface KitLookProps {
   kit: Kit;
@@ -63,12 +68,11 @@ function KitLogo({ kit: { logo }, onChange }: KitLookProps) {
 /** The kit's style and logo. The style is shown here, and changed in the editor, on real footage. */
 export function KitLook({ kit, onChange }: KitLookProps) {
   const { t } = useTranslation();
-  const { id, name, style } = kit;
-  const options = useMemo(() => [{ id, label: name, style }], [id, name, style]);
+  const shown = useMemo(() => [kit.style], [kit.style]);
   return (
     <Card>
-      <View aria-hidden style={styles.shown}>
-        <StylePicker options={options} selectedId={id} sample={t('kits.sample')} onSelect={() => undefined} />
+      <View aria-hidden style={[styles.tile, PREVIEW.tile]}>
+        <StylePreviews styles={shown} sample={t('kits.sample')} grid={PREVIEW} />
       </View>
       <AppText variant="small" color="textSoft">
         {t('kits.lookHint')}
@@ -80,12 +84,12 @@ export function KitLook({ kit, onChange }: KitLookProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  shown: { pointerEvents: 'none' },
+  tile: { alignSelf: 'center', borderRadius: radii.control, overflow: 'hidden', backgroundColor: FOOTAGE },
   plate: {
     width: 72,
     height: sizes.control,
     padding: space.xs,
     borderRadius: radii.control,
-    backgroundColor: tint(colors.textSoft, 0.4),
+    backgroundColor: FOOTAGE,
   },
 });

@@ -21,6 +21,7 @@ const OWN_WORK = [
   'captions',
   'parts',
   'pictures',
+  'recordings',
   'styles',
   'fonts',
   'scripts',
@@ -50,7 +51,7 @@ test('a backup brings all the work to another device, and never the key, consent
   const other = device();
   await other.restore(backup);
   expect(await workIn(other.disk)).toEqual(await workIn(full.disk));
-  expect(backup.includes('a key') || backup.includes('entitlement')).toBe(false);
+  expect(['a key', 'entitlement', 'agreed'].filter((secret) => backup.includes(secret))).toEqual([]);
   expect([other.disk.secrets.size, settingsOf(other.workspace).get().consentAt]).toEqual([0, null]);
   expect([readdirSync(full.scratch), readdirSync(other.scratch)]).toEqual([[], []]);
 

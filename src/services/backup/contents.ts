@@ -1,13 +1,13 @@
 import type { Project } from '@/types/project';
 import { invoicesOf } from '../invoices/invoices';
 import { captionSessionsOf } from '../projects/captionSession';
-import { CAPTIONS_FORMAT, PROJECT_FORMAT } from '../projects/formats';
+import { PROJECT_FORMAT } from '../projects/formats';
 import { captionsPath, thumbnailPath } from '../projects/paths';
 import { projectsOf } from '../projects/projects';
 import { scriptSessionsOf } from '../scripts/session';
 import { encodeStored } from '../storage/format';
 import type { Workspace } from '../workspace/workspace';
-import { type Manifest, MANIFEST, MANIFEST_FORMAT, recordName } from './manifest';
+import { type Manifest, MANIFEST, MANIFEST_FORMAT, packedCaptions, recordName } from './manifest';
 import { readPreferences } from './preferences';
 import { type Shelf, shelvesOf } from './shelves';
 import type { ZipEntry } from './zip/write';
@@ -58,7 +58,7 @@ async function projectEntries(workspace: Workspace, listed: Project[], withVideo
     async function captionsText() {
       const stored = await projects.read(id);
       project = stored.project;
-      return encodeStored(CAPTIONS_FORMAT, stored.captions);
+      return packedCaptions(stored.captions);
     }
     return [
       { name: captionsPath(id), text: captionsText },

@@ -3,10 +3,10 @@ import type { Project } from '@/types/project';
 import { CAPTIONS_FORMAT, PROJECT_FORMAT } from '../projects/formats';
 import { captionsPath, sourcePath, thumbnailPath } from '../projects/paths';
 import { projectsOf } from '../projects/projects';
-import { decodeStored, encodeStored } from '../storage/format';
+import { decodeStored } from '../storage/format';
 import type { Workspace } from '../workspace/workspace';
 import { type Addition, copyId, copyName, decoded, type Place, recordsIn } from './additions';
-import type { Manifest } from './manifest';
+import { type Manifest, packedCaptions } from './manifest';
 import type { OpenZip } from './zip/read';
 
 /**
@@ -84,8 +84,8 @@ export async function projectAdditions(workspace: Workspace, zip: OpenZip, { kin
   }
 
   async function differs(project: Project, own: Project) {
-    const here = encodeStored(CAPTIONS_FORMAT, (await projects.read(own.id)).captions);
-    return !isEqual(JSON.parse(here), JSON.parse(encodeStored(CAPTIONS_FORMAT, await captionsOf(project))));
+    const here = packedCaptions((await projects.read(own.id)).captions);
+    return !isEqual(JSON.parse(here), JSON.parse(packedCaptions(await captionsOf(project))));
   }
 
   const additions: Addition[] = [];

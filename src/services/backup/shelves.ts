@@ -4,6 +4,7 @@ import { invoicePath, invoicesOf } from '../invoices/invoices';
 import { kitsOf } from '../kits';
 import { picturePath } from '../pictures/files';
 import { pictureRecordsOf } from '../pictures/pictureStore';
+import { takesFolder } from '../recording/takes';
 import { libraryOf, scriptPaths } from '../scripts/library';
 import type { Collection } from '../storage/collection';
 import type { Workspace } from '../workspace/workspace';
@@ -46,7 +47,7 @@ export const shelvesOf = (workspace: Workspace): Shelf[] => [
     name: 'scripts',
     records: libraryOf(workspace).summaries,
     paths: ({ id }) => scriptPaths(id),
-    videoFolder: ({ id }) => `scripts/${id}/takes`,
+    videoFolder: ({ id }) => takesFolder(id),
     age: ({ updatedAt }) => Date.parse(updatedAt),
   }),
   shelf({

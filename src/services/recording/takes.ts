@@ -27,7 +27,7 @@ const LEAST_BYTES = 10 * 2 ** 20;
 const BEGUN = 'begun';
 
 /** Inside the script's folder, so that the takes go when it does. */
-const takesFolder = (scriptId: string) => `scripts/${scriptId}/takes`;
+export const takesFolder = (scriptId: string) => `scripts/${scriptId}/takes`;
 const folderOf = ({ scriptId, startedAtMs }: Take) => `${takesFolder(scriptId)}/${startedAtMs}`;
 
 /** The videos filmed in the teleprompter. A take is a folder of numbered parts, and needs no record. */

@@ -9,7 +9,11 @@ export const zipDevice: ZipDevice = {
     return {
       read: async (offset, length) =>
         new Uint8Array(await (await blob).slice(offset, offset + length).arrayBuffer()),
-      slice: async (offset, length) => ({ uri: file.uri, sizeBytes: length, blob: (await blob).slice(offset, offset + length) }),
+      slice: async (offset, length) => ({
+        uri: file.uri,
+        sizeBytes: length,
+        blob: (await blob).slice(offset, offset + length),
+      }),
       close() {},
     };
   },

@@ -54,7 +54,12 @@ export async function readZip<T>(
   }
 }
 
-function openZip(device: ZipDevice, reader: FileReader, entries: ReadonlyMap<string, FileEntry>, unpacked: FileWriter[]) {
+function openZip(
+  device: ZipDevice,
+  reader: FileReader,
+  entries: ReadonlyMap<string, FileEntry>,
+  unpacked: FileWriter[],
+) {
   function entryOf(name: string): FileEntry {
     const entry = entries.get(name);
     if (!entry) throw refusal('damaged');

@@ -20,9 +20,10 @@ export async function writeZip(
 ): Promise<LocalFile> {
   /** How many of the coming bytes are a linked file's. They pass through the library only for its checksum. */
   let linkedBytes = 0;
-  const stream = meteredStreams(bytesOf(entries) + 1, options)((bytes) =>
-    linkedBytes > 0 ? (linkedBytes -= bytes.length) : output.write(bytes),
-  );
+  const stream = meteredStreams(
+    bytesOf(entries) + 1,
+    options,
+  )((bytes) => (linkedBytes > 0 ? (linkedBytes -= bytes.length) : output.write(bytes)));
   const zip = new ZipWriter(stream, { level: 0 });
 
   async function addFile(name: string, file: LocalFile) {
