@@ -47,7 +47,7 @@ export async function startMediaPage(sources = ROOT) {
       const target = join(folder, `saved-${saved++}`);
       void pipeline(request, createWriteStream(target)).then(() => response.end(target));
     } else if (path) createReadStream(path).pipe(response);
-    else response.end('<!doctype html><script src="/page.js"></script>');
+    else response.end('<!doctype html><meta charset="utf-8"><script src="/page.js"></script>');
   });
   await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
 
