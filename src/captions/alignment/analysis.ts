@@ -6,6 +6,7 @@ import { gatherEvidence, type Evidence } from './audio/evidence';
 import { readSpectrum, type Spectrum } from './audio/spectrum';
 import { speechIn } from './audio/speech';
 import { createPronouncer, type Pronunciation } from './spelling/pronounce';
+import { SEARCH } from './tuning';
 
 /** A recording and a text, each made ready to be matched with the other. */
 export interface Analysis {
@@ -35,9 +36,7 @@ export async function analyse(
   return { durationMs, spectrum, evidence, speech, texts, words };
 }
 
-/** Stretches of speech take in their short pauses, so words fill only this share of them. */
-const WORD_SHARE = 0.9;
 
 /** A first guess at the speaker's tempo, kept plausible in case the text and the recording differ in length. */
 export const guessTempo = ({ speech, words }: Analysis): number =>
-  clamp((WORD_SHARE * sum(speech.map(lengthOf))) / (sum(words.map((word) => word.ms)) || 1), 0.7, 1.7);
+  clamp((SEARCH.wordShare * sum(speech.map(lengthOf))) / (sum(words.map((word) => word.ms)) || 1), 0.7, 1.7);

@@ -4,20 +4,11 @@ import { SAMPLE_RATE, type Span } from '@/captions/model';
 import { lengthOf } from '@/captions/timing';
 import { clamp } from '@/utils/numbers';
 import { gapsIn, joined, middleOf, padded, shifted, totalLength, within } from '@/captions/spans';
+import { SOUND } from './tuning';
 
 const SAMPLES_PER_MS = SAMPLE_RATE / 1000;
 /** Levels are measured in pieces, so that the interface stays live. */
 const LEVELS_STEP_MS = 5000;
-/** Sound that is not speech counts as silence this far below the speech, or below this level without any. */
-const SILENCE_UNDER_SPEECH_DB = 20;
-const SILENCE_DB = -48;
-const LOUD_UNDER_SPEECH_DB = 8;
-const CLICK_MS = 80;
-/** Kept on each side of sound, so that no soft edge of a word is lost. */
-const MARGIN_MS = 400;
-/** Shorter silences are sent, since the model hears sentences by them. */
-const SKIPPED_SILENCE_MS = 2000;
-const SHORTEST_PAUSE_MS = 150;
 
 /** Some sound, with times counted from its first sample. */
 export interface Audio {
@@ -46,7 +37,7 @@ function spansOver(levels: Float32Array, leastDb: number): Span[] {
   levels.forEach((level, frame) => {
     if (level > leastDb) loud.push({ startMs: frame * LEVEL_FRAME_MS, endMs: (frame + 1) * LEVEL_FRAME_MS });
   });
-  return joined(loud).filter((span) => lengthOf(span) > CLICK_MS);
+  return joined(loud).filter((span) => lengthOf(span) > SOUND.clickMs);
 }
 
 /** Finds the speech, and the `audible` stretches that are worth sending. */
@@ -64,17 +55,17 @@ export async function surveyAudio(
     await pacer.breathe();
   }
   const speechDb = speechLevel(levels, speech);
-  const silenceDb = speechDb === undefined ? SILENCE_DB : speechDb - SILENCE_UNDER_SPEECH_DB;
+  const silenceDb = speechDb === undefined ? SOUND.silenceDb : speechDb - SOUND.silenceUnderSpeechDb;
   const sound = joined([...speech, ...spansOver(levels, silenceDb)]);
-  const loud = spansOver(levels, (speechDb ?? Infinity) - LOUD_UNDER_SPEECH_DB);
-  const audible = within(padded(joined(sound, SKIPPED_SILENCE_MS), MARGIN_MS), bounds);
+  const loud = spansOver(levels, (speechDb ?? Infinity) - SOUND.loudUnderSpeechDb);
+  const audible = within(padded(joined(sound, SOUND.skippedSilenceMs), SOUND.marginMs), bounds);
   return { samples, bounds, speech, sound, loud, audible };
 }
 
 /** The middle of the longest pause in the range. Undefined where the speech never stops. */
 export function pauseIn({ speech }: Audio, range: Span): number | undefined {
   const [longest] = gapsIn(speech, range).sort((a, b) => lengthOf(b) - lengthOf(a));
-  return longest && lengthOf(longest) >= SHORTEST_PAUSE_MS ? Math.round(middleOf(longest)) : undefined;
+  return longest && lengthOf(longest) >= SOUND.shortestPauseMs ? Math.round(middleOf(longest)) : undefined;
 }
 
 /** Pieces of some audio, joined end to end. */

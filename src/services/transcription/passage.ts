@@ -9,11 +9,8 @@ import type { Workspace } from '../workspace/workspace';
 import { mergeRepair } from './chunks/merge';
 import { transcribeProject } from './project';
 import type { Transcript } from './transcribe';
+import { HOLES } from './tuning';
 
-/** A gap is sent with this much of the speech on each side, since models invent more on a moment of sound. */
-const GAP_CONTEXT_MS = 2000;
-/** The words beside a gap may have been stretched over this much of it. */
-const GAP_EDGE_MS = 400;
 
 type Passage = Pick<Transcript, 'words' | 'gaps'>;
 
@@ -45,10 +42,10 @@ export async function transcribeGap(
   { gap, segments }: { gap: Span; segments: readonly Segment[] },
   options?: WorkOptions,
 ): Promise<Passage> {
-  const [sent = gap] = within(padded([gap], GAP_CONTEXT_MS), { startMs: 0, endMs: project.video.durationMs });
+  const [sent = gap] = within(padded([gap], HOLES.gapContextMs), { startMs: 0, endMs: project.video.durationMs });
   const { words, gaps } = await transcribePassage(workspace, project, sent, options);
   const known: TimedWord[] = segments.flatMap((segment) => segment.words).filter((word) => holds(sent, word));
-  const [near = gap] = padded([gap], GAP_EDGE_MS);
+  const [near = gap] = padded([gap], HOLES.gapEdgeMs);
   return {
     words: mergeRepair(known, words).filter((word) => !known.includes(word) && holds(near, word)),
     gaps: gaps.flatMap((left) => (left.dropped && holds(gap, left) ? left : within([left], gap))),

@@ -4,15 +4,9 @@ import { RANGE_DB, type Setting } from './setting';
 import { SOUNDS, type Manner, type Sound } from '../spelling/sounds';
 import { levelsBetween } from './spectrum';
 import { forgivingBell, minus, quantiles, UNIT } from '../statistics';
+import { EVIDENCE } from '../tuning';
 
 const BINS = 32;
-/** Neighbouring frames and bands repeat each other, so each counts for less than its likelihood. */
-const LEVEL_WEIGHT = 0.33;
-const FORMANT_WEIGHT = 0.3;
-const RISE_WEIGHT = 0.3;
-/** The background lies a little above its floor, and wavers. */
-const NOISE_LIFT_DB = 1.5;
-const NOISE_SPREAD_DB = 3.2;
 
 /** One measure of a block's frames, in bins, and each sound's score for each bin. */
 interface Cue {
@@ -50,12 +44,12 @@ function levelCue(levels: Float32Array, band: number, { rangeOf, lift }: Setting
   const [quiet, loud] = rangeOf(levels);
   const peak = Math.max(loud + lift, quiet + 6);
   const floor = Math.max(quiet, peak - RANGE_DB);
-  return cue(levels, [floor - 1, peak + 4], LEVEL_WEIGHT, ({ manner, levels: usual }) => {
+  return cue(levels, [floor - 1, peak + 4], EVIDENCE.levelWeight, ({ manner, levels: usual }) => {
     const spread = band < 2 && VOICED.includes(manner) ? 5.5 : 7.5;
     const [low, mean, high] = [-spread, 0, spread].map((step) =>
-      addDb(peak + usual[band]! + step, floor + NOISE_LIFT_DB),
+      addDb(peak + usual[band]! + step, floor + EVIDENCE.noiseLiftDb),
     );
-    return [mean!, Math.hypot((high! - low!) / 2, NOISE_SPREAD_DB)];
+    return [mean!, Math.hypot((high! - low!) / 2, EVIDENCE.noiseSpreadDb)];
   });
 }
 
@@ -66,7 +60,7 @@ function formantCue(balance: Float32Array, isLoud: (at: number) => boolean, form
     [0.16, 0.5, 0.84],
   );
   const unit = Math.max(2, (high - low) / 2);
-  return cue(balance, [middle - 3 * unit, middle + 3 * unit], FORMANT_WEIGHT, ({ formants }) => {
+  return cue(balance, [middle - 3 * unit, middle + 3 * unit], EVIDENCE.formantWeight, ({ formants }) => {
     const place = formants[formant];
     return place === undefined
       ? [middle + (formant ? 0.3 : -0.5) * unit, 1.1 * unit]
@@ -110,7 +104,7 @@ export async function fitSounds(setting: Setting, rows: Int16Array[], pacer: Pac
     levelCue(between(3900, 8000), 2, setting),
     formantCue(minus(between(600, 1400), low), isLoud, 0),
     formantCue(minus(between(1700, 3300), between(750, 1400)), isLoud, 1),
-    cue(rise, [-14, 14], RISE_WEIGHT, ({ manner }) => RISE_DB[manner]),
+    cue(rise, [-14, 14], EVIDENCE.riseWeight, ({ manner }) => RISE_DB[manner]),
   ];
   await pacer.breathe();
   addCues(cues, skip, rows);

@@ -5,6 +5,7 @@ import { RANGE_DB, settingOf, surveyOf, type Setting } from './setting';
 import { SILENCE, SOUNDS } from '../spelling/sounds';
 import { BAND_COUNT, frameCount, levelsBetween, sliceSpectrum, type Spectrum } from './spectrum';
 import { quantiles, UNIT } from '../statistics';
+import { EVIDENCE } from '../tuning';
 
 /** What a recording says about each frame before any text is considered. */
 export interface Evidence {
@@ -23,9 +24,6 @@ export const SHAPE_COUNT = BAND_COUNT + 2;
 export const SHAPE_STEPS = 4;
 
 const BLOCK_FRAMES = 400;
-const CHANGE_WEIGHT = 0.6;
-/** Far from any speech, music and noise are a pause, however like a vowel they sound. */
-const APART_BONUS = 2;
 
 function describeShapes({ spectrum, skip, rangeOf, lift, rise, audible }: Setting, rows: Int16Array[]): void {
   const scale = (SHAPE_STEPS * 10) / Math.LN10;
@@ -55,7 +53,7 @@ function measureChanges({ shapes, changes }: Evidence, from: number, to: number)
   }
   const least = BAND_COUNT * (2 * SHAPE_STEPS) ** 2;
   const usual = quantiles(sizes, [0.7])[0] + least;
-  sizes.forEach((size, at) => (changes[from + at] = UNIT * CHANGE_WEIGHT * Math.log((size + least) / usual)));
+  sizes.forEach((size, at) => (changes[from + at] = UNIT * EVIDENCE.changeWeight * Math.log((size + least) / usual)));
 }
 
 export const evidenceFrom = (evidence: Evidence, frame: number): Evidence => ({
@@ -84,7 +82,7 @@ export async function gatherEvidence(spectrum: Spectrum, speech: Span[], pacer: 
     const setting = settingOf(spectrum, survey, from, to);
     await fitSounds(setting, inBlock(evidence.fits), pacer);
     for (let at = from; at < to; at++)
-      if (!survey.nearSpeech[at]) evidence.fits[SILENCE]![at]! += APART_BONUS * UNIT;
+      if (!survey.nearSpeech[at]) evidence.fits[SILENCE]![at]! += EVIDENCE.apartBonus * UNIT;
     await pacer.breathe();
     describeShapes(setting, inBlock(evidence.shapes));
     measureChanges(evidence, from, to);

@@ -2,15 +2,13 @@ import type { Pacer } from '@/utils/pacer';
 import type { Span } from '../../model';
 import { FRAME_MS, frameCount, levelsBetween, sliceSpectrum, type Spectrum } from './spectrum';
 import { median, minus, movingMean, quantiles } from '../statistics';
+import { EVIDENCE } from '../tuning';
 
 /** Detail further than this under the peak belongs to the room, not the speaker. */
 export const RANGE_DB = 42;
 
-const CONTEXT_FRAMES = 300;
 export const NEAR_SPEECH_MS = 1000;
 const ENOUGH_NEAR_FRAMES = 100;
-/** A stretch much quieter than the recording's speech is a pause, not a quiet speaker. */
-const QUIETER_SPEAKER_DB = 18;
 
 /** What holds for the whole recording. */
 export interface Survey {
@@ -58,16 +56,16 @@ export function settingOf(
   from: number,
   to: number,
 ): Setting {
-  const skip = Math.min(from, CONTEXT_FRAMES);
-  const spectrum = sliceSpectrum(whole, from - skip, to + CONTEXT_FRAMES);
+  const skip = Math.min(from, EVIDENCE.contextFrames);
+  const spectrum = sliceSpectrum(whole, from - skip, to + EVIDENCE.contextFrames);
   // An edited video can be dead silent between takes, which says nothing about the room.
-  const near = nearSpeech.subarray(from - skip, to + CONTEXT_FRAMES);
+  const near = nearSpeech.subarray(from - skip, to + EVIDENCE.contextFrames);
   const isPartial = near.includes(0) && near.filter(Boolean).length >= ENOUGH_NEAR_FRAMES;
   const rangeOf = (values: Float32Array) =>
     quantiles(isPartial ? values.filter((_, at) => near[at]) : values, [0.1, 0.95]);
   const mid = formantLevels(spectrum);
   const [, peak] = rangeOf(mid);
-  const lift = Math.max(0, speechDb - QUIETER_SPEAKER_DB - peak);
+  const lift = Math.max(0, speechDb - EVIDENCE.quieterSpeakerDb - peak);
   const audible = mid.map((level) => Math.max(level, peak + lift - RANGE_DB));
   return { spectrum, skip, rangeOf, lift, mid, audible, rise: minus(audible, movingMean(audible, 4)) };
 }

@@ -11,6 +11,7 @@ import {
   type Spectrum,
 } from './spectrum';
 import { movingMean, quantiles } from '../statistics';
+import { SPEECH } from '../tuning';
 
 export const LEVEL_FRAME_MS = 10;
 const FULL_SCALE_DB = 20 * Math.log10(32_768);
@@ -30,19 +31,6 @@ const BLOCK_FRAMES = 200;
 const CONTEXT_FRAMES = 200;
 /** Nothing under this level is taken for speech, however still the room. */
 const QUIETEST_DB = FULL_SCALE_DB - 66;
-/** Sound this far under the peak is the room's. */
-const RANGE_DB = 34;
-/** Rises over the floor that make a frame surely speech, and that carry speech on. Steady noise makes neither. */
-const SURE_DB = 5.5;
-const MAYBE_DB = 4;
-/** Syllables swing the level by more than this a few times a second; hum and held notes swing it less. */
-const LEAST_SWING_DB = 1;
-const SWING_REACH_FRAMES = 100;
-const SHORTEST_PAUSE_MS = 200;
-const SHORTEST_SPEECH_FRAMES = 4;
-/** Noise hides the weak sounds at the edges of words, so the margin grows as the speech stands out less. */
-const MARGIN_MS = { clear: 20, noisy: 80 };
-const CLEAR_DB = 22;
 
 /** How far the level swings at the pace of syllables, over the second and a half around each frame. */
 export function syllableSwing(spectrum: Spectrum): Float32Array {
@@ -57,7 +45,7 @@ export function syllableSwing(spectrum: Spectrum): Float32Array {
 /** Each frame's rise over the noise. Every band has its own floor, so hum or hiss hides only its own bands. */
 function riseOverFloor(spectrum: Spectrum, peakDb: number): Float32Array {
   const ratios = new Float32Array(frameCount(spectrum));
-  const lowest = 10 ** ((peakDb - RANGE_DB) / 10) / spectrum.length;
+  const lowest = 10 ** ((peakDb - SPEECH.rangeDb) / 10) / spectrum.length;
   for (const powers of spectrum) {
     const weight = 1 / (Math.max(quantiles(powers, [0.15])[0], lowest) * spectrum.length);
     for (let at = 0, count = ratios.length; at < count; at++) ratios[at]! += weight * powers[at]!;
@@ -74,11 +62,11 @@ function createDetector(spectrum: Spectrum, durationMs: number) {
   let run: { from: number; sure: boolean } | null = null;
 
   const endRun = (to: number, marginMs: number) => {
-    if (run?.sure && to - run.from >= SHORTEST_SPEECH_FRAMES) {
+    if (run?.sure && to - run.from >= SPEECH.shortestSpeechFrames) {
       const startMs = Math.max(0, run.from * FRAME_MS - marginMs);
       const endMs = Math.min(durationMs, to * FRAME_MS + marginMs);
       const last = spans.at(-1);
-      if (last && startMs - last.endMs < SHORTEST_PAUSE_MS) last.endMs = endMs;
+      if (last && startMs - last.endMs < SPEECH.shortestPauseMs) last.endMs = endMs;
       else spans.push({ startMs, endMs });
     }
     run = null;
@@ -90,15 +78,15 @@ function createDetector(spectrum: Spectrum, durationMs: number) {
     const context = sliceSpectrum(spectrum, first, to + CONTEXT_FRAMES);
     const levels = levelsBetween(context, 0, 8000);
     const rise = riseOverFloor(context, quantiles(levels, [0.98])[0]);
-    const marginMs = quantiles(rise, [0.98])[0] > CLEAR_DB ? MARGIN_MS.clear : MARGIN_MS.noisy;
+    const marginMs = quantiles(rise, [0.98])[0] > SPEECH.clearDb ? SPEECH.marginMs.clear : SPEECH.marginMs.noisy;
     const syllables = movingMean(
-      syllableSwing(context).map((swing) => Number(swing > LEAST_SWING_DB)),
-      SWING_REACH_FRAMES,
+      syllableSwing(context).map((swing) => Number(swing > SPEECH.leastSwingDb)),
+      SPEECH.swingReachFrames,
     );
     for (let frame = from, at = from - first; frame < to; frame++, at++) {
-      if (rise[at]! > MAYBE_DB && syllables[at]! > 0) {
+      if (rise[at]! > SPEECH.maybeDb && syllables[at]! > 0) {
         run ??= { from: frame, sure: false };
-        run.sure ||= rise[at]! > SURE_DB && levels[at]! > QUIETEST_DB;
+        run.sure ||= rise[at]! > SPEECH.sureDb && levels[at]! > QUIETEST_DB;
       } else endRun(frame, marginMs);
     }
     if (to === frameCount(spectrum)) endRun(to, marginMs);

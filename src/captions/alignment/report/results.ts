@@ -9,6 +9,7 @@ import { FRAME_MS } from '../audio/spectrum';
 import type { Pronunciation } from '../spelling/pronounce';
 import { around, median, quantiles } from '../statistics';
 import { isUnsure } from './unsure';
+import { DOUBTS } from '../tuning';
 
 export interface AlignedWord extends TimedWord {
   /** Its sounds fit badly. One true word in twenty is weak, so it tells only about a run of words. */
@@ -17,11 +18,7 @@ export interface AlignedWord extends TimedWord {
 
 const CLOSURE = soundNamed('closure');
 const CLOSURE_FRAMES = 2;
-/** A given time this near the one found is as likely to be right, so it stays. */
-const AGREEMENT_MS = 30;
 const SQUEEZED_WORD_MS = 10;
-/** Above this misfit a word is weak. */
-const WEAK_MISFIT = 0.6;
 const USUAL_LEVEL_WORDS = 30;
 
 /** The silence before a word's opening p, t or k looks just like a pause, so only its end counts as the word's. */
@@ -29,7 +26,7 @@ function audibleSpan(word: Pronunciation, { start, end, phoneEnds }: Checked, gi
   const release = word.phones[0]?.sound === CLOSURE ? (phoneEnds[0] ?? start) : start;
   const found = { startMs: Math.max(start, release - CLOSURE_FRAMES) * FRAME_MS, endMs: end * FRAME_MS };
   const edge = (name: keyof Span) =>
-    (given && Math.abs(given[name] - found[name]) <= AGREEMENT_MS ? given : found)[name];
+    (given && Math.abs(given[name] - found[name]) <= DOUBTS.agreementMs ? given : found)[name];
   return { startMs: edge('startMs'), endMs: edge('endMs') };
 }
 
@@ -90,7 +87,7 @@ export async function timedWords(
   for (const [at, peak] of peaks.entries()) {
     const { phones, spoken } = words[at]!;
     const { match, misfit } = fitted[at]!;
-    const weak = spoken && (match === 'absent' || (phones.length > 0 && misfit > WEAK_MISFIT));
+    const weak = spoken && (match === 'absent' || (phones.length > 0 && misfit > DOUBTS.weakMisfit));
     const unsure = isUnsure(words, fitted, at);
     const usual = median(around(peaks, at, USUAL_LEVEL_WORDS).filter((other) => other !== null));
     const loudnessDb = Math.round(10 * ((peak ?? usual) - usual)) / 10 || 0;

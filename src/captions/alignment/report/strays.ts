@@ -9,6 +9,7 @@ import { FRAME_MS, levelsBetween, sliceSpectrum } from '../audio/spectrum';
 import { syllableSwing } from '../audio/speech';
 import { median, quantiles } from '../statistics';
 import { strayWords } from './strayWords';
+import { STRAYS } from '../tuning';
 
 export interface Comparison {
   /** From 0 to 1: the share of the text and the speech that match each other. */
@@ -21,17 +22,9 @@ export interface Comparison {
   unclear: boolean;
 }
 
-const LEAST_ADDED_MS = 1500;
-/** Added speech must be plainly speech, so that music between sentences is not reported. */
-const PLAIN_SWING_DB = 2.2;
-const NOISY_RANGE_DB = 24;
-const NOISY_SUPPORT = 1.8;
-const JOIN_MS = 1000;
-const STRAYING_BELOW = 0.85;
-const STRAYING_MS = 15_000;
 
 /** Stretches of speech in the gaps between the words that were found. */
-async function addedSpeech(
+export async function addedSpeech(
   { speech, spectrum, durationMs }: Analysis,
   found: Span[],
   pacer: Pacer,
@@ -39,7 +32,7 @@ async function addedSpeech(
   const added: Span[] = [];
   for (let at = 0; at <= found.length; at++) {
     const [fromMs, toMs] = [found[at - 1]?.endMs ?? 0, found[at]?.startMs ?? durationMs];
-    if (toMs - fromMs < LEAST_ADDED_MS) continue;
+    if (toMs - fromMs < STRAYS.leastAddedMs) continue;
     const inside: Span[] = [];
     for (const span of speech.slice(firstEndingAfter(speech, fromMs), firstEndingAfter(speech, toMs) + 1)) {
       const part = { startMs: Math.max(fromMs, span.startMs), endMs: Math.min(toMs, span.endMs) };
@@ -49,10 +42,10 @@ async function addedSpeech(
         Math.floor(part.startMs / FRAME_MS),
         Math.ceil(part.endMs / FRAME_MS),
       );
-      if (median(syllableSwing(frames)) > PLAIN_SWING_DB) inside.push(part);
+      if (median(syllableSwing(frames)) > STRAYS.plainSwingDb) inside.push(part);
       await pacer.breathe();
     }
-    if (sum(inside.map(lengthOf)) >= LEAST_ADDED_MS) added.push(...inside);
+    if (sum(inside.map(lengthOf)) >= STRAYS.leastAddedMs) added.push(...inside);
   }
   return added;
 }
@@ -64,7 +57,7 @@ function isTooNoisy({ spectrum }: Analysis, fitted: Checked[]): boolean {
     fitted.map(({ support }) => support),
     [0.75],
   );
-  return loud - quiet < NOISY_RANGE_DB && better < NOISY_SUPPORT;
+  return loud - quiet < STRAYS.noisyRangeDb && better < STRAYS.noisySupport;
 }
 
 export async function compare(
@@ -86,8 +79,8 @@ export async function compare(
     const matched = textMs(false) / (textMs(false) + differentMs || 1);
     return {
       matched,
-      strays: joined([...added, ...timed.filter((_, at) => astray[at])], JOIN_MS),
-      straying: matched < STRAYING_BELOW || differentMs > STRAYING_MS,
+      strays: joined([...added, ...timed.filter((_, at) => astray[at])], STRAYS.joinMs),
+      straying: matched < STRAYS.strayingBelow || differentMs > STRAYS.strayingMs,
     };
   }
 

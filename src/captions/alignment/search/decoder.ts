@@ -18,6 +18,7 @@ import { SOUNDS } from '../spelling/sounds';
 import { FRAME_MS } from '../audio/spectrum';
 import type { Pronunciation } from '../spelling/pronounce';
 import { UNIT } from '../statistics';
+import { SEARCH } from '../tuning';
 
 /** A word to place. Times are in frames from the start of the scores. */
 export interface Target {
@@ -44,16 +45,10 @@ export interface Habits {
   tempo: number;
   /** The cost of a second of text that is never said. */
   skipCost: number;
+  /** The cost of leaving the text, where that is expected. */
+  asideCost?: number;
 }
 
-const PAUSE_COST = 4;
-const PHRASE_PAUSE_COST = 1;
-/** Leaving the text costs this once, however long for, so that words stay together. */
-const ASIDE_COST = 40;
-const SKIP_OPEN_COST = 14;
-const OTHER_WORD_COST = 8;
-const SHORTEST_PAUSE_MS = 60;
-const SHORTEST_WORD_MS = 100;
 
 const units = (cost: number) => Math.round(cost * UNIT);
 
@@ -76,16 +71,16 @@ function crossGap(
   from: number,
   to: number,
   scores: Scores,
-  pauseCost: number,
+  { pauseCost, asideCost = SEARCH.asideCost }: { pauseCost: number; asideCost?: number },
   expected?: number,
 ) {
   const base = frontier.from;
   const sources = padded(frontier.paths, to - base + 1);
   const paths = sources.slice();
   const origins = new Int32Array(paths.length).fill(DIRECT);
-  const shortest = pauseCost ? Math.ceil(SHORTEST_PAUSE_MS / FRAME_MS / scores.stride) : 1;
+  const shortest = pauseCost ? Math.ceil(SEARCH.shortestPauseMs / FRAME_MS / scores.stride) : 1;
   offerStretch(paths, origins, sources, scores.pause.subarray(base), shortest, units(pauseCost));
-  offerStretch(paths, origins, sources, scores.aside.subarray(base), shortest, units(ASIDE_COST));
+  offerStretch(paths, origins, sources, scores.aside.subarray(base), shortest, units(asideCost));
   if (expected !== undefined) weighGaps(paths, origins, sources, expected, scores.stride);
   return {
     paths: paths.subarray(from - base),
@@ -98,30 +93,23 @@ function crossGap(
 const gapStarts = (origins: Int32Array, base: number) => (step: number) =>
   origins[step - base] === DIRECT ? step : base + origins[step - base]!;
 
-const CONSONANT_GIVE = 0.75;
 
 /** Slow speech stretches vowels more than consonants. */
 const stretchOf = (sound: number, tempo: number) =>
-  tempo ** (SOUNDS[sound]!.manner === 'vowel' ? 2 - CONSONANT_GIVE : CONSONANT_GIVE);
+  tempo ** (SOUNDS[sound]!.manner === 'vowel' ? 2 - SEARCH.consonantGive : SEARCH.consonantGive);
+
+/** The score of each length that each of a word's sounds may have, in steps. */
+export const phoneLengths = ({ phones }: Pronunciation, tempo: number, stride: number): Int32Array[] =>
+  phones.map(({ sound, ms }, at) =>
+    lengthScores((ms * stretchOf(sound, tempo)) / (FRAME_MS * stride), at >= phones.length - 2),
+  );
 
 /** Extends paths, which start at the step `from`, by a word's own sounds. Gives the lengths that each path chose. */
-export function addPhones(
-  paths: Int32Array,
-  from: number,
-  { phones }: Pronunciation,
-  scores: Scores,
-  tempo: number,
-) {
+export function addPhones(paths: Int32Array, from: number, word: Pronunciation, scores: Scores, tempo: number) {
   const changes = scores.changes.subarray(from);
-  return phones.map(({ sound, ms }, at) => {
-    const steps = (ms * stretchOf(sound, tempo)) / (FRAME_MS * scores.stride);
-    return addSound(
-      paths,
-      scores.sounds[sound]!.subarray(from),
-      changes,
-      lengthScores(steps, at >= phones.length - 2),
-    );
-  });
+  return phoneLengths(word, tempo, scores.stride).map((lengths, at) =>
+    addSound(paths, scores.sounds[word.phones[at]!.sound]!.subarray(from), changes, lengths),
+  );
 }
 
 /** Extends the paths that may start a word to the paths that end it. */
@@ -134,8 +122,8 @@ function crossWord(starts: Frontier, { word, hint }: Target, scores: Scores, hab
   const lengths = addPhones(paths, from, word, scores, habits.tempo);
   const origins = new Int32Array(paths.length).fill(DIRECT);
   if (word.spoken) {
-    const shortestMs = word.phones.length ? SHORTEST_WORD_MS : Math.max(SHORTEST_WORD_MS, word.ms * 0.6);
-    const cost = word.phones.length ? units(OTHER_WORD_COST) : 0;
+    const shortestMs = word.phones.length ? SEARCH.shortestWordMs : Math.max(SEARCH.shortestWordMs, word.ms * 0.6);
+    const cost = word.phones.length ? units(SEARCH.otherWordCost) : 0;
     offerStretch(
       paths,
       origins,
@@ -148,7 +136,7 @@ function crossWord(starts: Frontier, { word, hint }: Target, scores: Scores, hab
   const continued = skipWord(
     skipping,
     starts.paths,
-    units(SKIP_OPEN_COST),
+    units(SEARCH.skipOpenCost),
     units((habits.skipCost * word.ms) / 1000),
   );
   offer(paths, origins, skipping, SKIPPED);
@@ -198,12 +186,12 @@ export async function decode(
     const reached = frontier.from + frontier.paths.length - 1;
     const from = clamp(Math.floor(target.earliest / stride), frontier.from, steps);
     const to = clamp(Math.ceil(target.latest / stride), Math.max(from, reached), steps);
-    const { skipping, startOf, paths: starts } = crossGap(frontier, from, to, scores, pauseCost, target.gap);
+    const { skipping, startOf, paths: starts } = crossGap(frontier, from, to, scores, { ...habits, pauseCost }, target.gap);
     const { paths, choices } = crossWord({ from, paths: starts, skipping }, target, scores, habits);
     trail.push({ ...choices, gapStart: startOf });
     frontier = { from, paths, skipping };
-    pauseCost = target.word.endsPhrase ? PHRASE_PAUSE_COST : PAUSE_COST;
+    pauseCost = target.word.endsPhrase ? SEARCH.phrasePauseCost : SEARCH.pauseCost;
     await pacer.breathe();
   }
-  return traceBack(trail, crossGap(frontier, steps, steps, scores, 0).startOf(steps), stride);
+  return traceBack(trail, crossGap(frontier, steps, steps, scores, { ...habits, pauseCost: 0 }).startOf(steps), stride);
 }

@@ -5,20 +5,17 @@ import type { Guide } from './locate';
 import { FRAME_MS } from '../audio/spectrum';
 import type { Pronunciation } from '../spelling/pronounce';
 import { median } from '../statistics';
+import { LOCATING } from '../tuning';
 
-const DRIFT_REACH = 12_000 / FRAME_MS;
-const DRIFT_WORDS = 40;
+const DRIFT_REACH = LOCATING.driftReachMs / FRAME_MS;
 const ROUGH_BATCH_WORDS = 300;
-const PULL = 0.3;
-/** Rough times stray further in a longer recording: by about this share of its length. */
-const DRIFT_SHARE = 0.04;
 
 /** Looks around each rough start, moved by the drift so far, so that drift may grow without limit. */
 export const nearRoughStarts =
   (rough: number[], gaps: (number | undefined)[]): Guide =>
   (placed, count) => {
-    const spread = clamp(DRIFT_SHARE * rough.at(-1)!, DRIFT_REACH / 12, DRIFT_REACH / 2);
-    const recent = Math.max(0, placed.length - DRIFT_WORDS);
+    const spread = clamp(LOCATING.driftShare * rough.at(-1)!, DRIFT_REACH / 12, DRIFT_REACH / 2);
+    const recent = Math.max(0, placed.length - LOCATING.driftWords);
     const drift = median(placed.slice(recent).map(({ start }, at) => start - rough[recent + at]!));
     return rough
       .slice(placed.length, placed.length + Math.min(count, ROUGH_BATCH_WORDS))
@@ -26,12 +23,11 @@ export const nearRoughStarts =
         gap: gaps[placed.length + at],
         earliest: start + drift - DRIFT_REACH,
         latest: start + drift + DRIFT_REACH,
-        hint: { start: start + drift, spread, weight: PULL },
+        hint: { start: start + drift, spread, weight: LOCATING.pull },
       }));
   };
 
-const CLOSE_REACH = 1500 / FRAME_MS;
-const CLOSE_PULL = 0.5;
+const CLOSE_REACH = LOCATING.closeReachMs / FRAME_MS;
 
 /** Looks only just around each rough start, as if there were no drift. */
 export const atRoughStarts =
@@ -39,7 +35,7 @@ export const atRoughStarts =
   (placed, count) =>
     rough.slice(placed.length, placed.length + count).map((start, at) => ({
       gap: gaps[placed.length + at],
-      hint: { start, spread: CLOSE_REACH / 2, weight: CLOSE_PULL },
+      hint: { start, spread: CLOSE_REACH / 2, weight: LOCATING.closePull },
       earliest: start - CLOSE_REACH,
       latest: start + words[placed.length + at]!.ms / FRAME_MS + CLOSE_REACH,
     }));
@@ -57,11 +53,6 @@ function speechClock(speech: Span[], fromMs: number): (spokenMs: number) => numb
   };
 }
 
-/** The most speech that may be added to the text, and the most text that may be passed over, in one batch. */
-const ADDED_MS = 90_000;
-const PASSED_MS = 90_000;
-/** Room after the last speech found, in case some was too faint to find. */
-const UNHEARD_MS = 10_000;
 
 /** With no times to go by, counts speech from the last word placed. Pauses of any length cost no reach. */
 export const alongSpeech =
@@ -73,8 +64,8 @@ export const alongSpeech =
     return words.slice(placed.length, placed.length + count).map((word) => {
       spokenMs += word.ms * tempo;
       return {
-        earliest: (spokenMs > PASSED_MS ? early(spokenMs - PASSED_MS) : fromMs) / FRAME_MS,
-        latest: (late(spokenMs + ADDED_MS) + UNHEARD_MS) / FRAME_MS,
+        earliest: (spokenMs > LOCATING.passedMs ? early(spokenMs - LOCATING.passedMs) : fromMs) / FRAME_MS,
+        latest: (late(spokenMs + LOCATING.addedMs) + LOCATING.unheardMs) / FRAME_MS,
       };
     });
   };

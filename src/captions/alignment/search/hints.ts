@@ -2,15 +2,8 @@ import type { Placement, Target } from './decoder';
 import { FRAME_MS } from '../audio/spectrum';
 import type { Pronunciation } from '../spelling/pronounce';
 import { around, median, movingMean } from '../statistics';
+import { HINTS } from '../tuning';
 
-const DRIFT_WORDS = 12;
-const SPREAD_WORDS = 40;
-/** Rough starts this close to the audio's, in frames, are as good as the aligner's own. */
-const GOOD_FRAMES = 3;
-const GOOD_SPREAD = 1.5;
-const GOOD_WEIGHT = 3;
-const HINT_WEIGHT = 1;
-const LEAST_SPREAD = 6;
 
 /** The starts that came with some words, in frames and in order. */
 export interface Rough {
@@ -26,16 +19,16 @@ export interface Rough {
 export function hintsFrom({ starts: rough, byPhrase }: Rough, placed: Placement[]): Target['hint'][] {
   const errors = placed.map(({ start }, at) => start - rough[at]!);
   const drift = movingMean(
-    errors.map((_, at) => median(around(errors, at, DRIFT_WORDS))),
-    DRIFT_WORDS / 2,
+    errors.map((_, at) => median(around(errors, at, HINTS.driftWords))),
+    HINTS.driftWords / 2,
   );
   const sizes = errors.map(Math.abs);
   const scatter = errors.map((error, at) => Math.abs(error - drift[at]!));
   return rough.map((start, at) => {
-    if (!byPhrase && median(around(sizes, at, SPREAD_WORDS)) <= GOOD_FRAMES)
-      return { start, spread: GOOD_SPREAD, weight: GOOD_WEIGHT };
-    const spread = Math.max(LEAST_SPREAD, 1.5 * median(around(scatter, at, SPREAD_WORDS)));
-    return { start: start + drift[at]!, spread, weight: HINT_WEIGHT };
+    if (!byPhrase && median(around(sizes, at, HINTS.spreadWords)) <= HINTS.goodFrames)
+      return { start, spread: HINTS.goodSpread, weight: HINTS.goodWeight };
+    const spread = Math.max(HINTS.leastSpread, 1.5 * median(around(scatter, at, HINTS.spreadWords)));
+    return { start: start + drift[at]!, spread, weight: HINTS.hintWeight };
   });
 }
 

@@ -1,5 +1,6 @@
 import { clamp } from '@/utils/numbers';
 import { forgivingBell, UNIT } from '../statistics';
+import { SEARCH } from '../tuning';
 
 /** The steps of the search. Each works on `paths`: the best score of the text so far at each step of time. */
 
@@ -9,14 +10,10 @@ export const IMPOSSIBLE = -(2 ** 29);
 export const DIRECT = -1;
 export const SKIPPED = -2;
 
-const LENGTH_SPREAD = 0.42;
-const LONGEST_STRETCH = 3.2;
-const FINAL_STRETCH = 1.25;
-const DROPPED_SOUND_COST = 5;
 
 /** How unusual a sound's length is. Short sounds are measured coarsely, so their lengths seem to vary more. */
 export const lengthDeviations = (steps: number, usual: number): number =>
-  Math.log(steps / usual) / Math.hypot(LENGTH_SPREAD, 0.35 / usual);
+  Math.log(steps / usual) / Math.hypot(SEARCH.lengthSpread, 0.35 / usual);
 
 const lengthTables = new Map<number, Int32Array>();
 
@@ -27,9 +24,9 @@ export function lengthScores(steps: number, mayLinger: boolean): Int32Array {
   let table = lengthTables.get(key);
   if (!table) {
     const usual = eighths / 8;
-    const linger = mayLinger ? FINAL_STRETCH : 1;
-    table = new Int32Array(Math.ceil(usual * LONGEST_STRETCH * linger) + 1).map((_, length) => {
-      if (length === 0) return -UNIT * DROPPED_SOUND_COST * Math.min(1.5, Math.sqrt(usual / 3));
+    const linger = mayLinger ? SEARCH.finalStretch : 1;
+    table = new Int32Array(Math.ceil(usual * SEARCH.longestStretch * linger) + 1).map((_, length) => {
+      if (length === 0) return -UNIT * SEARCH.droppedSoundCost * Math.min(1.5, Math.sqrt(usual / 3));
       const deviations = lengthDeviations(length, usual) / (length > usual ? linger : 1);
       return (-UNIT * deviations * deviations) / 2;
     });
@@ -156,11 +153,8 @@ export function offer(paths: Int32Array, origins: Int32Array, others: Int32Array
   }
 }
 
-const GAP_WEIGHT = 0.15;
-const GAP_SLACK_FRAMES = 20;
-const GAP_WORST_FRAMES = 100;
-const GAP_COSTS = Int32Array.from({ length: GAP_SLACK_FRAMES + GAP_WORST_FRAMES + 1 }, (_, off) =>
-  Math.round(UNIT * GAP_WEIGHT * Math.max(0, off - GAP_SLACK_FRAMES)),
+const GAP_COSTS = Int32Array.from({ length: SEARCH.gapSlackFrames + SEARCH.gapWorstFrames + 1 }, (_, off) =>
+  Math.round(UNIT * SEARCH.gapWeight * Math.max(0, off - SEARCH.gapSlackFrames)),
 );
 
 /**

@@ -12,10 +12,10 @@ import { NEAR_SPEECH_MS } from '../audio/setting';
 import { FRAME_MS } from '../audio/spectrum';
 
 /** The cost of a second of text that is never said, by how far the text can be trusted. */
-const SKIP_COSTS = { planned: 16, heard: 60, vouchedFor: 120 };
+export const SKIP_COSTS = { planned: 16, heard: 60, vouchedFor: 120 };
 
 /** The search may put words where nobody speaks, for want of anywhere better. They were not really found. */
-function withoutUnheard(fitted: Checked[], speech: Span[]): Checked[] {
+export function withoutUnheard(fitted: Checked[], speech: Span[]): Checked[] {
   return fitted.map((placed) => {
     const next = speech[firstEndingAfter(speech, placed.start * FRAME_MS - NEAR_SPEECH_MS)];
     const isNearSpeech = next && next.startMs < placed.end * FRAME_MS + NEAR_SPEECH_MS;

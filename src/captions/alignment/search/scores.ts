@@ -1,6 +1,7 @@
 import type { Pacer } from '@/utils/pacer';
 import { BREATH, FIRST_SPOKEN, SILENCE, soundNamed } from '../spelling/sounds';
 import { UNIT } from '../statistics';
+import { EVIDENCE } from '../tuning';
 
 /** Running totals of frame scores, so that any stretch is scored with one subtraction. */
 export interface Scores {
@@ -20,11 +21,6 @@ export interface Scores {
   changes: Int16Array;
 }
 
-const WORST_FRAME = 5;
-const BREATH_COST = 0.3;
-const NOISE_SHARE = 1;
-const ANY_SPEECH_SHARE = 0.45;
-const ASIDE_SHARE = 0.4;
 
 function raise(best: Int16Array, row: Int16Array): void {
   for (let at = 0, count = best.length; at < count; at++) if (row[at]! > best[at]!) best[at] = row[at]!;
@@ -33,7 +29,7 @@ function raise(best: Int16Array, row: Int16Array): void {
 function totalsOf(row: Int16Array, best: Int16Array, stride: number): Int32Array {
   const count = row.length;
   const totals = new Int32Array(Math.ceil(count / stride) + 1);
-  const worst = Math.round(-WORST_FRAME * UNIT);
+  const worst = Math.round(-EVIDENCE.worstFrame * UNIT);
   for (let at = 0, step = 1, total = 0, left = stride; at < count; at++) {
     const behind = row[at]! - best[at]!;
     totals[step] = total += behind > worst ? behind : worst;
@@ -46,7 +42,7 @@ function totalsOf(row: Int16Array, best: Int16Array, stride: number): Int32Array
 }
 
 function accumulate(totals: Int32Array, row: Int16Array, best: Int16Array): void {
-  const worst = Math.round(-WORST_FRAME * UNIT);
+  const worst = Math.round(-EVIDENCE.worstFrame * UNIT);
   for (let at = 0, count = totals.length; at < count; at++) {
     const behind = row[at]! - best[at]!;
     totals[at]! += behind > worst ? behind : worst;
@@ -71,7 +67,7 @@ export async function totalScores(
     raise(spoken, row);
     await pacer.breathe();
   }
-  const quiet = fits[BREATH]!.map((fit) => fit - BREATH_COST * UNIT);
+  const quiet = fits[BREATH]!.map((fit) => fit - EVIDENCE.breathCost * UNIT);
   raise(quiet, fits[SILENCE]!);
   const best = spoken.slice();
   raise(best, quiet);
@@ -95,9 +91,9 @@ export async function totalScores(
     stride,
     steps,
     sounds,
-    anySpeech: await totals(towardsChance(ANY_SPEECH_SHARE)),
-    pause: await totals(orQuiet(towardsChance(NOISE_SHARE))),
-    aside: await totals(orQuiet(towardsChance(ASIDE_SHARE))),
+    anySpeech: await totals(towardsChance(EVIDENCE.anySpeechShare)),
+    pause: await totals(orQuiet(towardsChance(EVIDENCE.noiseShare))),
+    aside: await totals(orQuiet(towardsChance(EVIDENCE.asideShare))),
     chance: await totals(towardsChance(1)),
     changes: stride === 1 ? changes : new Int16Array(steps + 1),
   };

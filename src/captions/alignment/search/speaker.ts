@@ -2,16 +2,11 @@ import type { Pacer } from '@/utils/pacer';
 import { SHAPE_COUNT, SHAPE_STEPS } from '../audio/evidence';
 import { SOUNDS } from '../spelling/sounds';
 import { solverFor, UNIT } from '../statistics';
+import { REFINING } from '../tuning';
 
 /** Marks a frame that teaches nothing, such as one of a misheard word. */
 export const UNLABELLED = 255;
 
-const FOLD_FRAMES = 150;
-const PRIOR_FRAMES = 8;
-const NOISE_DB = 1.5;
-const LEARNED_WEIGHT = 0.36;
-const DESCRIBED_WEIGHT = 0.45;
-const HALF_TRUST_FRAMES = 200;
 const WEIGHT_BITS = 12;
 
 /** Per sound, the sum of each measure over its frames, and then their number. */
@@ -37,7 +32,7 @@ function add(into: Float64Array, from: Float64Array, times = 1): Float64Array {
 /** Each sound's mean shape. A rare sound borrows from the sounds made in the same manner. */
 function meansOf(tally: Tally): Float64Array[] {
   const meanOf = (sums: Float64Array, prior: Float64Array) => {
-    const pooled = add(sums.slice(), prior, PRIOR_FRAMES);
+    const pooled = add(sums.slice(), prior, REFINING.priorFrames);
     return add(new Float64Array(SHAPE_COUNT + 1), pooled, 1 / (pooled[SHAPE_COUNT]! || 1));
   };
   const none = (): Float64Array => new Float64Array(SHAPE_COUNT + 1);
@@ -66,7 +61,7 @@ async function scatterOf(shapes: Int16Array[], labels: Uint8Array, means: Float6
     for (let at = 0; at < count; at++) own[at] = row[sample[at]!]! - centres[labels[sample[at]!]!]!;
     residuals.push(own);
     residuals.forEach((other, j) => (scatter[i]![j] = dot(own, other) / (count || 1)));
-    scatter[i]![i]! += (NOISE_DB * SHAPE_STEPS) ** 2;
+    scatter[i]![i]! += (REFINING.noiseDb * SHAPE_STEPS) ** 2;
     await pacer.breathe();
   }
   return scatter;
@@ -111,8 +106,8 @@ export async function learnFits(
   const frames = labels.length;
   const folds = [];
   const whole = emptyTally();
-  for (let from = 0; from < frames; from += FOLD_FRAMES) {
-    const to = Math.min(frames, from + FOLD_FRAMES);
+  for (let from = 0; from < frames; from += REFINING.foldFrames) {
+    const to = Math.min(frames, from + REFINING.foldFrames);
     const tally = tallyOf(shapes, labels, from, to);
     whole.forEach((sums, sound) => add(sums, tally[sound]!));
     folds.push({ from, to, tally });
@@ -126,9 +121,9 @@ export async function learnFits(
       (total, sums, sound) => total + (SOUNDS[sound]!.manner === 'quiet' ? 0 : sums[SHAPE_COUNT]!),
       0,
     );
-    const trust = taught / (taught + HALF_TRUST_FRAMES);
-    const scale = trust * LEARNED_WEIGHT * UNIT * 2 ** WEIGHT_BITS;
-    const keep = Math.round((1 - trust * (1 - DESCRIBED_WEIGHT)) * 2 ** WEIGHT_BITS);
+    const trust = taught / (taught + REFINING.halfTrustFrames);
+    const scale = trust * REFINING.learnedWeight * UNIT * 2 ** WEIGHT_BITS;
+    const keep = Math.round((1 - trust * (1 - REFINING.describedWeight)) * 2 ** WEIGHT_BITS);
     const rows = shapes.map((row) => row.subarray(from, to));
     const totals = new Int32Array(to - from);
     meansOf(others).forEach((mean, sound) => {

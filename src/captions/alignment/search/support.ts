@@ -4,9 +4,8 @@ import { addPhones, type Placement } from './decoder';
 import { IMPOSSIBLE } from './lattice';
 import type { Fitted } from './misfit';
 import type { Scores } from './scores';
+import { DOUBTS } from '../tuning';
 
-/** A word's edges may move by this many frames while it is checked. */
-const SUPPORT_SLACK_FRAMES = 2;
 
 export interface Checked extends Fitted {
   /** How much better its own sounds explain its place than unknown speech does. Right words have about 1.5. */
@@ -23,12 +22,12 @@ export function supportFor(
   scores: Scores,
   tempo: number,
 ): number {
-  const from = Math.max(0, start - SUPPORT_SLACK_FRAMES);
-  const unknown = scores.aside.slice(from, end + SUPPORT_SLACK_FRAMES + 1);
-  const paths = unknown.slice().fill(IMPOSSIBLE, start + SUPPORT_SLACK_FRAMES + 1 - from);
+  const from = Math.max(0, start - DOUBTS.slackFrames);
+  const unknown = scores.aside.slice(from, end + DOUBTS.slackFrames + 1);
+  const paths = unknown.slice().fill(IMPOSSIBLE, start + DOUBTS.slackFrames + 1 - from);
   addPhones(paths, from, word, scores, tempo);
   const gains = paths
     .map((score, at) => score - unknown[at]!)
-    .subarray(Math.max(0, end - SUPPORT_SLACK_FRAMES - from));
+    .subarray(Math.max(0, end - DOUBTS.slackFrames - from));
   return Math.max(IMPOSSIBLE, ...gains) / UNIT / Math.sqrt(Math.max(3, end - start));
 }

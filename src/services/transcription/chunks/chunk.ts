@@ -14,9 +14,8 @@ import { type Fit, fitToAudio } from './fit';
 import type { RoughTranscript, RoughWord } from '../replies/roughWords';
 import { mergeRepair } from './merge';
 import { holds, middleOf, padded, totalLength, within } from '@/captions/spans';
+import { CHUNKS } from '../tuning';
 
-/** Shorter audio is not halved: models invent more on a few seconds of sound. */
-const SHORTEST_HALVED_MS = 16_000;
 /** Problems that lie in the audio or its length, so that the same request would meet them again. */
 const HALVED_FOR: RoughTranscript['problem'][] = ['cutShort', 'refused', 'recitation'];
 
@@ -89,7 +88,7 @@ export async function transcribeChunk(
       return left.length ? [{ pieces: within(piecesToRepair(audio, left), asked), isRepair: true }] : [];
     }
     if (!holes.length || isLastTry || (isRepair && !heard.problem)) return [];
-    const halvingHelps = HALVED_FOR.includes(heard.problem) && totalLength(pieces) >= SHORTEST_HALVED_MS;
+    const halvingHelps = HALVED_FOR.includes(heard.problem) && totalLength(pieces) >= CHUNKS.shortestHalvedMs;
     return halvingHelps ? halves(audio, pieces) : [{ pieces, isRepair: true, isLastTry: true }];
   }
 

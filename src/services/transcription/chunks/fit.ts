@@ -5,11 +5,8 @@ import { type Audio, splice } from '../audio';
 import type { RoughWord } from '../replies/roughWords';
 import { judgeLines } from './invented';
 import { gapsIn, padded } from '@/captions/spans';
+import { HOLES } from '../tuning';
 
-/** The edges of a hole in rough times are not exact, so this much of it stays in reach of its neighbours. */
-const HOLE_EDGE_MS = 400;
-/** With fewer lines than this for each word, Google has timed phrases and not words. */
-const WORD_LINES_SHARE = 0.8;
 
 export interface Fit {
   words: RoughWord[];
@@ -27,10 +24,10 @@ export async function fitToAudio(
   wordless: readonly Span[],
   watch: Watch,
 ): Promise<Fit> {
-  const pieces = gapsIn(padded(wordless, -HOLE_EDGE_MS), audio.bounds);
+  const pieces = gapsIn(padded(wordless, -HOLES.edgeMs), audio.bounds);
   if (!rough.length || !pieces.length) return { words: [], dropped: [] };
   const { samples, restore, timeOf } = splice(audio, pieces);
-  const byPhrase = new Set(rough.map(({ line }) => line)).size < rough.length * WORD_LINES_SHARE;
+  const byPhrase = new Set(rough.map(({ line }) => line)).size < rough.length * HOLES.wordLinesShare;
 
   async function align(words: readonly RoughWord[]) {
     const guesses = words.map(({ text, startMs, endMs }) => ({

@@ -3,6 +3,7 @@ import { sum } from '@/utils/numbers';
 import type { Audio } from '../audio';
 import type { RoughLine, RoughWord } from '../replies/roughWords';
 import { totalLength, within } from '@/captions/spans';
+import { INVENTED } from '../tuning';
 
 /** What the audio shows of one line. Amounts are shares of the time that this speaker would take to say it. */
 interface Signs {
@@ -16,41 +17,27 @@ interface Signs {
   claimedSound: number;
 }
 
-/** Shares of a line's words that are weak. */
-const MOSTLY = 0.6;
-const PARTLY = 0.3;
-/** A hurried phrase can take half the usual time, but none takes a third. */
-const HURRIED = 0.6;
-const IMPOSSIBLE = 0.3;
-const CRUSHED = 0.38;
-/** Fewer words than this can be crushed by someone talking over them. */
-const LEAST_CRUSHED_WORDS = 4;
-/** Google gives a true line no more time than this, unless the line has pauses in it. */
-const LEISURELY = 1.6;
-/** Shares of Google's time for a line that have sound. */
-const PATCHY = 0.75;
-const SILENT = 0.4;
 
 const hasOddTime = ({ claimedTime, claimedSound }: Signs) =>
-  claimedTime < HURRIED || claimedTime > LEISURELY || claimedSound < claimedTime * SILENT;
+  claimedTime < INVENTED.hurried || claimedTime > INVENTED.leisurely || claimedSound < claimedTime * INVENTED.silent;
 
 /** Losing a true line is worse than keeping a doubtful one, so the aligner and Google's times must both tell. */
 function isInvented(line: Signs): boolean {
   const { words, weakShare, foundTime, foundSound, claimedTime, claimedSound } = line;
   // One short word, such as "a", is often squeezed and weak though it was said.
   if (words === 1) return weakShare > 0 && foundSound === 0 && claimedSound === 0;
-  const hasNoRoom = claimedSound <= IMPOSSIBLE || claimedSound < claimedTime * PATCHY;
-  if (weakShare >= MOSTLY && foundSound <= HURRIED && hasNoRoom && hasOddTime(line)) return true;
+  const hasNoRoom = claimedSound <= INVENTED.impossible || claimedSound < claimedTime * INVENTED.patchy;
+  if (weakShare >= INVENTED.mostly && foundSound <= INVENTED.hurried && hasNoRoom && hasOddTime(line)) return true;
   // Music and noise fill a pause with sound, but the aligner still finds no place for the words in it.
-  return words >= LEAST_CRUSHED_WORDS && weakShare >= PARTLY && foundTime <= CRUSHED && hasOddTime(line);
+  return words >= INVENTED.leastCrushedWords && weakShare >= INVENTED.partly && foundTime <= INVENTED.crushed && hasOddTime(line);
 }
 
 /** A short line is often weak by chance, and its words are judged one by one instead. */
 /** A short line is often weak by chance, and its words are judged one by one instead. */
 function isDoubtful(line: Signs): boolean {
-  if (line.words < LEAST_CRUSHED_WORDS || line.weakShare < PARTLY) return false;
-  const isCrushed = line.foundSound <= HURRIED;
-  return line.weakShare >= MOSTLY ? isCrushed || hasOddTime(line) : isCrushed && hasOddTime(line);
+  if (line.words < INVENTED.leastCrushedWords || line.weakShare < INVENTED.partly) return false;
+  const isCrushed = line.foundSound <= INVENTED.hurried;
+  return line.weakShare >= INVENTED.mostly ? isCrushed || hasOddTime(line) : isCrushed && hasOddTime(line);
 }
 
 /** The lines that the audio does not bear out, and those that it leaves in doubt. */

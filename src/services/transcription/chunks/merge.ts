@@ -3,12 +3,9 @@ import { lengthOf } from '@/captions/timing';
 import { driftAt } from './coverage';
 import { plain } from '../replies/loops';
 import { byStart, gapsIn, holds, shifted } from '@/captions/spans';
+import { MERGING } from '../tuning';
 
-/** The longer two runs of words agree, the further apart in time they may be and still be the same speech. */
-const REACH_OF_ONE_WORD_MS = 700;
-const REACH_PER_WORD_MS = 2500;
 const ALL_TIME = { startMs: -Infinity, endMs: Infinity };
-const ROOM_FOR_NEW_WORDS_MS = 600;
 
 /** Words that both lists hold, from `old` and `fresh` on. */
 interface Run {
@@ -31,7 +28,7 @@ function commonRuns(old: readonly TimedWord[], fresh: readonly TimedWord[]): Run
       while (same(i + length, j + length)) length++;
       const offsetMs = startMs - word.startMs;
       const reachMs = Math.min(
-        REACH_OF_ONE_WORD_MS + (length - 1) * REACH_PER_WORD_MS,
+        MERGING.reachOfOneWordMs + (length - 1) * MERGING.reachPerWordMs,
         driftAt(startMs) * 1.5,
       );
       if (Math.abs(offsetMs) <= reachMs) runs.push({ old: i, fresh: j, length, offsetMs });
@@ -48,7 +45,7 @@ function commonRuns(old: readonly TimedWord[], fresh: readonly TimedWord[]): Run
 
 /** Adds the fresh words that fall where the old ones leave room. */
 function interleave<T extends TimedWord>(old: readonly T[], fresh: readonly T[]): T[] {
-  const room = gapsIn(old, ALL_TIME).filter((gap) => lengthOf(gap) >= ROOM_FOR_NEW_WORDS_MS);
+  const room = gapsIn(old, ALL_TIME).filter((gap) => lengthOf(gap) >= MERGING.roomForNewWordsMs);
   const result = [...old];
   for (const word of fresh.filter((each) => room.some((gap) => holds(gap, each)))) {
     const next = result.findIndex((other) => byStart(other, word) > 0);

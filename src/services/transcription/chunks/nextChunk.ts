@@ -8,14 +8,8 @@ import { type Attempt, transcribeChunk } from './chunk';
 import { roughWordsOf } from '../replies/roughWords';
 import type { Chunk, Checkpoints, Checkpoint } from '../checkpoints';
 import { shifted, within } from '@/captions/spans';
+import { CHUNKS } from '../tuning';
 
-/** A chunk is cut between these, so 3 minutes are one request and an hour is at most 20. */
-const SHORTEST_CHUNK_MS = 185_000;
-const LONGEST_CHUNK_MS = 215_000;
-const SHORTEST_LAST_CHUNK_MS = 10_000;
-/** Where no pause could be found, the words this close to the cut are left to the next chunk. */
-const UNSAFE_EDGE_MS = 1500;
-const REPAIRS_PER_CHUNK = 4;
 
 export type Stage = 'preparing' | 'uploading' | 'transcribing' | 'aligning';
 
@@ -38,8 +32,8 @@ export interface TranscribeJob extends Asker {
 
 /** Every chunk may have a repair, but a bad day at Google must not multiply the cost of a long video. */
 function repairsAllowed(earlier: readonly Chunk[]): number {
-  const spare = REPAIRS_PER_CHUNK + earlier.length - sum(earlier.map(({ repairs }) => repairs));
-  return Math.max(1, Math.min(REPAIRS_PER_CHUNK, spare));
+  const spare = CHUNKS.mostRepairs + earlier.length - sum(earlier.map(({ repairs }) => repairs));
+  return Math.max(1, Math.min(CHUNKS.mostRepairs, spare));
 }
 
 /** Cuts the chunk that follows the earlier ones, and transcribes it. `replies` holds what it has already been told. */
@@ -51,17 +45,17 @@ export async function nextChunk(
   const { span, signal, checkpoints } = job;
   const startMs = earlier[earlier.length - 1]?.endMs ?? span.startMs;
   const leftMs = span.endMs - startMs;
-  const isLast = leftMs <= LONGEST_CHUNK_MS;
+  const isLast = leftMs <= CHUNKS.longestMs;
   const report = (stage: Stage, share: number) => {
     const [from, to] = STAGE_SHARES[stage];
-    const doneMs = (isLast ? leftMs : SHORTEST_CHUNK_MS) * (from + (to - from) * share);
+    const doneMs = (isLast ? leftMs : CHUNKS.shortestMs) * (from + (to - from) * share);
     job.onProgress?.(stage, (startMs - span.startMs + doneMs) / lengthOf(span));
   };
 
   report('preparing', 0);
-  const latestMs = isLast ? leftMs : Math.min(LONGEST_CHUNK_MS, leftMs - SHORTEST_LAST_CHUNK_MS);
+  const latestMs = isLast ? leftMs : Math.min(CHUNKS.longestMs, leftMs - CHUNKS.shortestLastMs);
   const recording = await surveyAudio(await job.readAudio({ startMs, endMs: startMs + latestMs }), signal);
-  const pauseMs = isLast ? leftMs : pauseIn(recording, { startMs: SHORTEST_CHUNK_MS, endMs: latestMs });
+  const pauseMs = isLast ? leftMs : pauseIn(recording, { startMs: CHUNKS.shortestMs, endMs: latestMs });
   const cutMs = pauseMs ?? latestMs;
   const audible = within(recording.audible, { startMs: 0, endMs: cutMs });
   if (!audible.length)
@@ -100,8 +94,8 @@ export async function nextChunk(
 
   const words = result.words.map(audio.restore);
   const unsafe =
-    pauseMs === undefined ? words.find(({ endMs }) => endMs > cutMs - UNSAFE_EDGE_MS) : undefined;
-  const endMs = unsafe ? Math.max(unsafe.startMs, SHORTEST_CHUNK_MS) : cutMs;
+    pauseMs === undefined ? words.find(({ endMs }) => endMs > cutMs - CHUNKS.unsafeEdgeMs) : undefined;
+  const endMs = unsafe ? Math.max(unsafe.startMs, CHUNKS.shortestMs) : cutMs;
   const missing = within(result.missing.flatMap(audio.sourceOf), { startMs: 0, endMs });
   return {
     startMs,

@@ -1,13 +1,7 @@
 import type { TimedWord } from '@/captions/model';
 import { splitWords } from '@/captions/units';
+import { REPLIES } from '../tuning';
 
-const LONGEST_UNIT = 300;
-/** People do repeat themselves, but rarely this much. */
-const LEAST_REPEATS = 4;
-const LEAST_WORDS = 12;
-/** A passage of this many words is suspect when it comes twice. */
-const PASSAGE_WORDS = 20;
-const FASTEST_WORDS_PER_SECOND = 7;
 
 export const plain = (word: string): string => word.toLowerCase().replace(/[.,!?;:"“”…]/g, '');
 
@@ -19,10 +13,10 @@ interface Token {
 
 /** Where the words from `from` on repeat a unit: the unit's length, and where the repeats end. */
 function repeatAt(tokens: readonly Token[], from: number): { unit: number; to: number } | undefined {
-  for (let unit = 1; unit <= LONGEST_UNIT; unit++) {
+  for (let unit = 1; unit <= REPLIES.longestUnit; unit++) {
     let to = from + unit;
     while (to < tokens.length && tokens[to]!.key === tokens[to - unit]!.key) to++;
-    if (to - from >= Math.max(LEAST_WORDS, unit * (unit < PASSAGE_WORDS ? LEAST_REPEATS : 2)))
+    if (to - from >= Math.max(REPLIES.leastWords, unit * (unit < REPLIES.passageWords ? REPLIES.leastRepeats : 2)))
       return { unit, to };
   }
   return undefined;
@@ -51,7 +45,7 @@ export function withoutLoops(
     const isLoop =
       (cutShort && to === tokens.length) ||
       claimedMs > durationMs * 1.5 ||
-      to - from > (spokenMs / 1000) * FASTEST_WORDS_PER_SECOND;
+      to - from > (spokenMs / 1000) * REPLIES.fastestWordsPerSecond;
     for (const { text, phrase } of tokens.slice(from, isLoop ? from + unit : to)) kept[phrase]!.push(text);
     from = to;
   }

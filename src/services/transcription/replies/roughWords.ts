@@ -8,6 +8,7 @@ import type { Reply } from './reply';
 import { byStart, totalLength, within } from '@/captions/spans';
 import { hasForeignScript, isInWrongAlphabet, spokenText } from './text';
 import { readTimes, repairTimes } from './times';
+import { REPLIES } from '../tuning';
 
 export interface RoughLine {
   /** Google timed it over a neighbouring line, as it does when two people talk at once. */
@@ -25,10 +26,8 @@ export interface RoughTranscript {
   problem?: Reply['problem'] | 'wrongScript';
 }
 
-/** Lines that overlap by less are only roughly timed. */
-const OVERLAP_MS = 300;
 
-const overlap = (a: Span, b?: Span) => !!b && totalLength(within([a], b)) > OVERLAP_MS;
+const overlap = (a: Span, b?: Span) => !!b && totalLength(within([a], b)) > REPLIES.overlapMs;
 
 function wordsOf(phrases: TimedWord[], durationMs: number): RoughWord[] {
   return repairTimes(phrases, durationMs).flatMap((phrase, i) => {

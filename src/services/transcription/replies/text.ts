@@ -1,6 +1,7 @@
 import type { LanguageMode } from '@/captions/model';
 import { scriptOf, splitWords } from '@/captions/units';
 import { plain } from './loops';
+import { REPLIES } from '../tuning';
 
 const SOUND_LABELS = /\[[^\]]{0,40}\]|\((?:music|applause|laugh\w*|silence|inaudible|noise)\)|[♪♫]/gi;
 const SPEAKER_LABEL = /^\s*speaker ?\d+ ?:/i;
@@ -20,16 +21,14 @@ export const hasForeignScript = (text: string): boolean => FOREIGN_LETTER.test(t
 
 const ROMANISED_SINHALA =
   /^(eka|eke|ekak|meka|mama|mage|oya|oyata|oyala|hari|thamai|godak|kiyala|\w{2,}(nawa|nava|anna|anne))$/;
-const ROMANISED_SHARE = 0.12;
-const LEAST_WORDS_TO_JUDGE = 6;
 
 /** Whether a whole reply is in the other alphabet, such as Sinhala spelt in Latin letters. */
 export function isInWrongAlphabet(texts: readonly string[], mode: LanguageMode): boolean {
   const words = texts.flatMap(splitWords);
-  if (words.length < LEAST_WORDS_TO_JUDGE) return false;
+  if (words.length < REPLIES.leastWordsToJudge) return false;
   const shareOf = (test: (word: string) => boolean) => words.filter(test).length / words.length;
   const sinhala = shareOf((word) => scriptOf(word) === 'sinhala');
   if (mode === 'en') return sinhala > 0.5;
   if (sinhala > 0.1) return false;
-  return mode === 'si' || shareOf((word) => ROMANISED_SINHALA.test(plain(word))) >= ROMANISED_SHARE;
+  return mode === 'si' || shareOf((word) => ROMANISED_SINHALA.test(plain(word))) >= REPLIES.romanisedShare;
 }

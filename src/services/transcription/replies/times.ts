@@ -1,9 +1,8 @@
 import type { TimedWord } from '@/captions/model';
 import { sum } from '@/utils/numbers';
 import type { Line } from './reply';
+import { REPLIES } from '../tuning';
 
-/** Times may pass the end of the audio by this much before they count as stretched. */
-const OVERSHOOT_MS = 1500;
 
 /** The two notations that look alike: `00:01:23` and `83200` each have two readings. */
 interface Notation {
@@ -87,7 +86,7 @@ function intoRange(phrases: TimedWord[], durationMs: number): TimedWord[] {
   // A last line that lies wholly past the end may be invented, so it alone shrinks nothing.
   const [before, last = before!] = phrases.slice(-2);
   const lastMs = (last.startMs - offsetMs >= durationMs ? before! : last).endMs - offsetMs;
-  const scale = lastMs > durationMs + OVERSHOOT_MS ? durationMs / lastMs : 1;
+  const scale = lastMs > durationMs + REPLIES.overshootMs ? durationMs / lastMs : 1;
   const move = (timeMs: number) => Math.round(Math.min(durationMs, (timeMs - offsetMs) * scale));
   return phrases.map(({ text, startMs, endMs }) => ({ text, startMs: move(startMs), endMs: move(endMs) }));
 }
@@ -117,7 +116,7 @@ export function repairTimes(phrases: readonly TimedWord[], durationMs: number): 
     const untilMs = nextMs ?? Math.max(durationMs, phrase.startMs + 1000);
     const strays = phrases.slice(index + 1, anchors[n + 1]);
     const endIsGood =
-      phrase.endMs > phrase.startMs && phrase.endMs < phrase.startMs + durationMs + OVERSHOOT_MS;
+      phrase.endMs > phrase.startMs && phrase.endMs < phrase.startMs + durationMs + REPLIES.overshootMs;
     if (strays.length || !endIsGood) repaired.push(...share([phrase, ...strays], phrase.startMs, untilMs));
     else repaired.push({ ...phrase, endMs: Math.min(phrase.endMs, nextMs ?? Infinity) });
   });
