@@ -75,7 +75,7 @@ const config: ExpoConfig = {
     [
       'expo-sharing',
       {
-        android: { enabled: true, singleShareMimeTypes: ['video/*'], multipleShareMimeTypes: ['video/*'] },
+        android: { enabled: true, singleShareMimeTypes: ['video/*', 'audio/*'], multipleShareMimeTypes: ['video/*', 'audio/*'] },
         ios: { enabled: true, activationRule: { supportsMovieWithMaxCount: 20 } },
       },
     ],

@@ -11,6 +11,7 @@ import {
   spoken,
   spokenTexts,
   TOPIC,
+  typeScript,
   writeScript,
 } from './support/scripts';
 
@@ -151,4 +152,18 @@ test('the screens pass an accessibility scan on a small phone', async ({ page })
   expect(await faults()).toEqual([]);
   await button(page, 'Teleprompter').click();
   expect(await faults()).toEqual([]);
+});
+
+test('a deleted beat comes back after other typing, and blanks are asked about before a voiceover', async ({ page }) => {
+  await openBrief(page, { key: false });
+  await typeScript(page, 'It costs [price] today.');
+  await button(page, 'Beat 1: options').click();
+  await button(page, 'Delete beat').click();
+  await spoken(page, 'Ending').fill('Goodbye.');
+  await page.getByRole('status').getByRole('button', { name: 'Undo' }).click();
+  expect(await spokenTexts(page)).toEqual(['', 'It costs [price] today.', 'Goodbye.']);
+
+  await chooseAction(page, 'Make a voiceover');
+  await button(page, 'Leave them out').click();
+  await expect(page.getByRole('textbox').last()).toHaveValue('It costs today.\n\nGoodbye.');
 });

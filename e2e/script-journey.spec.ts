@@ -21,6 +21,7 @@ const textOf = ({ words }) => words.map((word) => word.text).join(' ');
 const scrolled = (page) => page.getByTestId('prompter-text').evaluate((view) => view.scrollTop);
 
 async function captionedWords(page) {
+  await button(page, 'Continue').click();
   await page.waitForURL(/\/transcript$/);
   const { segments } = await storedCaptions(page, /projects\/([^/]+)/.exec(page.url())[1]);
   return segments.flatMap((segment) => segment.words);

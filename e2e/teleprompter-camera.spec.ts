@@ -28,6 +28,7 @@ test('a take is filmed behind the text and goes straight to captions', async ({ 
   await expect(page.getByTestId('viewfinder')).toHaveCount(0);
 
   await button(page, 'Caption this take').click();
+  await button(page, 'Continue').click();
   await expect(page).toHaveURL(/\/transcript$/);
   await expect(page.getByText(/^Welcome back friends/).last()).toBeVisible();
 });

@@ -174,6 +174,7 @@ export const TOURS = {
     await button(page, 'Export').click();
     await expect(button(page, 'Burn in captions')).toBeVisible();
     await see('Export');
+    await peek(page, see, 'Post text', button(page, /^Post text/));
     await choice(page, 'SRT').click();
     await button(page, 'Save').click();
     await expect(page.getByText('Exports of this project')).toBeVisible();
@@ -203,6 +204,10 @@ export const TOURS = {
     await button(page, 'Versions').click();
     await see('Versions');
     await button(page, 'Close').click();
+    await button(page, /^Make a video with no camera/).click();
+    await expect(button(page, 'Make video')).toBeVisible();
+    await see('Make video');
+    await back(page);
     await button(page, 'Teleprompter').click();
     await expect(button(page, 'Start')).toBeVisible();
     await see('Teleprompter');

@@ -4,6 +4,7 @@ import { cutSchema } from './cuts/schema';
 import { msSchema, pointSchema, shareSchema } from './fields';
 import { backdropSchema, shapeSchema, soundSchema } from './framing/schema';
 import { gapSchema } from './gaps/schema';
+import { postSchema } from './post';
 import { captionStyleSchema } from './styles/schema';
 import { showSchema, trackSchema } from './tracks/schema';
 
@@ -114,6 +115,7 @@ export const captionsSchema = z.object({
   logo: logoSchema.optional(),
   tracks: z.array(trackSchema).optional(),
   show: showSchema.optional(),
+  post: postSchema.optional(),
 });
 export type Captions = z.infer<typeof captionsSchema>;
 

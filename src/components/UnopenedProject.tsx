@@ -4,6 +4,7 @@ import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { describeError } from '@/i18n/i18n';
 import { pickVideos, restoreVideo } from '@/services/projects/importVideo';
+import { projectsOf } from '@/services/projects/projects';
 import { AppError } from '@/utils/errors';
 import { Button } from './Button';
 import { EmptyState, Pending } from './EmptyState';
@@ -21,7 +22,8 @@ export function UnopenedProject({ title, projectId, error }: UnopenedProjectProp
   const navigation = useNavigation();
   const workspace = useWorkspace();
   const pickAgain = useAction(async () => {
-    const [file] = await pickVideos({ multiple: false });
+    const sound = projectsOf(workspace).records.get().items.get(projectId)?.video.soundOnly;
+    const [file] = await pickVideos({ multiple: false, sound });
     if (file) await restoreVideo(workspace, projectId, file);
   });
   return (

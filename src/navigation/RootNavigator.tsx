@@ -26,6 +26,7 @@ import { PaywallScreen } from '@/screens/Paywall/PaywallScreen';
 import { ScriptBriefScreen } from '@/screens/Scripts/ScriptBriefScreen';
 import { ScriptEditorScreen } from '@/screens/Scripts/ScriptEditorScreen';
 import { ScriptsScreen } from '@/screens/Scripts/ScriptsScreen';
+import { MakeVideoScreen } from '@/screens/MakeVideo/MakeVideoScreen';
 import { ScriptVoiceScreen } from '@/screens/Scripts/ScriptVoiceScreen';
 import { TeleprompterScreen } from '@/screens/Scripts/teleprompter/TeleprompterScreen';
 import { ImagesScreen } from '@/screens/Tools/ImagesScreen';
@@ -83,6 +84,7 @@ export function RootNavigator({ workspace }: { workspace: Workspace }) {
             <Stack.Screen name="ScriptEditor" component={ScriptEditorScreen} />
             <Stack.Screen name="ScriptVoice" component={ScriptVoiceScreen} />
             <Stack.Screen name="Teleprompter" component={TeleprompterScreen} />
+            <Stack.Screen name="MakeVideo" component={MakeVideoScreen} />
             <Stack.Screen name="Voiceover" component={VoiceoverScreen} />
             <Stack.Screen name="Images" component={ImagesScreen} />
             <Stack.Screen name="Parallax" component={ParallaxScreen} />

@@ -33,6 +33,7 @@ export const linking: LinkingOptions<Routes> = {
       ScriptEditor: 'scripts/:scriptId',
       Teleprompter: 'scripts/:scriptId/teleprompter',
       Voiceover: 'voiceover',
+      MakeVideo: 'make-video/:from/:id',
       Images: 'images',
       Parallax: '3d-clip',
       Invoices: 'invoices',

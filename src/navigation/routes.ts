@@ -32,6 +32,7 @@ export type Routes = {
   ScriptVoice: undefined;
   Teleprompter: { scriptId: string };
   Voiceover: { text?: string } | undefined;
+  MakeVideo: { from: 'script' | 'voiceover'; id: string };
   Images: undefined;
   Parallax: undefined;
   Invoices: undefined;

@@ -34,7 +34,7 @@ test('a refused microphone is explained, and after that a take becomes captions'
   await until(() => screen.queryByTestId('camera-back'));
   await tap('Record');
   await until(() => lens.recording);
-  await tap('Stop recording', 'Caption this take');
+  await tap('Stop recording', 'Caption this take', 'Continue');
   await control(/^අද අපි බලන්නේ/);
   expect(disk.filesUnder(disk.cache).filter((name) => name.startsWith('Camera'))).toEqual([]);
 });

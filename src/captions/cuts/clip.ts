@@ -9,10 +9,12 @@ import { restoreCuts, isTrim, setTrim, trimOf } from './edits';
 export function clipOf(captions: Captions, span: Span, durationMs: number): Captions {
   const touches = (item: Span) => item.startMs < span.endMs && item.endMs > span.startMs;
   const { segments, titles, gaps, tracks } = captions;
+  // The post's text is about the whole video.
+  const { post: _, ...whole } = captions;
   const trim = trimOf(captions, durationMs);
   const inside = { startMs: Math.max(span.startMs, trim.startMs), endMs: Math.min(span.endMs, trim.endMs) };
   const clip = {
-    ...restoreCuts(captions, (cut) => isTrim(cut) || !touches(cut)),
+    ...restoreCuts(whole, (cut) => isTrim(cut) || !touches(cut)),
     segments: segments.filter(({ words }) => words.some((word) => holds(span, word))),
     ...(titles && { titles: titles.filter(touches) }),
     ...(gaps && { gaps: gaps.filter(touches) }),

@@ -12,10 +12,11 @@ export {
   trimOf,
 } from './edits';
 export { cutsAround, restorePassage, spanAround } from './joins';
+export { keptSentences } from './keptSentences';
 export { createListener, type Listen } from './listener';
 export { findPauses, type Pause, pauseCuts, removePauses, wordsOf } from './pauses';
 export { findFillers } from './fillers';
-export { bare, type CutOffer } from './offers';
+export { bare, type CutOffer, offerOf } from './offers';
 export { findRepeatedTakes } from './takes';
 export type { Cut } from './schema';
 export {

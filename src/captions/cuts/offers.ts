@@ -1,4 +1,4 @@
-import type { Word } from '../model';
+import type { TimedWord, Word } from '../model';
 import { spanOf } from '../timing';
 import type { NewCut } from './edits';
 
@@ -16,7 +16,7 @@ const CONTEXT_WORDS = 4;
 
 /** Offers the words from `from` up to `to`. */
 export function offerOf(
-  words: readonly Word[],
+  words: readonly TimedWord[],
   from: number,
   to: number,
   fields: Pick<CutOffer, 'reason' | 'sure'>,

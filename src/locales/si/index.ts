@@ -13,8 +13,10 @@ import google from './google.json';
 import home from './home.json';
 import invoices from './invoices.json';
 import kits from './kits.json';
+import makeVideo from './makeVideo.json';
 import media from './media.json';
 import pictures from './pictures.json';
+import post from './post.json';
 import queue from './queue.json';
 import recording from './recording.json';
 import replaceVideo from './replaceVideo.json';
@@ -42,7 +44,9 @@ export const si = {
   home,
   invoices,
   kits,
+  makeVideo,
   media,
+  post,
   pictures,
   queue,
   recording,

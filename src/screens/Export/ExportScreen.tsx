@@ -16,6 +16,7 @@ import { ExportFooter } from './ExportFooter';
 import { ExportHistory } from './ExportHistory';
 import { ExportPreview } from './ExportPreview';
 import { PlainText } from './PlainText';
+import { PostText } from './PostText';
 import { ProDialog } from './ProDialog';
 import { SubtitleOptions } from './SubtitleOptions';
 import { TrackNotices } from './TrackNotices';
@@ -78,6 +79,7 @@ function ExportChoices(open: OpenProject) {
       />
       {format === 'mp4' ? <VideoOptions state={state} /> : <SubtitleOptions state={state} format={format} />}
       <AllLanguages state={state} onProLook={() => setAskingPro(true)} />
+      <PostText project={project} session={open.session} />
       <PlainText state={state} />
       <ExportHistory state={state} delivery={delivery} />
       {delivery.sheet}

@@ -96,7 +96,8 @@ export function HomeScreen() {
 
   const header = (
     <View style={styles.header}>
-      <NewProjectCard busy={pick.busy} onPress={pick.run} />
+      <NewProjectCard busy={pick.busy} onPress={() => pick.run()} />
+<Button compact variant="plain" icon="musical-notes" label={t('home.new.fromSound')} onPress={() => pick.run(true)} />
       <SessionBanner />
       <NoKeyBanner />
       <DamagedNotice />
@@ -178,7 +179,7 @@ export function HomeScreen() {
         contentContainerStyle={styles.list}
       />
       {candidates.length > 0 && (
-        <NewProjectSheet candidates={candidates} onChange={setCandidates} onPickAgain={pick.run} />
+        <NewProjectSheet candidates={candidates} onChange={setCandidates} onPickAgain={() => pick.run()} />
       )}
       {menuFor && <ProjectMenu project={menuFor} onClose={() => setMenuFor(undefined)} />}
     </Screen>

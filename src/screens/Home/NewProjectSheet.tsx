@@ -45,6 +45,10 @@ function CandidateRow({
         trailing={remove}
       />
     );
+  if (video.soundOnly) {
+    const description = `${formatDuration(video.durationMs)} · ${t('home.new.soundOnly')}`;
+    return <ListRow icon="musical-notes" label={file.name} description={description} trailing={remove} />;
+  }
   const facts = `${formatDuration(video.durationMs)} · ${t(`home.aspects.${aspectOf(video)}`)} · ${video.width}×${video.height}`;
   return video.hasAudio ? (
     <ListRow icon="film" label={file.name} description={facts} trailing={remove} />

@@ -40,9 +40,9 @@ export function useNewProject(onZip: (file: PickedFile) => void) {
   const { failure } = useToast();
   const [candidates, setCandidates] = useState<Candidate[]>([]);
 
-  const pick = useAction(async () => {
+  const pick = useAction(async (sound?: boolean) => {
     try {
-      setCandidates(await inspectAll(await pickVideos({ multiple: true })));
+      setCandidates(await inspectAll(await pickVideos({ multiple: true, sound })));
     } catch (error) {
       if (!(error instanceof AppError) || error.code !== 'home.errors.permissionDenied') throw error;
       const question = { title: t('home.permission.title'), text: t('home.errors.permissionDenied') };

@@ -10,6 +10,7 @@ import { describeError } from '@/i18n/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { discardScratch } from '@/services/exports';
 import { pickVideos } from '@/services/projects/importVideo';
+import { projectsOf } from '@/services/projects/projects';
 import { type Comparison, compareVideo, replaceVideo } from '@/services/projects/replaceVideo';
 import { isActive } from '@/services/queue/jobs';
 import { queueOf } from '@/services/queue/queue';
@@ -29,7 +30,8 @@ export function ReplaceVideoScreen({ navigation, route: { params } }: ScreenProp
   useEffect(() => () => void (picked?.temporary && discardScratch(picked)), [picked]);
 
   const pick = useAttempt(async () => {
-    const [file] = await pickVideos({ multiple: false });
+    const sound = projectsOf(workspace).records.get().items.get(projectId)?.video.soundOnly;
+    const [file] = await pickVideos({ multiple: false, sound });
     if (!file) return;
     setPicked(file);
     setComparison(undefined);

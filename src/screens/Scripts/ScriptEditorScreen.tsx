@@ -6,6 +6,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Button, IconButton, Pending, Row, Screen, screenContent } from '@/components';
 import { SaveNotice, UndoButtons } from '@/components/SessionControls';
 import { space } from '@/constants/theme';
+import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { spokenText } from '@/services/scripts/draft';
@@ -20,8 +21,10 @@ import { PostCard, TitleField } from './editor/PostFields';
 import { RewriteSheet } from './editor/RewriteSheet';
 import { useRewriting } from './editor/useRewriting';
 import { VersionsSheet } from './editor/VersionsSheet';
-import { CaptionRow, CaptioningModal, useCaptioning } from './captioning';
+import { VideoCard } from './editor/VideoCard';
+import { CaptioningModal, useCaptioning } from './captioning';
 import { usePace, useScript } from './useScript';
+import { useTextToSpeak } from './useTextToSpeak';
 
 export function ScriptEditorScreen({ route }: ScreenProps<'ScriptEditor'>) {
   const { t } = useTranslation();
@@ -44,6 +47,12 @@ function ScriptEditor({ session }: { session: ScriptSession }) {
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const close = () => setSheet(null);
   const isEmpty = spokenText(draft) === '';
+  const textToSpeak = useTextToSpeak();
+  const makeVideo = useAction(async () => {
+    const text = await textToSpeak(draft);
+    close();
+    if (text) navigation.navigate('MakeVideo', { from: 'script', id: session.id });
+  });
 
   const actions = (
     <>
@@ -91,7 +100,7 @@ function ScriptEditor({ session }: { session: ScriptSession }) {
         <DraftNotices session={session} draft={draft} pace={pace} rewriting={rewriting} />
         <PartList session={session} draft={draft} pace={pace} work={rewriting.work} onOpen={setSheet} />
         <PostCard session={session} draft={draft} />
-        <CaptionRow onPress={() => captioning.start()} />
+        <VideoCard onCaption={() => captioning.start()} onMake={makeVideo.run} />
       </KeyboardAwareScrollView>
 
       {sheet?.name === 'rewrite' && (
@@ -109,6 +118,7 @@ function ScriptEditor({ session }: { session: ScriptSession }) {
           session={session}
           pace={pace}
           onCaption={() => captioning.start(close)}
+          onMakeVideo={makeVideo.run}
           onVersions={() => setSheet({ name: 'versions' })}
           onClose={close}
         />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, Card, Dialog, ListRow, ProgressBar } from '@/components';
+import { AppText, Button, Dialog, ProgressBar } from '@/components';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
@@ -13,11 +14,10 @@ import { type Captioned, captionFromScript } from '@/services/scripts/captioning
 import { blanksIn, spokenText } from '@/services/scripts/draft';
 import { SCRIPT_LIMITS } from '@/services/scripts/model';
 import type { ScriptSession } from '@/services/scripts/session';
-import { spanLabel } from '@/services/scripts/wording';
+import { placesLabel } from '@/services/scripts/wording';
 import type { PickedFile } from '@/types/files';
 import { AppError } from '@/utils/errors';
-
-const PLACES_NAMED = 3;
+import { TakeSheet } from './TakeSheet';
 
 /** Picks a recording of the script and captions it. Render a `CaptioningModal` with the result. */
 export function useCaptioning(session: ScriptSession) {
@@ -29,15 +29,12 @@ export function useCaptioning(session: ScriptSession) {
   const startTranscription = useStartTranscription();
   const task = useTask();
 
-  function placesOf({ strays }: Captioned): string {
-    const places = strays.slice(0, PLACES_NAMED).map(spanLabel).join(', ');
-    return places && t('scripts.captioning.straysAt', { places });
-  }
+  const [take, setTake] = useState<Captioned>();
 
   function wantsTranscription(captioned: Captioned) {
     return confirm({
       title: t('scripts.captioning.straysTitle'),
-      text: `${placesOf(captioned)} ${t('scripts.captioning.straysText')}`.trim(),
+      text: `${placesLabel(captioned.strays)} ${t('scripts.captioning.straysText')}`.trim(),
       confirmLabel: t('scripts.captioning.transcribe'),
       cancelLabel: t('scripts.captioning.keep'),
     });
@@ -61,15 +58,24 @@ export function useCaptioning(session: ScriptSession) {
     };
     if (blanks && !(await confirm(question))) return;
 
-    const captioned = await task.run((controls) => captionFromScript(workspace, file, draft, controls));
-    const transcribe = captioned.straying && (await wantsTranscription(captioned));
-    if (!captioned.straying && captioned.strays.length) toast.info(placesOf(captioned));
-    if (!transcribe) navigation.navigate('Transcript', { projectId: captioned.project.id });
+    const script = { id: session.id, draft };
+    const captioned = await task.run((controls) => captionFromScript(workspace, file, script, controls));
+    if (!captioned.straying || !(await wantsTranscription(captioned))) setTake(captioned);
     else if (!(await startTranscription(captioned.project))) toast.info(t('scripts.captioning.onHome'));
   });
 
+  function openTake(withOffers: boolean) {
+    if (!take) return;
+    const projectId = take.project.id;
+    setTake(undefined);
+    navigation.navigate('Transcript', { projectId });
+    if (withOffers) navigation.navigate('Cuts', { projectId, offers: take.offers });
+  }
+
   return {
     status: task.status,
+    take,
+    openTake,
     start: (onPicked?: () => void) => run(undefined, onPicked),
     startWith: (file: PickedFile) => run(file),
     cancel: task.cancel,
@@ -78,6 +84,7 @@ export function useCaptioning(session: ScriptSession) {
 
 export function CaptioningModal({ captioning }: { captioning: ReturnType<typeof useCaptioning> }) {
   const { t } = useTranslation();
+  if (captioning.take) return <TakeSheet take={captioning.take} onDone={captioning.openTake} />;
   if (!captioning.status) return null;
   const title = t('scripts.captioning.working');
   return (
@@ -91,19 +98,5 @@ export function CaptioningModal({ captioning }: { captioning: ReturnType<typeof 
         {t('scripts.onward.captionText')}
       </AppText>
     </Dialog>
-  );
-}
-
-export function CaptionRow({ onPress }: { onPress: () => void }) {
-  const { t } = useTranslation();
-  return (
-    <Card>
-      <ListRow
-        icon="film-outline"
-        label={t('scripts.onward.caption')}
-        description={t('scripts.onward.captionText')}
-        onPress={onPress}
-      />
-    </Card>
   );
 }

@@ -23,6 +23,8 @@ export const assetSchema = z.object({
   durationMs: z.int().optional(),
   /** Google's name for a voiceover's voice. */
   voice: z.string().optional(),
+  /** All that a voiceover says, for its captions. One made before version 2 has only its opening. */
+  text: z.string().optional(),
   size: z.object({ width: z.int().positive(), height: z.int().positive() }).optional(),
   /** What the user should know of how it was made. */
   notes: z.array(z.enum(['illustration', 'guessedDepth', 'lighterModel', 'lastResortEncoder'])),

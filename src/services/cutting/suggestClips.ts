@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { GoogleError } from '@/api/google/errors';
 import { parseJsonReply } from '@/api/google/jsonReply';
 import type { GenerateRequest } from '@/api/google/wire';
-import { bare, isCut, keptLength, keptRanges, outputLength } from '@/captions/cuts';
+import { bare, keptLength, keptRanges, keptSentences, outputLength } from '@/captions/cuts';
 import { type Captions, type Span, textOf } from '@/captions/model';
-import { type Sentence, sentencesOf } from '@/captions/sentences';
+import type { Sentence } from '@/captions/sentences';
 import { spanOf } from '@/captions/timing';
 import { splitWords } from '@/captions/units';
 import { AppError } from '@/utils/errors';
@@ -81,10 +81,7 @@ export async function suggestClips(
   if (!plan.get().isPro) throw new AppError('cuts.suggest.needsPro');
 
   const kept = keptRanges(captions.cuts, durationMs);
-  const sentences = sentencesOf(captions.segments).flatMap((sentence) => {
-    const words = sentence.words.filter((word) => !isCut(kept, word));
-    return words.length ? { ...spanOf(words), words } : [];
-  });
+  const sentences = keptSentences(captions.segments, kept);
   const transcript = sentences.map((sentence, index) => {
     const withPause = { startMs: sentence.startMs, endMs: sentences[index + 1]?.startMs ?? sentence.endMs };
     return {

@@ -17,15 +17,13 @@ const SPACE_BEFORE_STOP = /\s+(?=[.,!?…]+(?:\s|$))/g;
 /** Keeps time moving through a line with nothing to count, such as a row of dots. */
 const LEAST_CUE_MS = 300;
 
+export const sentencesIn = (spoken: string): string[] =>
+  spoken.replace(SPACE_BEFORE_STOP, '').split(SENTENCE_END).map((text) => text.trim()).filter(Boolean);
+
 export function cuesOf(draft: Draft, pace: Pace): Cue[] {
   let endMs = 0;
   return spokenParts(draft).flatMap((part) =>
-    part.spoken
-      .replace(SPACE_BEFORE_STOP, '')
-      .split(SENTENCE_END)
-      .map((text) => text.trim())
-      .filter(Boolean)
-      .map((text, index, all) => {
+    sentencesIn(part.spoken).map((text, index, all) => {
         const startMs = endMs;
         endMs += Math.max(LEAST_CUE_MS, syllablesMs(syllablesOf(text, draft.language), pace));
         return { text, startMs, endMs, endsPart: index === all.length - 1 };

@@ -29,6 +29,14 @@ export function partName(index: number, count: number): string {
 
 export const spanLabel = ({ startMs, endMs }: Span): string => `${clock(startMs)}–${clock(endMs)}`;
 
+const PLACES_NAMED = 3;
+
+/** Where a recording differs from its script. Empty where it does not. */
+export function placesLabel(strays: Span[]): string {
+  const places = strays.slice(0, PLACES_NAMED).map(spanLabel).join(', ');
+  return places && i18n.t('scripts.captioning.straysAt', { places });
+}
+
 /** The whole script as plain text, with its times and shots, for a crew or a client. */
 export function scriptSheet(draft: Draft, pace: Pace): string {
   const sections = timeParts(draft, pace).map((timed, index, all) => {

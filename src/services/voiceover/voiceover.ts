@@ -24,14 +24,16 @@ export const voiceoverFormOf = perWorkspace((workspace) =>
   ),
 );
 
+export const languageOf = (text: string): Reading['language'] =>
+  /[\u0d80-\u0dff]/.test(text) ? (/[a-z]/i.test(text) ? 'mixed' : 'si') : 'en';
+
 /** Puts text from elsewhere into the form, in its own language. It asks before it replaces other text. */
 export async function receiveText(workspace: Workspace, text: string, mayReplace: () => Promise<boolean>) {
   const form = voiceoverFormOf(workspace);
   await form.ready;
   const held = form.get().text;
   if (held === text || (held.trim() && !(await mayReplace()))) return;
-  const language = /[\u0d80-\u0dff]/.test(text) ? (/[a-z]/i.test(text) ? 'mixed' : 'si') : 'en';
-  await form.update((reading) => ({ ...reading, text, language }));
+  await form.update((reading) => ({ ...reading, text, language: languageOf(text) }));
 }
 
 /** Reads the text into one WAV file. After a failure or a cancel, the same reading carries on where it stopped. */
@@ -67,6 +69,7 @@ export async function makeVoiceover(workspace: Workspace, reading: Reading): Pro
     return {
       kind: 'voiceover',
       input: reading.text,
+      text: reading.text,
       voice: reading.voice,
       extension: 'wav',
       content,

@@ -15,17 +15,18 @@ import { scriptSheet } from '@/services/scripts/wording';
 import { canShare, saveToFiles, shareFile, textFile } from '@/services/sharing/sharing';
 import type { Deliver } from '@/services/sharing/types';
 import { useTextToSpeak } from '../useTextToSpeak';
-import { useCopy } from './useCopy';
+import { useCopy } from '@/hooks/useCopy';
 
 interface ActionsSheetProps {
   session: ScriptSession;
   pace: Pace;
   onCaption: () => void;
+  onMakeVideo: () => void;
   onVersions: () => void;
   onClose: () => void;
 }
 
-export function ActionsSheet({ session, pace, onCaption, onVersions, onClose }: ActionsSheetProps) {
+export function ActionsSheet({ session, pace, onCaption, onMakeVideo, onVersions, onClose }: ActionsSheetProps) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const navigation = useNavigation();
@@ -71,6 +72,7 @@ export function ActionsSheet({ session, pace, onCaption, onVersions, onClose }: 
   return (
     <Sheet title={t('scripts.editor.more')} onClose={onClose}>
       <ListRow icon="film" label={t('scripts.onward.caption')} onPress={onCaption} />
+      <ListRow icon="images" tone="ai" label={t('makeVideo.offer')} onPress={onMakeVideo} />
       <ListRow icon="time" label={t('scripts.versions.title')} onPress={onVersions} />
       <ListRow icon="mic" tone="ai" label={t('scripts.onward.voiceover')} onPress={() => toVoiceover.run()} />
       <ListRow

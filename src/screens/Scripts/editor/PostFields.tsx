@@ -6,7 +6,7 @@ import type { Draft } from '@/services/scripts/model';
 import type { ScriptSession } from '@/services/scripts/session';
 import { GROWING, growingStyle } from '@/components/growing';
 import { PageText } from './PageText';
-import { useCopy } from './useCopy';
+import { useCopy } from '@/hooks/useCopy';
 import { useLiveText } from './useLiveText';
 
 export function TitleField({ session, title }: { session: ScriptSession; title: string }) {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Notice, Pending, Sheet } from '@/components';
 import { DeliveryButtons } from '@/components/DeliveryButtons';
@@ -17,6 +18,7 @@ interface AssetSheetProps {
 export function AssetSheet({ asset, onClose, onEdit }: AssetSheetProps) {
   const { t } = useTranslation();
   const { value: file, error } = useAssetFile(asset);
+  const navigation = useNavigation();
   const delivery = useDelivery();
   const remove = useRemoval();
   const { kind, extension, size, durationMs = 0 } = asset;
@@ -35,6 +37,11 @@ export function AssetSheet({ asset, onClose, onEdit }: AssetSheetProps) {
     return <ClipPreview file={file} size={size} durationMs={durationMs} />;
   }
 
+  function makeVideo() {
+    onClose();
+    navigation.navigate('MakeVideo', { from: 'voiceover', id: asset.id });
+  }
+
   const footer = (
     <>
       {item && (
@@ -44,6 +51,7 @@ export function AssetSheet({ asset, onClose, onEdit }: AssetSheetProps) {
           onShare={() => delivery.share(item)}
         />
       )}
+      {file && kind === 'voiceover' && <Button compact variant="secondary" icon="film" label={t('makeVideo.title')} onPress={makeVideo} />}
       {file && onEdit && (
         <Button
           compact
