@@ -75,7 +75,11 @@ const config: ExpoConfig = {
     [
       'expo-sharing',
       {
-        android: { enabled: true, singleShareMimeTypes: ['video/*', 'audio/*'], multipleShareMimeTypes: ['video/*', 'audio/*'] },
+        android: {
+          enabled: true,
+          singleShareMimeTypes: ['video/*', 'audio/*'],
+          multipleShareMimeTypes: ['video/*', 'audio/*'],
+        },
         ios: { enabled: true, activationRule: { supportsMovieWithMaxCount: 20 } },
       },
     ],

@@ -154,7 +154,9 @@ test('the screens pass an accessibility scan on a small phone', async ({ page })
   expect(await faults()).toEqual([]);
 });
 
-test('a deleted beat comes back after other typing, and blanks are asked about before a voiceover', async ({ page }) => {
+test('a deleted beat comes back after other typing, and blanks are asked about before a voiceover', async ({
+  page,
+}) => {
   await openBrief(page, { key: false });
   await typeScript(page, 'It costs [price] today.');
   await button(page, 'Beat 1: options').click();

@@ -6,8 +6,19 @@ import { fakeCamera, startTake, untilFilmed } from './support/camera';
 import { burnAndSave } from './support/exportScreen';
 import { askForScript, meter, openBrief, sent } from './support/scripts';
 
-const [HOOK, BEAT, ENDING] = ['Welcome back to Galle, friends.', 'The morning train was completely packed.', 'Please leave your questions.'];
-const SCRIPT = { hooks: [HOOK], beats: [BEAT], ending: ENDING, title: 'A day in Galle', description: 'By train.', hashtags: ['#Galle'] };
+const [HOOK, BEAT, ENDING] = [
+  'Welcome back to Galle, friends.',
+  'The morning train was completely packed.',
+  'Please leave your questions.',
+];
+const SCRIPT = {
+  hooks: [HOOK],
+  beats: [BEAT],
+  ending: ENDING,
+  title: 'A day in Galle',
+  description: 'By train.',
+  hashtags: ['#Galle'],
+};
 const reading = speakSentences('en', [HOOK, 'The morning train was', BEAT, ENDING]);
 test.use(fakeCamera(writeWav(reading.samples)));
 
@@ -17,7 +28,21 @@ const textOf = (words) => words.map(({ text }) => text).join(' ');
 
 /** The mean colour of part of a frame, given as FFmpeg's crop, as red, green and blue. */
 const colourAt = (path, seconds, crop) => [
-  ...ffmpeg(['-ss', String(seconds), '-i', path, '-frames:v', '1', '-vf', `crop=${crop},scale=1:1:flags=area`, '-f', 'rawvideo', '-pix_fmt', 'rgb24', '-']),
+  ...ffmpeg([
+    '-ss',
+    String(seconds),
+    '-i',
+    path,
+    '-frames:v',
+    '1',
+    '-vf',
+    `crop=${crop},scale=1:1:flags=area`,
+    '-f',
+    'rawvideo',
+    '-pix_fmt',
+    'rgb24',
+    '-',
+  ]),
 ];
 const secondsOf = (path) => ffmpeg(['-i', path, '-ac', '1', '-ar', '1000', '-f', 'u8', '-']).length / 1000;
 
@@ -43,7 +68,8 @@ test('a topic becomes a recorded, tightened and captioned video', async ({ page 
 
   await page.waitForURL(/\/transcript$/);
   const captions = await storedCaptions(page, projectIn(page));
-  const stays = ({ startMs, endMs }) => !captions.cuts.some((cut) => cut.startMs < (startMs + endMs) / 2 && cut.endMs > (startMs + endMs) / 2);
+  const stays = ({ startMs, endMs }) =>
+    !captions.cuts.some((cut) => cut.startMs < (startMs + endMs) / 2 && cut.endMs > (startMs + endMs) / 2);
   expect(textOf(wordsIn(captions).filter(stays))).toBe([HOOK, BEAT, ENDING].join(' '));
   expect(captions.titles.map(({ text }) => text)).toEqual([HOOK]);
 
@@ -58,7 +84,8 @@ test('a topic becomes a recorded, tightened and captioned video', async ({ page 
 
 test('a topic becomes a video with no camera, with the script’s text for its post', async ({ page }) => {
   const google = await fromTopic(page);
-  const photo = (colour) => makeFile(`${colour}.png`, ['-f', 'lavfi', '-i', `color=${colour}:s=320x240`, '-frames:v', '1']);
+  const photo = (colour) =>
+    makeFile(`${colour}.png`, ['-f', 'lavfi', '-i', `color=${colour}:s=320x240`, '-frames:v', '1']);
   await button(page, /^Make a video with no camera/).click();
   await pickFiles(page, button(page, 'Hook: choose a photo'), photo('red'));
   await pickFiles(page, button(page, 'Ending: choose a photo'), photo('blue'));

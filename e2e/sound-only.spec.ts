@@ -2,7 +2,9 @@ import { makeSpeech } from '../tests/support/speech';
 import { makeFile } from '../tests/support/videos';
 import { button, expect, openTab, pickFiles, startAsNewUser, test } from './support/app';
 
-test('a WhatsApp voice note is transcribed like a video, and has its post text written once the user agrees', async ({ page }) => {
+test('a WhatsApp voice note is transcribed like a video, and has its post text written once the user agrees', async ({
+  page,
+}) => {
   const { wavPath, words } = makeSpeech({ seconds: 5 });
   const google = await startAsNewUser(page, { key: true });
   await google.addClip(wavPath, words);

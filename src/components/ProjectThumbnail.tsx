@@ -13,22 +13,37 @@ import { StoredPicture } from './preview/StoredPicture';
 function SoundThumbnail({ project }: { project: Project }) {
   const projects = projectsOf(useWorkspace());
   const photo = useLoaded(
-    useCallback(async () => (await projects.readCaptions(project.id)).backdrop?.photos[0], [projects, project]),
+    useCallback(
+      async () => (await projects.readCaptions(project.id)).backdrop?.photos[0],
+      [projects, project],
+    ),
   ).value;
-  return photo ? <StoredPicture imageId={photo.imageId} fit="cover" /> : <Icon name="musical-notes" color="accentBright" />;
+  return photo ? (
+    <StoredPicture imageId={photo.imageId} fit="cover" />
+  ) : (
+    <Icon name="musical-notes" color="accentBright" />
+  );
 }
 
 function VideoThumbnail({ projectId, size }: { projectId: string; size: number }) {
   const projects = projectsOf(useWorkspace());
   const file = useLoaded(useCallback(() => projects.openThumbnail(projectId), [projects, projectId])).value;
-  return file ? <Image source={{ uri: file.uri }} style={{ width: size, height: size }} /> : <Icon name="film" color="textMuted" />;
+  return file ? (
+    <Image source={{ uri: file.uri }} style={{ width: size, height: size }} />
+  ) : (
+    <Icon name="film" color="textMuted" />
+  );
 }
 
 export function ProjectThumbnail({ projectId, size }: { projectId: string; size: number }) {
   const project = useStore(projectsOf(useWorkspace()).records, ({ items }) => items.get(projectId));
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
-      {project?.video.soundOnly ? <SoundThumbnail project={project} /> : <VideoThumbnail projectId={projectId} size={size} />}
+      {project?.video.soundOnly ? (
+        <SoundThumbnail project={project} />
+      ) : (
+        <VideoThumbnail projectId={projectId} size={size} />
+      )}
     </View>
   );
 }

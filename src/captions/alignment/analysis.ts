@@ -36,7 +36,6 @@ export async function analyse(
   return { durationMs, spectrum, evidence, speech, texts, words };
 }
 
-
 /** A first guess at the speaker's tempo, kept plausible in case the text and the recording differ in length. */
 export const guessTempo = ({ speech, words }: Analysis): number =>
   clamp((SEARCH.wordShare * sum(speech.map(lengthOf))) / (sum(words.map((word) => word.ms)) || 1), 0.7, 1.7);

@@ -34,7 +34,12 @@ function PostPart({ name, text }: { name: string; text: string }) {
           {text}
         </AppText>
       </View>
-      <IconButton icon="copy-outline" color="accentBright" label={t('post.copy', { name })} onPress={() => copy(text)} />
+      <IconButton
+        icon="copy-outline"
+        color="accentBright"
+        label={t('post.copy', { name })}
+        onPress={() => copy(text)}
+      />
     </Card>
   );
 }
@@ -46,7 +51,9 @@ function PostSheet({ project, session, onClose }: PostProps & { onClose: () => v
   const [hasKey, agree, copy] = [useHasKey(), useAgreeToSendText(), useCopy()];
   const writing = useTask(`post/${project.id}`);
   const captions = useStore(session, (state) => state.captions);
-  const scripted = useLoaded(useCallback(() => postOfScript(workspace, project.scriptId), [workspace, project.scriptId])).value;
+  const scripted = useLoaded(
+    useCallback(() => postOfScript(workspace, project.scriptId), [workspace, project.scriptId]),
+  ).value;
   const { durationMs } = project.video;
   const kept = keptRanges(captions.cuts, durationMs);
   // The script's own words come first. Google's fill in what it lacks.
@@ -60,7 +67,9 @@ function PostSheet({ project, session, onClose }: PostProps & { onClose: () => v
   const whole = parts.map((name) => texts[name]).join('\n\n');
   const blanks = blanksIn(whole).join(' ');
   const isLong = outputLength(kept) >= LONG_VIDEO_MS;
-  const isScripted = [scripted?.title, scripted?.description, scripted?.hashtags].every((text) => text?.trim());
+  const isScripted = [scripted?.title, scripted?.description, scripted?.hashtags].every((text) =>
+    text?.trim(),
+  );
 
   const write = useAction(async () => {
     if (!hasKey) {
@@ -79,9 +88,18 @@ function PostSheet({ project, session, onClose }: PostProps & { onClose: () => v
     <>
       {whole !== '' && <Button icon="copy" label={t('post.copyAll')} onPress={() => copy(whole)} />}
       {(!isScripted || isLong) && (
-        <Button compact={whole !== ''} variant="ai" icon="sparkles" label={t(`post.${action}`)} busy={Boolean(writing.status)} onPress={write.run} />
+        <Button
+          compact={whole !== ''}
+          variant="ai"
+          icon="sparkles"
+          label={t(`post.${action}`)}
+          busy={Boolean(writing.status)}
+          onPress={write.run}
+        />
       )}
-      {writing.status && <Button compact variant="plain" label={t('common.cancel')} onPress={writing.cancel} />}
+      {writing.status && (
+        <Button compact variant="plain" label={t('common.cancel')} onPress={writing.cancel} />
+      )}
     </>
   );
 
@@ -103,7 +121,12 @@ export function PostText(props: PostProps) {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <ListRow icon="megaphone" label={t('post.title')} description={t('post.text')} onPress={() => setOpen(true)} />
+      <ListRow
+        icon="megaphone"
+        label={t('post.title')}
+        description={t('post.text')}
+        onPress={() => setOpen(true)}
+      />
       {open && <PostSheet {...props} onClose={() => setOpen(false)} />}
     </>
   );

@@ -97,7 +97,13 @@ export function HomeScreen() {
   const header = (
     <View style={styles.header}>
       <NewProjectCard busy={pick.busy} onPress={() => pick.run()} />
-<Button compact variant="plain" icon="musical-notes" label={t('home.new.fromSound')} onPress={() => pick.run(true)} />
+      <Button
+        compact
+        variant="plain"
+        icon="musical-notes"
+        label={t('home.new.fromSound')}
+        onPress={() => pick.run(true)}
+      />
       <SessionBanner />
       <NoKeyBanner />
       <DamagedNotice />

@@ -34,7 +34,12 @@ export function BeatRow({ beat: { name, text, shot, photo }, carried, onChange }
   const shown = photo ?? carried;
   return (
     <Card style={styles.card}>
-      <Tappable label={t('makeVideo.pick', { name })} aria-busy={pick.busy} onPress={pick.run} style={styles.slot}>
+      <Tappable
+        label={t('makeVideo.pick', { name })}
+        aria-busy={pick.busy}
+        onPress={pick.run}
+        style={styles.slot}
+      >
         {shown && (
           <View style={[StyleSheet.absoluteFill, !photo && styles.carried]}>
             <StoredPicture imageId={shown.imageId} fit="cover" />
@@ -55,7 +60,14 @@ export function BeatRow({ beat: { name, text, shot, photo }, carried, onChange }
           </AppText>
         ) : null}
       </View>
-      {photo && <IconButton icon="close" color="textMuted" label={t('makeVideo.remove', { name })} onPress={() => onChange(undefined)} />}
+      {photo && (
+        <IconButton
+          icon="close"
+          color="textMuted"
+          label={t('makeVideo.remove', { name })}
+          onPress={() => onChange(undefined)}
+        />
+      )}
     </Card>
   );
 }

@@ -17,7 +17,11 @@ import { VideoForm, type VideoSource } from './VideoForm';
 async function fromScript(workspace: Workspace, scriptId: string): Promise<VideoSource> {
   const { draft } = (await scriptSessionsOf(workspace).open(scriptId)).get();
   const beats = spokenParts(draft)
-    .map(({ spoken, shot }, at, all) => ({ name: partName(at, all.length), text: withoutBlanks(spoken).trim(), shot }))
+    .map(({ spoken, shot }, at, all) => ({
+      name: partName(at, all.length),
+      text: withoutBlanks(spoken).trim(),
+      shot,
+    }))
     .filter(({ text }) => text);
   if (!beats.length) throw new AppError('scripts.errors.emptyScript');
   return { beats, scriptId, name: draft.title.trim() || undefined };
@@ -26,7 +30,10 @@ async function fromScript(workspace: Workspace, scriptId: string): Promise<Video
 async function fromVoiceover(workspace: Workspace, assetId: string): Promise<VideoSource> {
   const asset = await assetsOf(workspace).records.read(assetId);
   if (asset?.kind !== 'voiceover') throw new AppError('tools.errors.fileMissing');
-  const beats = beatsIn(asset.text ?? '').map((text, at) => ({ text, name: i18n.t('scripts.editor.beat', { n: at + 1 }) }));
+  const beats = beatsIn(asset.text ?? '').map((text, at) => ({
+    text,
+    name: i18n.t('scripts.editor.beat', { n: at + 1 }),
+  }));
   return { beats, asset };
 }
 

@@ -36,14 +36,22 @@ export function VideoForm({ asset, ...source }: VideoSource) {
   const usualVoice = useStore(voiceoverFormOf(workspace), (form) => form.voice);
   const [voice = usualVoice, setVoice] = useState<typeof usualVoice>();
   const reading = { text: textOfBeats(beats), voice };
-  const hasVoice = useStore(assetsOf(workspace).records, ({ items }) => Boolean(asset ?? findVoiceover(items.values(), reading)));
+  const hasVoice = useStore(assetsOf(workspace).records, ({ items }) =>
+    Boolean(asset ?? findVoiceover(items.values(), reading)),
+  );
 
   const make = useAttempt(async () => {
-    const project = await keepRunning({ title: t('common.appName'), text: t('makeVideo.working') }, async () => {
-      const spoken = asset ?? (await voiceoverFor(workspace, reading));
-      return timing.run((controls) => videoFromVoiceover(workspace, spoken, { ...source, beats }, controls));
-    });
-    if (navigation.isFocused()) navigation.navigate(project.captioned ? 'Editor' : 'Transcript', { projectId: project.id });
+    const project = await keepRunning(
+      { title: t('common.appName'), text: t('makeVideo.working') },
+      async () => {
+        const spoken = asset ?? (await voiceoverFor(workspace, reading));
+        return timing.run((controls) =>
+          videoFromVoiceover(workspace, spoken, { ...source, beats }, controls),
+        );
+      },
+    );
+    if (navigation.isFocused())
+      navigation.navigate(project.captioned ? 'Editor' : 'Transcript', { projectId: project.id });
   });
 
   const setPhoto = (index: number) => (photo?: Photo) =>

@@ -38,7 +38,13 @@ export function TakeSheet({ take, onDone }: TakeSheetProps) {
       {task.status && <ProgressBar share={task.status.share} label={t('cuts.cut')} />}
       <Button label={t('common.continue')} busy={finish.busy} onPress={() => finish.run(false)} />
       {take.offers.length > 0 && (
-        <Button compact variant="plain" icon="cut" label={t('scripts.take.choose')} onPress={() => finish.run(true)} />
+        <Button
+          compact
+          variant="plain"
+          icon="cut"
+          label={t('scripts.take.choose')}
+          onPress={() => finish.run(true)}
+        />
       )}
     </>
   );
@@ -54,7 +60,12 @@ export function TakeSheet({ take, onDone }: TakeSheetProps) {
         />
       )}
       {take.hook !== '' && take.hook.length <= LONGEST_TITLE && (
-        <ToggleRow label={t('scripts.take.hookTitle')} description={take.hook} value={titled} onChange={setTitled} />
+        <ToggleRow
+          label={t('scripts.take.hookTitle')}
+          description={take.hook}
+          value={titled}
+          onChange={setTitled}
+        />
       )}
       {doubtful > 0 && (
         <AppText variant="small" color="textSoft">

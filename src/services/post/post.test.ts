@@ -10,7 +10,11 @@ import { chaptersText, postOfScript, writePost } from '.';
 const DURATION_MS = 300_000;
 /** Thirty sentences, one every ten seconds. */
 const TALK = createCaptions(
-  Array.from({ length: 30 }, (_, n) => ({ text: `Point ${n + 1} costs Rs.500.`, startMs: n * 10_000 + 700, endMs: n * 10_000 + 4000 })),
+  Array.from({ length: 30 }, (_, n) => ({
+    text: `Point ${n + 1} costs Rs.500.`,
+    startMs: n * 10_000 + 700,
+    endMs: n * 10_000 + 4000,
+  })),
   { durationMs: DURATION_MS },
 );
 const POST = { title: 'Rice', description: 'How to cook it.', hashtags: ['#rice'] };
@@ -19,7 +23,11 @@ const cutting = (startMs, endMs) => addCuts(TALK, [{ startMs, endMs, reason: 'wo
 const linesOf = ({ chapters }, { cuts } = TALK) => chaptersText(chapters, keptRanges(cuts, DURATION_MS));
 
 async function answered(reply, captions = TALK, fields = {}) {
-  await google.fail({ fault: 'say', text: typeof reply === 'string' ? reply : JSON.stringify(reply), ...fields });
+  await google.fail({
+    fault: 'say',
+    text: typeof reply === 'string' ? reply : JSON.stringify(reply),
+    ...fields,
+  });
   return writePost(workspace, captions, DURATION_MS);
 }
 
@@ -44,11 +52,26 @@ test('what is cut is not sent, and a video that is short after its cuts gets no 
 
 test('chapters out of order, doubled, out of range or with times of their own become ones that YouTube takes', async () => {
   const chapters = [
-    ...[chapter(20, '3:10 - **Serving**'), chapter('3', 'Washing <rice>'), chapter(3, 'Again'), chapter(99, 'Invented')],
-    ...[chapter(0, 'Before'), chapter(10, '[01:30] Boiling\nit'), chapter(15, ' '), 'Outro', { title: 'No place' }],
+    ...[
+      chapter(20, '3:10 - **Serving**'),
+      chapter('3', 'Washing <rice>'),
+      chapter(3, 'Again'),
+      chapter(99, 'Invented'),
+    ],
+    ...[
+      chapter(0, 'Before'),
+      chapter(10, '[01:30] Boiling\nit'),
+      chapter(15, ' '),
+      'Outro',
+      { title: 'No place' },
+    ],
   ];
   const post = await answered(`\`\`\`json\n${JSON.stringify({ ...POST, chapters })}\n\`\`\``);
-  expect(linesOf(post).split('\n')).toEqual([expect.stringMatching(/^0:00 Washing/), '1:30 Boiling it', '3:10 Serving']);
+  expect(linesOf(post).split('\n')).toEqual([
+    expect.stringMatching(/^0:00 Washing/),
+    '1:30 Boiling it',
+    '3:10 Serving',
+  ]);
   expect(linesOf(post)).not.toMatch(/[<>]/);
 });
 
@@ -73,7 +96,12 @@ test('an invented price or link is a blank, and a long title is cut between word
 test.each([
   ['prose', 'Sure! Here is a title: Rice', {}, 'google.errors.badReply'],
   ['empty', { ...POST, description: ' ' }, {}, 'google.errors.badReply'],
-  ['cut off', '{"title": "Rice", "description": "How to co', { finishReason: 'MAX_TOKENS' }, 'google.errors.badReply'],
+  [
+    'cut off',
+    '{"title": "Rice", "description": "How to co',
+    { finishReason: 'MAX_TOKENS' },
+    'google.errors.badReply',
+  ],
   ['in Hindi', { ...POST, title: 'चावल' }, {}, 'post.errors.wrongLanguage'],
   ['in Sinhala, for English', { ...POST, title: 'බත්' }, {}, 'post.errors.wrongLanguage'],
 ])('a reply that is %s is refused, and not counted', async (_, reply, fields, code) => {
@@ -84,7 +112,12 @@ test.each([
 
 test('a script gives its own post text for as long as it exists', async () => {
   const id = await libraryOf(workspace).create(FIRST_BRIEF, draftWith());
-  expect(await postOfScript(workspace, id)).toEqual({ title: 'Rice', description: 'How to cook it', hashtags: '#rice', chapters: [] });
+  expect(await postOfScript(workspace, id)).toEqual({
+    title: 'Rice',
+    description: 'How to cook it',
+    hashtags: '#rice',
+    chapters: [],
+  });
   await libraryOf(workspace).remove(id);
   expect(await postOfScript(workspace, id)).toBeUndefined();
 });

@@ -54,7 +54,9 @@ export function readPost(text: string, sentences: readonly Sentence[]): Post {
   };
   if (!post.title || !post.description) throw new GoogleError('badReply');
   const written = `${post.title} ${post.description}`;
-  const isWrongLanguage = hasForeignScript(written) ? !hasForeignScript(said) : SINHALA.test(written) && !SINHALA.test(said);
+  const isWrongLanguage = hasForeignScript(written)
+    ? !hasForeignScript(said)
+    : SINHALA.test(written) && !SINHALA.test(said);
   if (isWrongLanguage) throw new AppError('post.errors.wrongLanguage');
   return post;
 }

@@ -19,7 +19,11 @@ const text = { type: 'string' };
 const POST = { title: text, description: text, hashtags: { type: 'array', items: text } };
 const CHAPTERS = {
   type: 'array',
-  items: { type: 'object', required: ['sentence', 'title'], properties: { sentence: { type: 'integer' }, title: text } },
+  items: {
+    type: 'object',
+    required: ['sentence', 'title'],
+    properties: { sentence: { type: 'integer' }, title: text },
+  },
 };
 
 export function postRequest(sentences: SentenceOnWire[], withChapters: boolean): GenerateRequest {

@@ -16,11 +16,18 @@ import { postRequest } from './request';
 export async function postOfScript(workspace: Workspace, scriptId?: string): Promise<Post | undefined> {
   if (!scriptId || !(await libraryOf(workspace).summaries.read(scriptId))) return undefined;
   const { title, description, hashtags } = (await scriptSessionsOf(workspace).open(scriptId)).get().draft;
-  return `${title}${description}${hashtags}`.trim() ? { title, description, hashtags, chapters: [] } : undefined;
+  return `${title}${description}${hashtags}`.trim()
+    ? { title, description, hashtags, chapters: [] }
+    : undefined;
 }
 
 /** Sends the words that the output keeps to Google, once the user has agreed. A long video gets chapters too. */
-export async function writePost(workspace: Workspace, captions: Captions, durationMs: number, signal?: AbortSignal): Promise<Post> {
+export async function writePost(
+  workspace: Workspace,
+  captions: Captions,
+  durationMs: number,
+  signal?: AbortSignal,
+): Promise<Post> {
   const google = googleOf(workspace);
   await google.ready;
   const kept = keptRanges(captions.cuts, durationMs);

@@ -18,4 +18,3 @@ export async function finishProject<T>(
     throw error;
   }
 }
-

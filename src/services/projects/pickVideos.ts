@@ -10,11 +10,19 @@ import { takeIn } from '../storage/phoneCache';
 async function pickSounds(multiple: boolean): Promise<PickedFile[]> {
   const type = Platform.OS === 'ios' ? '*/*' : ['audio/*', 'application/ogg'];
   const { assets } = await getDocumentAsync({ type, multiple, copyToCacheDirectory: true });
-  return Promise.all((assets ?? []).map(async ({ uri, name }) => ({ name, ...(await takeIn(uri)), temporary: true })));
+  return Promise.all(
+    (assets ?? []).map(async ({ uri, name }) => ({ name, ...(await takeIn(uri)), temporary: true })),
+  );
 }
 
 /** Videos from the gallery, or with `sound`, sound files. Empty when the user backs out. */
-export async function pickVideos({ multiple, sound }: { multiple: boolean; sound?: boolean }): Promise<PickedFile[]> {
+export async function pickVideos({
+  multiple,
+  sound,
+}: {
+  multiple: boolean;
+  sound?: boolean;
+}): Promise<PickedFile[]> {
   if (sound) return pickSounds(multiple);
   // Android's picker needs no permission. iOS hands over the untouched original only with one.
   if (Platform.OS === 'ios' && !(await ImagePicker.requestMediaLibraryPermissionsAsync()).granted) {

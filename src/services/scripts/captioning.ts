@@ -49,10 +49,20 @@ export async function captionFromScript(
   const text = spokenText(draft);
   const video = await inspectVideo(file);
   if (!video.hasAudio) throw new AppError('scripts.errors.silentVideo');
-  const details = { video, scriptId, languageMode: LANGUAGE_MODES[draft.language], spellingHint: withoutBlanks(text) };
+  const details = {
+    video,
+    scriptId,
+    languageMode: LANGUAGE_MODES[draft.language],
+    spellingHint: withoutBlanks(text),
+  };
   const project = await importVideo(workspace, file, details);
   return finishProject(workspace, project, async () => {
-    const take = await timeTake(readAudioOf(workspace, project, options.signal), video.durationMs, text, options);
+    const take = await timeTake(
+      readAudioOf(workspace, project, options.signal),
+      video.durationMs,
+      text,
+      options,
+    );
     throwIfCancelled(options.signal);
     const { words, straying, unclear, strays, unread } = take;
     const gaps = gapsAmong(words, take.unscripted, []);
@@ -61,7 +71,11 @@ export async function captionFromScript(
       ...{ straying, unclear, strays, unread },
       offers: offersFor(take, video.durationMs),
       hook: opensWithHook(words, hook) ? hook : '',
-      fill: (blank: Captions) => ({ ...blank, segments: buildSegments(words, video), ...(gaps.length > 0 && { gaps }) }),
+      fill: (blank: Captions) => ({
+        ...blank,
+        segments: buildSegments(words, video),
+        ...(gaps.length > 0 && { gaps }),
+      }),
     };
   });
 }

@@ -18,15 +18,19 @@ const SPACE_BEFORE_STOP = /\s+(?=[.,!?…]+(?:\s|$))/g;
 const LEAST_CUE_MS = 300;
 
 export const sentencesIn = (spoken: string): string[] =>
-  spoken.replace(SPACE_BEFORE_STOP, '').split(SENTENCE_END).map((text) => text.trim()).filter(Boolean);
+  spoken
+    .replace(SPACE_BEFORE_STOP, '')
+    .split(SENTENCE_END)
+    .map((text) => text.trim())
+    .filter(Boolean);
 
 export function cuesOf(draft: Draft, pace: Pace): Cue[] {
   let endMs = 0;
   return spokenParts(draft).flatMap((part) =>
     sentencesIn(part.spoken).map((text, index, all) => {
-        const startMs = endMs;
-        endMs += Math.max(LEAST_CUE_MS, syllablesMs(syllablesOf(text, draft.language), pace));
-        return { text, startMs, endMs, endsPart: index === all.length - 1 };
-      }),
+      const startMs = endMs;
+      endMs += Math.max(LEAST_CUE_MS, syllablesMs(syllablesOf(text, draft.language), pace));
+      return { text, startMs, endMs, endsPart: index === all.length - 1 };
+    }),
   );
 }

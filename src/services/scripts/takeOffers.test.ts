@@ -21,7 +21,10 @@ const SCRIPTS = {
     'ලබන සතියේ නුවර පෙරහැර බලන්න යමු.',
   ],
 };
-const AD_LIBS = { en: 'My mother cooks wonderful coconut rice on Sundays.', si: 'අම්මා හදපු කිරිබත් හරිම රසයි කියලා හැමෝම කියනවා.' };
+const AD_LIBS = {
+  en: 'My mother cooks wonderful coconut rice on Sundays.',
+  si: 'අම්මා හදපු කිරිබත් හරිම රසයි කියලා හැමෝම කියනවා.',
+};
 
 describe.each(['en', 'si'])('a take in %s', (voice) => {
   const lines = SCRIPTS[voice];
@@ -39,7 +42,10 @@ describe.each(['en', 'si'])('a take in %s', (voice) => {
       ...take,
       cuts,
       left: spans.flatMap((span, at) => (stays(span) ? at : [])),
-      captions: take.words.filter(stays).map(({ text }) => text).join(' '),
+      captions: take.words
+        .filter(stays)
+        .map(({ text }) => text)
+        .join(' '),
     };
   }
 

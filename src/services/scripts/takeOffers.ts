@@ -18,7 +18,11 @@ function deadEnds({ words, unscripted }: Take, durationMs: number): CutOffer[] {
     startMs: Math.min(first.startMs, unscripted[0]?.startMs ?? Infinity),
     endMs: Math.max(last.endMs, unscripted.at(-1)?.endMs ?? 0),
   };
-  const offer = (startMs: number, endMs: number, fields: Omit<CutOffer, keyof Span>) => ({ startMs, endMs, ...fields });
+  const offer = (startMs: number, endMs: number, fields: Omit<CutOffer, keyof Span>) => ({
+    startMs,
+    endMs,
+    ...fields,
+  });
   const talk = { reason: 'words', sure: false, text: i18n.t('scripts.take.offScript') } as const;
   return [
     offer(0, said.startMs, { reason: 'trimStart', sure: true, text: i18n.t('scripts.take.deadStart') }),

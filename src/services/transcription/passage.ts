@@ -11,7 +11,6 @@ import { transcribeProject } from './project';
 import type { Transcript } from './transcribe';
 import { HOLES } from './tuning';
 
-
 type Passage = Pick<Transcript, 'words' | 'gaps'>;
 
 /** Asks Google again for one stretch of a project, outside the queue. Times are the video's. */
@@ -42,7 +41,10 @@ export async function transcribeGap(
   { gap, segments }: { gap: Span; segments: readonly Segment[] },
   options?: WorkOptions,
 ): Promise<Passage> {
-  const [sent = gap] = within(padded([gap], HOLES.gapContextMs), { startMs: 0, endMs: project.video.durationMs });
+  const [sent = gap] = within(padded([gap], HOLES.gapContextMs), {
+    startMs: 0,
+    endMs: project.video.durationMs,
+  });
   const { words, gaps } = await transcribePassage(workspace, project, sent, options);
   const known: TimedWord[] = segments.flatMap((segment) => segment.words).filter((word) => holds(sent, word));
   const [near = gap] = padded([gap], HOLES.gapEdgeMs);

@@ -13,9 +13,18 @@ test('a long text is gathered into few enough beats to give photos to, and loses
 });
 
 test('a photo comes just before its beat, and the first shows from the start', () => {
-  const words = [0, 500, 1000, 3000, 3450, 4000].map((startMs) => ({ text: 'a', startMs, endMs: startMs + 400 }));
+  const words = [0, 500, 1000, 3000, 3450, 4000].map((startMs) => ({
+    text: 'a',
+    startMs,
+    endMs: startMs + 400,
+  }));
   const photo = (imageId) => ({ imageId, aspect: 1 });
-  const beats = [{ text: 'a a' }, { text: 'a', photo: photo('x') }, { text: 'a', photo: photo('y') }, { text: 'a a', photo: photo('z') }];
+  const beats = [
+    { text: 'a a' },
+    { text: 'a', photo: photo('x') },
+    { text: 'a', photo: photo('y') },
+    { text: 'a a', photo: photo('z') },
+  ];
   expect(photosOf(beats, words).map(({ imageId, startMs }) => [imageId, startMs])).toEqual([
     ['x', 0],
     ['y', 2850],

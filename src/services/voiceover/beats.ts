@@ -20,7 +20,14 @@ export function beatsIn(text: string): string[] {
   const lines = text.split('\n').filter((line) => line.trim());
   const pieces = lines.length > 1 ? lines : sentencesIn(text);
   const each = Math.ceil(pieces.length / MOST_BEATS);
-  return pieces.flatMap((_, at) => (at % each ? [] : pieces.slice(at, at + each).join(' ').trim()));
+  return pieces.flatMap((_, at) =>
+    at % each
+      ? []
+      : pieces
+          .slice(at, at + each)
+          .join(' ')
+          .trim(),
+  );
 }
 
 export const textOfBeats = (beats: readonly Beat[]): string => beats.map(({ text }) => text).join('\n\n');
@@ -35,4 +42,3 @@ export function photosOf(beats: readonly Beat[], words: readonly TimedWord[]): B
   });
   return photos.map((photo, at) => (at ? photo : { ...photo, startMs: 0 }));
 }
-

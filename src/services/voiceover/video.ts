@@ -16,8 +16,10 @@ import type { Reading } from './speak';
 import { languageOf, makeVoiceover } from './voiceover';
 
 /** A voiceover that already says this in this voice, so that it is not paid for twice. */
-export const findVoiceover = (assets: Iterable<Asset>, { text, voice }: Omit<Reading, 'language'>): Asset | undefined =>
-  [...assets].find((asset) => asset.text === text && asset.voice === voice);
+export const findVoiceover = (
+  assets: Iterable<Asset>,
+  { text, voice }: Omit<Reading, 'language'>,
+): Asset | undefined => [...assets].find((asset) => asset.text === text && asset.voice === voice);
 
 export async function voiceoverFor(workspace: Workspace, reading: Omit<Reading, 'language'>): Promise<Asset> {
   const { records } = assetsOf(workspace);
@@ -38,7 +40,12 @@ export async function videoFromVoiceover(
   const text = textOfBeats(beats);
   const file = { ...(await assetsOf(workspace).open(asset)), name: fileNameOf(asset) };
   const languageMode = languageOf(text || asset.input);
-  const project = await importVideo(workspace, file, { ...details, languageMode, spellingHint: text, voiceover: true });
+  const project = await importVideo(workspace, file, {
+    ...details,
+    languageMode,
+    spellingHint: text,
+    voiceover: true,
+  });
   const made = await finishProject(workspace, project, async () => {
     const readAudio = readAudioOf(workspace, project, options.signal);
     const { words } = await timeText(readAudio, project.video.durationMs, text, options);

@@ -20,7 +20,10 @@ export const responder: Responder = {
       .map((sentence) => ({ sentence: sentence.n, title: opening(sentence) }));
     const post = {
       title: opening(sentences[0]!),
-      description: sentences.slice(0, 2).map(({ text }) => text).join(' '),
+      description: sentences
+        .slice(0, 2)
+        .map(({ text }) => text)
+        .join(' '),
       hashtags: ['#SriLanka', '#video'],
       ...(JSON.stringify(body.generationConfig).includes('"chapters"') && { chapters }),
     };

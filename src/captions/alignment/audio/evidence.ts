@@ -53,7 +53,9 @@ function measureChanges({ shapes, changes }: Evidence, from: number, to: number)
   }
   const least = BAND_COUNT * (2 * SHAPE_STEPS) ** 2;
   const usual = quantiles(sizes, [0.7])[0] + least;
-  sizes.forEach((size, at) => (changes[from + at] = UNIT * EVIDENCE.changeWeight * Math.log((size + least) / usual)));
+  sizes.forEach(
+    (size, at) => (changes[from + at] = UNIT * EVIDENCE.changeWeight * Math.log((size + least) / usual)),
+  );
 }
 
 export const evidenceFrom = (evidence: Evidence, frame: number): Evidence => ({

@@ -78,7 +78,8 @@ function createDetector(spectrum: Spectrum, durationMs: number) {
     const context = sliceSpectrum(spectrum, first, to + CONTEXT_FRAMES);
     const levels = levelsBetween(context, 0, 8000);
     const rise = riseOverFloor(context, quantiles(levels, [0.98])[0]);
-    const marginMs = quantiles(rise, [0.98])[0] > SPEECH.clearDb ? SPEECH.marginMs.clear : SPEECH.marginMs.noisy;
+    const marginMs =
+      quantiles(rise, [0.98])[0] > SPEECH.clearDb ? SPEECH.marginMs.clear : SPEECH.marginMs.noisy;
     const syllables = movingMean(
       syllableSwing(context).map((swing) => Number(swing > SPEECH.leastSwingDb)),
       SPEECH.swingReachFrames,

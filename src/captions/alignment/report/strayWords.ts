@@ -34,7 +34,9 @@ export function strayWords(words: Pronunciation[], fitted: Fitted[]): boolean[] 
     wrongness.filter((value) => value !== null),
     [STRAYS.betterShare],
   );
-  const bar = STRAYS.strayWrongness + STRAYS.barGive * (clamp(better, STRAYS.betterLeast, STRAYS.betterMost) - STRAYS.betterUsual);
+  const bar =
+    STRAYS.strayWrongness +
+    STRAYS.barGive * (clamp(better, STRAYS.betterLeast, STRAYS.betterMost) - STRAYS.betterUsual);
   // Each entry is by how much the best path that ends astray beats the best that ends on the text.
   let lead = -STRAYS.switchCost;
   const leads = wrongness.map((value, at) => {
@@ -45,6 +47,9 @@ export function strayWords(words: Pronunciation[], fitted: Fitted[]): boolean[] 
   const isAllAstray = leads.every((value) => value > -STRAYS.switchCost);
   return leads
     .reverse()
-    .map((value) => (astray = value > STRAYS.switchCost || (astray && value > -STRAYS.switchCost)) || isAllAstray)
+    .map(
+      (value) =>
+        (astray = value > STRAYS.switchCost || (astray && value > -STRAYS.switchCost)) || isAllAstray,
+    )
     .reverse();
 }

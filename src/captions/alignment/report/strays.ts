@@ -22,7 +22,6 @@ export interface Comparison {
   unclear: boolean;
 }
 
-
 /** Stretches of speech in the gaps between the words that were found. */
 export async function addedSpeech(
   { speech, spectrum, durationMs }: Analysis,

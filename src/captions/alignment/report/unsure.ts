@@ -4,7 +4,6 @@ import type { Pronunciation } from '../spelling/pronounce';
 import { around, quantiles } from '../statistics';
 import { DOUBTS } from '../tuning';
 
-
 /** Whether a word is worth the user's look. The bar follows its neighbours, since mumbling and noise lower them all. */
 export function isUnsure(words: Pronunciation[], checked: Checked[], at: number): boolean {
   const { spoken, phones } = words[at]!;

@@ -49,7 +49,6 @@ export interface Habits {
   asideCost?: number;
 }
 
-
 const units = (cost: number) => Math.round(cost * UNIT);
 
 /** The best scores with which the words so far end at each step, starting at the step `from`. */
@@ -93,7 +92,6 @@ function crossGap(
 const gapStarts = (origins: Int32Array, base: number) => (step: number) =>
   origins[step - base] === DIRECT ? step : base + origins[step - base]!;
 
-
 /** Slow speech stretches vowels more than consonants. */
 const stretchOf = (sound: number, tempo: number) =>
   tempo ** (SOUNDS[sound]!.manner === 'vowel' ? 2 - SEARCH.consonantGive : SEARCH.consonantGive);
@@ -105,7 +103,13 @@ export const phoneLengths = ({ phones }: Pronunciation, tempo: number, stride: n
   );
 
 /** Extends paths, which start at the step `from`, by a word's own sounds. Gives the lengths that each path chose. */
-export function addPhones(paths: Int32Array, from: number, word: Pronunciation, scores: Scores, tempo: number) {
+export function addPhones(
+  paths: Int32Array,
+  from: number,
+  word: Pronunciation,
+  scores: Scores,
+  tempo: number,
+) {
   const changes = scores.changes.subarray(from);
   return phoneLengths(word, tempo, scores.stride).map((lengths, at) =>
     addSound(paths, scores.sounds[word.phones[at]!.sound]!.subarray(from), changes, lengths),
@@ -122,7 +126,9 @@ function crossWord(starts: Frontier, { word, hint }: Target, scores: Scores, hab
   const lengths = addPhones(paths, from, word, scores, habits.tempo);
   const origins = new Int32Array(paths.length).fill(DIRECT);
   if (word.spoken) {
-    const shortestMs = word.phones.length ? SEARCH.shortestWordMs : Math.max(SEARCH.shortestWordMs, word.ms * 0.6);
+    const shortestMs = word.phones.length
+      ? SEARCH.shortestWordMs
+      : Math.max(SEARCH.shortestWordMs, word.ms * 0.6);
     const cost = word.phones.length ? units(SEARCH.otherWordCost) : 0;
     offerStretch(
       paths,
@@ -186,12 +192,20 @@ export async function decode(
     const reached = frontier.from + frontier.paths.length - 1;
     const from = clamp(Math.floor(target.earliest / stride), frontier.from, steps);
     const to = clamp(Math.ceil(target.latest / stride), Math.max(from, reached), steps);
-    const { skipping, startOf, paths: starts } = crossGap(frontier, from, to, scores, { ...habits, pauseCost }, target.gap);
+    const {
+      skipping,
+      startOf,
+      paths: starts,
+    } = crossGap(frontier, from, to, scores, { ...habits, pauseCost }, target.gap);
     const { paths, choices } = crossWord({ from, paths: starts, skipping }, target, scores, habits);
     trail.push({ ...choices, gapStart: startOf });
     frontier = { from, paths, skipping };
     pauseCost = target.word.endsPhrase ? SEARCH.phrasePauseCost : SEARCH.pauseCost;
     await pacer.breathe();
   }
-  return traceBack(trail, crossGap(frontier, steps, steps, scores, { ...habits, pauseCost: 0 }).startOf(steps), stride);
+  return traceBack(
+    trail,
+    crossGap(frontier, steps, steps, scores, { ...habits, pauseCost: 0 }).startOf(steps),
+    stride,
+  );
 }

@@ -53,7 +53,6 @@ function speechClock(speech: Span[], fromMs: number): (spokenMs: number) => numb
   };
 }
 
-
 /** With no times to go by, counts speech from the last word placed. Pauses of any length cost no reach. */
 export const alongSpeech =
   (words: Pronunciation[], speech: Span[], tempo: number): Guide =>

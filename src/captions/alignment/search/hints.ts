@@ -4,7 +4,6 @@ import type { Pronunciation } from '../spelling/pronounce';
 import { around, median, movingMean } from '../statistics';
 import { HINTS } from '../tuning';
 
-
 /** The starts that came with some words, in frames and in order. */
 export interface Rough {
   starts: number[];

@@ -10,7 +10,6 @@ export const IMPOSSIBLE = -(2 ** 29);
 export const DIRECT = -1;
 export const SKIPPED = -2;
 
-
 /** How unusual a sound's length is. Short sounds are measured coarsely, so their lengths seem to vary more. */
 export const lengthDeviations = (steps: number, usual: number): number =>
   Math.log(steps / usual) / Math.hypot(SEARCH.lengthSpread, 0.35 / usual);

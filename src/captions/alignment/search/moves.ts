@@ -2,7 +2,6 @@ import type { Fitted } from './misfit';
 import type { Pronunciation } from '../spelling/pronounce';
 import { LOCATING } from '../tuning';
 
-
 /**
  * Joins a placing close to the rough times with one from a wide search. Laughter or wind can draw faint words
  * seconds away, so where the two differ, the far places are taken only if the words sound clearly better there.

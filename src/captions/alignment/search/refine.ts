@@ -49,13 +49,30 @@ function labelFrames(
 }
 
 /** How each frame of a whole recording fits each sound, as its speaker says them in the words placed so far. */
-export async function learnSpeaker(words: Pronunciation[], placed: Placement[], evidence: Evidence, pacer: Pacer): Promise<Int16Array[]> {
-  const labels = labelFrames(words, placed, evidence.fits, await totalScores(evidence.fits, evidence.changes, 1, pacer));
+export async function learnSpeaker(
+  words: Pronunciation[],
+  placed: Placement[],
+  evidence: Evidence,
+  pacer: Pacer,
+): Promise<Int16Array[]> {
+  const labels = labelFrames(
+    words,
+    placed,
+    evidence.fits,
+    await totalScores(evidence.fits, evidence.changes, 1, pacer),
+  );
   const fits = evidence.fits.map((row) => new Int16Array(row.length));
-  const length = Math.ceil(evidence.frames / Math.max(1, Math.floor(evidence.frames / REFINING.sectionFrames)));
+  const length = Math.ceil(
+    evidence.frames / Math.max(1, Math.floor(evidence.frames / REFINING.sectionFrames)),
+  );
   for (let from = 0; from < evidence.frames; from += length) {
     const cut = (rows: Int16Array[]) => rows.map((row) => row.subarray(from, from + length));
-    const learned = await learnFits(cut(evidence.shapes), cut(evidence.fits), labels.subarray(from, from + length), pacer);
+    const learned = await learnFits(
+      cut(evidence.shapes),
+      cut(evidence.fits),
+      labels.subarray(from, from + length),
+      pacer,
+    );
     learned.forEach((row, sound) => fits[sound]!.set(row, from));
   }
   return fits;
@@ -75,7 +92,10 @@ function targetsNear(
     const word = words[at]!;
     const hint = hints?.[at];
     if (match === 'absent') {
-      const earliest = Math.max(start - REFINING.lostReach, placed.slice(0, at).filter(isFound).at(-1)?.end ?? 0);
+      const earliest = Math.max(
+        start - REFINING.lostReach,
+        placed.slice(0, at).filter(isFound).at(-1)?.end ?? 0,
+      );
       const latest = Math.min(end + REFINING.lostReach, placed.slice(at).find(isFound)?.start ?? Infinity);
       return { word, hint, earliest: earliest - reach, latest: latest + reach };
     }
@@ -110,7 +130,12 @@ async function refineSection(
   for (let round = 0; ; round++) {
     if (round) {
       const labels = labelFrames(words, placed, described, describedScores);
-      scores = await totalScores(await learnFits(cut(evidence.shapes), described, labels, pacer), changes, 1, pacer);
+      scores = await totalScores(
+        await learnFits(cut(evidence.shapes), described, labels, pacer),
+        changes,
+        1,
+        pacer,
+      );
     }
     const tempo = tempoOf(words, placed);
     const gaps = rough && roughGaps(words, rough.starts, tempo);
@@ -148,7 +173,11 @@ export async function refine(
     while (first - low < MARGIN_WORDS && low > 0 && followsOn(low)) low--;
     while (high - next < MARGIN_WORDS && high < words.length && followsOn(high)) high++;
     const from = Math.max(placed[low - 1]?.end ?? 0, placed[low]!.start - REFINING.lostReach);
-    const to = Math.min(placed[high]?.start ?? Infinity, placed[high - 1]!.end + REFINING.lostReach, evidence.frames);
+    const to = Math.min(
+      placed[high]?.start ?? Infinity,
+      placed[high - 1]!.end + REFINING.lostReach,
+      evidence.frames,
+    );
     const section = {
       words: words.slice(low, high),
       placed: placed.slice(low, high),

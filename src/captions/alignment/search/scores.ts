@@ -21,7 +21,6 @@ export interface Scores {
   changes: Int16Array;
 }
 
-
 function raise(best: Int16Array, row: Int16Array): void {
   for (let at = 0, count = best.length; at < count; at++) if (row[at]! > best[at]!) best[at] = row[at]!;
 }

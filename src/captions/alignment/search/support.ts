@@ -6,7 +6,6 @@ import type { Fitted } from './misfit';
 import type { Scores } from './scores';
 import { DOUBTS } from '../tuning';
 
-
 export interface Checked extends Fitted {
   /** How much better its own sounds explain its place than unknown speech does. Right words have about 1.5. */
   support: number;

@@ -5,7 +5,6 @@ import type { Pronunciation } from '../spelling/pronounce';
 import { median } from '../statistics';
 import { SEARCH } from '../tuning';
 
-
 /** How long this speaker's words last against their usual lengths. */
 export function tempoOf(words: Pronunciation[], placed: Placement[]): number {
   const ratios = placed.flatMap(({ start, end, match }, at) =>

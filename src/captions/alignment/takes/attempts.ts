@@ -22,7 +22,9 @@ const SUPPORT = { least: -2, most: 5 };
 /** The places of a take's words, divided wherever the speaker does not go on to the script's next word. */
 function runsIn(words: readonly Reading[]): number[][] {
   const runs: number[][] = [];
-  words.forEach(({ index }, at) => (index - 1 === words[at - 1]?.index ? runs.at(-1)!.push(at) : runs.push([at])));
+  words.forEach(({ index }, at) =>
+    index - 1 === words[at - 1]?.index ? runs.at(-1)!.push(at) : runs.push([at]),
+  );
   return runs;
 }
 
@@ -43,7 +45,8 @@ function takeOverAt(words: readonly Reading[], run: number[], kept: number[]): n
   const margin = opensLine(words, before[0]!) ? ATTEMPTS.worseAtLine : ATTEMPTS.worse;
   for (let at = head.length - 1; at > 0; at--) {
     if (before[at]! < 0 || head[at]!.startMs - head[at - 1]!.endMs < ATTEMPTS.remarkPauseMs) continue;
-    const worse = meanSupport(before.slice(0, at).map((place) => words[place])) - meanSupport(head.slice(0, at));
+    const worse =
+      meanSupport(before.slice(0, at).map((place) => words[place])) - meanSupport(head.slice(0, at));
     if (worse > margin) return at;
   }
   return 0;
@@ -54,7 +57,9 @@ function placesKept(words: readonly Reading[]): number[] {
   let kept: number[] = [];
   const indexAt = (place = -1) => words[place]?.index;
   runsIn(words).forEach((run, at, runs) => {
-    const isGivenUp = indexAt(run.at(-1))! < (indexAt(kept.at(-1)) ?? -1) && (indexAt(runs[at + 1]?.[0]) ?? Infinity) > indexAt(run[0])!;
+    const isGivenUp =
+      indexAt(run.at(-1))! < (indexAt(kept.at(-1)) ?? -1) &&
+      (indexAt(runs[at + 1]?.[0]) ?? Infinity) > indexAt(run[0])!;
     if (isGivenUp) return;
     const standing = run.slice(takeOverAt(words, run, kept));
     kept = [...kept.filter((place) => indexAt(place)! < indexAt(standing[0])!), ...standing];

@@ -31,8 +31,14 @@ const ONSET_FRAMES = 4;
 /** Whether speech may begin at a step, after a pause. Only there does a speaker go elsewhere in the script. */
 function isOnset({ sounds, stride, steps }: Scores, step: number): boolean {
   const isQuiet = (from: number, to: number) =>
-    [SILENCE, BREATH].some((sound) => sounds[sound]![to]! - sounds[sound]![from]! > -TAKES.quietMargin * UNIT * stride * (to - from));
-  const [before, after] = [step - Math.round(TAKES.jumpPauseMs / FRAME_MS / stride), step + ONSET_FRAMES / stride];
+    [SILENCE, BREATH].some(
+      (sound) =>
+        sounds[sound]![to]! - sounds[sound]![from]! > -TAKES.quietMargin * UNIT * stride * (to - from),
+    );
+  const [before, after] = [
+    step - Math.round(TAKES.jumpPauseMs / FRAME_MS / stride),
+    step + ONSET_FRAMES / stride,
+  ];
   return step === 0 || (before >= 0 && after <= steps && isQuiet(before, step) && !isQuiet(step, after));
 }
 
@@ -49,14 +55,25 @@ function saidIn(last: Trail | undefined, stride: number): Said[] {
  * Follows a speaker through a script, who may go back or forward in it after any pause. Since the words may come in
  * any order, this Viterbi search moves through time and not through the text, and drops the paths that fall behind.
  */
-export async function follow(words: Pronunciation[], scores: Scores, reader: Reader, pacer: Pacer): Promise<Said[]> {
+export async function follow(
+  words: Pronunciation[],
+  scores: Scores,
+  reader: Reader,
+  pacer: Pacer,
+): Promise<Said[]> {
   const { tempo, opensLine, reward, asideShare } = reader;
   /** What all the words before each have earned. */
   const earned = new Int32Array(words.length + 2);
   [...words, END].forEach(({ ms }, at) => (earned[at + 1] = earned[at]! + (reward * UNIT * ms) / 1000));
   const states = new Array<WordState | undefined>(words.length + 1);
   const stateAt = (index: number) =>
-    (states[index] ??= new WordState(index, words[index] ?? END, scores, tempo, earned[index + 1]! - earned[index]!));
+    (states[index] ??= new WordState(
+      index,
+      words[index] ?? END,
+      scores,
+      tempo,
+      earned[index + 1]! - earned[index]!,
+    ));
 
   /** The cost of going on at `to`, for a path that waits before `from`. Going back forfeits what will be earned again. */
   function jumpCost(from: number, to: number): number {

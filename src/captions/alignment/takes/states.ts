@@ -105,13 +105,17 @@ export class WordState {
     this.sounds = phoneLengths(word, tempo, scores.stride).map(
       (lengths, at) => new SoundState(scores.sounds[word.phones[at]!.sound]!, lengths),
     );
-    this.other = new SoundState(scores.anySpeech, lengthScores((word.ms * tempo) / (FRAME_MS * scores.stride), true));
+    this.other = new SoundState(
+      scores.anySpeech,
+      lengthScores((word.ms * tempo) / (FRAME_MS * scores.stride), true),
+    );
   }
 
   /** Lets the path that has just ended the word before wait here, from the next step on. */
   private wait(ended: Path | undefined, floor: number): void {
     const { pause, aside } = this;
-    if (ended && ended.score - PAUSE > pause.score) Object.assign(pause, ended, { score: ended.score - PAUSE });
+    if (ended && ended.score - PAUSE > pause.score)
+      Object.assign(pause, ended, { score: ended.score - PAUSE });
     if (pause.score - ASIDE > aside.score) {
       aside.score = pause.score - ASIDE;
       aside.trail = pause.trail;
@@ -126,7 +130,10 @@ export class WordState {
     this.wait(ended, floor);
     this.best = score;
     const entry = score > floor ? { start: step, before: trail } : undefined;
-    let out: Pick<SoundState, 'score' | 'entry'> = { score: word.spoken && !sounds.length ? IMPOSSIBLE : score, entry };
+    let out: Pick<SoundState, 'score' | 'entry'> = {
+      score: word.spoken && !sounds.length ? IMPOSSIBLE : score,
+      entry,
+    };
     for (let at = 0; at < sounds.length; at++) {
       const sound = sounds[at]!;
       if (sound.advance(step, out.score, out.entry, floor)) this.isLive = true;

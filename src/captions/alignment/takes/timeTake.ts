@@ -46,7 +46,8 @@ function unreadWords({ words, speech, durationMs }: Analysis, checked: Checked[]
       startMs: (checked[from - 1]?.end ?? 0) * FRAME_MS,
       endMs: checked[to] ? checked[to]!.start * FRAME_MS : durationMs,
     };
-    if (neededMs > TAKES.slurredMs && totalLength(within(speech, room)) < TAKES.replacedShare * neededMs) unread.fill(true, from, to);
+    if (neededMs > TAKES.slurredMs && totalLength(within(speech, room)) < TAKES.replacedShare * neededMs)
+      unread.fill(true, from, to);
   }
   return unread;
 }
@@ -68,31 +69,62 @@ async function whatWasSaid(script: Analysis, pacer: Pacer): Promise<Said[]> {
 
   const spoken = said.map(({ index }) => words[index]!);
   const tempo = tempoOf(spoken, said);
-  const near = said.map(({ start, end }) => ({ earliest: start - SETTLING_FRAMES, latest: end + SETTLING_FRAMES }));
+  const near = said.map(({ start, end }) => ({
+    earliest: start - SETTLING_FRAMES,
+    latest: end + SETTLING_FRAMES,
+  }));
   const guide: Guide = (done, count) => near.slice(done.length, done.length + count);
-  const placed = await locate(spoken, evidence, guide, { tempo, skipCost: SKIP_COSTS.planned }, pacer.part(0.25, 0.3));
+  const placed = await locate(
+    spoken,
+    evidence,
+    guide,
+    { tempo, skipCost: SKIP_COSTS.planned },
+    pacer.part(0.25, 0.3),
+  );
   said.forEach(({ index }, at) => {
     const followsOn = said[at - 1]?.index === index - 1;
-    if (followsOn && (placed[at]!.start - placed[at - 1]!.end) * FRAME_MS >= TAKES.linePauseMs) opensLine[index] = true;
+    if (followsOn && (placed[at]!.start - placed[at - 1]!.end) * FRAME_MS >= TAKES.linePauseMs)
+      opensLine[index] = true;
   });
-  const learned = await totalScores(await learnSpeaker(spoken, placed, evidence, pacer), evidence.changes, 1, pacer);
+  const learned = await totalScores(
+    await learnSpeaker(spoken, placed, evidence, pacer),
+    evidence.changes,
+    1,
+    pacer,
+  );
   return follow(words, learned, { ...TAKES.secondPass, opensLine, tempo }, pacer.part(0.4, 1));
 }
 
 /** Times a script to a recording in which the speaker may stop early, pass over lines, or say them again. */
-export async function timeTake(readAudio: ReadAudio, durationMs: number, text: string, options?: WorkOptions): Promise<Take> {
+export async function timeTake(
+  readAudio: ReadAudio,
+  durationMs: number,
+  text: string,
+  options?: WorkOptions,
+): Promise<Take> {
   const pacer = createPacer(options);
   const script = await analyse(readAudio, durationMs, splitWords(text), pacer.part(0, 0.2));
   const said = await whatWasSaid(script, pacer.part(0.2, 0.7));
 
-  const spoken = picking(script, said.map(({ index }) => index));
-  const passage = { words: spoken.words, placed: said, skipCost: SKIP_COSTS.planned, asideCost: TAKES.asideCost };
+  const spoken = picking(
+    script,
+    said.map(({ index }) => index),
+  );
+  const passage = {
+    words: spoken.words,
+    placed: said,
+    skipCost: SKIP_COSTS.planned,
+    asideCost: TAKES.asideCost,
+  };
   const all = withoutUnheard(await refine(passage, script.evidence, pacer.part(0.7, 0.98)), script.speech);
   const unread = unreadWords(spoken, all);
   const indexes = said.flatMap(({ index }, at) => (unread[at] ? [] : index));
   const [read, checked] = [picking(script, indexes), all.filter((_, at) => !unread[at])];
 
-  const words = (await timedWords(read, checked, pacer)).map((word, at) => ({ ...word, index: indexes[at]! }));
+  const words = (await timedWords(read, checked, pacer)).map((word, at) => ({
+    ...word,
+    index: indexes[at]!,
+  }));
   return {
     ...(await compare(read, checked, words, pacer)),
     words,

@@ -26,7 +26,14 @@ interface ActionsSheetProps {
   onClose: () => void;
 }
 
-export function ActionsSheet({ session, pace, onCaption, onMakeVideo, onVersions, onClose }: ActionsSheetProps) {
+export function ActionsSheet({
+  session,
+  pace,
+  onCaption,
+  onMakeVideo,
+  onVersions,
+  onClose,
+}: ActionsSheetProps) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const navigation = useNavigation();

@@ -6,8 +6,19 @@ export function VideoCard({ onCaption, onMake }: { onCaption: () => void; onMake
   const { t } = useTranslation();
   return (
     <Card>
-      <ListRow icon="film" label={t('scripts.onward.caption')} description={t('scripts.onward.captionText')} onPress={onCaption} />
-      <ListRow icon="images" tone="ai" label={t('makeVideo.offer')} description={t('makeVideo.offerText')} onPress={onMake} />
+      <ListRow
+        icon="film"
+        label={t('scripts.onward.caption')}
+        description={t('scripts.onward.captionText')}
+        onPress={onCaption}
+      />
+      <ListRow
+        icon="images"
+        tone="ai"
+        label={t('makeVideo.offer')}
+        description={t('makeVideo.offerText')}
+        onPress={onMake}
+      />
     </Card>
   );
 }

@@ -51,7 +51,9 @@ export function AssetSheet({ asset, onClose, onEdit }: AssetSheetProps) {
           onShare={() => delivery.share(item)}
         />
       )}
-      {file && kind === 'voiceover' && <Button compact variant="secondary" icon="film" label={t('makeVideo.title')} onPress={makeVideo} />}
+      {file && kind === 'voiceover' && (
+        <Button compact variant="secondary" icon="film" label={t('makeVideo.title')} onPress={makeVideo} />
+      )}
       {file && onEdit && (
         <Button
           compact

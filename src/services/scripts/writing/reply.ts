@@ -13,7 +13,9 @@ const MOST_BEATS = 60;
 const optionalText = z.string().catch('');
 const wholePart = z.object({ spoken: z.string(), shot: optionalText });
 const partReply = z.union([wholePart, z.string().transform((spoken) => ({ spoken, shot: '' }))]);
-export const hashtagsReply = z.union([z.array(z.string()), z.string().transform((tags) => tags.split(/\s+/))]).catch([]);
+export const hashtagsReply = z
+  .union([z.array(z.string()), z.string().transform((tags) => tags.split(/\s+/))])
+  .catch([]);
 const scriptReply = z.object({
   hooks: z.array(partReply),
   beats: z.array(partReply).max(MOST_BEATS),

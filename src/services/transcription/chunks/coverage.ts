@@ -4,7 +4,6 @@ import { type Audio, pauseIn } from '../audio';
 import { gapsIn, joined, padded, totalLength, within } from '@/captions/spans';
 import { HOLES } from '../tuning';
 
-
 export const driftAt = (timeMs: number): number => HOLES.slipMs + HOLES.drift * timeMs;
 
 /** Whether another chunk lies before this audio, and after it. */
@@ -69,7 +68,8 @@ export function piecesToRepair(audio: Audio, holes: readonly Span[]): Span[] {
     const reachMs = HOLES.contextMs + Math.round(driftAt(startMs) / 2);
     const [fromMs, toMs] = [startMs - reachMs, endMs + reachMs];
     return {
-      startMs: fromMs <= 0 ? 0 : (pauseIn(audio, { startMs: fromMs - HOLES.contextMs, endMs: fromMs }) ?? fromMs),
+      startMs:
+        fromMs <= 0 ? 0 : (pauseIn(audio, { startMs: fromMs - HOLES.contextMs, endMs: fromMs }) ?? fromMs),
       endMs: pauseIn(audio, { startMs: toMs, endMs: toMs + HOLES.contextMs }) ?? toMs,
     };
   });

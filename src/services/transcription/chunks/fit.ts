@@ -7,7 +7,6 @@ import { judgeLines } from './invented';
 import { gapsIn, padded } from '@/captions/spans';
 import { HOLES } from '../tuning';
 
-
 export interface Fit {
   words: RoughWord[];
   /** The lines that were dropped as invented, each where the aligner would have put it. */

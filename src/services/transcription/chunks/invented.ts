@@ -17,9 +17,10 @@ interface Signs {
   claimedSound: number;
 }
 
-
 const hasOddTime = ({ claimedTime, claimedSound }: Signs) =>
-  claimedTime < INVENTED.hurried || claimedTime > INVENTED.leisurely || claimedSound < claimedTime * INVENTED.silent;
+  claimedTime < INVENTED.hurried ||
+  claimedTime > INVENTED.leisurely ||
+  claimedSound < claimedTime * INVENTED.silent;
 
 /** Losing a true line is worse than keeping a doubtful one, so the aligner and Google's times must both tell. */
 function isInvented(line: Signs): boolean {
@@ -27,9 +28,15 @@ function isInvented(line: Signs): boolean {
   // One short word, such as "a", is often squeezed and weak though it was said.
   if (words === 1) return weakShare > 0 && foundSound === 0 && claimedSound === 0;
   const hasNoRoom = claimedSound <= INVENTED.impossible || claimedSound < claimedTime * INVENTED.patchy;
-  if (weakShare >= INVENTED.mostly && foundSound <= INVENTED.hurried && hasNoRoom && hasOddTime(line)) return true;
+  if (weakShare >= INVENTED.mostly && foundSound <= INVENTED.hurried && hasNoRoom && hasOddTime(line))
+    return true;
   // Music and noise fill a pause with sound, but the aligner still finds no place for the words in it.
-  return words >= INVENTED.leastCrushedWords && weakShare >= INVENTED.partly && foundTime <= INVENTED.crushed && hasOddTime(line);
+  return (
+    words >= INVENTED.leastCrushedWords &&
+    weakShare >= INVENTED.partly &&
+    foundTime <= INVENTED.crushed &&
+    hasOddTime(line)
+  );
 }
 
 /** A short line is often weak by chance, and its words are judged one by one instead. */

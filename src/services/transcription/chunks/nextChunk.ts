@@ -10,7 +10,6 @@ import type { Chunk, Checkpoints, Checkpoint } from '../checkpoints';
 import { shifted, within } from '@/captions/spans';
 import { CHUNKS } from '../tuning';
 
-
 export type Stage = 'preparing' | 'uploading' | 'transcribing' | 'aligning';
 
 /** How far through its chunk each stage begins and ends. */

@@ -2,7 +2,6 @@ import type { TimedWord } from '@/captions/model';
 import { splitWords } from '@/captions/units';
 import { REPLIES } from '../tuning';
 
-
 export const plain = (word: string): string => word.toLowerCase().replace(/[.,!?;:"“”…]/g, '');
 
 interface Token {
@@ -16,7 +15,10 @@ function repeatAt(tokens: readonly Token[], from: number): { unit: number; to: n
   for (let unit = 1; unit <= REPLIES.longestUnit; unit++) {
     let to = from + unit;
     while (to < tokens.length && tokens[to]!.key === tokens[to - unit]!.key) to++;
-    if (to - from >= Math.max(REPLIES.leastWords, unit * (unit < REPLIES.passageWords ? REPLIES.leastRepeats : 2)))
+    if (
+      to - from >=
+      Math.max(REPLIES.leastWords, unit * (unit < REPLIES.passageWords ? REPLIES.leastRepeats : 2))
+    )
       return { unit, to };
   }
   return undefined;

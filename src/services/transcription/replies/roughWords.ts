@@ -26,7 +26,6 @@ export interface RoughTranscript {
   problem?: Reply['problem'] | 'wrongScript';
 }
 
-
 const overlap = (a: Span, b?: Span) => !!b && totalLength(within([a], b)) > REPLIES.overlapMs;
 
 function wordsOf(phrases: TimedWord[], durationMs: number): RoughWord[] {

@@ -3,7 +3,6 @@ import { sum } from '@/utils/numbers';
 import type { Line } from './reply';
 import { REPLIES } from '../tuning';
 
-
 /** The two notations that look alike: `00:01:23` and `83200` each have two readings. */
 interface Notation {
   thirdField: 'seconds' | 'hundredths';
