@@ -10,9 +10,6 @@ import { ENCODERS } from '@/services/media/ffmpeg/encoders';
 import type { FFmpegRunner, Outcome, Program, Run } from '@/services/media/ffmpeg/runner';
 
 const LOG_CHARACTERS = 4000;
-/** One FFmpeg leaves cores idle while it starts and while it filters. More than two cost memory and gain little. */
-const LANES = Math.min(2, availableParallelism());
-const THREADS = Math.ceil(availableParallelism() / LANES);
 
 /** `FFMPEG_DIR` chooses a build; without it the programs come from the PATH. */
 export const programPath = (program: Program, folder = process.env.FFMPEG_DIR ?? ''): string =>
@@ -47,9 +44,9 @@ function start(path: string, program: Program, args: string[], onProgress: (writ
 }
 
 export const desktopRunner = (scratchFolder = tmpdir(), programFolder?: string): FFmpegRunner => ({
-  encoders: ENCODERS.desktop(THREADS),
-  lanes: LANES,
-  threads: THREADS,
+  encoders: ENCODERS.desktop(availableParallelism()),
+  lanes: 2,
+  cores: availableParallelism(),
   start: (program, args, onProgress) => start(programPath(program, programFolder), program, args, onProgress),
   scratch(extension) {
     const path = join(scratchFolder, `.captions-${randomUUID()}.${extension}`);

@@ -1,8 +1,9 @@
+import { Semaphore } from 'async-mutex';
 import { isEncodeFailure } from '../burnIn/checks';
 import type { ExportEngine, PieceEncoder } from '../burnIn/types';
 import type { ExportPlan } from '../plan';
 import { fingerprintOf } from '../plan/fingerprints';
-import { type Encoder, TRANSPARENT_ENCODER } from './encoders';
+import { type Encoder, encodesAtOnce, TRANSPARENT_ENCODER } from './encoders';
 import { tryHardwareDecoder } from './hardwareDecoder';
 import { join } from './join';
 import { despiteLeaving } from './leaving';
@@ -22,6 +23,7 @@ function pieceEncoder(
   plan: ExportPlan,
   encoder: Encoder,
 ): PieceEncoder {
+  const turns = new Semaphore(encodesAtOnce(plan.output));
   let chipFailed = false;
   let usedChip = false;
   return {
@@ -35,7 +37,9 @@ function pieceEncoder(
       }
       const decoderArgs = chipFailed ? [] : (decoders.get(source) ?? []);
       usedChip = decoderArgs.length > 0;
-      return encodePiece(runner, encoder, { ...watch, source, plan, piece, drawings, decoderArgs });
+      return turns.runExclusive(() =>
+        encodePiece(runner, encoder, { ...watch, source, plan, piece, drawings, decoderArgs }),
+      );
     },
     async persist(work, signal) {
       const run = () =>

@@ -34,6 +34,11 @@ const hardware = (name: string, settings: string[]): Encoder[] =>
     settings: (plan) => [...bitRate(plan), ...settings],
   }));
 
+/** Two FFmpegs keep the cores busier than one, but above 720p they would take an export past 500 MB. */
+export const encodesAtOnce = ({ width, height }: OutputPlan): number => (width * height > 1280 * 720 ? 1 : 2);
+
+export const threadsFor = (plan: OutputPlan, cores: number): number => Math.ceil(cores / encodesAtOnce(plan));
+
 /** The fastest preset, plus the few tools that save the most bits for their time. Looking further ahead costs memory. */
 const X264_TOOLS = [
   'cabac=1:deblock=0,0:8x8dct=1:partitions=i8x8:subme=1',
@@ -47,7 +52,14 @@ const x264 = (cores: number): Encoder => ({
   // Each piece of an export starts with a key frame anyway.
   keyFrameSeconds: 12,
   settings: (plan) => [
-    ...['-preset', 'ultrafast', '-crf', '20.9', '-x264-params', `${X264_TOOLS}:threads=${cores}`],
+    ...[
+      '-preset',
+      'ultrafast',
+      '-crf',
+      '20.9',
+      '-x264-params',
+      `${X264_TOOLS}:threads=${threadsFor(plan, cores)}`,
+    ],
     // Without a limit on the quantiser, x264 keeps to a ceiling by leaving out bands of the picture.
     ...(plan.capped ? [...ceiling(plan), '-qmax', '45'] : []),
   ],

@@ -6,7 +6,7 @@ import type { Watch } from '../types';
 import { fileArg } from './args';
 import { fromRgbFilter } from './colour';
 import { encode } from './encode';
-import type { Encoder } from './encoders';
+import { type Encoder, threadsFor } from './encoders';
 import { withScratch, written } from './execute';
 import { flatGraph, footageGraph } from './ground';
 import { type FFmpegRunner, INPUT_PIPE } from './runner';
@@ -41,7 +41,7 @@ export function encodePiece(runner: FFmpegRunner, encoder: Encoder, job: PieceJo
   const { source, plan, piece, drawings } = job;
   const { ground, output } = plan;
   const { frames } = piece;
-  const threads = String(runner.threads ?? 0);
+  const threads = String(threadsFor(output, runner.cores ?? 0));
   return withScratch(runner, (scratch) => {
     const fileOf = (bytes: Uint8Array) => fileArg(written(scratch('ivf'), bytes));
     const { inputArgs, graph, colour } =

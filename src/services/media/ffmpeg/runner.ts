@@ -39,10 +39,10 @@ export interface Screen {
 export interface FFmpegRunner {
   /** In the order to try them. */
   encoders: readonly Encoder[];
-  /** How many pieces of an export to encode at once. */
+  /** How many pieces of an export to work on at once. One can be checked while the next is encoded. */
   lanes: number;
-  /** How many threads each lane's decoder and filters get. By default FFmpeg takes one for each core. */
-  threads?: number;
+  /** The cores that the lanes share. Without it, FFmpeg chooses its own threads. */
+  cores?: number;
   /** The options that hand a codec to the device's decoding chip. */
   hardwareDecoder?: (codec: string) => string[];
   /** Only where leaving the screen ends the work of the chips. */
