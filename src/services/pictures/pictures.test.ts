@@ -80,12 +80,16 @@ test.each([
   expect([disk.files.size, disk.records.size]).toEqual([0, 0]);
 });
 
-test('frees only pictures that are unused and were not just added', async () => {
+test('frees only pictures that have been unused for a day', async () => {
   const { pictures, disk } = store();
   const [used, unused] = [await pictures.add(picture(), 'logo'), await pictures.add(picture(), 'photo')];
   await pictures.sweep(async () => []);
   expect(disk.files.size).toBe(2);
-  await pictures.sweep(async () => [used.imageId], Date.now() + 2 * DAY_MS);
+  // Both have just been taken off a project, and Undo then brings one back.
+  await pictures.sweep(async () => [], Date.now() + 2 * DAY_MS);
+  expect(disk.files.size).toBe(2);
+  await pictures.sweep(async () => [used.imageId], Date.now() + 4 * DAY_MS);
+  await pictures.sweep(async () => [], Date.now() + 6 * DAY_MS);
   expect([pictures.has(used.imageId), pictures.has(unused.imageId), disk.files.size]).toEqual([
     true,
     false,
