@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { changeLook } from '@/captions/edits/look';
 import { isProStyle } from '@/captions/styles/pro';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
@@ -54,10 +55,7 @@ export function KitSection({ session }: { session: CaptionSession }) {
       return navigation.navigate('Paywall', { reason: 'kits.needsPro' });
     }
     const kit = used ?? (await kits.add(name, { captions, video }));
-    session.amend((now) => ({
-      ...now,
-      look: { ...now.look, style: { ...now.look.style, id: kit.id, name: kit.name } },
-    }));
+    session.amend((now) => changeLook(now, null, 'style', (style) => ({ ...style, id: kit.id, name: kit.name })));
     await projects.update(session.id, { kitId: kit.id });
     toast.success(t('kits.saved', { name: kit.name }));
   }

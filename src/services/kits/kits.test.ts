@@ -1,5 +1,6 @@
 import { picked, threeCaptions, withProject } from '../projects/testing/projects';
 import { DEFAULT_LAYOUTS, layoutOf, withLayout } from '@/captions/layouts';
+import { changeLook } from '@/captions/edits/look';
 import { setRatio } from '@/captions/edits/shape';
 import { STYLE_PRESETS } from '@/captions/styles/presets';
 import { snapshot } from '../../../tests/storage/disks';
@@ -9,6 +10,7 @@ import { importVideo } from '../projects/importVideo';
 import { projectsOf } from '../projects/projects';
 import { settingsOf } from '../settings/settings';
 import { glossaryFor, kitsOf, withKit, withLookOf } from '.';
+import { kitOfStyle } from './model';
 
 const TALL = { durationMs: 4000, width: 1080, height: 1920, frameRate: 30, hasAudio: true };
 const WIDE = { ...TALL, width: 1920, height: 1080 };
@@ -116,4 +118,11 @@ test('a landscape video that is cut to 9:16 takes the portrait defaults', () => 
   const tall = setRatio(wide, WIDE, '9:16');
   expect(layoutOf(tall)).toEqual(DEFAULT_LAYOUTS.portrait);
   expect(setRatio(tall, WIDE, null)).toEqual(wide);
+});
+
+test('a caption with only a colour of its own takes the rest of a kit, as it does of any style', () => {
+  const captions = threeCaptions();
+  const tinted = changeLook(captions, captions.segments[0].id, 'style', (own) => ({ ...own, color: '#00ff00' }));
+  const { segments } = withKit(tinted, kitOfStyle(preset('pill')), TALL);
+  expect(segments[0].look.style).toEqual({ ...preset('pill'), color: '#00ff00' });
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { logoSchema, titleSchema } from '@/captions/branding/schema';
+import { changeLook } from '@/captions/edits/look';
 import { colourSchema } from '@/captions/fields';
 import {
   carryLayout,
@@ -81,8 +82,7 @@ export function withKit(captions: Captions, kit: Kit, video: Size, before?: Kit)
   const placed = layout ? withLayout(captions, layout) : captions;
   const ownLogo = captions.logo?.imageId === before?.logo?.imageId ? undefined : captions.logo;
   return {
-    ...placed,
-    look: { ...placed.look, style: kit.style },
+    ...changeLook(placed, null, 'style', () => kit.style),
     logo: kit.logo ?? ownLogo,
     titles: captions.titles?.map((title) =>
       title.preset === kit.title?.preset ? { ...title, color: kit.title.color } : title,
