@@ -6,13 +6,13 @@ import { projectsOf } from '@/services/projects/projects';
 import type { Recording } from '@/services/subtitles/realign';
 
 /** The length and sound of the video behind a session. */
-export function useRecording({ id: projectId }: CaptionSession): Recording {
+export function useRecording(session: CaptionSession): Recording {
   const workspace = useWorkspace();
   return useMemo(() => {
-    const project = projectsOf(workspace).records.get().items.get(projectId);
+    const project = projectsOf(workspace).records.get().items.get(session.id);
     return {
       durationMs: project?.video.durationMs ?? 0,
-      readAudio: project?.video.hasAudio ? readAudioOf(workspace, project, workspace.closed) : null,
+      readAudio: project?.video.hasAudio ? readAudioOf(workspace, project, workspace.closed, session) : null,
     };
-  }, [workspace, projectId]);
+  }, [workspace, session]);
 }

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { trimOf } from '@/captions/cuts';
 import type { LanguageMode } from '@/captions/model';
+import { lengthOf } from '@/captions/timing';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { captionSessionsOf } from '@/services/projects/captionSession';
 import { projectsOf } from '@/services/projects/projects';
@@ -47,11 +49,13 @@ export function useStartTranscription(): (project: Project, languageMode?: Langu
   const { t } = useTranslation();
   return async ({ id, video, name }, languageMode) => {
     await captionSessionsOf(workspace).flush();
-    if (!languageMode && (await projectsOf(workspace).read(id)).captions.segments.length > 0) {
+    const { captions } = await projectsOf(workspace).read(id);
+    if (!languageMode && captions.segments.length > 0) {
       const question = { title: t('queue.replace.title', { name }), text: t('queue.replace.text') };
       if (!(await confirm({ ...question, confirmLabel: t('queue.replace.confirm') }))) return false;
     }
-    if ((await mayTranscribe([video])) !== 'yes') return false;
+    const durationMs = lengthOf(trimOf(captions, video.durationMs));
+    if ((await mayTranscribe([{ ...video, durationMs }])) !== 'yes') return false;
     if (languageMode) await projectsOf(workspace).update(id, { languageMode });
     await queueOf(workspace).enqueue(id);
     navigation.navigate('Tabs', { screen: 'Queue' }, { pop: true });

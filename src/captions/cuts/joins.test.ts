@@ -95,3 +95,13 @@ test('restoring a sentence leaves its pauses short, and the trim where it was', 
   const restored = await restoreWords(await cutWords(tight, 6, 11), 6, 11);
   expect(restored.cuts).toEqual(tight.cuts);
 });
+
+test('pauses are sought only inside the trim, so a clip does not listen to its whole source', async () => {
+  const trim = { startMs: 25_000, endMs: 29_000 };
+  const asked = [];
+  const listen = (span) => (asked.push(span), clean.listen(span));
+  const pauses = await findPauses(setTrim(TALK, trim, durationMs), listen, durationMs);
+  expect(asked).toEqual([trim]);
+  expect(pauses.length).toBeGreaterThan(0);
+  expect(totalLength(within(pauses, trim))).toBe(totalLength(pauses));
+});

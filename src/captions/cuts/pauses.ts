@@ -3,7 +3,7 @@ import { createPacer, type WorkOptions } from '@/utils/pacer';
 import { type Captions, firstEndingAfter, type Span } from '../model';
 import { gapsIn } from '../spans';
 import { lengthOf } from '../timing';
-import { addCuts, type NewCut, restoreCuts } from './edits';
+import { addCuts, type NewCut, restoreCuts, trimOf } from './edits';
 import type { Heard, Listen } from './listener';
 import { voiceIn } from './quiet';
 
@@ -20,7 +20,7 @@ export interface Pause extends Span {
   spare: Span;
 }
 
-function spareOf({ speech }: Heard, { startMs, endMs }: Span, durationMs: number): Span {
+function spareOf({ speech }: Heard, { startMs, endMs }: Span, trim: Span): Span {
   const soundAt = (timeMs: number) => {
     const sound = speech[firstEndingAfter(speech, timeMs)];
     return sound && sound.startMs <= timeMs ? sound : { startMs: timeMs, endMs: timeMs };
@@ -35,30 +35,30 @@ function spareOf({ speech }: Heard, { startMs, endMs }: Span, durationMs: number
     BREATH_MS.before,
     FADE_MS.before,
   );
-  return { startMs: startMs && startMs + afterMs, endMs: endMs < durationMs ? endMs - beforeMs : endMs };
+  return { startMs: startMs > trim.startMs ? startMs + afterMs : startMs, endMs: endMs < trim.endMs ? endMs - beforeMs : endMs };
 }
 
 export const wordsOf = ({ segments }: Pick<Captions, 'segments'>) => segments.flatMap(({ words }) => words);
 
-/** The stretches with neither a word nor a voice, the silence at both ends included. */
+/** The stretches inside the trim with neither a word nor a voice, the silence at both ends included. */
 export async function findPauses(
-  captions: Pick<Captions, 'segments' | 'gaps'>,
+  captions: Pick<Captions, 'segments' | 'gaps' | 'cuts'>,
   listen: Listen,
   durationMs: number,
   options?: WorkOptions,
 ): Promise<Pause[]> {
-  const whole = { startMs: 0, endMs: durationMs };
-  const heard = await listen(whole, options);
+  const trim = trimOf(captions, durationMs);
+  const heard = await listen(trim, options);
   const pacer = createPacer({ signal: options?.signal });
   const words = wordsOf(captions);
   const pauses: Span[] = [];
-  for (const gap of gapsIn([...words, ...(captions.gaps ?? [])], whole)) {
+  for (const gap of gapsIn([...words, ...(captions.gaps ?? [])], trim)) {
     if (lengthOf(gap) < SHORTEST_PAUSE_MS) continue;
     await pacer.breathe();
     pauses.push(...gapsIn(voiceIn(heard, words, gap), gap));
   }
   return pauses
-    .map((pause) => ({ ...pause, spare: spareOf(heard, pause, durationMs) }))
+    .map((pause) => ({ ...pause, spare: spareOf(heard, pause, trim) }))
     .filter(({ spare }) => lengthOf(spare) >= SHORTEST_CUT_MS);
 }
 

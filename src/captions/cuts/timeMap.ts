@@ -7,19 +7,21 @@ export interface KeptRange extends Span {
 }
 
 const NO_CUTS: readonly Span[] = [];
-const known = new WeakMap<readonly Span[], { durationMs: number; kept: KeptRange[] }>();
+const known = new WeakMap<readonly Span[], Map<number, KeptRange[]>>();
 
 /** What the cuts leave of a source. The same cuts give the same array, so it can key a cache. */
 export function keptRanges(cuts: readonly Span[] | undefined, durationMs: number): KeptRange[] {
-  const held = known.get(cuts ?? NO_CUTS);
-  if (held?.durationMs === durationMs) return held.kept;
+  // The preview asks with an endless length, and must not displace the answer for the real one.
+  const byLength = known.get(cuts ?? NO_CUTS) ?? new Map<number, KeptRange[]>();
+  const held = byLength.get(durationMs);
+  if (held) return held;
   let outputMs = 0;
   const kept = gapsIn(cuts ?? NO_CUTS, { startMs: 0, endMs: durationMs }).map((span) => {
     const range = { ...span, outputMs };
     outputMs += span.endMs - span.startMs;
     return range;
   });
-  known.set(cuts ?? NO_CUTS, { durationMs, kept });
+  known.set(cuts ?? NO_CUTS, byLength.set(durationMs, kept));
   return kept;
 }
 

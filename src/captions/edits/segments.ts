@@ -3,6 +3,7 @@ import { newId } from '../ids';
 import { groupWords, wordsWithin } from '../lines';
 import { type Captions, firstEndingAfter, type Segment, type Span, type TimedWord } from '../model';
 import { MIN_SEGMENT_MS, MIN_WORD_MS, spread } from '../timing';
+import { middleOf } from '../spans';
 import { createSegment, createWord, typedWords, withBreak } from '../words';
 import { onSegment, reshape, sameItems, splice, splicePushing } from './splice';
 import { checkedSpan } from './times';
@@ -77,7 +78,6 @@ export function spanForNewSegment(captions: Captions, fromMs: number, durationMs
   );
 }
 
-const middleOf = (span: Span) => (span.startMs + span.endMs) / 2;
 
 const withLookOf = (source: Segment | undefined, segment: Segment): Segment =>
   source?.look ? { ...segment, look: source.look } : segment;

@@ -102,7 +102,7 @@ export function followCut(captions: Captions, { pieces, added }: Match, duration
       if (cut.reason === 'trimStart' && cut.startMs <= EDGE_MS) return { ...moved, startMs: 0 };
       if (cut.reason === 'trimEnd' && cut.endMs >= durationMs - EDGE_MS)
         return { ...moved, endMs: durationMs };
-      return cut.reason.startsWith('trim') ? { ...moved, reason: 'pause' } : moved;
+      return cut.reason.startsWith('trim') ? { ...moved, reason: 'words' } : moved;
     }),
     // A title is the user's own text, so one whose footage has gone shows over what follows it.
     titles: titles?.map((title) => {

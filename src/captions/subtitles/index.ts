@@ -1,4 +1,7 @@
+import { isCut, keptRanges } from '../cuts/timeMap';
+import { overlapping } from '../gaps/find';
 import type { Captions } from '../model';
+import { byStart } from '../spans';
 import { importTrack, showTrack } from '../tracks';
 import { editableText } from '../words';
 import { textCuesOf, type WriteOptions } from './lines';
@@ -6,6 +9,7 @@ import type { Subtitles } from './read';
 import { writeSrt } from './srt';
 import { writeVtt } from './vtt';
 
+export { inSourceTime } from './cutVersion';
 export { type PlainTextOptions, writePlainText } from './plainText';
 export { type ReadOptions, readSubtitles, type Subtitles } from './read';
 
@@ -23,9 +27,17 @@ export const cuesOfTrack = ({ segments, translation }: Subtitles) =>
     text: editableText(segment),
   }));
 
-/** Puts a file's captions in the document. A bilingual file's other language becomes the second line. */
+/**
+ * Puts a file's captions in the document. A bilingual file's other language becomes the second line. Captions
+ * that are cut and lie under no cue stay, so that their cut can still be restored.
+ */
 export function withSubtitles(captions: Captions, { segments, look, translation }: Subtitles): Captions {
-  const replaced = { ...captions, segments, look, shift: undefined, gaps: undefined };
+  const kept = keptRanges(captions.cuts, Number.MAX_SAFE_INTEGER);
+  const cutOut = captions.segments.filter(
+    (old) => old.words.every((word) => isCut(kept, word)) && overlapping(segments, old).length === 0,
+  );
+  const all = [...segments, ...cutOut].sort(byStart);
+  const replaced = { ...captions, segments: all, look, shift: undefined, gaps: undefined };
   if (!translation) return replaced;
   const track = importTrack(replaced, translation);
   return showTrack(track.captions, { main: 'spoken', second: track.id });

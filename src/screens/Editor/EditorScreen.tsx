@@ -97,7 +97,7 @@ function OpenEditor({ opened, onExport }: { opened: OpenProject; onExport: () =>
   const playback = usePlayback(opened.video, opened.project.video, opened.session);
   const workspace = useWorkspace();
   const editor = useMemo(
-    () => createEditor(opened, playback, readAudioOf(workspace, opened.project)),
+    () => createEditor(opened, playback, readAudioOf(workspace, opened.project, undefined, opened.session)),
     [workspace, opened, playback],
   );
   useEffect(() => editor.selection.follow(), [editor]);

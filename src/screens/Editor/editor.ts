@@ -7,7 +7,7 @@ import type { TitleBounds } from '@/components/captions/CaptionOverlay';
 import type { OpenProject } from '@/hooks/useCaptionSession';
 import type { Playback } from '@/hooks/usePlayback';
 import { useStore } from '@/hooks/useStore';
-import { createWaveform } from '@/services/projects/waveform';
+import { createWaveform, type Waveform } from '@/services/projects/waveform';
 import { createStore } from '@/utils/store';
 import { createSelection, type Selection } from './selection';
 import { createZoom } from './timeline/zoom';
@@ -31,7 +31,15 @@ export function createEditor({ project, session }: OpenProject, playback: Playba
   const colourChoice = createStore<ColourChoice | null>(null);
   /** The caption that was last tapped on the video, whose field takes the keyboard. */
   const typing = createStore<{ segmentId?: string; taps: number }>({ taps: 0 });
+  const waveforms = new Map<number | undefined, Waveform>();
   let gestures = 0;
+
+  /** The waveform of the sound track that is chosen now. */
+  function waveform(): Waveform | undefined {
+    const track = session.get().captions.sound?.track;
+    if (hasAudio && !waveforms.has(track)) waveforms.set(track, createWaveform(readAudio, durationMs));
+    return waveforms.get(track);
+  }
 
   /** Changes the caption on show, if there is one. */
   function editSelected(change: (captions: Captions, selected: Selection) => Captions, group?: string) {
@@ -65,7 +73,7 @@ export function createEditor({ project, session }: OpenProject, playback: Playba
     session,
     playback,
     durationMs,
-    waveform: hasAudio ? createWaveform(readAudio, durationMs) : undefined,
+    waveform,
     selection,
     scope,
     tool: { get: tool.get, subscribe: tool.subscribe, set: open },

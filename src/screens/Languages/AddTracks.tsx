@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { cuesOfTrack, SUBTITLE_EXTENSIONS } from '@/captions/subtitles';
+import { cuesOfTrack, inSourceTime, SUBTITLE_EXTENSIONS } from '@/captions/subtitles';
 import { importTrack, spokenLanguageOf, type Track, trackOf } from '@/captions/tracks';
 import { ListRow, NoKeyBanner, SectionTitle } from '@/components';
 import { INPUT_LIMITS } from '@/config/limits';
@@ -42,7 +42,7 @@ export function AddTracks({ open }: { open: OpenProject }) {
     });
     if (!file) return;
     const subtitles = readSubtitleFile(file.bytes, { durationMs: project.video.durationMs, spoken });
-    const cues = cuesOfTrack(subtitles);
+    const cues = cuesOfTrack(inSourceTime(subtitles, session.get().captions, project.video.durationMs));
     const { id } = importTrack(session.get().captions, cues);
     const language = t(`tracks.names.${id}`);
     const replaces = trackOf(session.get().captions, id)?.entries.length ? 'import' : undefined;

@@ -32,7 +32,7 @@ export function cutterOf(workspace: Workspace, project: Project, session: Captio
     const track = captions().sound?.track;
     const source = `${project.videoPath}#${track}`;
     if (listeners.get(session)?.source !== source) {
-      const readAudio = hasAudio ? readAudioOf(workspace, project, workspace.closed) : null;
+      const readAudio = hasAudio ? readAudioOf(workspace, project, workspace.closed, session) : null;
       listeners.set(session, { source, listen: createListener(readAudio, durationMs) });
     }
     return { durationMs, listen: listeners.get(session)!.listen };

@@ -49,6 +49,7 @@ export const withEarlier = (captions: Captions, earlier: Captions, durationMs: n
   ...captions,
   segments: earlier.segments.filter(({ endMs }) => endMs <= durationMs),
   gaps: earlier.gaps?.filter(({ endMs }) => endMs <= durationMs),
+  shift: earlier.shift,
   tracks: earlier.tracks,
   show: earlier.show,
 });

@@ -1,18 +1,29 @@
-import type { Captions, Segment, Span } from '@/captions/model';
+import { isTrim, restoreCuts } from '@/captions/cuts/edits';
+import type { Cut } from '@/captions/cuts/schema';
+import type { Captions, Segment } from '@/captions/model';
+import { byStart } from '@/captions/spans';
 import { merge, type Merged } from '../storage/merge';
 
-const inTimeOrder = <T extends Span>(spans: readonly T[]) => [...spans].sort((a, b) => a.startMs - b.startMs);
-
-/** Whether words taken from two edits of one caption still follow each other inside it. */
-function holdsItsWords({ startMs, endMs, words }: Partial<Segment>): boolean {
-  if (!words) return true;
+/** Whether a span made of two edits still runs forwards, and a caption's words follow each other inside it. */
+function isInOrder({ startMs, endMs, words }: Partial<Segment>): boolean {
+  if (!words) return !(startMs! >= endMs!);
   const times = [startMs!, ...words.flatMap((word) => [word.startMs, word.endMs]), endMs!];
   return words.length > 0 && times.every((time, index) => index === 0 || time >= times[index - 1]!);
 }
 
+/** Two tabs may each have moved one trim handle, or set one stretch's crop. `mine` then stays. */
+function withoutRivals(merged: Captions, mine: Captions): Captions {
+  const isRival = ({ id, reason }: Cut) => mine.cuts?.some((own) => own.reason === reason && own.id !== id);
+  const hasTwin = (cut: Cut) => merged.cuts!.some((other) => other !== cut && other.reason === cut.reason);
+  const trimmed = restoreCuts(merged, (cut) => isTrim(cut) && hasTwin(cut) && Boolean(isRival(cut)));
+  const { shape } = trimmed;
+  const overlaps = shape?.reframes?.some((each, at, all) => each.startMs < (all[at - 1]?.endMs ?? 0));
+  return shape && overlaps ? { ...trimmed, shape: { ...shape, reframes: mine.shape?.reframes } } : trimmed;
+}
+
 /** As `merge`, and the captions never overlap: two that do give up their margins, or else `mine` stays. */
 export function mergeCaptions(base: Captions, mine: Captions, theirs: Captions): Merged<Captions> {
-  const merged = merge(base, mine, theirs, holdsItsWords);
+  const merged = merge(base, mine, theirs, isInOrder);
   if (merged.value === mine || mine === base) return merged;
   const own = new Set(mine.segments);
   const segments: Segment[] = [];
@@ -32,6 +43,6 @@ export function mergeCaptions(base: Captions, mine: Captions, theirs: Captions):
     add(segment);
   }
 
-  inTimeOrder(merged.value.segments).forEach(add);
-  return { value: { ...merged.value, segments }, conflict };
+  [...merged.value.segments].sort(byStart).forEach(add);
+  return { value: { ...withoutRivals(merged.value, mine), segments }, conflict };
 }

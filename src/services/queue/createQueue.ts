@@ -1,3 +1,5 @@
+import { trimOf } from '@/captions/cuts';
+import { lengthOf } from '@/captions/timing';
 import type { VideoInfo } from '@/types/video';
 import { logFailure } from '@/utils/log';
 import { createStore, type Store } from '@/utils/store';
@@ -46,7 +48,8 @@ export function createQueue(context: QueueContext) {
     const { project, captions } = await projects.read(projectId);
     const earlier = jobs.get().find((job) => job.projectId === projectId);
     if (earlier && isActive(earlier)) return;
-    check(allowance, [project.video]);
+    const span = trimOf(captions, project.video.durationMs);
+    check(allowance, [{ ...project.video, durationMs: lengthOf(span) }]);
     const isResumed = earlier && earlier.state !== 'done';
     if (earlier && !isResumed) {
       await projectCheckpoints(workspace, projectId).clear();
@@ -60,6 +63,7 @@ export function createQueue(context: QueueContext) {
       attempts: 0,
       progress: 0,
       replaces: wordingOf(captions),
+      ...(lengthOf(span) < project.video.durationMs && { span }),
     });
   }
 

@@ -20,6 +20,8 @@ const base = z.object({
   progress: z.number().min(0).max(1),
   /** The wording of the captions that the job may replace, or null for any. */
   replaces: z.int().nullable(),
+  /** What the project's trim left when it was queued. Absent for the whole video. */
+  span: spanSchema.optional(),
   /** Set just before the job saves captions: after a kill, newer ones are then its own, not the user's. */
   saving: z.boolean().optional(),
 });

@@ -1,5 +1,6 @@
-import { buildSegments } from '@/captions/lines';
 import type { Captions } from '@/captions/model';
+import { lengthOf } from '@/captions/timing';
+import { withTranscript } from '@/captions/transcript';
 import { AppError, throwIfCancelled } from '@/utils/errors';
 import { logFailure } from '@/utils/log';
 import { captionSessionsOf } from '../projects/captionSession';
@@ -37,7 +38,14 @@ export async function runJob(context: QueueContext, { id, projectId }: ActiveJob
   );
   const project = projects.records.get().items.get(projectId);
   if (!isThisRun(started) || !project) return;
-  const checkpoints = projectCheckpoints(workspace, projectId, project.languageMode);
+  const { durationMs } = project.video;
+  const span = started.span ?? { startMs: 0, endMs: durationMs };
+
+  /** A retry uses only the chunks that were heard in the same language, track and span. */
+  const checkpointsFor = (track?: number) => {
+    const name = [project.languageMode, track, started.span?.startMs, started.span?.endMs];
+    return projectCheckpoints(workspace, projectId, name.join('_').replace(/_+$/, ''));
+  };
 
   let noted = { stage: started.stage, progress: started.progress };
   function onProgress(stage: Stage, share: number) {
@@ -47,9 +55,8 @@ export async function runJob(context: QueueContext, { id, projectId }: ActiveJob
   }
 
   /** Only the captions are replaced: a look, cuts or titles that were chosen meanwhile stay. */
-  const withTranscript = (job: Job, captions: Captions, { words, gaps }: Transcript): Captions => {
-    if (mayReplace(job, captions))
-      return { ...captions, segments: buildSegments(words, project.video), gaps };
+  const replaced = (job: Job, captions: Captions, transcript: Transcript): Captions => {
+    if (mayReplace(job, captions)) return withTranscript(captions, transcript, span, durationMs);
     if (job.saving) return captions;
     throw new AppError('queue.errors.editedMeanwhile');
   };
@@ -59,12 +66,12 @@ export async function runJob(context: QueueContext, { id, projectId }: ActiveJob
       await captionSessionsOf(workspace).flush();
       await records.put({ ...job, stage: 'saving', saving: true });
       await projects
-        .changeCaptions(projectId, (captions) => withTranscript(job, captions, transcript), 'transcribe')
+        .changeCaptions(projectId, (captions) => replaced(job, captions, transcript), 'transcribe')
         .catch(async (error: unknown) => {
           await records.put(job);
           throw error;
         });
-      await plan.recordUsage('transcribe', project.video.durationMs / 1000, id);
+      await plan.recordUsage('transcribe', lengthOf(span) / 1000, id);
       const { lighter, gaps: missing } = transcript;
       return { ...job, state: 'done', progress: 1, endedMs: clock.now(), lighter, missing };
     });
@@ -82,12 +89,11 @@ export async function runJob(context: QueueContext, { id, projectId }: ActiveJob
   try {
     const transcript = await tasks.run(runId, async ({ signal }) => {
       follow();
-      const span = { startMs: 0, endMs: project.video.durationMs };
       const onReply = () => note({ attempts: 0 });
       const heard = await transcribeProject(context, project, {
         span,
         signal,
-        checkpoints,
+        checkpointsFor,
         onProgress,
         onReply,
       });
@@ -101,7 +107,7 @@ export async function runJob(context: QueueContext, { id, projectId }: ActiveJob
     stops.forEach((stop) => stop());
   }
 
-  if (ended?.state === 'done') await checkpoints.clear();
+  if (ended?.state === 'done') await projectCheckpoints(workspace, projectId).clear();
   // The project may have been renamed meanwhile.
   if (ended && isNews(ended, records.get().items.values()))
     await context.announce(ended, projects.records.get().items.get(projectId) ?? project);

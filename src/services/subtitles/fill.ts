@@ -1,9 +1,12 @@
 import { timeText } from '@/captions/alignment';
+import { trimOf } from '@/captions/cuts';
 import { fillGap, type Gap } from '@/captions/gaps';
-import { buildSegments } from '@/captions/lines';
 import { type Captions, type Span, textOf, type TimedWord } from '@/captions/model';
-import { type Subtitles, withSubtitles } from '@/captions/subtitles';
+import { shifted } from '@/captions/spans';
+import { inSourceTime, type Subtitles, withSubtitles } from '@/captions/subtitles';
 import { spokenText } from '@/captions/subtitles/transcript';
+import { lengthOf } from '@/captions/timing';
+import { withTranscript } from '@/captions/transcript';
 import { splitWords } from '@/captions/units';
 import { AppError, throwIfCancelled } from '@/utils/errors';
 import type { WorkOptions } from '@/utils/pacer';
@@ -17,9 +20,10 @@ import { alignSegments, type Recording } from './realign';
 export function importSubtitles(
   session: CaptionSession,
   recording: Recording,
-  subtitles: Subtitles,
+  file: Subtitles,
   options?: WorkOptions,
 ): Promise<void> {
+  const subtitles = inSourceTime(file, session.get().captions, recording.durationMs);
   const { segments, guessed } = subtitles;
   session.edit((captions) => withSubtitles(captions, subtitles), { replaces: 'import' });
   const untimed = segments.filter((segment) => guessed.has(segment.id));
@@ -30,7 +34,7 @@ export function importSubtitles(
 const MAX_WORDS_PER_SECOND = 10;
 const MAX_CHARACTERS_PER_SECOND = 100;
 
-/** Times a pasted transcript to the video, on the device. `straying` says that it fits the speech poorly. */
+/** Times a pasted transcript to the trimmed video, on the device. `straying` says that it fits the speech poorly. */
 export async function timeTranscript(
   session: CaptionSession,
   { readAudio, durationMs }: Recording,
@@ -39,16 +43,19 @@ export async function timeTranscript(
 ): Promise<{ straying: boolean }> {
   if (!readAudio) throw new AppError('subtitles.errors.noAudio');
   const text = spokenText(pasted);
-  const seconds = Math.ceil(durationMs / 1000);
+  const trim = trimOf(session.get().captions, durationMs);
+  const seconds = Math.ceil(lengthOf(trim) / 1000);
   const tooLong = new AppError('subtitles.errors.textTooLong');
   if (text.length > seconds * MAX_CHARACTERS_PER_SECOND) throw tooLong;
   const count = splitWords(text).length;
   if (count === 0) throw new AppError('subtitles.errors.noWords');
   if (count > seconds * MAX_WORDS_PER_SECOND) throw tooLong;
 
-  const { words, straying } = await timeText(readAudio, durationMs, text, options);
+  const readTrimmed = (span: Span) => readAudio(shifted([span], trim.startMs)[0]!);
+  const { words, straying } = await timeText(readTrimmed, lengthOf(trim), text, options);
   throwIfCancelled(options.signal);
-  session.edit((captions) => ({ ...captions, segments: buildSegments(words, { durationMs }) }), {
+  const heard = { words: shifted(words, trim.startMs) };
+  session.edit((captions) => withTranscript(captions, heard, trim, durationMs), {
     replaces: 'paste',
   });
   return { straying };

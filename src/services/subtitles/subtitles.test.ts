@@ -1,5 +1,6 @@
 import { readerOf } from '@/captions/alignment';
 import { createCaptions } from '@/captions/create';
+import { clipOf } from '@/captions/cuts';
 import { setSegmentText, shiftAll } from '@/captions/edits';
 import { textOf } from '@/captions/model';
 import { writeSubtitles } from '@/captions/subtitles';
@@ -20,13 +21,16 @@ const onTime = (captions) =>
   wordsOf(captions).filter((word, at) => Math.abs(word.startMs - words[at].startMs) <= 100).length /
   words.length;
 
-let session;
+let workspace, session;
 const now = () => session.get().captions;
 const start = (captions) => session.amend(() => captions);
 beforeEach(async () => {
-  session = await captionSessionsOf(memoryWorkspace()).open('project');
+  session = await captionSessionsOf((workspace = memoryWorkspace())).open('project');
 });
-afterEach(() => session.flush());
+afterEach(() => {
+  workspace.close();
+  return session.flush();
+});
 
 describe('importing', () => {
   test('shows the cues at once, then aligns their words with few decodes, as one undo step', async () => {
@@ -149,4 +153,16 @@ describe('a passage heard again', () => {
     await expect(late).rejects.toThrow('transcript.errors.editedMeanwhile');
     expect(textsOf(now())[0]).toBe('mine');
   });
+});
+
+test("a transcript that is pasted into a clip is timed to the clip's own stretch of the source", async () => {
+  const own = words.filter(({ startMs }) => startMs > 25_000);
+  const trim = { startMs: own[0].startMs - 50, endMs: 40_000 };
+  start(clipOf(shiftAll(spoken, 10, 40_000), trim, 40_000));
+  const readAudio = jest.fn(recording.readAudio);
+  await timeTranscript(session, { ...recording, readAudio }, textOf({ words: own }));
+  expect(Math.min(...readAudio.mock.calls.map(([span]) => span.startMs))).toBe(trim.startMs);
+  const timed = wordsOf(now()).slice(-own.length);
+  expect(timed.filter((word, at) => Math.abs(word.startMs - own[at].startMs) > 200)).toEqual([]);
+  expect([timingFaults(now(), 40_000), now().shift]).toEqual([[], undefined]);
 });

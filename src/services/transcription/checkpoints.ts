@@ -37,10 +37,10 @@ export interface Checkpoints {
   clear(): Promise<void>;
 }
 
-/** Checkpoints in the project's folder. Those of another language mode are not used. */
-export function projectCheckpoints(workspace: Workspace, projectId: string, languageMode = ''): Checkpoints {
+/** Checkpoints in the project's folder. Those that were made under another `name` are not used. */
+export function projectCheckpoints(workspace: Workspace, projectId: string, name = ''): Checkpoints {
   const files = projectsOf(workspace).filesOf(projectId, 'transcription');
-  const pathOf = (startMs: number) => `${languageMode}-${startMs}.json`;
+  const pathOf = (startMs: number) => `${name}-${startMs}.json`;
   return {
     // A damaged checkpoint costs one request to replace.
     read: (startMs) => readIfWhole(files, pathOf(startMs), { schema: checkpointSchema }),

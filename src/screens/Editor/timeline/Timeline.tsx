@@ -20,7 +20,8 @@ import { detailAt } from './zoom';
 
 /** Only the pages around the view exist, whatever the video's length. */
 function Track({ width }: { width: number }) {
-  const { waveform, playback, durationMs, zoom, tool: toolStore } = useEditor();
+  const { session, waveform: chosenWaveform, playback, durationMs, zoom, tool: toolStore } = useEditor();
+  const waveform = useStore(session, chosenWaveform);
   const { timeMs } = playback;
   const tool = useStore(toolStore);
   const { scale, spanMs, leftMs, sliding, gesture, scrub, isTap, scrollBy } = useViewport(width);

@@ -55,12 +55,17 @@ export async function openApp(
 
   const online = createStore(true);
   const announced = [];
+  const decoded = [];
+  const media = memoryMedia(({ uri }) => recordings.get(uri));
   const queue = createQueue({
     workspace,
     clock,
     online,
     google: createGoogle(workspace, { baseUrl: google.url, now: clock.now }),
-    media: memoryMedia(({ uri }) => recordings.get(uri)),
+    media: {
+      ...media,
+      decodeAudio: (file, span, _, track) => (decoded.push({ span, track }), media.decodeAudio(file, span)),
+    },
     plan: planOf(workspace),
     announce: async (job, project) => void announced.push(`${project.name} ${job.state}`),
   });
@@ -79,7 +84,7 @@ export async function openApp(
   }
 
   return {
-    ...{ workspace, queue, clock, online, announced, aiKey, projects, setConsent, addProject },
+    ...{ workspace, queue, clock, online, announced, decoded, aiKey, projects, setConsent, addProject },
     async add(name, speech, fields) {
       const id = await addProject(name, speech, fields);
       await queue.enqueue(id);
