@@ -43,7 +43,9 @@ export async function projectAdditions(workspace: Workspace, zip: OpenZip, { kin
   }
 
   function adding(project: Project, id: string, name: string): Addition {
-    const source = sourceFor(project, id);
+    // A deleted project's folder may still hold its clip's source, which can be another cut.
+    const isTaken = [...items.values()].some((own) => own.videoPath === sourcePath(id, project.videoPath));
+    const source = sourceFor(project, id, isTaken ? Date.now() : undefined);
     const thumbnail = thumbnailPath(project.id);
     return {
       kind: 'projects',
