@@ -1,3 +1,4 @@
+import { applyCuts } from '@/captions/cuts';
 import { textOf } from '@/captions/model';
 import { INPUT_LIMITS } from '@/config/limits';
 import type { Project } from '@/types/project';
@@ -12,13 +13,13 @@ export const ownTranscripts = (projects: Iterable<Project>): Project[] =>
     .filter((project) => project.captioned && !project.sample)
     .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
 
-/** A transcript as material for a script. One past the limit on text is refused, never cut unseen. */
+/** A transcript, less its cuts, as material for a script. One past the limit on text is refused, never cut unseen. */
 export async function readSource(
   workspace: Workspace,
   project: Project,
 ): Promise<NonNullable<Brief['source']>> {
   const captions = await projectsOf(workspace).readCaptions(project.id);
-  const text = captions.segments.map(textOf).join(' ');
+  const text = applyCuts(captions, project.video.durationMs).segments.map(textOf).join(' ');
   const limit = INPUT_LIMITS.textCharacters;
   if (!text) throw new AppError('scripts.errors.emptyTranscript');
   if (text.length > limit) throw new AppError('scripts.errors.longTranscript', { n: text.length, limit });
