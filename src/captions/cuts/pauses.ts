@@ -35,7 +35,10 @@ function spareOf({ speech }: Heard, { startMs, endMs }: Span, trim: Span): Span 
     BREATH_MS.before,
     FADE_MS.before,
   );
-  return { startMs: startMs > trim.startMs ? startMs + afterMs : startMs, endMs: endMs < trim.endMs ? endMs - beforeMs : endMs };
+  return {
+    startMs: startMs > trim.startMs ? startMs + afterMs : startMs,
+    endMs: endMs < trim.endMs ? endMs - beforeMs : endMs,
+  };
 }
 
 export const wordsOf = ({ segments }: Pick<Captions, 'segments'>) => segments.flatMap(({ words }) => words);

@@ -78,7 +78,6 @@ export function spanForNewSegment(captions: Captions, fromMs: number, durationMs
   );
 }
 
-
 const withLookOf = (source: Segment | undefined, segment: Segment): Segment =>
   source?.look ? { ...segment, look: source.look } : segment;
 

@@ -90,7 +90,14 @@ export function followCut(captions: Captions, { pieces, added }: Match, duration
       .filter((item) => lengthOf(item) > 0);
   const nextKept = (fromMs: number) => partsOf(pieces, { startMs: fromMs, endMs: Infinity }, bounds)[0];
 
-  const { segments, cuts, titles, tracks, gaps = [], shape, backdrop, sound } = captions;
+  const eachStart = <T extends { startMs: number }>(items: T[]): T[] =>
+    items
+      .flatMap((item) => {
+        const startMs = nextKept(item.startMs)?.startMs;
+        return startMs === undefined ? [] : { ...item, startMs };
+      })
+      .sort((a, b) => a.startMs - b.startMs);
+  const { segments, cuts, titles, tracks, gaps = [], shape, backdrop, sound, post } = captions;
   return {
     ...captions,
     segments: settled(
@@ -116,15 +123,8 @@ export function followCut(captions: Captions, { pieces, added }: Match, duration
       byStart,
     ),
     shape: shape && { ...shape, reframes: shape.reframes && apart(eachPart(shape.reframes) ?? []) },
-    backdrop: backdrop && {
-      ...backdrop,
-      photos: backdrop.photos
-        .flatMap((photo) => {
-          const startMs = nextKept(photo.startMs)?.startMs;
-          return startMs === undefined ? [] : { ...photo, startMs };
-        })
-        .sort((a, b) => a.startMs - b.startMs),
-    },
+    backdrop: backdrop && { ...backdrop, photos: eachStart(backdrop.photos) },
+    post: post && { ...post, chapters: eachStart(post.chapters) },
     sound: sound && { ...sound, track: undefined },
   };
 }

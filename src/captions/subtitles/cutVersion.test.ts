@@ -50,7 +50,10 @@ test('a file that is timed to the source keeps its times', () => {
 });
 
 test("a translation of the cut video's file lies under the words that it translates", () => {
-  const tamil = exported(TIGHT).replace('Today we cook.', 'இன்று').replace('Rice.', 'சோறு').replace('Bye.', 'சரி');
+  const tamil = exported(TIGHT)
+    .replace('Today we cook.', 'இன்று')
+    .replace('Rice.', 'சோறு')
+    .replace('Bye.', 'சரி');
   const { captions } = importTrack(TIGHT, cuesOfTrack(fileFor(TIGHT, tamil)));
   expect(segmentsOfTrack(captions, 'ta').map(({ startMs }) => startMs)).toEqual([30_000, 40_000, 50_000]);
 });

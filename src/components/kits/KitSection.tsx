@@ -55,7 +55,9 @@ export function KitSection({ session }: { session: CaptionSession }) {
       return navigation.navigate('Paywall', { reason: 'kits.needsPro' });
     }
     const kit = used ?? (await kits.add(name, { captions, video }));
-    session.amend((now) => changeLook(now, null, 'style', (style) => ({ ...style, id: kit.id, name: kit.name })));
+    session.amend((now) =>
+      changeLook(now, null, 'style', (style) => ({ ...style, id: kit.id, name: kit.name })),
+    );
     await projects.update(session.id, { kitId: kit.id });
     toast.success(t('kits.saved', { name: kit.name }));
   }

@@ -122,7 +122,10 @@ test('a landscape video that is cut to 9:16 takes the portrait defaults', () => 
 
 test('a caption with only a colour of its own takes the rest of a kit, as it does of any style', () => {
   const captions = threeCaptions();
-  const tinted = changeLook(captions, captions.segments[0].id, 'style', (own) => ({ ...own, color: '#00ff00' }));
+  const tinted = changeLook(captions, captions.segments[0].id, 'style', (own) => ({
+    ...own,
+    color: '#00ff00',
+  }));
   const { segments } = withKit(tinted, kitOfStyle(preset('pill')), TALL);
   expect(segments[0].look.style).toEqual({ ...preset('pill'), color: '#00ff00' });
 });

@@ -6,9 +6,11 @@ import { PICTURE_ID, picturePath } from './files';
 import { type PictureKind, preparePicture } from './prepare';
 
 const pictureSchema = z.object({
- id: z.string().regex(PICTURE_ID), addedAt: z.number(),
- /** When a sweep first found nothing that used it. */
- unusedAt: z.number().optional() });
+  id: z.string().regex(PICTURE_ID),
+  addedAt: z.number(),
+  /** When a sweep first found nothing that used it. */
+  unusedAt: z.number().optional(),
+});
 
 export const pictureRecordsOf = perWorkspace((workspace) =>
   createCollection(workspace, 'pictures', { schema: pictureSchema }),

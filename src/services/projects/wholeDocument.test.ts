@@ -3,8 +3,16 @@ import { OPERATIONS, VIDEO, withEveryPart } from './testing/operations';
 import fc from 'fast-check';
 import { isDeepStrictEqual } from 'node:util';
 import { createCaptions } from '@/captions/create';
-import { applyCuts, keptRanges, outputLength, SHORTEST_OUTPUT_MS } from '@/captions/cuts';
+import {
+  applyCuts,
+  keptRanges,
+  outputLength,
+  removePauses,
+  setTrim,
+  SHORTEST_OUTPUT_MS,
+} from '@/captions/cuts';
 import { layersOf } from '@/captions/layers';
+import { followCut } from '@/captions/recut';
 import { writePlainText } from '@/captions/subtitles';
 import { textCuesOf } from '@/captions/subtitles/lines';
 import { anySpeech, timingFaults, VOCABULARY } from '@/captions/testing/captions';
@@ -47,8 +55,7 @@ function run(captions, step, project) {
 
 const isInOrder = (spans = [], untilMs) =>
   spans.every(
-    ({ startMs, endMs }, at) =>
-      startMs >= (spans[at - 1]?.endMs ?? 0) && endMs > startMs && endMs <= untilMs,
+    ({ startMs, endMs }, at) => startMs >= (spans[at - 1]?.endMs ?? 0) && endMs > startMs && endMs <= untilMs,
   );
 
 /** What is wrong with a document, or with what would be exported from it. */
@@ -99,6 +106,20 @@ test('any sequence of operations leaves a sound document and export, and keeps t
     { numRuns: 200, endOnFailure: true },
   );
   expect([...applied].sort()).toEqual(Object.keys(OPERATIONS).sort());
+});
+
+test('a trim that a new intro parts from the start is not taken for a pause, which Remove pauses would restore', () => {
+  const trimmed = setTrim(createCaptions([], {}), { startMs: 5000, endMs: 9000 }, 9000);
+  const pieces = [{ startMs: 0, endMs: 9000, shiftMs: 2000 }];
+  const recut = followCut(trimmed, { pieces, added: [] }, 11_000);
+  expect(removePauses(recut, [], 500, 11_000).cuts).toMatchObject([{ startMs: 2000, endMs: 7000 }]);
+});
+
+test('chapters follow a new cut of the video', () => {
+  const post = { title: '', description: '', hashtags: '', chapters: [{ title: 'Rice', startMs: 5000 }] };
+  const match = { pieces: [{ startMs: 0, endMs: 9000, shiftMs: 2000 }], added: [] };
+  const recut = followCut({ ...createCaptions([], {}), post }, match, 11_000);
+  expect(recut.post.chapters).toEqual([{ title: 'Rice', startMs: 7000 }]);
 });
 
 test('what two tabs make of one document joins into a sound one', () => {

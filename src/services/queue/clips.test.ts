@@ -30,10 +30,14 @@ test('a clip of a long source is transcribed within the Free limit, and only its
 
   const captions = await app.projects.readCaptions(id);
   expect(await app.captionWords(id)).toEqual(['Before.', ...textsOf(speech.words)]);
-  expect(Math.abs(wordsOf(captions)[1].startMs - PASSAGE.startMs - speech.words[0].startMs)).toBeLessThan(150);
+  expect(Math.abs(wordsOf(captions)[1].startMs - PASSAGE.startMs - speech.words[0].startMs)).toBeLessThan(
+    150,
+  );
   expect([timingFaults(captions, durationMs), trimOf(captions, durationMs)]).toEqual([[], PASSAGE]);
   expect(captions.shift).toBeUndefined();
-  expect(app.decoded.filter(({ span }) => span.startMs < PASSAGE.startMs || span.endMs > PASSAGE.endMs)).toEqual([]);
+  expect(
+    app.decoded.filter(({ span }) => span.startMs < PASSAGE.startMs || span.endMs > PASSAGE.endMs),
+  ).toEqual([]);
 });
 
 test('only the sound track that was chosen is sent', async () => {

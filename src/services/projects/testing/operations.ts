@@ -71,8 +71,20 @@ export const OPERATIONS = {
   split: ['segments', (c, o) => edit.splitSegment(c, o.segment.id, o.at)],
   merge: ['segments', (c, o) => edit.mergeWithNext(c, o.segment.id)],
   remove: ['segments', (c, o) => edit.deleteSegment(c, o.segment.id)],
-  add: ['segments', (c, o) => edit.addSegment(c, edit.spanForNewSegment(c, o.word.endMs, o.durationMs) ?? o.span, o.text, o.durationMs)],
-  move: ['segments', (c, o) => edit.moveWord(c, o.segment.id, o.word.id, o.word.startMs + o.ms, o.durationMs)],
+  add: [
+    'segments',
+    (c, o) =>
+      edit.addSegment(
+        c,
+        edit.spanForNewSegment(c, o.word.endMs, o.durationMs) ?? o.span,
+        o.text,
+        o.durationMs,
+      ),
+  ],
+  move: [
+    'segments',
+    (c, o) => edit.moveWord(c, o.segment.id, o.word.id, o.word.startMs + o.ms, o.durationMs),
+  ],
   replace: ['segments', (c, o) => edit.replaceAll(c, { text: o.word.text, wholeWords: true }, o.text)],
   rebuild: ['segments', (c, o) => edit.rebuildLines(c, o.durationMs)],
   passage: ['segments', (c, o) => edit.replaceSpan(c, o.span, [{ ...o.span, text: o.text }])],
