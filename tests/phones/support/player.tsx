@@ -33,7 +33,6 @@ function createPlayer(uri, setup) {
 
 /** As on a phone, a player throws on any use once its screen has gone. */
 export function useVideoPlayer(uri, setup) {
-  // eslint-disable-next-line react-hooks/exhaustive-deps
   const { proxy, revoke } = useMemo(() => Proxy.revocable(createPlayer(uri, setup), {}), [uri]);
   useEffect(() => {
     players.push(proxy);

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Tappable } from '@/components';
 import { colors, sizes, space } from '@/constants/theme';
 import { useStore } from '@/hooks/useStore';
+import { useWide } from '@/hooks/useWide';
 import { useEditor } from '../../editor';
 import { STYLE_SECTIONS, type StyleSection } from '../../tools';
 import { Strip } from '../controls';
@@ -27,6 +28,7 @@ const SECTIONS: Record<StyleSection, ComponentType> = {
 export function StyleTabs() {
   const { t } = useTranslation();
   const { styleSection, trial } = useEditor();
+  const wide = useWide();
   const open = useStore(styleSection);
   function show(name: StyleSection) {
     // The other sections change the project's own style, so that is the one to see.
@@ -47,7 +49,7 @@ export function StyleTabs() {
             aria-checked={name === open}
             label={t(`editor.style.${name}`)}
             onPress={() => show(name)}
-            style={[styles.tab, name === open && styles.openTab]}
+            style={[styles.tab, wide && styles.quarter, name === open && styles.openTab]}
           >
             <AppText
               variant="smallStrong"
@@ -79,5 +81,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },
+  quarter: { width: '25%', paddingHorizontal: 0 },
   openTab: { borderColor: colors.accent },
 });
