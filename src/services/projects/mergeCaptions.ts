@@ -21,6 +21,16 @@ function withoutRivals(merged: Captions, mine: Captions): Captions {
   return shape && overlaps ? { ...trimmed, shape: { ...shape, reframes: mine.shape?.reframes } } : trimmed;
 }
 
+/** A word that one tab regrouped and the other retimed is in two captions. It stays in the first. */
+function eachWordOnce(segments: readonly Segment[]): Segment[] {
+  const seen = new Set<string>();
+  return segments.flatMap((segment) => {
+    const words = segment.words.filter(({ id }) => !seen.has(id) && seen.add(id));
+    if (words.length === segment.words.length) return segment;
+    return words.length > 0 ? { ...segment, words } : [];
+  });
+}
+
 /** As `merge`, and the captions never overlap: two that do give up their margins, or else `mine` stays. */
 export function mergeCaptions(base: Captions, mine: Captions, theirs: Captions): Merged<Captions> {
   const merged = merge(base, mine, theirs, isInOrder);
@@ -44,5 +54,5 @@ export function mergeCaptions(base: Captions, mine: Captions, theirs: Captions):
   }
 
   [...merged.value.segments].sort(byStart).forEach(add);
-  return { value: { ...withoutRivals(merged.value, mine), segments }, conflict };
+  return { value: { ...withoutRivals(merged.value, mine), segments: eachWordOnce(segments) }, conflict };
 }
