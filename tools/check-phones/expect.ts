@@ -16,7 +16,7 @@ export const expo = (args: string[], cwd = '.') =>
       APP_ID: 'example.studio',
       EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: '1.apps.example',
     },
-    stdio: ['ignore', 'pipe', 2],
+    stdio: ['ignore', 2, 2],
   });
 
 export const textUnder = (folder: string, name: RegExp) =>
