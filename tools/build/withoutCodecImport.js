@@ -7,7 +7,9 @@ module.exports = ({ template }) => ({
     CallExpression(path, { filename }) {
       const isComputedImport = path.get('callee').isImport() && !path.get('arguments.0').isStringLiteral();
       if (isComputedImport && /@zip\.js[/\\]/.test(filename)) {
-        path.replaceWith(template.expression.ast`Promise.reject(new Error('Codecs are not loaded by address'))`);
+        path.replaceWith(
+          template.expression.ast`Promise.reject(new Error('Codecs are not loaded by address'))`,
+        );
       }
     },
   },

@@ -18,7 +18,7 @@ function fieldIn(draft: Draft, field: string): { label: string; typed: string } 
     const [name, label] = ITEM_LABELS.find(([each]) => itemField(item, each) === field) ?? [];
     if (name)
       return {
-        label: `${t('invoices.item', { n: index + 1 })}, ${t(`invoices.${label!}`)}`,
+        label: `${t('invoices.item', { n: index + 1 })}, ${t(`invoices.${label}`)}`,
         typed: item[name],
       };
   }
