@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import type { Captions } from '@/captions/model';
 import type { Project } from '@/types/project';
 import { CAPTIONS_FORMAT, PROJECT_FORMAT } from '../projects/formats';
 import { captionsPath, sourcePath, thumbnailPath } from '../projects/paths';
@@ -8,6 +9,12 @@ import type { Workspace } from '../workspace/workspace';
 import { type Addition, copyId, copyName, decoded, type Place, recordsIn } from './additions';
 import { type Manifest, packedCaptions } from './manifest';
 import type { OpenZip } from './zip/read';
+
+/** An agreement to send text to Google belongs to the account that gave it, so it is asked for again. */
+const withoutConsent = (captions: Captions): Captions =>
+  captions.tracks
+    ? { ...captions, tracks: captions.tracks.map(({ agreed: _, ...track }) => track) }
+    : captions;
 
 /**
  * Nothing here is overwritten. A project that differs from the one here is added beside it, if it is the later or
@@ -30,7 +37,7 @@ export async function projectAdditions(workspace: Workspace, zip: OpenZip, { kin
 
   async function captionsOf({ id }: Project) {
     const text = await zip.text(captionsPath(id));
-    return decoded(() => decodeStored(CAPTIONS_FORMAT, text));
+    return withoutConsent(decoded(() => decodeStored(CAPTIONS_FORMAT, text)));
   }
 
   /** Where a project's source will be. The first to use one that the file holds stores it. */
@@ -86,7 +93,7 @@ export async function projectAdditions(workspace: Workspace, zip: OpenZip, { kin
   }
 
   async function differs(project: Project, own: Project) {
-    const here = packedCaptions((await projects.read(own.id)).captions);
+    const here = packedCaptions(withoutConsent((await projects.read(own.id)).captions));
     return !isEqual(JSON.parse(here), JSON.parse(packedCaptions(await captionsOf(project))));
   }
 
