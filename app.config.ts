@@ -80,7 +80,11 @@ const config: ExpoConfig = {
           singleShareMimeTypes: ['video/*', 'audio/*'],
           multipleShareMimeTypes: ['video/*', 'audio/*'],
         },
-        ios: { enabled: true, activationRule: { supportsMovieWithMaxCount: 20 } },
+        // iOS has no rule for sound, so a voice note counts as a file.
+        ios: {
+          enabled: true,
+          activationRule: { supportsMovieWithMaxCount: 20, supportsFileWithMaxCount: 20 },
+        },
       },
     ],
     // Plugins change a file in reverse order, so this one comes before the one that it undoes.
