@@ -1,5 +1,5 @@
 import { loadAsync } from 'expo-font';
-import { ICON_FONT } from '@/components/Icon';
+import { ICON_FONT } from '@/components/display/Icon';
 import { INTERFACE_FONTS } from '@/constants/typography';
 import { RootNavigator } from './RootNavigator';
 

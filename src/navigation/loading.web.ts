@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 import { FontDisplay, loadAsync } from 'expo-font';
-import { ICON_FONT } from '@/components/Icon';
+import { ICON_FONT } from '@/components/display/Icon';
 import { INVOICE_FONT_ASSETS } from '@/assets/fonts/invoice';
 import { INTERFACE_FONTS, WEB_TAMIL_FACE } from '@/constants/typography';
 import { keepOffline } from '@/providers/keepOffline';

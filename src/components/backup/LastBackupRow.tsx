@@ -3,7 +3,7 @@ import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useStore } from '@/hooks/useStore';
 import { formatMoment } from '@/i18n/dates';
 import { backupsOf } from '@/services/backup';
-import { ListRow } from '../ListRow';
+import { ListRow } from '../controls/ListRow';
 
 /** A row that says when the last backup was made. */
 export function LastBackupRow(row: { label: string; onPress?: () => void }) {

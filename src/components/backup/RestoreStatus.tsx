@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Restore } from '@/hooks/useRestore';
 import { describeError } from '@/i18n/i18n';
-import { Notice } from '../Notice';
+import { Notice } from '../display/Notice';
 import { Working } from './Working';
 
 const KINDS = ['projects', 'videos', 'scripts', 'kits', 'fonts', 'invoices', 'assets'] as const;

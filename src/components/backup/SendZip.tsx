@@ -5,9 +5,9 @@ import { keepRunning } from '@/services/background/keepRunning';
 import type { SendOptions } from '@/services/backup';
 import { shareFile } from '@/services/sharing/sharing';
 import { formatBytes } from '@/utils/format';
-import { DeliveryButtons } from '../DeliveryButtons';
-import { ToggleRow } from '../ToggleRow';
-import { type Deliverable, useDelivery } from '../useDelivery';
+import { DeliveryButtons } from '../delivery/DeliveryButtons';
+import { ToggleRow } from '../controls/ToggleRow';
+import { type Deliverable, useDelivery } from '../delivery/useDelivery';
 import { Working } from './Working';
 
 interface SendZipProps {

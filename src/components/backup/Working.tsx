@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, space } from '@/constants/theme';
 import type { Task } from '@/hooks/useTask';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { ProgressBar } from '../ProgressBar';
-import { Row } from '../Row';
+import { AppText } from '../display/AppText';
+import { Button } from '../controls/Button';
+import { ProgressBar } from '../display/ProgressBar';
+import { Row } from '../layout/Row';
 
 export function Working({ label, task }: { label: string; task: Task }) {
   const { t } = useTranslation();

@@ -7,8 +7,8 @@ import { useToast } from '@/hooks/useToast';
 import { describeError } from '@/i18n/i18n';
 import { fontsOf } from '@/services/fonts/fonts';
 import { pickDocument } from '@/services/sharing/pickers';
-import { Button, type ButtonProps } from '../Button';
-import { Notice } from '../Notice';
+import { Button, type ButtonProps } from '../controls/Button';
+import { Notice } from '../display/Notice';
 
 interface AddFontButtonProps extends Pick<ButtonProps, 'variant' | 'compact'> {
   /** English by default. */

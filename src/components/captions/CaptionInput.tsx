@@ -9,9 +9,9 @@ import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
 import type { CaptionSession } from '@/services/projects/captionSession';
 import { settingsOf } from '@/services/settings/settings';
-import { AppText } from '../AppText';
-import { Field, type FieldProps } from '../Field';
-import { Tappable } from '../Tappable';
+import { AppText } from '../display/AppText';
+import { Field, type FieldProps } from '../controls/Field';
+import { Tappable } from '../controls/Tappable';
 import { PhoneticBar } from './PhoneticBar';
 
 interface CaptionInputProps extends FieldProps {

@@ -8,7 +8,7 @@ import { space } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useStore } from '@/hooks/useStore';
 import { fontsOf } from '@/services/fonts/fonts';
-import { AppText } from '../AppText';
+import { AppText } from '../display/AppText';
 import { AddFontButton } from './AddFontButton';
 import { StylePicker } from './StylePicker';
 

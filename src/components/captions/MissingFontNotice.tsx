@@ -4,7 +4,7 @@ import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useStore } from '@/hooks/useStore';
 import { fontsOf } from '@/services/fonts/fonts';
 import { picturesOf } from '@/services/pictures';
-import { Notice } from '../Notice';
+import { Notice } from '../display/Notice';
 
 /** Only a font that a style names can be the user's own, and so be missing. */
 const fontsChosenIn = ({ look, segments }: Captions) =>

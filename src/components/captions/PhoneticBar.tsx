@@ -7,8 +7,8 @@ import { sizes, space } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import type { CaptionSession } from '@/services/projects/captionSession';
 import { settingsOf } from '@/services/settings/settings';
-import { AppText } from '../AppText';
-import { Chip } from '../Chip';
+import { AppText } from '../display/AppText';
+import { Chip } from '../controls/Chip';
 
 interface PhoneticBarProps {
   session: CaptionSession;

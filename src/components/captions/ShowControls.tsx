@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { type Show, showOf, showTrack, type TrackId, trackIdsOf } from '@/captions/tracks';
 import { useStore } from '@/hooks/useStore';
 import type { CaptionSession } from '@/services/projects/captionSession';
-import { ChipGroup } from '../Chip';
+import { ChipGroup } from '../controls/Chip';
 
 /** Chooses which track is the caption, and which is the smaller line under it. */
 export function ShowControls({ session }: { session: CaptionSession }) {

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CaptionStyle } from '@/captions/styles/schema';
 import { colors, radii, space, tint } from '@/constants/theme';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { Tappable } from '../Tappable';
+import { AppText } from '../display/AppText';
+import { Icon } from '../display/Icon';
+import { Tappable } from '../controls/Tappable';
 import { gridFor, StylePreviews } from './StylePreviews';
 
 export interface StyleOption<Id extends string = string> {

@@ -6,7 +6,7 @@ import { useCaptionRenderer } from '@/hooks/useCaptionRenderer';
 import { fontsNeededBy } from '@/rendering/fontNeeds';
 import { findUndrawable, type Undrawable } from '@/rendering/undrawable';
 import { formatDuration } from '@/utils/format';
-import { Notice } from '../Notice';
+import { Notice } from '../display/Notice';
 
 const MOST_NAMED = 3;
 

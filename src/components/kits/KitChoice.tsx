@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useKits } from '@/hooks/useKits';
-import { ChipGroup } from '../Chip';
+import { ChipGroup } from '../controls/Chip';
 
 interface KitChoiceProps {
   value: string | undefined;

@@ -14,11 +14,11 @@ import { kitsOf, mayAddKit, withKit, withLookOf } from '@/services/kits';
 import type { CaptionSession } from '@/services/projects/captionSession';
 import { projectsOf } from '@/services/projects/projects';
 import { Cancelled } from '@/utils/errors';
-import { AppText } from '../AppText';
+import { AppText } from '../display/AppText';
 import { StylePicker } from '../captions/StylePicker';
-import { Chip } from '../Chip';
-import { NameModal } from '../NameModal';
-import { Row } from '../Row';
+import { Chip } from '../controls/Chip';
+import { NameModal } from '../overlays/NameModal';
+import { Row } from '../layout/Row';
 
 /** Applies a brand kit to the open project, or saves its look as one. */
 export function KitSection({ session }: { session: CaptionSession }) {

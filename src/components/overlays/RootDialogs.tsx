@@ -5,10 +5,10 @@ import { type RootDialog, rootDialog, showDialog } from '@/contexts/overlays';
 import { useNow } from '@/hooks/useNow';
 import { useStore } from '@/hooks/useStore';
 import { formatDuration } from '@/utils/format';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Icon } from '../Icon';
-import { Row } from '../Row';
+import { AppText } from '../display/AppText';
+import { Button } from '../controls/Button';
+import { Icon } from '../display/Icon';
+import { Row } from '../layout/Row';
 import { Surface } from './Surface';
 
 const close = () => showDialog(null);

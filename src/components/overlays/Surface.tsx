@@ -7,9 +7,9 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, motion, radii, space } from '@/constants/theme';
 import { useWide } from '@/hooks/useWide';
-import { AppText } from '../AppText';
-import { IconButton } from '../IconButton';
-import { isStrayTap } from '../strayTap';
+import { AppText } from '../display/AppText';
+import { IconButton } from '../controls/IconButton';
+import { isStrayTap } from '../controls/strayTap';
 import { Cover } from './Cover';
 import { useDragToClose } from './useDragToClose';
 

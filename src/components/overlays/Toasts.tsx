@@ -7,10 +7,10 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { colors, motion, radii, space, tones } from '@/constants/theme';
 import { hideToast, openLayers, screensInFront, type Toast, toasts } from '@/contexts/overlays';
 import { useStore } from '@/hooks/useStore';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Icon } from '../Icon';
-import { IconButton } from '../IconButton';
+import { AppText } from '../display/AppText';
+import { Button } from '../controls/Button';
+import { Icon } from '../display/Icon';
+import { IconButton } from '../controls/IconButton';
 
 const KINDS = {
   success: { icon: 'checkmark-circle', tone: tones.success },

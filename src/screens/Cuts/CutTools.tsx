@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { outputLength } from '@/captions/cuts';
 import { AppText, Chip, Tappable } from '@/components';
-import { SidePreview } from '@/components/SidePreview';
+import { SidePreview } from '@/components/preview/SidePreview';
 import { sizes, space } from '@/constants/theme';
 import { useKeptRanges } from '@/hooks/useKeptRanges';
 import { usePlan } from '@/hooks/usePlan';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Card, EmptyState, Pending, Screen } from '@/components';
-import { UnopenedProject } from '@/components/UnopenedProject';
+import { UnopenedProject } from '@/components/projects/UnopenedProject';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { type OpenProject, useCaptionSession } from '@/hooks/useCaptionSession';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton, Row } from '@/components';
-import { PlayButton } from '@/components/PlayButton';
-import { Clock, Scrubber } from '@/components/Scrubber';
+import { PlayButton } from '@/components/preview/PlayButton';
+import { Clock, Scrubber } from '@/components/preview/Scrubber';
 import { space } from '@/constants/theme';
 import { useEditor } from './editor';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Notice } from '@/components';
-import { DeliveryButtons } from '@/components/DeliveryButtons';
-import type { Delivery } from '@/components/useDelivery';
+import { DeliveryButtons } from '@/components/delivery/DeliveryButtons';
+import type { Delivery } from '@/components/delivery/useDelivery';
 import { usePlan } from '@/hooks/usePlan';
 import { messageFor } from '@/i18n/i18n';
 import { lookNeedsPro } from '@/services/exports';

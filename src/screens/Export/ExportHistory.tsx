@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Badge, IconButton, Row, SectionTitle } from '@/components';
-import type { Delivery } from '@/components/useDelivery';
+import type { Delivery } from '@/components/delivery/useDelivery';
 import { colors, space } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';

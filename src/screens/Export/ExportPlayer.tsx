@@ -1,9 +1,9 @@
 import { useCallback, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Pending, Row, Sheet } from '@/components';
-import { PlayButton } from '@/components/PlayButton';
-import { Clock, Scrubber } from '@/components/Scrubber';
-import { VideoPreview } from '@/components/VideoPreview';
+import { PlayButton } from '@/components/preview/PlayButton';
+import { Clock, Scrubber } from '@/components/preview/Scrubber';
+import { VideoPreview } from '@/components/preview/VideoPreview';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useLoaded } from '@/hooks/useLoaded';
 import { usePlayback } from '@/hooks/usePlayback';

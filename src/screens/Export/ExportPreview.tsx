@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Captions } from '@/captions/model';
 import { AppText, Row } from '@/components';
-import { PlayButton } from '@/components/PlayButton';
-import { VideoPreview } from '@/components/VideoPreview';
+import { PlayButton } from '@/components/preview/PlayButton';
+import { VideoPreview } from '@/components/preview/VideoPreview';
 import { colors, radii, sizes, space } from '@/constants/theme';
 import type { OpenProject } from '@/hooks/useCaptionSession';
 import { useOpenOnCaption } from '@/hooks/useOpenOnCaption';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { SubtitleFormat } from '@/captions/subtitles';
-import type { Deliverable } from '@/components/useDelivery';
+import type { Deliverable } from '@/components/delivery/useDelivery';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import type { OpenProject } from '@/hooks/useCaptionSession';

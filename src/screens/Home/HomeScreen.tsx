@@ -15,7 +15,7 @@ import {
   Tappable,
 } from '@/components';
 import { RestoreStatus } from '@/components/backup/RestoreStatus';
-import { SessionBanner } from '@/components/SessionBanner';
+import { SessionBanner } from '@/components/account/SessionBanner';
 import { sizes, space } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { LanguageMode } from '@/captions/model';
 import { AppText, Button, IconButton, ListRow, NoKeyBanner, Sheet } from '@/components';
 import { KitChoice } from '@/components/kits/KitChoice';
-import { LanguageModePicker } from '@/components/LanguageModePicker';
+import { LanguageModePicker } from '@/components/projects/LanguageModePicker';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useHasKey } from '@/hooks/useHasKey';

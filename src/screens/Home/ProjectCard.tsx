@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Badge, Card, IconButton, Row, Tappable } from '@/components';
-import { ProjectThumbnail } from '@/components/ProjectThumbnail';
+import { ProjectThumbnail } from '@/components/projects/ProjectThumbnail';
 import { space, type Tone } from '@/constants/theme';
 import { useProjectJob } from '@/hooks/useProjectJob';
 import { formatDate } from '@/i18n/dates';

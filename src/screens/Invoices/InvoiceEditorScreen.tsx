@@ -2,7 +2,7 @@ import { type ReactNode, useCallback, useEffect, useMemo, useState } from 'react
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { AppText, Button, IconButton, Pending, Row, Screen } from '@/components';
-import { SaveNotice, UndoButtons } from '@/components/SessionControls';
+import { SaveNotice, UndoButtons } from '@/components/projects/SessionControls';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Platform, type TextInput } from 'react-native';
-import { Field, type FieldProps } from '@/components/Field';
-import { GROWING, growingStyle } from '@/components/growing';
+import { Field, type FieldProps } from '@/components/controls/Field';
+import { GROWING, growingStyle } from '@/components/layout/growing';
 
 /** "1," is on its way to "1,500", so a new error waits until typing pauses. */
 export const PAUSE_MS = 700;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button, ChipGroup, Notice, SectionTitle } from '@/components';
-import { DateField } from '@/components/DateField';
+import { DateField } from '@/components/controls/DateField';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { describeError } from '@/i18n/i18n';
 import { type Checked, type DraftField, type ItemField, itemField } from '@/services/invoices/check';

@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { AppText, Button, IconButton, Notice, Pending, Row, Sheet } from '@/components';
-import { useDelivery } from '@/components/useDelivery';
+import { useDelivery } from '@/components/delivery/useDelivery';
 import { radii } from '@/constants/theme';
 import { useLoaded } from '@/hooks/useLoaded';
 import type { Invoice } from '@/services/invoices/model';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import tinycolor from 'tinycolor2';
 import { AppText, Chip, Dialog, Icon, Row, Tappable } from '@/components';
-import { ColourMixer } from '@/components/ColourMixer';
+import { ColourMixer } from '@/components/controls/ColourMixer';
 import { colors, sizes } from '@/constants/theme';
 import { MOST_COLOURS } from '@/services/kits';
 

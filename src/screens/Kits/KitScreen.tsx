@@ -13,7 +13,7 @@ import {
   Screen,
   SectionTitle,
 } from '@/components';
-import { VoiceFields } from '@/components/VoiceFields';
+import { VoiceFields } from '@/components/kits/VoiceFields';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PaidPlan } from '@contract/plans';
 import { AppText, Button, Notice, Screen } from '@/components';
-import { SessionBanner } from '@/components/SessionBanner';
+import { SessionBanner } from '@/components/account/SessionBanner';
 import { space } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAttempt } from '@/hooks/useAttempt';

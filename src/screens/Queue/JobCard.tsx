@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Card, IconButton, Row } from '@/components';
-import { ProjectThumbnail } from '@/components/ProjectThumbnail';
+import { ProjectThumbnail } from '@/components/projects/ProjectThumbnail';
 import { colors, space } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, ChipGroup, Field, NoKeyBanner, Notice, Pending, Screen } from '@/components';
-import { GROWING, growingStyle } from '@/components/growing';
+import { GROWING, growingStyle } from '@/components/layout/growing';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useHasKey } from '@/hooks/useHasKey';
 import { type KeptForm, useKeptForm } from '@/hooks/useKeptForm';

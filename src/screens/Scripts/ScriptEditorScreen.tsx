@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Button, IconButton, Pending, Row, Screen, screenContent } from '@/components';
-import { SaveNotice, UndoButtons } from '@/components/SessionControls';
+import { SaveNotice, UndoButtons } from '@/components/projects/SessionControls';
 import { space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Pending, Screen } from '@/components';
-import { VoiceFields } from '@/components/VoiceFields';
+import { VoiceFields } from '@/components/kits/VoiceFields';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useKeptForm } from '@/hooks/useKeptForm';
 import type { ScreenProps } from '@/navigation/routes';

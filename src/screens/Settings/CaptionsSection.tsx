@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LanguageMode } from '@/captions/model';
 import { ListRow } from '@/components';
-import { LanguageModePicker } from '@/components/LanguageModePicker';
+import { LanguageModePicker } from '@/components/projects/LanguageModePicker';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';

@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components';
 import { LastBackupRow } from '@/components/backup/LastBackupRow';
-import { InterfaceLanguageSwitch } from '@/components/InterfaceLanguageSwitch';
+import { InterfaceLanguageSwitch } from '@/components/account/InterfaceLanguageSwitch';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { formatBytes } from '@/utils/format';
 import { logFailure } from '@/utils/log';

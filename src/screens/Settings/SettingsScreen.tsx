@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Screen } from '@/components';
-import { SessionBanner } from '@/components/SessionBanner';
+import { SessionBanner } from '@/components/account/SessionBanner';
 import { useAccount } from '@/contexts/AccountContext';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Icon, Logo, Notice, Row, Screen } from '@/components';
-import { InterfaceLanguageSwitch } from '@/components/InterfaceLanguageSwitch';
+import { InterfaceLanguageSwitch } from '@/components/account/InterfaceLanguageSwitch';
 import { deployment } from '@/config/deployment';
 import { colors, radii, space } from '@/constants/theme';
 import { useAccount } from '@/contexts/AccountContext';

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup, Pending } from '@/components';
-import { LanguageModePicker } from '@/components/LanguageModePicker';
+import { LanguageModePicker } from '@/components/projects/LanguageModePicker';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useKeptForm } from '@/hooks/useKeptForm';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Sheet } from '@/components';
-import { LanguageModePicker } from '@/components/LanguageModePicker';
+import { LanguageModePicker } from '@/components/projects/LanguageModePicker';
 import { useAction } from '@/hooks/useAction';
 import { useStartTranscription } from '@/hooks/useStartTranscription';
 import type { Review } from './review';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Segment } from '@/captions/model';
 import { AppText, Chip, IconButton, Row } from '@/components';
-import { SidePreview } from '@/components/SidePreview';
+import { SidePreview } from '@/components/preview/SidePreview';
 import { useStore } from '@/hooks/useStore';
 import { sum } from '@/utils/numbers';
 import { offerNewCaption } from './AddSheet';

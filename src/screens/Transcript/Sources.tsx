@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import type { LanguageMode } from '@/captions/model';
 import { AppText, Button, EmptyState, ListRow, NoKeyBanner, Notice, screenContent } from '@/components';
-import { LanguageModePicker } from '@/components/LanguageModePicker';
+import { LanguageModePicker } from '@/components/projects/LanguageModePicker';
 import { colors, radii, space } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ColourMixer as Mixer } from '@/components/ColourMixer';
+import { ColourMixer as Mixer } from '@/components/controls/ColourMixer';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { type ColourChoice, useEditor } from '../editor';
 

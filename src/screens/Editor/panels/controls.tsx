@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText, Row } from '@/components';
-import { Slider, type SliderProps } from '@/components/Slider';
+import { Slider, type SliderProps } from '@/components/controls/Slider';
 import { space } from '@/constants/theme';
 import { useWide } from '@/hooks/useWide';
 import { useEditor } from '../editor';

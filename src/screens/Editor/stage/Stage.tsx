@@ -6,7 +6,7 @@ import { changeLook } from '@/captions/edits/look';
 import type { Area } from '@/captions/placement';
 import { AppText, Icon, Tappable } from '@/components';
 import { MissingFontNotice } from '@/components/captions/MissingFontNotice';
-import { VideoPreview } from '@/components/VideoPreview';
+import { VideoPreview } from '@/components/preview/VideoPreview';
 import { colors, sizes, space, tint } from '@/constants/theme';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useStore } from '@/hooks/useStore';

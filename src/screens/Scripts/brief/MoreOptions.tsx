@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, ChipGroup, Field, Icon, ListRow, Tappable } from '@/components';
-import type { FieldProps } from '@/components/Field';
+import type { FieldProps } from '@/components/controls/Field';
 import { KitChoice } from '@/components/kits/KitChoice';
 import { sizes, space } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';

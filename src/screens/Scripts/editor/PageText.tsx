@@ -2,7 +2,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { colors, sizes, space } from '@/constants/theme';
 import type { Draft } from '@/services/scripts/model';
 import type { ScriptSession } from '@/services/scripts/session';
-import { GROWING, growingStyle } from '@/components/growing';
+import { GROWING, growingStyle } from '@/components/layout/growing';
 import { useLiveText } from './useLiveText';
 
 interface PageTextProps extends Omit<TextInputProps, 'value'> {

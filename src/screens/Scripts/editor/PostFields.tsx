@@ -4,7 +4,7 @@ import { textStyle } from '@/constants/typography';
 import { postText } from '@/services/scripts/draft';
 import type { Draft } from '@/services/scripts/model';
 import type { ScriptSession } from '@/services/scripts/session';
-import { GROWING, growingStyle } from '@/components/growing';
+import { GROWING, growingStyle } from '@/components/layout/growing';
 import { PageText } from './PageText';
 import { useCopy } from '@/hooks/useCopy';
 import { useLiveText } from './useLiveText';

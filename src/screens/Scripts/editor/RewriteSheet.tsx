@@ -7,7 +7,7 @@ import { describeError } from '@/i18n/i18n';
 import { lengthProblem } from '@/services/scripts/brief';
 import { SCRIPT_LANGUAGES, SCRIPT_LIMITS, type ScriptLanguage } from '@/services/scripts/model';
 import type { Change } from '@/services/scripts/writing/requests';
-import { growingStyle } from '@/components/growing';
+import { growingStyle } from '@/components/layout/growing';
 import type { RewritingControls } from './useRewriting';
 
 const QUICK_CHANGES = [

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Notice, Pending, Sheet } from '@/components';
-import { DeliveryButtons } from '@/components/DeliveryButtons';
-import { type Deliverable, useDelivery } from '@/components/useDelivery';
+import { DeliveryButtons } from '@/components/delivery/DeliveryButtons';
+import { type Deliverable, useDelivery } from '@/components/delivery/useDelivery';
 import { type Asset, fileNameOf, MIME_TYPES } from '@/services/assets/model';
 import { AudioPreview } from './AudioPreview';
 import { ClipPreview, PicturePreview } from './PicturePreview';

@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSharedValue } from 'react-native-reanimated';
 import { AppText, IconButton, Row } from '@/components';
-import { Scrubber } from '@/components/Scrubber';
+import { Scrubber } from '@/components/preview/Scrubber';
 import { space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import type { LocalFile } from '@/types/files';

@@ -1,7 +1,7 @@
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Size } from '@/captions/model';
-import { PlayButton } from '@/components/PlayButton';
-import { VideoPreview } from '@/components/VideoPreview';
+import { PlayButton } from '@/components/preview/PlayButton';
+import { VideoPreview } from '@/components/preview/VideoPreview';
 import { colors, radii, space } from '@/constants/theme';
 import { usePlayback } from '@/hooks/usePlayback';
 import { FRAME_RATE } from '@/services/parallax/film';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Field, type FieldProps } from '@/components/Field';
+import { Field, type FieldProps } from '@/components/controls/Field';
 import { describeError } from '@/i18n/i18n';
 import { lengthError } from '@/services/assets/checkText';
 
