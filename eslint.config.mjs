@@ -47,6 +47,12 @@ const NO_TOOLS = ban(
   'The app ships without the server and tools.',
 );
 
+/** A platform's own view may use that platform's adapter, which no entry point can export to the others. */
+const SERVICE_ENTRIES = ban(
+  '^@/services/\\w+/(?!web/|(browser|phone)Camera$)',
+  "Import a service through its folder's index.ts.",
+);
+
 const EXTRA_BANS = {
   utils: [NO_REACT, NO_DEVICE],
   captions: [NO_REACT, NO_DEVICE, ban('^(@shopify|@contract|axios)', 'Caption rules are pure.')],
@@ -74,7 +80,12 @@ const layerRules = LAYERS.map((layer, index) => {
   if (index >= LAYERS.indexOf('hooks')) upwards.allowTypeImports = true;
   return restrict(
     [`src/${layer}/**`],
-    [...(above.length ? [upwards] : []), NO_TOOLS, ...(EXTRA_BANS[layer] ?? [])],
+    [
+      ...(above.length ? [upwards] : []),
+      ...(index > LAYERS.indexOf('services') ? [SERVICE_ENTRIES] : []),
+      NO_TOOLS,
+      ...(EXTRA_BANS[layer] ?? []),
+    ],
   );
 });
 

@@ -13,7 +13,7 @@ import { AccountGate } from '@/navigation/AccountGate';
 import { loadForSignIn } from '@/navigation/loading';
 import { CrashBoundary } from '@/providers/CrashBoundary';
 import { StandInFrame } from '@/providers/StandInFrame';
-import { loadInterfaceLanguage } from '@/services/settings/interfaceLanguage';
+import { loadInterfaceLanguage } from '@/services/settings';
 
 void SplashScreen.preventAutoHideAsync();
 

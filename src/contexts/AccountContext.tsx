@@ -1,10 +1,9 @@
 import { createContext, type ReactNode, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import type { Accounts, AccountState } from '@/services/account/accounts';
-import { deviceAccounts } from '@/services/account/currentWorkspace';
-import { planOf } from '@/services/plan/plan';
-import { networkState } from '@/services/queue/network';
-import type { Workspace } from '@/services/workspace/workspace';
+import { type Accounts, type AccountState, deviceAccounts } from '@/services/account';
+import { planOf } from '@/services/plan';
+import { networkState } from '@/services/queue';
+import type { Workspace } from '@/services/workspace';
 import { clearOverlays } from './overlays';
 
 export type AccountValue = AccountState &

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import type { Workspace } from '@/services/workspace/workspace';
+import type { Workspace } from '@/services/workspace';
 
 export const WorkspaceContext = createContext<Workspace | null>(null);
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
-import { perWorkspace } from '@/services/workspace/workspace';
+import { perWorkspace } from '@/services/workspace';
 import type { Project } from '@/types/project';
 import { useConfirm } from './useConfirm';
 

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import type { CaptionRenderer } from '@/rendering/types';
-import { fontsOf } from '@/services/fonts/fonts';
+import { fontsOf } from '@/services/fonts';
 import { picturesOf } from '@/services/pictures';
 import { useStore } from './useStore';
 import { useToast } from './useToast';

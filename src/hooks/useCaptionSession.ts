@@ -1,7 +1,6 @@
 import { useCallback, useEffect } from 'react';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
-import { type CaptionSession, captionSessionsOf } from '@/services/projects/captionSession';
-import { projectsOf } from '@/services/projects/projects';
+import { type CaptionSession, captionSessionsOf, projectsOf } from '@/services/projects';
 import type { LocalFile } from '@/types/files';
 import type { Project } from '@/types/project';
 import { AppError } from '@/utils/errors';

@@ -1,7 +1,6 @@
 import { useCallback } from 'react';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
-import type { CaptionSession } from '@/services/projects/captionSession';
-import { projectsOf } from '@/services/projects/projects';
+import { type CaptionSession, projectsOf } from '@/services/projects';
 import { useLoaded } from './useLoaded';
 
 /** The project's earlier captions, newest first, with any that were replaced a moment ago. */

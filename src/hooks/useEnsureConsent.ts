@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
-import { settingsOf } from '@/services/settings/settings';
+import { settingsOf } from '@/services/settings';
 import { useConfirm } from './useConfirm';
 
 /** Asks for consent to send audio to Google, unless it stands. Gives whether it does. */

@@ -1,5 +1,5 @@
 import { useWorkspace } from '@/contexts/WorkspaceContext';
-import { aiKeyOf } from '@/services/settings/aiKey';
+import { aiKeyOf } from '@/services/settings';
 import { useStore } from './useStore';
 
 export const useHasKey = (): boolean => useStore(aiKeyOf(useWorkspace()), (key) => key !== null);

@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
-import type { SingleRecord } from '@/services/storage/singleRecord';
+import type { SingleRecord } from '@/services/storage';
 import { useLoaded } from './useLoaded';
 import { useToast } from './useToast';
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { inNameOrder, type Kit, kitsOf } from '@/services/kits';
-import { projectsOf } from '@/services/projects/projects';
+import { projectsOf } from '@/services/projects';
 import { useStore } from './useStore';
 
 export function useKits(): Kit[] {

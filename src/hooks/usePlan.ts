@@ -1,5 +1,5 @@
 import { useWorkspace } from '@/contexts/WorkspaceContext';
-import { planOf, type PlanState } from '@/services/plan/plan';
+import { planOf, type PlanState } from '@/services/plan';
 import { useStore } from './useStore';
 
 export const usePlan = (): PlanState => useStore(planOf(useWorkspace()));

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { firstEndingAfter } from '@/captions/model';
-import type { CaptionSession } from '@/services/projects/captionSession';
+import type { CaptionSession } from '@/services/projects';
 import { createStore, type Store } from '@/utils/store';
 import type { Playback } from './usePlayback';
 

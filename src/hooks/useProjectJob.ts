@@ -1,6 +1,5 @@
 import { useWorkspace } from '@/contexts/WorkspaceContext';
-import type { Job } from '@/services/queue/jobs';
-import { queueOf } from '@/services/queue/queue';
+import { type Job, queueOf } from '@/services/queue';
 import { useStore } from './useStore';
 
 /** The project's transcription job, in whatever state, for as long as the queue lists it. */

@@ -1,9 +1,7 @@
 import { useMemo } from 'react';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
-import { readAudioOf } from '@/services/projects/audio';
-import type { CaptionSession } from '@/services/projects/captionSession';
-import { projectsOf } from '@/services/projects/projects';
-import type { Recording } from '@/services/subtitles/realign';
+import { type CaptionSession, projectsOf, readAudioOf } from '@/services/projects';
+import type { Recording } from '@/services/subtitles';
 
 /** The length and sound of the video behind a session. */
 export function useRecording(session: CaptionSession): Recording {

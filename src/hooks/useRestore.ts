@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
-import { keepRunning } from '@/services/background/keepRunning';
+import { keepRunning } from '@/services/background';
 import { backupsOf, pickZip, type Restored } from '@/services/backup';
 import { discardScratch } from '@/services/exports';
 import type { PickedFile } from '@/types/files';

@@ -3,7 +3,7 @@ import { putTrack, type Track, trackOf } from '@/captions/tracks';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { i18n } from '@/i18n/i18n';
 import { type Run, translatorOf } from '@/services/translation';
-import type { Workspace } from '@/services/workspace/workspace';
+import type { Workspace } from '@/services/workspace';
 import { useAgreeToSendText } from './useAgreeToSendText';
 import type { OpenProject } from './useCaptionSession';
 import { useHasKey } from './useHasKey';

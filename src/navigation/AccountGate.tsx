@@ -5,7 +5,7 @@ import { useAccount } from '@/contexts/AccountContext';
 import { useLoaded } from '@/hooks/useLoaded';
 import { describeError } from '@/i18n/i18n';
 import { SignInScreen } from '@/screens/SignIn/SignInScreen';
-import type { Workspace } from '@/services/workspace/workspace';
+import type { Workspace } from '@/services/workspace';
 import { loadStudio, preloadStudio } from './loading';
 import { Screens, Stack } from './Screens';
 

@@ -33,9 +33,8 @@ import { ImagesScreen } from '@/screens/Tools/ImagesScreen';
 import { ParallaxScreen } from '@/screens/Tools/ParallaxScreen';
 import { VoiceoverScreen } from '@/screens/Tools/VoiceoverScreen';
 import { TranscriptScreen } from '@/screens/Transcript/TranscriptScreen';
-import { aiKeyOf } from '@/services/settings/aiKey';
-import { settingsOf } from '@/services/settings/settings';
-import type { Workspace } from '@/services/workspace/workspace';
+import { aiKeyOf, settingsOf } from '@/services/settings';
+import type { Workspace } from '@/services/workspace';
 import { Screens, Stack } from './Screens';
 import { Tabs } from './Tabs';
 

@@ -4,7 +4,7 @@ import { ICON_FONT } from '@/components/display/Icon';
 import { INVOICE_FONT_ASSETS } from '@/assets/fonts/invoice';
 import { INTERFACE_FONTS, WEB_TAMIL_FACE } from '@/constants/typography';
 import { keepOffline } from '@/providers/keepOffline';
-import { loadCanvasKit } from '@/services/offline/canvasKit';
+import { loadCanvasKit } from '@/services/offline';
 import { AppError } from '@/utils/errors';
 import { logFailure } from '@/utils/log';
 

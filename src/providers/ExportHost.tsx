@@ -8,7 +8,7 @@ import { useToast } from '@/hooks/useToast';
 import { i18n, messageFor } from '@/i18n/i18n';
 import { type Burn, exportsOf, isUnderWay } from '@/services/exports';
 import { haptic } from '@/services/haptics';
-import { projectsOf } from '@/services/projects/projects';
+import { projectsOf } from '@/services/projects';
 
 /** Keeps the screen on, and has a browser ask before its tab is closed. */
 function WhileBurning() {

@@ -1,12 +1,11 @@
 import { useEffect } from 'react';
 import { AppState, Platform } from 'react-native';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
-import { warmUpRenderer } from '@/services/fonts/warmUp';
-import { invoicesOf } from '@/services/invoices/invoices';
+import { warmUpRenderer } from '@/services/fonts';
+import { invoicesOf } from '@/services/invoices';
 import { picturesOf } from '@/services/pictures';
-import { captionSessionsOf } from '@/services/projects/captionSession';
-import { picturesInUse, sweepProjects } from '@/services/projects/upkeep';
-import { scriptSessionsOf } from '@/services/scripts/session';
+import { captionSessionsOf, picturesInUse, sweepProjects } from '@/services/projects';
+import { scriptSessionsOf } from '@/services/scripts';
 import { logFailure } from '@/utils/log';
 
 /** By then Home has been drawn. */

@@ -5,17 +5,11 @@ import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useStore } from '@/hooks/useStore';
 import { useToast } from '@/hooks/useToast';
-import { keepRunning } from '@/services/background/keepRunning';
-import { setRecovery } from '@/services/background/recovery';
-import { askToNotify, onNotificationTap } from '@/services/notifications/notifications';
-import type { Target } from '@/services/notifications/types';
-import { projectsOf } from '@/services/projects/projects';
-import { systemClock } from '@/services/queue/context';
-import { isActive } from '@/services/queue/jobs';
-import { queueOf } from '@/services/queue/queue';
-import { describeResult, onResult } from '@/services/queue/results';
-import { stayAwake } from '@/services/queue/stayAwake';
-import { perWorkspace } from '@/services/workspace/workspace';
+import { keepRunning, setRecovery } from '@/services/background';
+import { askToNotify, onNotificationTap, type Target } from '@/services/notifications';
+import { projectsOf } from '@/services/projects';
+import { describeResult, isActive, onResult, queueOf, stayAwake, systemClock } from '@/services/queue';
+import { perWorkspace } from '@/services/workspace';
 
 /** It lasts until sign-out, not until unmounting: swiping the app away on Android unmounts every screen. */
 const keepAwake = perWorkspace((workspace) =>

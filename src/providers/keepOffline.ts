@@ -1,6 +1,6 @@
 import { showToast } from '@/contexts/overlays';
 import { describeError, i18n } from '@/i18n/i18n';
-import { installApp } from '@/services/offline/updates';
+import { installApp } from '@/services/offline';
 import { logFailure } from '@/utils/log';
 
 function offerUpdate(update: () => Promise<void>) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/hooks/useAction';
 import type { InterfaceLanguage } from '@/i18n/i18n';
-import { setInterfaceLanguage } from '@/services/settings/interfaceLanguage';
+import { setInterfaceLanguage } from '@/services/settings';
 import type { Choice } from '../controls/Chip';
 import { Segmented } from '../controls/Segmented';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTask } from '@/hooks/useTask';
-import { keepRunning } from '@/services/background/keepRunning';
+import { keepRunning } from '@/services/background';
 import type { SendOptions } from '@/services/backup';
-import { shareFile } from '@/services/sharing/sharing';
+import { shareFile } from '@/services/sharing';
 import { formatBytes } from '@/utils/format';
 import { DeliveryButtons } from '../delivery/DeliveryButtons';
 import { ToggleRow } from '../controls/ToggleRow';

@@ -5,8 +5,8 @@ import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useToast } from '@/hooks/useToast';
 import { describeError } from '@/i18n/i18n';
-import { fontsOf } from '@/services/fonts/fonts';
-import { pickDocument } from '@/services/sharing/pickers';
+import { fontsOf } from '@/services/fonts';
+import { pickDocument } from '@/services/sharing';
 import { Button, type ButtonProps } from '../controls/Button';
 import { Notice } from '../display/Notice';
 

@@ -7,7 +7,7 @@ import type { CaptionStyle } from '@/captions/styles/schema';
 import { space } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useStore } from '@/hooks/useStore';
-import { fontsOf } from '@/services/fonts/fonts';
+import { fontsOf } from '@/services/fonts';
 import { AppText } from '../display/AppText';
 import { AddFontButton } from './AddFontButton';
 import { StylePicker } from './StylePicker';

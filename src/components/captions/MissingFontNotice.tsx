@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Captions } from '@/captions/model';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useStore } from '@/hooks/useStore';
-import { fontsOf } from '@/services/fonts/fonts';
+import { fontsOf } from '@/services/fonts';
 import { picturesOf } from '@/services/pictures';
 import { Notice } from '../display/Notice';
 

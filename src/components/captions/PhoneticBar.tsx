@@ -5,8 +5,8 @@ import { textOf } from '@/captions/model';
 import { createSuggester } from '@/captions/phonetic/suggest';
 import { sizes, space } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
-import type { CaptionSession } from '@/services/projects/captionSession';
-import { settingsOf } from '@/services/settings/settings';
+import type { CaptionSession } from '@/services/projects';
+import { settingsOf } from '@/services/settings';
 import { AppText } from '../display/AppText';
 import { Chip } from '../controls/Chip';
 

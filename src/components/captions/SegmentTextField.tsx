@@ -8,9 +8,8 @@ import type { Playback } from '@/hooks/usePlayback';
 import { useRecording } from '@/hooks/useRecording';
 import { useStore } from '@/hooks/useStore';
 import { describeError } from '@/i18n/i18n';
-import type { CaptionSession, SessionState } from '@/services/projects/captionSession';
-import { segmentIn } from '@/services/subtitles/realign';
-import { createTypist } from '@/services/subtitles/typing';
+import type { CaptionSession, SessionState } from '@/services/projects';
+import { createTypist, segmentIn } from '@/services/subtitles';
 import { CaptionInput } from './CaptionInput';
 
 interface SegmentTextFieldProps {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { type Show, showOf, showTrack, type TrackId, trackIdsOf } from '@/captions/tracks';
 import { useStore } from '@/hooks/useStore';
-import type { CaptionSession } from '@/services/projects/captionSession';
+import type { CaptionSession } from '@/services/projects';
 import { ChipGroup } from '../controls/Chip';
 
 /** Chooses which track is the caption, and which is the smaller line under it. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { canShare } from '@/services/sharing/sharing';
+import { canShare } from '@/services/sharing';
 import { Button } from '../controls/Button';
 import { Row } from '../layout/Row';
 

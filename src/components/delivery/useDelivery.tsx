@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/hooks/useAction';
 import { useToast } from '@/hooks/useToast';
-import { hasGallery, saveToFiles, saveToGallery, shareFile } from '@/services/sharing/sharing';
-import type { Deliver } from '@/services/sharing/types';
+import { type Deliver, hasGallery, saveToFiles, saveToGallery, shareFile } from '@/services/sharing';
 import { Button } from '../controls/Button';
 import { Sheet } from '../overlays/Sheet';
 

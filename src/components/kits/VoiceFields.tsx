@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { KeptForm } from '@/hooks/useKeptForm';
 import { describeError } from '@/i18n/i18n';
-import { voiceProblems } from '@/services/scripts/brief';
-import type { Voice } from '@/services/scripts/model';
+import { type Voice, voiceProblems } from '@/services/scripts';
 import { Field } from '../controls/Field';
 import { GROWING, growingStyle } from '../layout/growing';
 

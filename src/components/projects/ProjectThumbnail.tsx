@@ -4,7 +4,7 @@ import { colors, radii } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useStore } from '@/hooks/useStore';
-import { projectsOf } from '@/services/projects/projects';
+import { projectsOf } from '@/services/projects';
 import type { Project } from '@/types/project';
 import { Icon } from '../display/Icon';
 import { StoredPicture } from '../preview/StoredPicture';

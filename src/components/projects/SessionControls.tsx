@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from '@/hooks/useStore';
 import { describeError } from '@/i18n/i18n';
-import type { EditSession } from '@/services/storage/editSession';
+import type { EditSession } from '@/services/storage';
 import { IconButton } from '../controls/IconButton';
 import { Notice } from '../display/Notice';
 

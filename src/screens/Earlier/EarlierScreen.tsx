@@ -10,8 +10,7 @@ import { useEarlierCaptions } from '@/hooks/useEarlierCaptions';
 import { useLoaded } from '@/hooks/useLoaded';
 import { formatMoment } from '@/i18n/dates';
 import type { ScreenProps } from '@/navigation/routes';
-import { type Earlier, MOST_EARLIER, openingOf, withEarlier } from '@/services/projects/earlierCaptions';
-import { projectsOf } from '@/services/projects/projects';
+import { type Earlier, MOST_EARLIER, openingOf, projectsOf, withEarlier } from '@/services/projects';
 
 function EarlierCard({ earlier, project, session }: OpenProject & { earlier: Earlier }) {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import { usePlayback } from '@/hooks/usePlayback';
 import { useStore } from '@/hooks/useStore';
 import { useWide } from '@/hooks/useWide';
 import type { ScreenProps } from '@/navigation/routes';
-import { readAudioOf } from '@/services/projects/audio';
+import { readAudioOf } from '@/services/projects';
 import { clamp } from '@/utils/numbers';
 import { createEditor, EditorContext, useEditor } from './editor';
 import { ToolBar, ToolRail } from './panels/ToolBar';

@@ -7,7 +7,7 @@ import type { TitleBounds } from '@/components/captions/CaptionOverlay';
 import type { OpenProject } from '@/hooks/useCaptionSession';
 import type { Playback } from '@/hooks/usePlayback';
 import { useStore } from '@/hooks/useStore';
-import { createWaveform, type Waveform } from '@/services/projects/waveform';
+import { createWaveform, type Waveform } from '@/services/projects';
 import { createStore } from '@/utils/store';
 import { createSelection, type Selection } from './selection';
 import { createZoom } from './timeline/zoom';

@@ -3,7 +3,7 @@ import { type Captions, firstEndingAfter, type Segment, type Word } from '@/capt
 import { pagesOf } from '@/captions/pages';
 import { middleOf } from '@/captions/spans';
 import type { Playback } from '@/hooks/usePlayback';
-import type { CaptionSession } from '@/services/projects/captionSession';
+import type { CaptionSession } from '@/services/projects';
 import { createStore } from '@/utils/store';
 
 /** The caption and word that the tools work on. */

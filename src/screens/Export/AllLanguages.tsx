@@ -7,7 +7,7 @@ import { useAction } from '@/hooks/useAction';
 import { usePlan } from '@/hooks/usePlan';
 import { useToast } from '@/hooks/useToast';
 import { type ExportChoice, exportName, exportsOf, isSameChoice, lookNeedsPro } from '@/services/exports';
-import { chooseFolder, hasGallery, saveToGallery } from '@/services/sharing/sharing';
+import { chooseFolder, hasGallery, saveToGallery } from '@/services/sharing';
 import { TrackNotices } from './TrackNotices';
 import type { ExportState } from './useExport';
 

@@ -10,7 +10,7 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { formatMoment } from '@/i18n/dates';
 import { i18n } from '@/i18n/i18n';
 import { type ExportRecord, exportsOf } from '@/services/exports';
-import { canShare } from '@/services/sharing/sharing';
+import { canShare } from '@/services/sharing';
 import { formatBytes } from '@/utils/format';
 import { ExportPlayer } from './ExportPlayer';
 import type { ExportState } from './useExport';

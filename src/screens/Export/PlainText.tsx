@@ -9,8 +9,7 @@ import { type Deliverable, useDelivery } from '@/components/delivery/useDelivery
 import { textStyle } from '@/constants/typography';
 import { useAction } from '@/hooks/useAction';
 import { useToast } from '@/hooks/useToast';
-import { safeFileName } from '@/services/sharing/fileNames';
-import { textFile } from '@/services/sharing/sharing';
+import { safeFileName, textFile } from '@/services/sharing';
 import type { ExportState } from './useExport';
 
 const PREVIEW_LINES = 6;

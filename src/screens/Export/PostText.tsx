@@ -17,7 +17,7 @@ import { useLoaded } from '@/hooks/useLoaded';
 import { useStore } from '@/hooks/useStore';
 import { useTask } from '@/hooks/useTask';
 import { chaptersText, LONG_VIDEO_MS, postOfScript, writePost } from '@/services/post';
-import { blanksIn } from '@/services/scripts/draft';
+import { blanksIn } from '@/services/scripts';
 
 type PostProps = Pick<OpenProject, 'project' | 'session'>;
 

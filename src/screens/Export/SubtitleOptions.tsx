@@ -6,9 +6,8 @@ import { useAction } from '@/hooks/useAction';
 import { useToast } from '@/hooks/useToast';
 import type { Captions } from '@/captions/model';
 import type { SubtitleFormat } from '@/captions/subtitles';
-import { chooseFolder, textFile } from '@/services/sharing/sharing';
-import { fontsToOffer } from '@/services/subtitles/ass/fonts';
-import { assLimitsOf } from '@/services/subtitles/ass/limits';
+import { chooseFolder, textFile } from '@/services/sharing';
+import { assLimitsOf, fontsToOffer } from '@/services/subtitles';
 import type { ExportState } from './useExport';
 
 function AssNotes({ captions }: { captions: Captions }) {

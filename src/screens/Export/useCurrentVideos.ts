@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useStore } from '@/hooks/useStore';
 import { type ExportRecord, exportsOf, exportsOfProject } from '@/services/exports';
-import { projectsOf } from '@/services/projects/projects';
+import { projectsOf } from '@/services/projects';
 import { logFailure } from '@/utils/log';
 
 /** Each project's newest burned video that is still there and up to date, by project id. */

@@ -19,7 +19,7 @@ import {
   type PresetId,
   presetsFor,
 } from '@/services/exports';
-import { projectsOf } from '@/services/projects/projects';
+import { projectsOf } from '@/services/projects';
 
 export type Format = 'mp4' | SubtitleFormat;
 

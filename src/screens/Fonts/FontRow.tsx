@@ -8,8 +8,7 @@ import { AppText, Row } from '@/components';
 import { colors } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useLoaded } from '@/hooks/useLoaded';
-import type { ListedFont } from '@/services/fonts/fontLibrary';
-import { fontsOf } from '@/services/fonts/fonts';
+import { fontsOf, type ListedFont } from '@/services/fonts';
 
 const SAMPLE_SIZE = 21;
 

@@ -8,8 +8,7 @@ import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useStore } from '@/hooks/useStore';
-import type { ListedFont } from '@/services/fonts/fontLibrary';
-import { fontsOf } from '@/services/fonts/fonts';
+import { fontsOf, type ListedFont } from '@/services/fonts';
 import { FontRow } from './FontRow';
 
 /** The licences are wrapped for a terminal, which looks ragged on a phone. */

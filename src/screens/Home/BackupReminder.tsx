@@ -7,8 +7,8 @@ import { useAction } from '@/hooks/useAction';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useStore } from '@/hooks/useStore';
 import { backupsOf, isBackupDue } from '@/services/backup';
-import { projectsOf } from '@/services/projects/projects';
-import { mayBeCleared } from '@/services/storage/persistence';
+import { projectsOf } from '@/services/projects';
+import { mayBeCleared } from '@/services/storage';
 
 /** Shows at most weekly, and only in a browser that may clear work which no backup holds. */
 export function BackupReminder() {

@@ -3,8 +3,7 @@ import { Notice } from '@/components';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
-import { recoverProject } from '@/services/projects/upkeep';
-import { projectsOf } from '@/services/projects/projects';
+import { projectsOf, recoverProject } from '@/services/projects';
 
 /** Shows only while a project's record cannot be read. */
 export function DamagedNotice() {

@@ -5,7 +5,7 @@ import { SendZip } from '@/components/backup/SendZip';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useLoaded } from '@/hooks/useLoaded';
 import { backupsOf } from '@/services/backup';
-import { projectsOf } from '@/services/projects/projects';
+import { projectsOf } from '@/services/projects';
 import type { Project } from '@/types/project';
 
 export function ProjectFileSheet({ project, onClose }: { project: Project; onClose: () => void }) {

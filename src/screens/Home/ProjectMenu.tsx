@@ -5,8 +5,7 @@ import { ListRow, NameModal, Sheet } from '@/components';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
-import { captionSessionsOf } from '@/services/projects/captionSession';
-import { projectsOf } from '@/services/projects/projects';
+import { captionSessionsOf, projectsOf } from '@/services/projects';
 import type { Project } from '@/types/project';
 import { ProjectFileSheet } from './ProjectFileSheet';
 

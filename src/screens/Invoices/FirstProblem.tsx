@@ -2,8 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components';
 import { describeError, i18n } from '@/i18n/i18n';
-import { type Checked, type DraftField, itemField } from '@/services/invoices/check';
-import type { Draft } from '@/services/invoices/model';
+import { type Checked, type Draft, type DraftField, itemField } from '@/services/invoices';
 import { PAUSE_MS } from './InvoiceField';
 
 const ITEM_LABELS = [

@@ -10,11 +10,14 @@ import { useLoaded } from '@/hooks/useLoaded';
 import { useStore } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { haptic } from '@/services/haptics';
-import { checkDraft } from '@/services/invoices/check';
-import { type InvoiceSession, invoicesOf } from '@/services/invoices/invoices';
-import type { Invoice } from '@/services/invoices/model';
-import { formatMoney } from '@/services/invoices/money';
-import { isSameNumber } from '@/services/invoices/numbers';
+import {
+  checkDraft,
+  formatMoney,
+  type Invoice,
+  type InvoiceSession,
+  invoicesOf,
+  isSameNumber,
+} from '@/services/invoices';
 import { AppError } from '@/utils/errors';
 import { FirstProblem } from './FirstProblem';
 import { InvoiceForm, type Refusal } from './InvoiceForm';

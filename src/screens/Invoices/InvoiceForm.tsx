@@ -3,9 +3,18 @@ import { Button, ChipGroup, Notice, SectionTitle } from '@/components';
 import { DateField } from '@/components/controls/DateField';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { describeError } from '@/i18n/i18n';
-import { type Checked, type DraftField, type ItemField, itemField } from '@/services/invoices/check';
-import { type InvoiceSession, invoicesOf } from '@/services/invoices/invoices';
-import { CURRENCIES, type Draft, type DraftItem, INVOICE_LIMITS } from '@/services/invoices/model';
+import {
+  type Checked,
+  CURRENCIES,
+  type Draft,
+  type DraftField,
+  type DraftItem,
+  INVOICE_LIMITS,
+  type InvoiceSession,
+  invoicesOf,
+  type ItemField,
+  itemField,
+} from '@/services/invoices';
 import { type FieldState, InvoiceField } from './InvoiceField';
 import { ItemCard } from './ItemCard';
 

@@ -19,9 +19,7 @@ import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
 import { formatDate } from '@/i18n/dates';
 import type { ScreenProps } from '@/navigation/routes';
-import { invoicesOf } from '@/services/invoices/invoices';
-import type { InvoiceSummary } from '@/services/invoices/model';
-import { formatMoney } from '@/services/invoices/money';
+import { formatMoney, invoicesOf, type InvoiceSummary } from '@/services/invoices';
 import { noonOf } from '@/utils/days';
 import { logFailure } from '@/utils/log';
 

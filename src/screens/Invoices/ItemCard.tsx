@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, IconButton, Row } from '@/components';
 import { space } from '@/constants/theme';
-import { type ItemField, itemField } from '@/services/invoices/check';
-import type { InvoiceSession } from '@/services/invoices/invoices';
-import type { DraftItem } from '@/services/invoices/model';
+import { type DraftItem, type InvoiceSession, type ItemField, itemField } from '@/services/invoices';
 import { type FieldState, InvoiceField } from './InvoiceField';
 
 interface ItemCardProps {

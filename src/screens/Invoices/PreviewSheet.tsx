@@ -6,12 +6,8 @@ import { AppText, Button, IconButton, Notice, Pending, Row, Sheet } from '@/comp
 import { useDelivery } from '@/components/delivery/useDelivery';
 import { radii } from '@/constants/theme';
 import { useLoaded } from '@/hooks/useLoaded';
-import type { Invoice } from '@/services/invoices/model';
-import { PAGE } from '@/services/invoices/paper/page';
-import { FILE_TYPES, type FileKind, type Paper } from '@/services/invoices/paper/press';
-import { paperOf } from '@/services/invoices/paperOf';
-import { canShare, textFile } from '@/services/sharing/sharing';
-import type { Deliver } from '@/services/sharing/types';
+import { FILE_TYPES, type FileKind, type Invoice, PAGE, type Paper, paperOf } from '@/services/invoices';
+import { canShare, type Deliver, textFile } from '@/services/sharing';
 
 const LACKING_SHOWN = 8;
 

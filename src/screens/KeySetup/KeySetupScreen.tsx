@@ -12,9 +12,8 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { useHasKey } from '@/hooks/useHasKey';
 import { useToast } from '@/hooks/useToast';
 import { describeError } from '@/i18n/i18n';
-import { testAndSaveKey } from '@/services/account/testAndSaveKey';
-import { aiKeyOf } from '@/services/settings/aiKey';
-import { settingsOf } from '@/services/settings/settings';
+import { testAndSaveKey } from '@/services/account';
+import { aiKeyOf, settingsOf } from '@/services/settings';
 import { KeyHelpCard } from './KeyHelpCard';
 
 /** The first step after signing in, and later the place to change the key. */

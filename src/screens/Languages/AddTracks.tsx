@@ -10,8 +10,8 @@ import { useHasKey } from '@/hooks/useHasKey';
 import { useStore } from '@/hooks/useStore';
 import { useToast } from '@/hooks/useToast';
 import { useTranslate } from '@/hooks/useTranslate';
-import { pickDocument } from '@/services/sharing/pickers';
-import { readSubtitleFile } from '@/services/subtitles/readFile';
+import { pickDocument } from '@/services/sharing';
+import { readSubtitleFile } from '@/services/subtitles';
 
 const TARGETS = [
   { name: 'en', id: 'en' },

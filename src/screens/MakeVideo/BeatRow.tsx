@@ -8,8 +8,8 @@ import { textStyle } from '@/constants/typography';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { picturesOf } from '@/services/pictures';
-import { pickPhoto } from '@/services/sharing/pickers';
-import type { Beat, Photo } from '@/services/voiceover/beats';
+import { pickPhoto } from '@/services/sharing';
+import type { Beat, Photo } from '@/services/voiceover';
 
 export interface ListedBeat extends Beat {
   name: string;

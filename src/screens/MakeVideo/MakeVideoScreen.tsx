@@ -5,12 +5,10 @@ import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useLoaded } from '@/hooks/useLoaded';
 import { i18n } from '@/i18n/i18n';
 import type { ScreenProps } from '@/navigation/routes';
-import { assetsOf } from '@/services/assets/assets';
-import { spokenParts, withoutBlanks } from '@/services/scripts/draft';
-import { scriptSessionsOf } from '@/services/scripts/session';
-import { partName } from '@/services/scripts/wording';
-import { beatsIn } from '@/services/voiceover/beats';
-import type { Workspace } from '@/services/workspace/workspace';
+import { assetsOf } from '@/services/assets';
+import { partName, scriptSessionsOf, spokenParts, withoutBlanks } from '@/services/scripts';
+import { beatsIn } from '@/services/voiceover';
+import type { Workspace } from '@/services/workspace';
 import { AppError } from '@/utils/errors';
 import { VideoForm, type VideoSource } from './VideoForm';
 

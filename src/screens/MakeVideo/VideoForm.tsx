@@ -8,14 +8,17 @@ import { useHasKey } from '@/hooks/useHasKey';
 import { useStore } from '@/hooks/useStore';
 import { useTask } from '@/hooks/useTask';
 import { describeError } from '@/i18n/i18n';
-import { assetsOf } from '@/services/assets/assets';
-import { toolTask } from '@/services/assets/jobs';
-import type { Asset } from '@/services/assets/model';
-import { keepRunning } from '@/services/background/keepRunning';
-import { type Photo, textOfBeats } from '@/services/voiceover/beats';
-import { VOICES } from '@/services/voiceover/speak';
-import { findVoiceover, videoFromVoiceover, voiceoverFor } from '@/services/voiceover/video';
-import { voiceoverFormOf } from '@/services/voiceover/voiceover';
+import { type Asset, assetsOf, toolTask } from '@/services/assets';
+import { keepRunning } from '@/services/background';
+import {
+  findVoiceover,
+  type Photo,
+  textOfBeats,
+  videoFromVoiceover,
+  voiceoverFor,
+  voiceoverFormOf,
+  VOICES,
+} from '@/services/voiceover';
 import { BeatRow, type ListedBeat } from './BeatRow';
 
 export interface VideoSource {

@@ -12,7 +12,7 @@ import { useToast } from '@/hooks/useToast';
 import { formatDate } from '@/i18n/dates';
 import { describeError, messageFor } from '@/i18n/i18n';
 import type { ScreenProps } from '@/navigation/routes';
-import { billingOf } from '@/services/billing/billing';
+import { billingOf } from '@/services/billing';
 import { AppError } from '@/utils/errors';
 import { PlanChoice } from './PlanChoice';
 import { PlanComparison } from './PlanComparison';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { type PaidPlan, PLAN_MONTHS } from '@contract/plans';
 import { AppText, Badge, Row, Segmented } from '@/components';
 import { space } from '@/constants/theme';
-import type { Product } from '@/services/billing/types';
+import type { Product } from '@/services/billing';
 
 interface PlanChoiceProps {
   products: Product[];

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useLoaded } from '@/hooks/useLoaded';
-import { billingOf } from '@/services/billing/billing';
-import { planOf } from '@/services/plan/plan';
+import { billingOf } from '@/services/billing';
+import { planOf } from '@/services/plan';
 
 /** What is for sale. The plan is read again too, since another device may have bought Pro already. */
 export function useProducts() {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, ProgressBar, Row } from '@/components';
 import { space, tones } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
-import { isActive, type Job, type Pause } from '@/services/queue/jobs';
+import { isActive, type Job, type Pause } from '@/services/queue';
 import { formatDuration } from '@/utils/format';
 import type { Status } from './statusOf';
 

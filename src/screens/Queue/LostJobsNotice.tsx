@@ -3,7 +3,7 @@ import { Notice } from '@/components';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
-import { queueOf } from '@/services/queue/queue';
+import { queueOf } from '@/services/queue';
 
 /** Shows only while a job's record cannot be read. */
 export function LostJobsNotice() {

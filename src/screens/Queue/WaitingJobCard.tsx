@@ -5,8 +5,8 @@ import { Icon, IconButton } from '@/components';
 import { sizes } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { haptic } from '@/services/haptics';
-import { projectsOf } from '@/services/projects/projects';
-import type { Job } from '@/services/queue/jobs';
+import { projectsOf } from '@/services/projects';
+import type { Job } from '@/services/queue';
 import { JobCard } from './JobCard';
 
 /** A job that can be dragged by its handle, or moved with a button where dragging is not possible. */

@@ -2,10 +2,15 @@ import { clockTime } from '@/utils/format';
 import type { IconName } from '@/components';
 import type { Tone } from '@/constants/theme';
 import { i18n, messageFor } from '@/i18n/i18n';
-import { awaitsKey, type Job, type JobIn, type Pause } from '@/services/queue/jobs';
-import { caveatsOf } from '@/services/queue/results';
-import type { Hold } from '@/services/queue/scheduler';
-import { BACKOFF_MS } from '@/services/queue/setback';
+import {
+  awaitsKey,
+  BACKOFF_MS,
+  caveatsOf,
+  type Hold,
+  type Job,
+  type JobIn,
+  type Pause,
+} from '@/services/queue';
 
 export interface Status {
   label: string;

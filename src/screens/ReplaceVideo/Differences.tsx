@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Span } from '@/captions/model';
 import { AppText, Card, ListRow, Notice, SectionTitle } from '@/components';
-import type { Comparison } from '@/services/projects/replaceVideo';
+import type { Comparison } from '@/services/projects';
 import { formatDuration } from '@/utils/format';
 import { sum } from '@/utils/numbers';
 

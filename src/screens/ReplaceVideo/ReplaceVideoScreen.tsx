@@ -9,12 +9,9 @@ import { useTask } from '@/hooks/useTask';
 import { describeError } from '@/i18n/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { discardScratch } from '@/services/exports';
-import { pickVideos } from '@/services/projects/importVideo';
-import { projectsOf } from '@/services/projects/projects';
-import { type Comparison, compareVideo, replaceVideo } from '@/services/projects/replaceVideo';
-import { isActive } from '@/services/queue/jobs';
-import { queueOf } from '@/services/queue/queue';
-import { projectCheckpoints } from '@/services/transcription/checkpoints';
+import { compareVideo, type Comparison, pickVideos, projectsOf, replaceVideo } from '@/services/projects';
+import { isActive, queueOf } from '@/services/queue';
+import { projectCheckpoints } from '@/services/transcription';
 import type { PickedFile } from '@/types/files';
 import { Differences } from './Differences';
 

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChipGroup, Stepper } from '@/components';
 import { space } from '@/constants/theme';
-import { SCRIPT_SECONDS } from '@/services/scripts/model';
-import { lengthLabel } from '@/services/scripts/wording';
+import { lengthLabel, SCRIPT_SECONDS } from '@/services/scripts';
 import { clamp } from '@/utils/numbers';
 
 const USUAL_SECONDS = [15, 30, 60, 120, 180, 300, 600];

@@ -4,9 +4,7 @@ import { AppText, Button, Card, Icon, Row } from '@/components';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
-import type { ScriptLanguage } from '@/services/scripts/model';
-import { paceOf } from '@/services/scripts/pace';
-import { wordsFor } from '@/services/scripts/writing/requests';
+import { paceOf, type ScriptLanguage, wordsFor } from '@/services/scripts';
 
 /** The pace that scripts are timed at, where it came from, and the way back to the usual one. */
 export function PaceCard({ language }: { language: ScriptLanguage }) {

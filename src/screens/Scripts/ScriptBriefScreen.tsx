@@ -6,9 +6,14 @@ import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useHasKey } from '@/hooks/useHasKey';
 import { type KeptForm, useKeptForm } from '@/hooks/useKeptForm';
 import { describeError } from '@/i18n/i18n';
-import { type BriefField, briefProblems } from '@/services/scripts/brief';
-import { type Brief, SCRIPT_LANGUAGES, TONES } from '@/services/scripts/model';
-import { briefOf } from '@/services/scripts/preferences';
+import {
+  type Brief,
+  type BriefField,
+  briefOf,
+  briefProblems,
+  SCRIPT_LANGUAGES,
+  TONES,
+} from '@/services/scripts';
 import { MoreOptions } from './brief/MoreOptions';
 import { SourceChoice } from './brief/SourceChoice';
 import { useWriting } from './brief/useWriting';

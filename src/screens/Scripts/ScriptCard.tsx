@@ -6,8 +6,7 @@ import { type Pace, syllablesMs } from '@/captions/speaking/pace';
 import { AppText, Badge, Card, Row } from '@/components';
 import { space } from '@/constants/theme';
 import { formatDate } from '@/i18n/dates';
-import type { ScriptSummary } from '@/services/scripts/model';
-import { clock } from '@/services/scripts/wording';
+import { clock, type ScriptSummary } from '@/services/scripts';
 
 export const ScriptCard = memo(function ScriptCard({ script, pace }: { script: ScriptSummary; pace: Pace }) {
   const { t } = useTranslation();

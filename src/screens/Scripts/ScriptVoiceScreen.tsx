@@ -4,7 +4,7 @@ import { VoiceFields } from '@/components/kits/VoiceFields';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useKeptForm } from '@/hooks/useKeptForm';
 import type { ScreenProps } from '@/navigation/routes';
-import { voiceOf } from '@/services/scripts/preferences';
+import { voiceOf } from '@/services/scripts';
 
 export function ScriptVoiceScreen({ navigation }: ScreenProps<'ScriptVoice'>) {
   const { t } = useTranslation();

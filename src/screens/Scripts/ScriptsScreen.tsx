@@ -17,9 +17,7 @@ import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
-import { libraryOf } from '@/services/scripts/library';
-import type { ScriptSummary } from '@/services/scripts/model';
-import { searchOf } from '@/services/scripts/search';
+import { libraryOf, type ScriptSummary, searchOf } from '@/services/scripts';
 import { ScriptCard } from './ScriptCard';
 import { usePace } from './useScript';
 

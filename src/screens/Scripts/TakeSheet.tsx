@@ -6,8 +6,7 @@ import { AppText, Button, Notice, ProgressBar, Sheet, ToggleRow } from '@/compon
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useTask } from '@/hooks/useTask';
-import { type Captioned, tightenTake } from '@/services/scripts/captioning';
-import { lengthLabel, placesLabel } from '@/services/scripts/wording';
+import { type Captioned, lengthLabel, placesLabel, tightenTake } from '@/services/scripts';
 
 interface TakeSheetProps {
   take: Captioned;

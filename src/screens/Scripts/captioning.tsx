@@ -8,13 +8,17 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { useStartTranscription } from '@/hooks/useStartTranscription';
 import { useTask } from '@/hooks/useTask';
 import { useToast } from '@/hooks/useToast';
-import { pickVideos } from '@/services/projects/importVideo';
-import { lengthProblem } from '@/services/scripts/brief';
-import { type Captioned, captionFromScript } from '@/services/scripts/captioning';
-import { blanksIn, spokenText } from '@/services/scripts/draft';
-import { SCRIPT_LIMITS } from '@/services/scripts/model';
-import type { ScriptSession } from '@/services/scripts/session';
-import { placesLabel } from '@/services/scripts/wording';
+import { pickVideos } from '@/services/projects';
+import {
+  blanksIn,
+  type Captioned,
+  captionFromScript,
+  lengthProblem,
+  placesLabel,
+  SCRIPT_LIMITS,
+  type ScriptSession,
+  spokenText,
+} from '@/services/scripts';
 import type { PickedFile } from '@/types/files';
 import { AppError } from '@/utils/errors';
 import { TakeSheet } from './TakeSheet';

@@ -4,9 +4,7 @@ import type { Pace } from '@/captions/speaking/pace';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useStore } from '@/hooks/useStore';
-import { libraryOf } from '@/services/scripts/library';
-import { type ScriptSession, scriptSessionsOf } from '@/services/scripts/session';
-import { paceOf } from '@/services/scripts/pace';
+import { libraryOf, paceOf, type ScriptSession, scriptSessionsOf } from '@/services/scripts';
 import { AppError } from '@/utils/errors';
 import { logFailure } from '@/utils/log';
 

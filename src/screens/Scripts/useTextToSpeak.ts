@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/hooks/useConfirm';
-import { blanksIn, spokenText, withoutBlanks } from '@/services/scripts/draft';
-import type { Draft } from '@/services/scripts/model';
+import { blanksIn, type Draft, spokenText, withoutBlanks } from '@/services/scripts';
 import { AppError } from '@/utils/errors';
 
 /** Gives a script's words for a voice to read, which would read a blank aloud. Null when the user will fill them first. */

@@ -7,7 +7,7 @@ import { LanguageModePicker } from '@/components/projects/LanguageModePicker';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
-import { settingsOf } from '@/services/settings/settings';
+import { settingsOf } from '@/services/settings';
 import { GlossarySheet } from './GlossarySheet';
 import { Section } from './Section';
 

@@ -12,8 +12,7 @@ import { useEnsureConsent } from '@/hooks/useEnsureConsent';
 import { useHasKey } from '@/hooks/useHasKey';
 import { useTask } from '@/hooks/useTask';
 import { type CheckId, checkIds, reportOf, type Result, runDeviceCheck } from '@/services/deviceCheck';
-import { textFile } from '@/services/sharing/sharing';
-import type { Deliver } from '@/services/sharing/types';
+import { type Deliver, textFile } from '@/services/sharing';
 
 const REPORT_NAME = 'Caption Studio device check.txt';
 

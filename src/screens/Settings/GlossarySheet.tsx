@@ -7,8 +7,7 @@ import { useAction } from '@/hooks/useAction';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useStore } from '@/hooks/useStore';
 import { describeError } from '@/i18n/i18n';
-import { withTerms } from '@/services/settings/glossary';
-import { settingsOf } from '@/services/settings/settings';
+import { settingsOf, withTerms } from '@/services/settings';
 
 export function GlossarySheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();

@@ -8,8 +8,7 @@ import { useEnsureConsent } from '@/hooks/useEnsureConsent';
 import { useHasKey } from '@/hooks/useHasKey';
 import { useStore } from '@/hooks/useStore';
 import { formatDate } from '@/i18n/dates';
-import { aiKeyOf } from '@/services/settings/aiKey';
-import { settingsOf } from '@/services/settings/settings';
+import { aiKeyOf, settingsOf } from '@/services/settings';
 import { Section } from './Section';
 
 export function GoogleSection() {

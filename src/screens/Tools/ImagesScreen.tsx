@@ -6,14 +6,16 @@ import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useKeptForm } from '@/hooks/useKeptForm';
 import { graphics } from '@/rendering/graphics';
-import { assetsOf } from '@/services/assets/assets';
-import { makeAsset } from '@/services/assets/jobs';
-import type { Asset, Maker } from '@/services/assets/model';
-import { imageOf } from '@/services/images/generate';
-import { illustrationOf } from '@/services/images/illustrate';
-import { type Photo, preparePhoto } from '@/services/images/photo';
-import { rasterise } from '@/services/images/rasterise';
-import { imageFormOf, SHAPE_NAMES } from '@/services/images/request';
+import { type Asset, assetsOf, makeAsset, type Maker } from '@/services/assets';
+import {
+  illustrationOf,
+  imageFormOf,
+  imageOf,
+  type Photo,
+  preparePhoto,
+  rasterise,
+  SHAPE_NAMES,
+} from '@/services/images';
 import { PhotoField } from './assets/PhotoField';
 import { TextField } from './assets/TextField';
 import { ToolScreen } from './assets/ToolScreen';

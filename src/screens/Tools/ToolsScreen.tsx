@@ -5,7 +5,7 @@ import { AppText, Badge, Card, Icon, IconTile, NoKeyBanner, Row, Screen } from '
 import { colors, radii, space, tint } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useStore } from '@/hooks/useStore';
-import { planOf } from '@/services/plan/plan';
+import { planOf } from '@/services/plan';
 
 const TOOLS = [
   { route: 'Scripts', name: 'scripts', icon: 'create', tone: 'ai', pro: false },

@@ -6,7 +6,7 @@ import { Button, IconButton, Sheet } from '@/components';
 import { CaptionInput } from '@/components/captions/CaptionInput';
 import { showToast } from '@/contexts/overlays';
 import { i18n } from '@/i18n/i18n';
-import { alignSegments } from '@/services/subtitles/realign';
+import { alignSegments } from '@/services/subtitles';
 import { logFailure } from '@/utils/log';
 import type { Review } from './review';
 import { readSpan, SpanFields, textOfSpan } from './SpanFields';

@@ -11,7 +11,7 @@ import { colors, sizes } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
-import { settingsOf } from '@/services/settings/settings';
+import { settingsOf } from '@/services/settings';
 import { formatDuration } from '@/utils/format';
 import { sum } from '@/utils/numbers';
 import type { Review } from './review';

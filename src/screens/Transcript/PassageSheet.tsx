@@ -9,7 +9,7 @@ import { useAction } from '@/hooks/useAction';
 import { useEnsureConsent } from '@/hooks/useEnsureConsent';
 import { useTask } from '@/hooks/useTask';
 import { useToast } from '@/hooks/useToast';
-import { redoPassage } from '@/services/subtitles/fill';
+import { redoPassage } from '@/services/subtitles';
 import { transcribePassage } from '@/services/transcription';
 import { AppError } from '@/utils/errors';
 import type { Review } from './review';

@@ -8,7 +8,7 @@ import { useAction } from '@/hooks/useAction';
 import { useTask } from '@/hooks/useTask';
 import { useToast } from '@/hooks/useToast';
 import { describeError } from '@/i18n/i18n';
-import { timeTranscript } from '@/services/subtitles/fill';
+import { timeTranscript } from '@/services/subtitles';
 import { AppError } from '@/utils/errors';
 import type { Review } from './review';
 

@@ -11,7 +11,7 @@ import { useCutter } from '@/hooks/useCutter';
 import { useHasKey } from '@/hooks/useHasKey';
 import { useStore } from '@/hooks/useStore';
 import { useToast } from '@/hooks/useToast';
-import { segmentIn } from '@/services/subtitles/realign';
+import { segmentIn } from '@/services/subtitles';
 import { offerNewCaption } from './AddSheet';
 import { MARGIN_MS, type Review } from './review';
 

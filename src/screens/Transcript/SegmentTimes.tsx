@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { setSegmentTimes } from '@/captions/edits';
 import type { Segment } from '@/captions/model';
 import { IconButton } from '@/components';
-import { alignChanged } from '@/services/subtitles/realign';
+import { alignChanged } from '@/services/subtitles';
 import { logFailure } from '@/utils/log';
 import type { Review } from './review';
 import { readSpan, SpanFields, type SpanText, textOfSpan } from './SpanFields';

@@ -1,8 +1,8 @@
 import type { Span } from '@/captions/model';
 import type { TrackLanguage } from '@/captions/tracks';
 import type { Playback } from '@/hooks/usePlayback';
-import type { CaptionSession } from '@/services/projects/captionSession';
-import type { Recording } from '@/services/subtitles/realign';
+import type { CaptionSession } from '@/services/projects';
+import type { Recording } from '@/services/subtitles';
 import type { Project } from '@/types/project';
 
 /** A word is heard with a little of what is around it, and a passage is sent with some silence. */

@@ -5,10 +5,9 @@ import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useTask } from '@/hooks/useTask';
 import { useToast } from '@/hooks/useToast';
-import { alignTask } from '@/services/projects/captionSession';
-import { pickDocument } from '@/services/sharing/pickers';
-import { importSubtitles } from '@/services/subtitles/fill';
-import { readSubtitleFile } from '@/services/subtitles/readFile';
+import { alignTask } from '@/services/projects';
+import { pickDocument } from '@/services/sharing';
+import { importSubtitles, readSubtitleFile } from '@/services/subtitles';
 import type { Review } from './review';
 
 /** Picks a subtitle file and imports it. `aligning` is the work that goes on after its captions show. */

@@ -1,1 +1,2 @@
 export { transcribeGap, transcribePassage } from './passage';
+export { projectCheckpoints } from './checkpoints';

@@ -8,7 +8,7 @@ import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAttempt } from '@/hooks/useAttempt';
 import { describeError } from '@/i18n/i18n';
 import { picturesOf } from '@/services/pictures';
-import { pickPhoto } from '@/services/sharing/pickers';
+import { pickPhoto } from '@/services/sharing';
 import { useEditor, usePart } from '../editor';
 import { Strip, StripLabel } from './controls';
 import { Swatches } from './Swatches';

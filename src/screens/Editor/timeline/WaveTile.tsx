@@ -5,7 +5,7 @@ import type { Span } from '@/captions/model';
 import { AppText } from '@/components';
 import { colors, tint } from '@/constants/theme';
 import { useLoaded } from '@/hooks/useLoaded';
-import type { Waveform } from '@/services/projects/waveform';
+import type { Waveform } from '@/services/projects';
 import { formatDuration } from '@/utils/format';
 import { RULER_HEIGHT, WAVE_HEIGHT } from './metrics';
 

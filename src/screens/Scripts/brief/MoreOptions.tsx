@@ -10,9 +10,7 @@ import { useWorkspace } from '@/contexts/WorkspaceContext';
 import type { KeptForm } from '@/hooks/useKeptForm';
 import { useKits } from '@/hooks/useKits';
 import { useStore } from '@/hooks/useStore';
-import type { BriefField } from '@/services/scripts/brief';
-import { type Brief, FORMATS, PLATFORMS } from '@/services/scripts/model';
-import { voiceOf } from '@/services/scripts/preferences';
+import { type Brief, type BriefField, FORMATS, PLATFORMS, voiceOf } from '@/services/scripts';
 
 interface MoreOptionsProps {
   form: KeptForm<Brief>;

@@ -8,9 +8,8 @@ import { useAction } from '@/hooks/useAction';
 import { useAgreeToSendText } from '@/hooks/useAgreeToSendText';
 import { useStore } from '@/hooks/useStore';
 import { formatDate } from '@/i18n/dates';
-import { projectsOf } from '@/services/projects/projects';
-import type { Brief } from '@/services/scripts/model';
-import { ownTranscripts, readSource } from '@/services/scripts/transcripts';
+import { projectsOf } from '@/services/projects';
+import { type Brief, ownTranscripts, readSource } from '@/services/scripts';
 import type { Project } from '@/types/project';
 import { formatDuration } from '@/utils/format';
 

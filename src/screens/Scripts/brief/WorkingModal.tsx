@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Dialog } from '@/components';
-import type { Stage } from '@/services/scripts/writing/writer';
+import type { Stage } from '@/services/scripts';
 import { WritingLines } from '../WritingLines';
 
 export function WorkingModal({ stage, topic, onStop }: { stage: Stage; topic: string; onStop: () => void }) {

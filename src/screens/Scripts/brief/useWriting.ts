@@ -10,12 +10,7 @@ import { useTask } from '@/hooks/useTask';
 import { useToast } from '@/hooks/useToast';
 import { describeError } from '@/i18n/i18n';
 import { haptic } from '@/services/haptics';
-import { nextBrief } from '@/services/scripts/brief';
-import { emptyDraft } from '@/services/scripts/edits';
-import { libraryOf } from '@/services/scripts/library';
-import type { Brief } from '@/services/scripts/model';
-import { studioOf } from '@/services/scripts/studio';
-import type { Stage } from '@/services/scripts/writing/writer';
+import { type Brief, emptyDraft, libraryOf, nextBrief, type Stage, studioOf } from '@/services/scripts';
 import { AppError } from '@/utils/errors';
 
 /** Turns the brief into a script and opens it. After a failure the brief stays, with the cause in `error`. */

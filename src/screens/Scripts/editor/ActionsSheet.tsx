@@ -6,14 +6,9 @@ import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useToast } from '@/hooks/useToast';
-import { spokenText } from '@/services/scripts/draft';
-import { libraryOf } from '@/services/scripts/library';
-import type { ScriptSession } from '@/services/scripts/session';
-import { rewriteTask } from '@/services/scripts/studio';
+import { libraryOf, rewriteTask, type ScriptSession, scriptSheet, spokenText } from '@/services/scripts';
 import { tasksOf } from '@/services/tasks';
-import { scriptSheet } from '@/services/scripts/wording';
-import { canShare, saveToFiles, shareFile, textFile } from '@/services/sharing/sharing';
-import type { Deliver } from '@/services/sharing/types';
+import { canShare, type Deliver, saveToFiles, shareFile, textFile } from '@/services/sharing';
 import { useTextToSpeak } from '../useTextToSpeak';
 import { useCopy } from '@/hooks/useCopy';
 

@@ -2,9 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, Sheet } from '@/components';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useToast } from '@/hooks/useToast';
-import { addBeat, deleteBeat, moveBeat, restoreBeat } from '@/services/scripts/edits';
-import type { Draft } from '@/services/scripts/model';
-import type { ScriptSession } from '@/services/scripts/session';
+import {
+  addBeat,
+  deleteBeat,
+  type Draft,
+  moveBeat,
+  restoreBeat,
+  type ScriptSession,
+} from '@/services/scripts';
 
 interface BeatSheetProps {
   session: ScriptSession;

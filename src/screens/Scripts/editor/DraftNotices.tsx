@@ -6,13 +6,20 @@ import { AppText, Button, Chip, Dialog, Field, Notice, Row } from '@/components'
 import { colors, radii, space, tint } from '@/constants/theme';
 import { useHasKey } from '@/hooks/useHasKey';
 import { describeError } from '@/i18n/i18n';
-import { lengthProblem } from '@/services/scripts/brief';
-import { blanksIn, fitOf, lineWith, postText, spokenText } from '@/services/scripts/draft';
-import { fillBlank } from '@/services/scripts/edits';
-import { type Draft, SCRIPT_LIMITS } from '@/services/scripts/model';
-import type { ScriptSession } from '@/services/scripts/session';
-import { lengthLabel } from '@/services/scripts/wording';
-import { languageFault } from '@/services/scripts/writing/language';
+import {
+  blanksIn,
+  type Draft,
+  fillBlank,
+  fitOf,
+  languageFault,
+  lengthLabel,
+  lengthProblem,
+  lineWith,
+  postText,
+  SCRIPT_LIMITS,
+  type ScriptSession,
+  spokenText,
+} from '@/services/scripts';
 import type { RewritingControls } from './useRewriting';
 import { useRested } from './useRested';
 

@@ -1,7 +1,6 @@
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { colors, sizes, space } from '@/constants/theme';
-import type { Draft } from '@/services/scripts/model';
-import type { ScriptSession } from '@/services/scripts/session';
+import type { Draft, ScriptSession } from '@/services/scripts';
 import { GROWING, growingStyle } from '@/components/layout/growing';
 import { useLiveText } from './useLiveText';
 

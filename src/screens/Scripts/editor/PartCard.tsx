@@ -4,9 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText, Card, Icon, IconButton, Row } from '@/components';
 import { colors, sizes, space, tint } from '@/constants/theme';
 import { textStyle } from '@/constants/typography';
-import { changePart } from '@/services/scripts/edits';
-import type { Part } from '@/services/scripts/model';
-import type { ScriptSession } from '@/services/scripts/session';
+import { changePart, type Part, type ScriptSession } from '@/services/scripts';
 import type { OpenSheet } from './openSheet';
 import { PageText } from './PageText';
 

@@ -5,12 +5,16 @@ import type { Pace } from '@/captions/speaking/pace';
 import { AppText, Button, Icon, Tappable } from '@/components';
 import { colors, radii, sizes, space } from '@/constants/theme';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
-import { hookOf, timeParts } from '@/services/scripts/draft';
-import { addBeat } from '@/services/scripts/edits';
-import type { Draft } from '@/services/scripts/model';
-import type { ScriptSession } from '@/services/scripts/session';
+import {
+  addBeat,
+  type Draft,
+  hookOf,
+  partName,
+  type ScriptSession,
+  spanLabel,
+  timeParts,
+} from '@/services/scripts';
 import type { TaskStatus } from '@/services/tasks';
-import { partName, spanLabel } from '@/services/scripts/wording';
 import type { OpenSheet } from './openSheet';
 import { PartCard } from './PartCard';
 

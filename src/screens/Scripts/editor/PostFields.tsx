@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Card, Field } from '@/components';
 import { textStyle } from '@/constants/typography';
-import { postText } from '@/services/scripts/draft';
-import type { Draft } from '@/services/scripts/model';
-import type { ScriptSession } from '@/services/scripts/session';
+import { type Draft, postText, type ScriptSession } from '@/services/scripts';
 import { GROWING, growingStyle } from '@/components/layout/growing';
 import { PageText } from './PageText';
 import { useCopy } from '@/hooks/useCopy';

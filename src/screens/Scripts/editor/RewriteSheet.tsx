@@ -4,9 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Chip, Field, IconButton, NoKeyBanner, Row, Sheet } from '@/components';
 import { useHasKey } from '@/hooks/useHasKey';
 import { describeError } from '@/i18n/i18n';
-import { lengthProblem } from '@/services/scripts/brief';
-import { SCRIPT_LANGUAGES, SCRIPT_LIMITS, type ScriptLanguage } from '@/services/scripts/model';
-import type { Change } from '@/services/scripts/writing/requests';
+import {
+  type Change,
+  lengthProblem,
+  SCRIPT_LANGUAGES,
+  SCRIPT_LIMITS,
+  type ScriptLanguage,
+} from '@/services/scripts';
 import { growingStyle } from '@/components/layout/growing';
 import type { RewritingControls } from './useRewriting';
 

@@ -10,11 +10,16 @@ import { useAction } from '@/hooks/useAction';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useToast } from '@/hooks/useToast';
 import { formatMoment } from '@/i18n/dates';
-import { fitOf, sameDraft, spokenText } from '@/services/scripts/draft';
-import { libraryOf } from '@/services/scripts/library';
-import type { Draft, Version } from '@/services/scripts/model';
-import type { ScriptSession } from '@/services/scripts/session';
-import { clock } from '@/services/scripts/wording';
+import {
+  clock,
+  type Draft,
+  fitOf,
+  libraryOf,
+  sameDraft,
+  type ScriptSession,
+  spokenText,
+  type Version,
+} from '@/services/scripts';
 
 interface VersionCardProps {
   version: Version;

@@ -1,6 +1,5 @@
 import { useId, useLayoutEffect, useRef, useState } from 'react';
-import type { Draft } from '@/services/scripts/model';
-import type { ScriptSession } from '@/services/scripts/session';
+import type { Draft, ScriptSession } from '@/services/scripts';
 
 /** Typing makes one undo step until it rests this long. */
 const REST_MS = 1500;

@@ -4,9 +4,7 @@ import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useTask } from '@/hooks/useTask';
 import { useToast } from '@/hooks/useToast';
-import type { ScriptSession } from '@/services/scripts/session';
-import { rewriteTask, studioOf } from '@/services/scripts/studio';
-import type { Change } from '@/services/scripts/writing/requests';
+import { type Change, rewriteTask, type ScriptSession, studioOf } from '@/services/scripts';
 
 export function useRewriting(session: ScriptSession) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { textStyle } from '@/constants/typography';
-import type { Cue } from '@/services/scripts/cues';
+import type { Cue } from '@/services/scripts';
 
 export const LINE_EM = 1.5;
 const MEASURED_AT = 100;

@@ -12,8 +12,7 @@ import Animated, {
 import { firstEndingAfter } from '@/captions/model';
 import { AppText, Icon } from '@/components';
 import { colors, sizes, space, tint } from '@/constants/theme';
-import type { Cue } from '@/services/scripts/cues';
-import type { PrompterSettings } from '@/services/scripts/preferences';
+import type { Cue, PrompterSettings } from '@/services/scripts';
 import { CueLine, LINE_EM } from './CueLine';
 import type { Prompter } from './usePrompter';
 

@@ -11,11 +11,14 @@ import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { type KeptForm, useKeptForm } from '@/hooks/useKeptForm';
 import { useStore } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
-import { cuesOf } from '@/services/scripts/cues';
-import { spokenText } from '@/services/scripts/draft';
-import { prompterOf, type PrompterSettings } from '@/services/scripts/preferences';
-import type { ScriptSession } from '@/services/scripts/session';
-import { clock } from '@/services/scripts/wording';
+import {
+  clock,
+  cuesOf,
+  prompterOf,
+  type PrompterSettings,
+  type ScriptSession,
+  spokenText,
+} from '@/services/scripts';
 import { AppError } from '@/utils/errors';
 import { CaptioningModal, useCaptioning } from '../captioning';
 import { usePace, useScript } from '../useScript';

@@ -7,7 +7,7 @@ import {
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { PrompterSettings } from '@/services/scripts/preferences';
+import type { PrompterSettings } from '@/services/scripts';
 
 /** The screen hears of the time this often. The scrolling itself never waits for it. */
 const SHOWN_STEP_MS = 250;

@@ -4,7 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { AppText, Badge, Card, Icon, IconTile, Row } from '@/components';
 import { radii, sizes, space } from '@/constants/theme';
 import { formatDate } from '@/i18n/dates';
-import type { Asset } from '@/services/assets/model';
+import type { Asset } from '@/services/assets';
 import { formatDuration } from '@/utils/format';
 import { useAssetFile } from './useAsset';
 import { voiceLabel } from './voiceLabel';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Button, Notice, Pending, Sheet } from '@/components';
 import { DeliveryButtons } from '@/components/delivery/DeliveryButtons';
 import { type Deliverable, useDelivery } from '@/components/delivery/useDelivery';
-import { type Asset, fileNameOf, MIME_TYPES } from '@/services/assets/model';
+import { type Asset, fileNameOf, MIME_TYPES } from '@/services/assets';
 import { AudioPreview } from './AudioPreview';
 import { ClipPreview, PicturePreview } from './PicturePreview';
 import { useAssetFile, useRemoval } from './useAsset';

@@ -3,8 +3,8 @@ import { AppText, Button } from '@/components';
 import { useAttempt } from '@/hooks/useAttempt';
 import { describeError } from '@/i18n/i18n';
 import { graphics } from '@/rendering/graphics';
-import { type Photo, preparePhoto } from '@/services/images/photo';
-import { pickPhoto } from '@/services/sharing/pickers';
+import { type Photo, preparePhoto } from '@/services/images';
+import { pickPhoto } from '@/services/sharing';
 import { PicturePreview } from './PicturePreview';
 
 interface PhotoFieldProps {

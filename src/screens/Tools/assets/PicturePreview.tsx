@@ -4,7 +4,7 @@ import { PlayButton } from '@/components/preview/PlayButton';
 import { VideoPreview } from '@/components/preview/VideoPreview';
 import { colors, radii, space } from '@/constants/theme';
 import { usePlayback } from '@/hooks/usePlayback';
-import { FRAME_RATE } from '@/services/parallax/film';
+import { FRAME_RATE } from '@/services/parallax';
 import type { LocalFile } from '@/types/files';
 
 /** As wide as its parent, unless that would take more than its share of the window's height. */

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Field, type FieldProps } from '@/components/controls/Field';
 import { describeError } from '@/i18n/i18n';
-import { lengthError } from '@/services/assets/checkText';
+import { lengthError } from '@/services/assets';
 
 /** Text past the limit is named, not cut off, so that a long paste loses nothing. */
 export function TextField({ text, ...field }: FieldProps & { text: string }) {

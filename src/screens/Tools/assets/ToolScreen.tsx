@@ -7,8 +7,7 @@ import { colors, space } from '@/constants/theme';
 import { useHasKey } from '@/hooks/useHasKey';
 import { usePlan } from '@/hooks/usePlan';
 import { describeError } from '@/i18n/i18n';
-import { needsPro } from '@/services/assets/jobs';
-import type { Asset } from '@/services/assets/model';
+import { type Asset, needsPro } from '@/services/assets';
 import { AssetList } from './AssetList';
 import type { Tool } from './useTool';
 

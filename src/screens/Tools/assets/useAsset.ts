@@ -4,8 +4,7 @@ import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useLoaded } from '@/hooks/useLoaded';
-import { assetsOf } from '@/services/assets/assets';
-import type { Asset } from '@/services/assets/model';
+import { type Asset, assetsOf } from '@/services/assets';
 
 export function useAssetFile(asset: Asset) {
   const assets = assetsOf(useWorkspace());

@@ -6,9 +6,8 @@ import { GoogleError } from '@/api/google/errors';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useTask } from '@/hooks/useTask';
 import { useToast } from '@/hooks/useToast';
-import type { Asset, AssetKind } from '@/services/assets/model';
-import { toolTask } from '@/services/assets/jobs';
-import { keepRunning } from '@/services/background/keepRunning';
+import { type Asset, type AssetKind, toolTask } from '@/services/assets';
+import { keepRunning } from '@/services/background';
 import { haptic } from '@/services/haptics';
 
 /** A tool's job and the asset on show. A result opens by itself, or is announced if the user has left. */

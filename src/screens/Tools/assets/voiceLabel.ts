@@ -1,6 +1,6 @@
 import { i18n } from '@/i18n/i18n';
-import type { Asset } from '@/services/assets/model';
-import { VOICES } from '@/services/voiceover/speak';
+import type { Asset } from '@/services/assets';
+import { VOICES } from '@/services/voiceover';
 
 /** A voiceover's voice, in the words of the form that it was chosen on. */
 export function voiceLabel(asset: Asset): string | undefined {

@@ -10,7 +10,7 @@ import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useEnsureConsent } from '@/hooks/useEnsureConsent';
 import { useTask } from '@/hooks/useTask';
-import { redoPassage } from '@/services/subtitles/fill';
+import { redoPassage } from '@/services/subtitles';
 import { transcribeGap } from '@/services/transcription';
 import { formatTime } from '@/utils/format';
 import { scriptOf } from '@/captions/units';

@@ -11,7 +11,7 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { useLoaded } from '@/hooks/useLoaded';
 import { usePlayback } from '@/hooks/usePlayback';
 import { formatMoment } from '@/i18n/dates';
-import { inspectVideo } from '@/services/projects/importVideo';
+import { inspectVideo } from '@/services/projects';
 import { recordingsOf, type Take } from '@/services/recording';
 import type { PickedFile } from '@/types/files';
 import type { VideoInfo } from '@/types/video';

@@ -1,0 +1,3 @@
+export type { Accounts, AccountState } from './accounts';
+export { deviceAccounts } from './currentWorkspace';
+export { testAndSaveKey } from './testAndSaveKey';

@@ -1,0 +1,2 @@
+export { keepRunning } from './keepRunning';
+export { setRecovery } from './recovery';

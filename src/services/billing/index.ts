@@ -1,0 +1,2 @@
+export { billingOf } from './billing';
+export type { Product } from './types';

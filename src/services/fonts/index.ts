@@ -1,0 +1,3 @@
+export type { ListedFont } from './fontLibrary';
+export { fontsOf } from './fonts';
+export { warmUpRenderer } from './warmUp';

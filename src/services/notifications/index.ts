@@ -1,0 +1,2 @@
+export { askToNotify, onNotificationTap } from './notifications';
+export type { Target } from './types';

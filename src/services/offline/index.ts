@@ -1,0 +1,2 @@
+export { loadCanvasKit } from './canvasKit';
+export { installApp } from './updates';

@@ -1,0 +1,2 @@
+export { clipOf } from './clip';
+export { clipSize, FRAME_RATE } from './film';

@@ -1,0 +1,1 @@
+export { planOf, type PlanState } from './plan';

@@ -1,0 +1,10 @@
+export { readAudioOf } from './audio';
+export { alignTask, type CaptionSession, captionSessionsOf, type SessionState } from './captionSession';
+export { type Earlier, MOST_EARLIER, openingOf, withEarlier } from './earlierCaptions';
+export { importVideo, inspectVideo, pickVideos, restoreVideo } from './importVideo';
+export { watchIncomingVideos } from './incomingVideos';
+export { projectsOf } from './projects';
+export { compareVideo, type Comparison, replaceVideo } from './replaceVideo';
+export { createSampleProject } from './sample';
+export { picturesInUse, recoverProject, sweepProjects } from './upkeep';
+export { createWaveform, type Waveform } from './waveform';

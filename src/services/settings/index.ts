@@ -1,0 +1,4 @@
+export { aiKeyOf } from './aiKey';
+export { withTerms } from './glossary';
+export { loadInterfaceLanguage, setInterfaceLanguage } from './interfaceLanguage';
+export { settingsOf } from './settings';

@@ -1,0 +1,3 @@
+export type { EditSession } from './editSession';
+export { mayBeCleared } from './persistence';
+export type { SingleRecord } from './singleRecord';

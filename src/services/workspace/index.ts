@@ -1,0 +1,1 @@
+export { perWorkspace, type Workspace } from './workspace';
