@@ -162,8 +162,8 @@ test('a deleted beat comes back after other typing, and blanks are asked about b
   await button(page, 'Beat 1: options').click();
   await button(page, 'Delete beat').click();
   await spoken(page, 'Ending').fill('Goodbye.');
-  await page.getByRole('status').getByRole('button', { name: 'Undo' }).click();
-  expect(await spokenTexts(page)).toEqual(['', 'It costs [price] today.', 'Goodbye.']);
+  await page.getByRole('alert').getByRole('button', { name: 'Undo' }).click();
+  await expect.poll(() => spokenTexts(page)).toEqual(['', 'It costs [price] today.', 'Goodbye.']);
 
   await chooseAction(page, 'Make a voiceover');
   await button(page, 'Leave them out').click();

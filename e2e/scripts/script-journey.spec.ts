@@ -131,7 +131,7 @@ test('a script starts from a transcript only after the user agrees to send it', 
   for (const answer of ['Cancel', 'Agree and send']) {
     await button(page, 'Start from a transcript').click();
     await page.getByRole('dialog').getByRole('button', { name: /video/ }).click();
-    await expect(page.getByText('will be sent to Google')).toBeVisible();
+    await expect(button(page, 'Agree and send')).toBeVisible();
     await button(page, answer).click();
   }
   await expect(field(page, TOPIC)).toBeEmpty();

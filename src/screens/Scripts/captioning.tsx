@@ -65,7 +65,8 @@ export function useCaptioning(session: ScriptSession) {
     const script = { id: session.id, draft };
     const captioned = await task.run((controls) => captionFromScript(workspace, file, script, controls));
     if (!captioned.straying || !(await wantsTranscription(captioned))) setTake(captioned);
-    else if (!(await startTranscription(captioned.project))) toast.info(t('scripts.captioning.onHome'));
+    else if (!(await startTranscription(captioned.project, captioned.project.languageMode)))
+      toast.info(t('scripts.captioning.onHome'));
   });
 
   function openTake(withOffers: boolean) {
