@@ -40,6 +40,7 @@ test('beats are edited, added, moved and deleted, with undo and autosave', async
   await button(page, 'Back').click();
   await expect(button(page, 'Saved by itself')).toBeVisible();
   await page.reload();
+  await expect(button(page, 'Saved by itself')).toBeVisible();
   await page.context().setOffline(true);
   await button(page, 'Saved by itself').click();
   await expect.poll(() => spokenTexts(page)).toEqual([hook, MINE, first, second, ...rest]);

@@ -2,7 +2,7 @@ import { createContext, type ReactNode, useContext, useEffect, useMemo, useSyncE
 import { AppState } from 'react-native';
 import { type Accounts, type AccountState, deviceAccounts } from '@/services/account';
 import { planOf } from '@/services/plan';
-import { networkState } from '@/services/queue';
+import { networkState } from '@/services/network';
 import type { Workspace } from '@/services/workspace';
 import { clearOverlays } from './overlays';
 

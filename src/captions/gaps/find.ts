@@ -37,7 +37,7 @@ export function gapsAmong(
   function add(span: Span, line: TimedWord[] = []) {
     const place = placeAmong(words, span);
     const inRoom = (ms: number) => clamp(ms, words[place - 1]?.endMs ?? 0, words[place]?.startMs ?? Infinity);
-    const known = byPlace.get(place) ?? (span as Gap);
+    const known: Gap = byPlace.get(place) ?? span;
     const earlier = known.dropped ?? [];
     const dropped = lettersOf(earlier).includes(lettersOf(line)) ? earlier : [...earlier, ...line];
     byPlace.set(place, {

@@ -11,7 +11,7 @@ export function PaceCard({ language }: { language: ScriptLanguage }) {
   const { t } = useTranslation();
   const learner = paceOf(useWorkspace());
   const pace = useStore(learner);
-  const reset = useAction(learner.reset);
+  const reset = useAction(() => learner.reset());
   return (
     <Card>
       <Row>

@@ -83,7 +83,7 @@ export function SourcesMenu({ review, onImport }: SourcesProps) {
 /** The ways to give a project its first captions. */
 export function NoCaptions({ review, onImport }: SourcesProps) {
   const { t } = useTranslation();
-  const { project, recording, open } = review;
+  const { project, recording } = review;
   const navigation = useNavigation();
   const hasKey = useHasKey();
   const startTranscription = useStartTranscription();

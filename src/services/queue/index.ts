@@ -1,6 +1,5 @@
 export { systemClock } from './context';
 export { awaitsKey, awaitsReset, isActive, type Job, type JobIn, type Pause } from './jobs';
-export { networkState } from './network';
 export { type ProjectStatus, projectStatus } from './projectStatus';
 export { PlanRefusal, queueOf } from './queue';
 export { caveatsOf, describeResult, onResult } from './results';

@@ -6,7 +6,7 @@ import { planOf } from '../plan/plan';
 import { perWorkspace } from '../workspace/workspace';
 import { systemClock } from './context';
 import { createQueue } from './createQueue';
-import { networkState } from './network';
+import { networkState } from '../network';
 import { describeResult } from './results';
 
 export { PlanRefusal } from './limits';
