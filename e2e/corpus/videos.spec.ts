@@ -47,7 +47,11 @@ for (const { file, codec, displayWidth: width, displayHeight: height, transfer, 
 
     const indexes = [2, frameTimesMs(path).length - 1];
     const exported = decodeFrames(path, { indexes });
-    const originals = decodeFrames(source, { indexes, size: { width, height } });
+    const sourceTimes = frameTimesMs(source);
+    const shown = exported.map(({ timeMs }) =>
+      sourceTimes.findLastIndex((time) => time - info.startMs < timeMs + 1),
+    );
+    const originals = decodeFrames(source, { indexes: shown, size: { width, height } });
     const preview = await previewOf(captions);
     const hdr = ['smpte2084', 'arib-std-b67'].includes(transfer);
     exported.forEach((frame, i) => {
