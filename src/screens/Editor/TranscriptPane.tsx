@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { isCut, keptRanges } from '@/captions/cuts';
 import { type Segment, textOf } from '@/captions/model';
 import { AppText, SectionTitle, Tappable } from '@/components';
@@ -13,12 +13,9 @@ import { useEditor, usePart } from './editor';
 
 /** A click goes to the caption, and another edits it. */
 const Line = memo(function Line({ segment }: { segment: Segment }) {
-  const { session, selection, durationMs, typeInCaption } = useEditor();
+  const { selection, durationMs, typeInCaption } = useEditor();
   const selected = useStore(selection, (held) => held?.segment.id === segment.id);
-  const cut = useStore(session, ({ captions }) => {
-    const kept = keptRanges(captions.cuts, durationMs);
-    return segment.words.every((word) => isCut(kept, word));
-  });
+  const kept = keptRanges(usePart('cuts'), durationMs);
   const [time, text] = [formatDuration(segment.startMs), textOf(segment)];
   return (
     <Tappable
@@ -32,8 +29,12 @@ const Line = memo(function Line({ segment }: { segment: Segment }) {
       <AppText variant="caption" color={selected ? 'accentBright' : 'textMuted'} style={styles.time}>
         {time}
       </AppText>
-      <AppText variant="small" style={[styles.fill, cut && struck]}>
-        {text}
+      <AppText variant="small" style={styles.fill}>
+        {segment.words.some((word) => isCut(kept, word))
+          ? segment.words.map((word) => (
+              <Text key={word.id} style={isCut(kept, word) && struck}>{`${word.text} `}</Text>
+            ))
+          : text}
       </AppText>
     </Tappable>
   );

@@ -143,4 +143,3 @@ export function createExporter(workspace: Workspace, tools: ExportTools) {
     },
   };
 }
-export type Exporter = ReturnType<typeof createExporter>;

@@ -17,7 +17,6 @@ const addedFontSchema = z.object({
   /** Its file is gone. The record keeps its id for when it is added again, and its name for the projects that miss it. */
   removed: z.boolean().optional(),
 });
-export type AddedFont = z.infer<typeof addedFontSchema>;
 
 export const fontPath = (id: string) => `fonts/${id}.ttf`;
 

@@ -93,6 +93,5 @@ export function createTasks(closed: AbortSignal) {
 
   return { get: statuses.get, subscribe: statuses.subscribe, run, cancel, ended };
 }
-export type Tasks = ReturnType<typeof createTasks>;
 
 export const tasksOf = perWorkspace((workspace) => createTasks(workspace.closed));

@@ -85,14 +85,6 @@ export const frameCount = (spectrum: Spectrum): number => spectrum[0]!.length;
 const emptySpectrum = (durationMs: number): Spectrum =>
   Array.from({ length: BAND_COUNT }, () => new Float32Array(Math.ceil(durationMs / FRAME_MS)));
 
-export function spectrumOf(samples: Int16Array): Spectrum {
-  const spectrum = emptySpectrum(samples.length / SAMPLES_PER_MS);
-  for (let frame = 0; frame < frameCount(spectrum); frame += STEP_FRAMES) {
-    measureStep(samples, frame * 2 * HOP, spectrum, frame);
-  }
-  return spectrum;
-}
-
 const READ_MS = 30_000;
 
 /** Reads a recording a piece at a time. An hour's spectrum takes 12 MB. */

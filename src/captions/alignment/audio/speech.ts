@@ -7,7 +7,6 @@ import {
   readSpectrum,
   SAMPLES_PER_MS,
   sliceSpectrum,
-  spectrumOf,
   type Spectrum,
 } from './spectrum';
 import { movingMean, quantiles } from '../statistics';
@@ -106,17 +105,7 @@ export async function speechIn(spectrum: Spectrum, durationMs: number, pacer: Pa
   return spans;
 }
 
-/**
- * The stretches that hold speech, in order, with pauses of 200 ms or more between them. In doubt, sound
- * counts as speech. It never yields, so it suits seconds of audio; `findSpeechIn` suits recordings.
- */
-export function findSpeech(samples: Int16Array): Span[] {
-  const spectrum = spectrumOf(samples);
-  const { spans, addBlock } = createDetector(spectrum, Math.floor(samples.length / SAMPLES_PER_MS));
-  for (let from = 0; from < frameCount(spectrum); from += BLOCK_FRAMES) addBlock(from);
-  return spans;
-}
-
+/** The stretches that hold speech, in order, with pauses of 200 ms or more between them. In doubt, sound counts as speech. */
 export async function findSpeechIn(
   readAudio: ReadAudio,
   durationMs: number,
