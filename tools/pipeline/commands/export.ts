@@ -12,6 +12,7 @@ import { fingerprintOf } from '@/services/media/plan/fingerprints';
 import { probeWithinLimits } from '@/services/media/probeWithinLimits';
 import type { BurnJob, MediaEngine } from '@/services/media/types';
 import { isCancelled } from '@/utils/errors';
+import { formatDuration } from '@/utils/format';
 import { localFile } from '../../ffmpeg/desktopMedia';
 import { desktopRunner } from '../../ffmpeg/desktopRunner';
 import { loadNodeGraphics, loadNodeRenderer, loadNodeTypesetting } from '../../skia/nodeRenderer';
@@ -50,10 +51,8 @@ function parse(args: string[]) {
 
 async function burn(media: MediaEngine, job: Omit<BurnJob, 'renderer'>, images: Map<string, Uint8Array>) {
   const renderer = await loadNodeRenderer(job.captions, images);
-  const undrawable = new Set(
-    findUndrawable(renderer, layersOf(job.captions)).flatMap(({ characters }) => characters),
-  );
-  if (undrawable.size) console.error(`No font can draw these: ${[...undrawable].join(' ')}`);
+  for (const { startMs, text, characters } of findUndrawable(renderer, layersOf(job.captions)))
+    console.error(`No font can draw ${characters.join(' ')} in “${text}”, at ${formatDuration(startMs)}.`);
   const { file, lastResortEncoder } = await media.burnIn({ ...job, renderer });
   if (lastResortEncoder) console.error('No H.264 encoder worked, so the video is MPEG-4 Part 2.');
   return pathOf(file);
