@@ -12,7 +12,7 @@ z.config({ jitless: true });
 
 i18n.on('languageChanged', (language) => (document.documentElement.lang = language));
 
-// expo-video drops the promise of `play()`, which a quick pause rejects. Being cancelled is no error.
+// expo-video drops the promise of `play()`, which a quick pause rejects: https://github.com/expo/expo/pull/49753
 addEventListener('unhandledrejection', (event) => isCancelled(event.reason) && event.preventDefault());
 
 async function start() {
