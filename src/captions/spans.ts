@@ -9,6 +9,8 @@ export const middleOf = ({ startMs, endMs }: Span): number => (startMs + endMs) 
 export const holds = (span: Span, item: Span): boolean =>
   middleOf(item) >= span.startMs && middleOf(item) < span.endMs;
 
+export const overlaps = (a: Span, b: Span): boolean => a.startMs < b.endMs && a.endMs > b.startMs;
+
 export const shifted = <T extends Span>(items: readonly T[], byMs: number): T[] =>
   items.map((item) => ({ ...item, startMs: item.startMs + byMs, endMs: item.endMs + byMs }));
 

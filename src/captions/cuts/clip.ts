@@ -1,5 +1,5 @@
 import type { Captions, Span } from '../model';
-import { holds } from '../spans';
+import { holds, overlaps } from '../spans';
 import { restoreCuts, isTrim, setTrim, trimOf } from './edits';
 
 /**
@@ -7,7 +7,7 @@ import { restoreCuts, isTrim, setTrim, trimOf } from './edits';
  * still the source's, so that its trim can be widened again.
  */
 export function clipOf(captions: Captions, span: Span, durationMs: number): Captions {
-  const touches = (item: Span) => item.startMs < span.endMs && item.endMs > span.startMs;
+  const touches = (item: Span) => overlaps(item, span);
   const { segments, titles, gaps, tracks } = captions;
   // The post's text is about the whole video.
   const { post: _, ...whole } = captions;

@@ -2,7 +2,7 @@ import { AppError } from '@/utils/errors';
 import { clamp } from '@/utils/numbers';
 import { newId } from '../ids';
 import { type Captions, firstEndingAfter, type Span } from '../model';
-import { gapsIn, holds } from '../spans';
+import { gapsIn, holds, overlaps } from '../spans';
 import { lengthOf } from '../timing';
 import type { Cut } from './schema';
 import { keptRanges, outputLength } from './timeMap';
@@ -71,7 +71,7 @@ export function restoreSpan(
   span: Span,
   which: (cut: Cut) => boolean = () => true,
 ): Captions {
-  const touches = (cut: Cut) => cut.startMs < span.endMs && cut.endMs > span.startMs && which(cut);
+  const touches = (cut: Cut) => overlaps(cut, span) && which(cut);
   if (!captions.cuts?.some(touches)) return captions;
   const cuts = captions.cuts.flatMap((cut) => {
     if (!touches(cut)) return cut;

@@ -1,6 +1,6 @@
 import { createPacer, type WorkOptions } from '@/utils/pacer';
 import { type Captions, firstEndingAfter, type Span } from '../model';
-import { holds } from '../spans';
+import { holds, overlaps } from '../spans';
 import { lengthOf } from '../timing';
 import { isTrim, type NewCut, restoreSpan } from './edits';
 import type { Listen } from './listener';
@@ -134,7 +134,7 @@ export function restorePassage(
     endMs: after && isCut(kept, after) ? around.endMs : gapAfter.endMs,
   };
   const own = words.filter((word) => holds(passage, word));
-  const takesWord = (cut: Span) => own.some((word) => word.startMs < cut.endMs && word.endMs > cut.startMs);
+  const takesWord = (cut: Span) => own.some((word) => overlaps(word, cut));
   const restored = restoreSpan(captions, upToNeighbours, (cut) => cut.reason !== 'pause' && !isTrim(cut));
   return restoreSpan(restored, around, (cut) => isTrim(cut) || takesWord(cut));
 }

@@ -5,6 +5,7 @@ import type { GenerateRequest } from '@/api/google/wire';
 import { bare, keptLength, keptRanges, keptSentences, outputLength } from '@/captions/cuts';
 import { type Captions, type Span, textOf } from '@/captions/model';
 import type { Sentence } from '@/captions/sentences';
+import { overlaps } from '@/captions/spans';
 import { spanOf } from '@/captions/timing';
 import { splitWords } from '@/captions/units';
 import { AppError } from '@/utils/errors';
@@ -109,7 +110,7 @@ export async function suggestClips(
     if (!suggestion || !words) continue;
     const span = spanOf(words);
     const lengthMs = keptLength(kept, span);
-    const repeats = clips.some((other) => other.startMs < span.endMs && other.endMs > span.startMs);
+    const repeats = clips.some((other) => overlaps(other, span));
     if (repeats || lengthMs < CLIP_MS.least || lengthMs > CLIP_MS.most) continue;
     const title = splitWords(suggestion.title).slice(0, TITLE_WORDS).join(' ') || suggestion.opening;
     clips.push({ ...span, lengthMs, title, text: textOf({ words }) });
